@@ -1,0 +1,13 @@
+export * from './expression/arithmeticTrace';
+export * from './expression/builders';
+export * from './expression/evaluate';
+export * from './expression/formula';
+export * from './expression/traversal';
+export type * from './expression/types';
+export * from './message';
+export * from './number/arithmetic';
+export * from './number/comparison';
+export * from './number/mathError';
+export * from './number/rational';
+export * from './number/trigonometry';
+export * from './number/value';

@@ -1,0 +1,111 @@
+import { areDoublesClose, getSign, isZero } from './comparison';
+import {
+  addExact,
+  divideExact,
+  EXACT_ONE,
+  multiplyExact,
+  negateExact,
+  raiseExact,
+  type Exact,
+} from './exact';
+import { findExactRoot } from './exactRoots';
+import { MathError } from './mathError';
+import {
+  createExactValue,
+  createInexactValue,
+  getRational,
+  type NumberStyle,
+  type Value,
+} from './value';
+
+export function negateValue({ double, exact, style }: Value): Value {
+  return { double: 0 - double, exact: exact && negateExact(exact), style };
+}
+
+export function getAbsoluteValue(value: Value): Value {
+  return getSign(value) < 0 ? negateValue(value) : value;
+}
+
+/** Inexact operands that cancel within the comparison tolerance give 0. */
+export function addValues(left: Value, right: Value): Value {
+  const exact = left.exact && right.exact && addExact(left.exact, right.exact);
+  const double = areDoublesClose(left.double, -right.double) ? 0 : left.double + right.double;
+  return createResult(exact, double, mergeStyles(left, right));
+}
+
+export function subtractValues(left: Value, right: Value): Value {
+  return addValues(left, negateValue(right));
+}
+
+export function multiplyValues(left: Value, right: Value): Value {
+  const style = mergeStyles(left, right);
+  if (isExactZero(left) || isExactZero(right)) return createExactValue([], style);
+  const exact = left.exact && right.exact && multiplyExact(left.exact, right.exact);
+  return createResult(exact, left.double * right.double, style);
+}
+
+export function divideValues(dividend: Value, divisor: Value): Value {
+  if (isZero(divisor)) throw new MathError('divisionByZero');
+  if (isExactZero(dividend)) return dividend;
+  const exact = dividend.exact && divisor.exact && divideExact(dividend.exact, divisor.exact);
+  return createResult(exact, dividend.double / divisor.double, mergeStyles(dividend, divisor));
+}
+
+/** A rational exponent p/q takes the real q-th root, so (−8)^(1/3) is −2. 0^0 is a MathError. */
+export function raiseValue(base: Value, exponent: Value): Value {
+  if (isZero(base)) {
+    if (getSign(exponent) > 0) return base;
+    throw new MathError(isZero(exponent) ? 'outOfDomain' : 'divisionByZero');
+  }
+  const rational = getRational(exponent);
+  if (rational?.d === 1n) return raiseToInteger(base, rational.s * rational.n);
+  if (rational === null || !Number.isSafeInteger(Number(rational.d))) {
+    return createInexactValue(base.double ** exponent.double, base.style);
+  }
+  const root = computeRoot(base, Number(rational.d));
+  if (root.exact !== null) return raiseToInteger(root, rational.s * rational.n);
+  const sign = root.double < 0 && rational.n % 2n === 1n ? -1 : 1;
+  return createInexactValue(sign * Math.abs(base.double) ** exponent.double, base.style);
+}
+
+/** The real `degree`-th root. `degree` is a positive integer. */
+export function computeRoot(radicand: Value, degree: number = 2): Value {
+  if (getSign(radicand) < 0) {
+    if (degree % 2 === 0) throw new MathError('negativeRadicand');
+    return negateValue(computeRoot(negateValue(radicand), degree));
+  }
+  const exact = radicand.exact && findExactRoot(radicand.exact, degree);
+  return createResult(exact, radicand.double ** (1 / degree), radicand.style);
+}
+
+function raiseToInteger(base: Value, exponent: bigint): Value {
+  // The sign is decided on the BigInt, because a large exponent loses its parity as a double.
+  if (getSign(base) < 0) {
+    const magnitude = raiseToInteger(negateValue(base), exponent);
+    return exponent % 2n === 0n ? magnitude : negateValue(magnitude);
+  }
+  const factor = base.exact && (exponent < 0n ? divideExact(EXACT_ONE, base.exact) : base.exact);
+  const exact = factor && raiseExact(factor, Math.abs(Number(exponent)));
+  if (exact !== null) return createExactValue(exact, base.style);
+  return createInexactValue(raiseDouble(base, Number(exponent)), base.style);
+}
+
+/** Near 1, `**` multiplies the rounding error of the base by the exponent; log1p does not. */
+function raiseDouble(base: Value, exponent: number): number {
+  if (base.exact === null || Math.abs(base.double - 1) > 0.25) return base.double ** exponent;
+  const offset = createExactValue(addExact(base.exact, negateExact(EXACT_ONE)));
+  return Math.exp(exponent * Math.log1p(offset.double));
+}
+
+function isExactZero(value: Value): boolean {
+  return value.exact?.length === 0;
+}
+
+function createResult(exact: Exact | null, double: number, style: NumberStyle): Value {
+  return exact === null ? createInexactValue(double, style) : createExactValue(exact, style);
+}
+
+/** `decimal` takes precedence over `fraction`, and `fraction` over `auto`. */
+function mergeStyles(left: Value, right: Value): NumberStyle {
+  return left.style === 'decimal' || right.style === 'auto' ? left.style : right.style;
+}

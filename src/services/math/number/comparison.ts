@@ -1,0 +1,39 @@
+import { addExact, negateExact, type Exact } from './exact';
+import { approximateExact } from './exactApproximation';
+import type { Value } from './value';
+
+export type Sign = -1 | 0 | 1;
+
+/** Doubles this close, relative to the larger one, differ by rounding error alone. */
+const RELATIVE_TOLERANCE = 1e-12;
+
+export function areDoublesClose(left: number, right: number): boolean {
+  return Math.abs(left - right) <= RELATIVE_TOLERANCE * Math.max(Math.abs(left), Math.abs(right));
+}
+
+/** The sign of `left − right`: exact if both have an exact form, otherwise within the tolerance. */
+export function compareValues(left: Value, right: Value): Sign {
+  if (!areDoublesClose(left.double, right.double)) return left.double < right.double ? -1 : 1;
+  if (left.exact === null || right.exact === null) return 0;
+  return getExactSign(addExact(left.exact, negateExact(right.exact)));
+}
+
+export function areValuesEqual(left: Value, right: Value): boolean {
+  return compareValues(left, right) === 0;
+}
+
+export function getSign(value: Value): Sign {
+  if (value.double !== 0) return value.double < 0 ? -1 : 1;
+  // A non-zero exact form can underflow to a double of 0.
+  return value.exact === null ? 0 : getExactSign(value.exact);
+}
+
+export function isZero(value: Value): boolean {
+  return getSign(value) === 0;
+}
+
+function getExactSign(exact: Exact): Sign {
+  if (exact.length === 0) return 0;
+  const rational = exact.length === 1 ? exact[0].coefficient : approximateExact(exact);
+  return rational.s < 0n ? -1 : 1;
+}

@@ -1,0 +1,55 @@
+import Fraction from 'fraction.js';
+
+export type Rational = Fraction;
+
+const DECIMAL_PATTERN = /^(-?)(\d*)\.?(\d*)(?:e([-+]?\d+))?$/;
+
+/** Significant digits that are enough to select the nearest double. */
+const DOUBLE_CONVERSION_DIGITS = 25;
+
+const MAX_SAFE_BIGINT = BigInt(Number.MAX_SAFE_INTEGER);
+
+/** Takes only BigInts, because fraction.js approximates a `number` argument. */
+export function createRational(numerator: bigint, denominator: bigint = 1n): Rational {
+  return new Fraction(numerator, denominator);
+}
+
+export function getPowerOfTen(exponent: number): bigint {
+  return 10n ** BigInt(exponent);
+}
+
+/** Reads decimal text such as `-1.25` or `3e-7` exactly. The caller bounds the exponent. */
+export function parseDecimal(text: string): Rational {
+  const match = DECIMAL_PATTERN.exec(text);
+  if (!match) throw new Error(`Invalid decimal literal: text=${text}`);
+  const [, sign, integerDigits, fractionDigits, exponentText = '0'] = match;
+  const significand = BigInt(`${sign}0${integerDigits}${fractionDigits}`);
+  if (significand === 0n) return createRational(0n);
+  const exponent = Number(exponentText) - fractionDigits.length;
+  return exponent >= 0
+    ? createRational(significand * getPowerOfTen(exponent))
+    : createRational(significand, getPowerOfTen(-exponent));
+}
+
+/** Unlike `Fraction.valueOf`, also correct when the numerator or denominator overflows a double. */
+export function convertRationalToDouble({
+  s: sign,
+  n: numerator,
+  d: denominator,
+}: Rational): number {
+  if (denominator === 1n || (numerator <= MAX_SAFE_BIGINT && denominator <= MAX_SAFE_BIGINT)) {
+    return Number(sign * numerator) / Number(denominator);
+  }
+  const shift = DOUBLE_CONVERSION_DIGITS + denominator.toString().length;
+  return Number(`${(sign * numerator * getPowerOfTen(shift)) / denominator}e-${shift}`);
+}
+
+/** The number of decimal places that hold `rational` exactly, or null if its expansion repeats. */
+export function countDecimalPlaces(rational: Rational): number | null {
+  let remainder = rational.d;
+  let twoCount = 0;
+  let fiveCount = 0;
+  for (; remainder % 2n === 0n; remainder /= 2n) twoCount += 1;
+  for (; remainder % 5n === 0n; remainder /= 5n) fiveCount += 1;
+  return remainder === 1n ? Math.max(twoCount, fiveCount) : null;
+}

@@ -1,0 +1,91 @@
+import { approximateExact } from '../number/exactApproximation';
+import { getPowerOfTen, parseDecimal, type Rational } from '../number/rational';
+import { getRational, type Value } from '../number/value';
+
+/** The digits of a double that are not rounding error. */
+const RELIABLE_DIGIT_COUNT = 15;
+
+/** An inexact value below this magnitude is shown as 0. */
+const ZERO_THRESHOLD = 1e-12;
+
+const MIN_POSITIONAL_EXPONENT = -3;
+
+/** A magnitude as `digits` · 10^`exponent`, with a dot as the decimal mark. */
+export interface DecimalDigits {
+  readonly digits: string;
+  readonly exponent: number;
+  readonly isRounded: boolean;
+}
+
+/**
+ * |value| to `decimals` places. A value that they hold exactly has no trailing zeros. One that
+ * would round to 0, or that has more digits than a double, is given to significant digits.
+ */
+export function roundMagnitude(value: Value, decimals: number): DecimalDigits {
+  const magnitude = Math.abs(value.double);
+  if (value.exact === null && magnitude < ZERO_THRESHOLD) {
+    return { digits: '0', exponent: 0, isRounded: true };
+  }
+  const rational = getRational(value);
+  if (rational?.n === 0n) return { digits: '0', exponent: 0, isRounded: false };
+  const approximation = rational ?? approximateIrrational(value, decimals);
+  const isInexact = rational === null;
+  if (magnitude >= 10 ** RELIABLE_DIGIT_COUNT)
+    return roundToScientific(approximation, decimals, isInexact);
+
+  const integerDigitCount = String(Math.floor(magnitude)).length;
+  const placeCount = value.exact
+    ? decimals
+    : Math.min(decimals, RELIABLE_DIGIT_COUNT - integerDigitCount);
+  const positional = roundToPlaces(approximation, placeCount, isInexact);
+  if (/[1-9]/.test(positional.digits)) return positional;
+
+  const scientific = roundToScientific(approximation, decimals, isInexact);
+  if (scientific.exponent < MIN_POSITIONAL_EXPONENT) return scientific;
+  return roundToPlaces(approximation, decimals - scientific.exponent, isInexact);
+}
+
+/** |rational| with halves rounded away from zero. `isInexact` marks `rational` as approximate. */
+export function roundToPlaces(
+  rational: Rational,
+  placeCount: number,
+  isInexact: boolean = false
+): DecimalDigits {
+  const scaled = rational.n * getPowerOfTen(placeCount);
+  const isRounded = isInexact || scaled % rational.d !== 0n;
+  const units = ((2n * scaled + rational.d) / (2n * rational.d))
+    .toString()
+    .padStart(placeCount + 1, '0');
+  const pointIndex = units.length - placeCount;
+  const fractionDigits = isRounded
+    ? units.slice(pointIndex)
+    : units.slice(pointIndex).replace(/0+$/, '');
+  const integerDigits = units.slice(0, pointIndex);
+  return {
+    digits: fractionDigits ? `${integerDigits}.${fractionDigits}` : integerDigits,
+    exponent: 0,
+    isRounded,
+  };
+}
+
+/** A non-zero |rational| as a significand in [1, 10) with `placeCount` places. */
+export function roundToScientific(
+  rational: Rational,
+  placeCount: number,
+  isInexact: boolean = false
+): DecimalDigits {
+  const estimate = rational.n.toString().length - rational.d.toString().length - 1;
+  for (let exponent = estimate; ; exponent += 1) {
+    const scale = getPowerOfTen(Math.abs(exponent));
+    const significand = exponent < 0 ? rational.mul(scale) : rational.div(scale);
+    const { digits, isRounded } = roundToPlaces(significand, placeCount, isInexact);
+    if (Number(digits) < 10) return { digits, exponent, isRounded };
+  }
+}
+
+function approximateIrrational({ double, exact }: Value, decimals: number): Rational {
+  const isDoubleEnough =
+    double !== 0 && Math.abs(double) < 10 ** (RELIABLE_DIGIT_COUNT - 5 - decimals);
+  if (exact !== null && !isDoubleEnough) return approximateExact(exact);
+  return parseDecimal(double.toPrecision(RELIABLE_DIGIT_COUNT));
+}

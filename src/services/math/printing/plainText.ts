@@ -1,0 +1,93 @@
+import {
+  getTopLevelItems,
+  hasTopLevelOperator,
+  type Notation,
+  type OperatorRole,
+} from './notation';
+
+const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
+const SUBSCRIPT_DIGITS = '₀₁₂₃₄₅₆₇₈₉';
+
+/** One line of text for the clipboard. The reader reads an arithmetic expression back unchanged. */
+export function printNotationAsText(notation: Notation): string {
+  return printNode(notation).replace(/ {2,}/g, ' ').trim();
+}
+
+function printNode(notation: Notation): string {
+  switch (notation.kind) {
+    case 'row':
+      return printRow(getTopLevelItems(notation));
+    case 'digits':
+    case 'identifier':
+      return notation.text;
+    case 'function':
+    case 'words':
+      return ` ${notation.text} `;
+    case 'operator':
+      return printOperator(notation.text, notation.role);
+    case 'unit':
+      return ` ${notation.unit.symbol}${notation.unit.power > 1 ? SUPERSCRIPT_DIGITS[notation.unit.power] : ''}`;
+    case 'fraction':
+      return `${printNumerator(notation.numerator)}/${printOperand(notation.denominator)}`;
+    case 'root':
+      return printRoot(notation.radicand, notation.degree ? printNode(notation.degree) : '2');
+    case 'superscript':
+      return (
+        printNode(notation.base).trimEnd() + printScript(notation.script, SUPERSCRIPT_DIGITS, '^')
+      );
+    case 'subscript':
+      return printNode(notation.base) + printScript(notation.script, SUBSCRIPT_DIGITS, '_');
+    case 'fence':
+      return notation.open + printNode(notation.body).trim() + (notation.close || '}');
+    case 'table': {
+      const cellSeparator = notation.style === 'ladder' ? ' | ' : ' ';
+      return notation.rows.map((row) => row.map(printNode).join(cellSeparator)).join('; ');
+    }
+    case 'arrow':
+    case 'tint':
+      return printNode(notation.body);
+  }
+}
+
+function printRow(items: readonly Notation[]): string {
+  let text = '';
+  items.forEach((item, index) => {
+    const next = items[index + 1];
+    const isBeforeFactor = next !== undefined && !['operator', 'words', 'unit'].includes(next.kind);
+    if (item.kind !== 'fraction') text += printNode(item);
+    else if (index > 0 && items[index - 1].kind === 'digits') text += ` ${printNode(item)}`;
+    else text += isBeforeFactor ? `(${printNode(item)})` : printNode(item);
+  });
+  return text;
+}
+
+function printOperator(text: string, role: OperatorRole): string {
+  if (role === 'separator' || text === ':') return `${text} `;
+  return role === 'relation' || role === 'additive' ? ` ${text} ` : text;
+}
+
+function printNumerator(numerator: Notation): string {
+  const hasFraction = getTopLevelItems(numerator).some((item) => item.kind === 'fraction');
+  const text = printNode(numerator).trim();
+  return hasFraction || hasTopLevelOperator(numerator, 'additive') ? `(${text})` : text;
+}
+
+/** In brackets, unless it is one item that binds tighter than a division. */
+function printOperand(operand: Notation): string {
+  const items = getTopLevelItems(operand);
+  const text = printNode(operand).trim();
+  return items.length === 1 && items[0].kind !== 'fraction' ? text : `(${text})`;
+}
+
+function printRoot(radicand: Notation, degree: string): string {
+  const isPower = getTopLevelItems(radicand)[0].kind === 'superscript';
+  const operand = isPower ? `(${printNode(radicand).trim()})` : printOperand(radicand);
+  if (degree === '2') return `√${operand}`;
+  return degree === '3' ? `∛${operand}` : `${operand}^(1/(${degree}))`;
+}
+
+function printScript(script: Notation, digitAlphabet: string, sign: string): string {
+  const text = printOperand(script);
+  if (!/^\d+$/.test(text)) return sign + text;
+  return Array.from(text, (digit) => digitAlphabet[Number(digit)]).join('');
+}

@@ -1,0 +1,45 @@
+import { createPower, createQuotient } from '../expression/builders';
+import type { Expr, NumberExpr } from '../expression/types';
+import { createMessage } from '../message';
+import { parseDecimal } from '../number/rational';
+import { createRationalValue, type NumberStyle } from '../number/value';
+import { ReadError } from './readError';
+
+/** The smallest double with full precision. */
+export const MIN_MAGNITUDE = 2.2250738585072014e-308;
+
+/** `literal` is plain digits with an optional dot. */
+export function createLiteral(literal: string, integerStyle: NumberStyle): NumberExpr {
+  validateMagnitude(literal, '0');
+  const rational = parseDecimal(literal);
+  const style = rational.d === 1n ? integerStyle : 'decimal';
+  return { kind: 'number', value: createRationalValue(rational, style), literal };
+}
+
+/** significand · 10^exponent. */
+export function createScientificLiteral(significand: string, exponent: string): Expr {
+  validateMagnitude(significand, exponent);
+  const factor = createLiteral(significand, 'decimal');
+  if (factor.value.double === 0) return factor;
+  return { kind: 'product', factors: [factor, createPower(10, Number(exponent))], hasDots: true };
+}
+
+/** A fraction, or a mixed number if `whole` is not empty. */
+export function createFractionLiteral(whole: string, numerator: string, denominator: string): Expr {
+  const fraction = createQuotient(
+    createLiteral(numerator, 'fraction'),
+    createLiteral(denominator, 'fraction')
+  );
+  return whole
+    ? { kind: 'mixedNumber', whole: createLiteral(whole, 'fraction'), fraction }
+    : fraction;
+}
+
+function validateMagnitude(significand: string, exponent: string): void {
+  const magnitude = Number(`${significand}e${exponent}`);
+  if (magnitude === Infinity)
+    throw new ReadError({ message: createMessage('math.error.overflow') });
+  if (magnitude < MIN_MAGNITUDE && /[1-9]/.test(significand)) {
+    throw new ReadError({ message: createMessage('reader.tooSmall') });
+  }
+}

@@ -1,0 +1,87 @@
+import { evaluateExpr } from '../expression/evaluate';
+import type { Expr } from '../expression/types';
+import { createMessage } from '../message';
+import { MathError } from '../number/mathError';
+import type { NumberStyle, Value } from '../number/value';
+import { normalizeCharacters } from './characters';
+import { MIN_MAGNITUDE } from './numberLiteral';
+import { NUMBER_SPELLING_SOURCE, readNumberSpelling, type DecimalMark } from './numberSpelling';
+import { parseTokens } from './parser';
+import { ReadError, type ReadIssue } from './readError';
+import { tokenizeText, type TokenizerOptions } from './tokenizer';
+
+export const MAX_TEXT_LENGTH = 500;
+
+const NUMBER_SPELLING_PATTERN = new RegExp(NUMBER_SPELLING_SOURCE, 'g');
+
+export interface ReadOptions {
+  /** The mark of the user's language. Canonical text, which `solve` takes, uses the default dot. */
+  readonly decimalMark?: DecimalMark;
+  /** The style that results inherit from typed integers. The default is `fraction`. */
+  readonly integerStyle?: NumberStyle;
+}
+
+export interface TypedNumber {
+  /** The text as it was read, for display. */
+  readonly expr: Expr;
+  readonly value: Value;
+}
+
+/** Reads "3√2", "1 1/2" or "2,5e3". Throws ReadError or MathError; see `getReadIssue`. */
+export function readNumber(text: string, options: ReadOptions = {}): TypedNumber {
+  const integerStyle = text.includes('/') ? 'fraction' : options.integerStyle;
+  const expr = parseText(text, 'number', { ...options, integerStyle });
+  const value = evaluateExpr(expr);
+  const hasUnderflow = Math.abs(value.double) < MIN_MAGNITUDE && value.exact?.length !== 0;
+  if (hasUnderflow) throw new ReadError({ message: createMessage('reader.tooSmall') });
+  return { expr, value };
+}
+
+/**
+ * Reads text with single-letter unknowns: a relation, or a bare expression if it has no relation
+ * sign. Typed brackets are kept as groups, and nothing is evaluated. Throws ReadError.
+ */
+export function readEquation(text: string, options: ReadOptions = {}): Expr {
+  return parseText(text, 'equation', options);
+}
+
+/** The issue behind an error from reading or evaluating. Any other error is rethrown. */
+export function getReadIssue(error: unknown): ReadIssue {
+  if (error instanceof ReadError) return error.issue;
+  if (error instanceof MathError) return { message: createMessage(`math.error.${error.reason}`) };
+  throw error;
+}
+
+/**
+ * The spelling that is solved and stored: dots as decimal marks and no grouping, so it means the
+ * same in every language. Throws ReadError for a malformed or ambiguous number.
+ */
+export function canonicalizeText(text: string, decimalMark: DecimalMark): string {
+  const normalized = prepareText(text);
+  return normalized
+    .replace(NUMBER_SPELLING_PATTERN, (spelling: string, start: number) =>
+      readNumberSpelling(normalized, { start, end: start + spelling.length }, decimalMark)
+    )
+    .replace(/ +/g, ' ')
+    .trim();
+}
+
+/** Canonical text as a field shows it in a language with `decimalMark`. */
+export function localizeText(canonicalText: string, decimalMark: DecimalMark): string {
+  return canonicalText.replace(/\./g, decimalMark);
+}
+
+function parseText(text: string, syntax: TokenizerOptions['syntax'], options: ReadOptions): Expr {
+  const { decimalMark = '.', integerStyle = 'fraction' } = options;
+  const tokens = tokenizeText(prepareText(text), { syntax, decimalMark, integerStyle });
+  if (tokens.length === 0) throw new ReadError({ message: createMessage('reader.empty') });
+  return parseTokens(tokens);
+}
+
+/** Enforces the length limit, and drops the punctuation that ends a pasted exercise. */
+function prepareText(text: string): string {
+  if (text.length > MAX_TEXT_LENGTH) {
+    throw new ReadError({ message: createMessage('reader.tooLong', { limit: MAX_TEXT_LENGTH }) });
+  }
+  return normalizeCharacters(text).replace(/([^ .,;]) *[.,;] *$/, '$1');
+}

@@ -1,0 +1,153 @@
+import { createNegation, createSymbol } from '../expression/builders';
+import type { Expr } from '../expression/types';
+import type { NumberStyle } from '../number/value';
+import { createFractionLiteral, createLiteral, createScientificLiteral } from './numberLiteral';
+import { NUMBER_SPELLING_SOURCE, readNumberSpelling, type DecimalMark } from './numberSpelling';
+import { createTokenError } from './readError';
+import type { TextRange, Token } from './token';
+
+export interface TokenizerOptions {
+  /** In an equation, letters are unknowns. In a number, 2e3 is 2000 and letters are errors. */
+  readonly syntax: 'number' | 'equation';
+  readonly decimalMark: DecimalMark;
+  readonly integerStyle: NumberStyle;
+}
+
+/** The text that a rule's pattern matched. */
+interface Lexeme {
+  readonly text: string;
+  readonly range: TextRange;
+  readonly match: RegExpExecArray;
+}
+
+interface Rule {
+  readonly pattern: RegExp;
+  /** Absent if the rule applies in both syntaxes. */
+  readonly syntax?: TokenizerOptions['syntax'];
+  readonly createTokens: (lexeme: Lexeme, options: TokenizerOptions) => Token[];
+}
+
+const CANONICAL_SIGNS: Readonly<Record<string, string | undefined>> = {
+  '**': '^',
+  ':': '÷',
+  '<=': '≤',
+  '=<': '≤',
+  '>=': '≥',
+  '=>': '≥',
+  '==': '=',
+  sqrt: '√',
+  cbrt: '∛',
+};
+
+/** The first rule that matches at an index wins. */
+const RULES: readonly Rule[] = [
+  { pattern: / +/y, createTokens: () => [] },
+  { pattern: /\*\*|[-+*/÷:^()[\]{}√∛]|sqrt|cbrt/iy, createTokens: createSignTokens },
+  { pattern: /[<>=]=|=[<>]|[=<>≤≥]/y, syntax: 'equation', createTokens: createSignTokens },
+  {
+    pattern: /(?![1-9]\d{0,2} \d{3}\/\d{1,2}(?!\d))(\d+) +(\d+) *\/ *(\d+)(?![\d.,])/y,
+    createTokens: createMixedNumberTokens,
+  },
+  { pattern: /(\d*) *([¼-¾⅐-⅞])/y, createTokens: createVulgarFractionTokens },
+  {
+    pattern: new RegExp(`(${NUMBER_SPELLING_SOURCE})e([-+]?\\d+)`, 'iy'),
+    syntax: 'number',
+    createTokens: createScientificTokens,
+  },
+  { pattern: new RegExp(NUMBER_SPELLING_SOURCE, 'y'), createTokens: createNumberTokens },
+  { pattern: /(⁻?)([⁰¹²³⁴-⁹]+)/y, createTokens: createSuperscriptTokens },
+  { pattern: /pi|π/iy, createTokens: (lexeme) => [createOperandToken(lexeme, createSymbol('pi'))] },
+  {
+    pattern: /(?:arc)?(?:sin|sen|cos|tan|cot|ctg|tg)|log|ln|exp|abs/iy,
+    createTokens: rejectFunction,
+  },
+  { pattern: /[a-zα-ω]/iy, syntax: 'equation', createTokens: createLetterTokens },
+];
+
+/** Splits text from `normalizeCharacters` into tokens. Throws ReadError where no rule matches. */
+export function tokenizeText(text: string, options: TokenizerOptions): Token[] {
+  const tokens: Token[] = [];
+  let index = 0;
+  while (index < text.length) {
+    const [rule, lexeme] = matchRule(text, index, options);
+    const previous = tokens[tokens.length - 1];
+    if (previous?.kind === 'operand') validateAdjacentOperands(previous, lexeme);
+    tokens.push(...rule.createTokens(lexeme, options));
+    index = lexeme.range.end;
+  }
+  return tokens;
+}
+
+function matchRule(text: string, start: number, { syntax }: TokenizerOptions): [Rule, Lexeme] {
+  for (const rule of RULES) {
+    if (rule.syntax !== undefined && rule.syntax !== syntax) continue;
+    rule.pattern.lastIndex = start;
+    const match = rule.pattern.exec(text);
+    if (match)
+      return [rule, { text: match[0], range: { start, end: rule.pattern.lastIndex }, match }];
+  }
+  const remainder = text.slice(start);
+  const word = /^[a-z]+/i.exec(remainder)?.[0];
+  const unknown = word ?? [...remainder][0];
+  const lexeme = { text: unknown, range: { start, end: start + unknown.length } };
+  if (unknown === '|') throw createTokenError('reader.absoluteValue', lexeme);
+  throw createTokenError(word ? 'reader.lettersInNumber' : 'reader.unknownCharacter', lexeme);
+}
+
+/** "9 9" and "x2" are not read as products: the first may be 99, and the second x². */
+function validateAdjacentOperands(previous: Token, lexeme: Lexeme): void {
+  if (!/^[\d.,]/.test(lexeme.text)) return;
+  const isAfterPi = /^(pi|π)$/i.test(previous.text);
+  if (!isAfterPi) throw createTokenError('reader.missingOperator', lexeme);
+}
+
+function createOperandToken({ text, range }: Lexeme, expr: Expr): Token {
+  return { kind: 'operand', expr, text, range };
+}
+
+function createSignTokens({ text, range }: Lexeme): Token[] {
+  return [{ kind: 'sign', sign: CANONICAL_SIGNS[text.toLowerCase()] ?? text, text, range }];
+}
+
+function createNumberTokens(lexeme: Lexeme, options: TokenizerOptions): Token[] {
+  const literal = readNumberSpelling(lexeme.match.input, lexeme.range, options.decimalMark);
+  return [createOperandToken(lexeme, createLiteral(literal, options.integerStyle))];
+}
+
+function createScientificTokens(lexeme: Lexeme, options: TokenizerOptions): Token[] {
+  const [, spelling, exponent] = lexeme.match;
+  const range = { start: lexeme.range.start, end: lexeme.range.start + spelling.length };
+  const significand = readNumberSpelling(lexeme.match.input, range, options.decimalMark);
+  return [createOperandToken(lexeme, createScientificLiteral(significand, exponent))];
+}
+
+function createMixedNumberTokens(lexeme: Lexeme): Token[] {
+  const [, whole, numerator, denominator] = lexeme.match;
+  return [createOperandToken(lexeme, createFractionLiteral(whole, numerator, denominator))];
+}
+
+function createVulgarFractionTokens(lexeme: Lexeme): Token[] {
+  const [, whole, character] = lexeme.match;
+  const [numerator, denominator] = character.normalize('NFKC').split('⁄');
+  return [createOperandToken(lexeme, createFractionLiteral(whole, numerator, denominator))];
+}
+
+function createSuperscriptTokens(lexeme: Lexeme, options: TokenizerOptions): Token[] {
+  const [, minus, digits] = lexeme.match;
+  const magnitude = createLiteral(digits.normalize('NFKC'), options.integerStyle);
+  return [
+    { kind: 'sign', sign: '^', text: lexeme.text, range: lexeme.range },
+    createOperandToken(lexeme, minus ? createNegation(magnitude) : magnitude),
+  ];
+}
+
+/** X and x are the same unknown, spelled as it first appears outside a keyword. */
+function createLetterTokens(lexeme: Lexeme): Token[] {
+  const letters = lexeme.match.input.slice(0, lexeme.range.end).replace(/sqrt|cbrt|pi/gi, '');
+  const firstIndex = letters.toUpperCase().indexOf(lexeme.text.toUpperCase());
+  return [createOperandToken(lexeme, createSymbol(letters[firstIndex]))];
+}
+
+function rejectFunction(lexeme: Lexeme): never {
+  throw createTokenError('reader.unsupportedFunction', lexeme);
+}
