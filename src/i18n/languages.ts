@@ -1,0 +1,26 @@
+import type { DecimalMark } from '@/services/math/reader/numberSpelling';
+import { en } from './en';
+
+export const LANGUAGE_CODES = ['en'] as const;
+
+export type LanguageCode = (typeof LANGUAGE_CODES)[number];
+
+export interface Language {
+  /** The language's name in itself. */
+  readonly name: string;
+  readonly decimalMark: DecimalMark;
+  /** A function, so that with inline requires only the language in use is evaluated. */
+  readonly loadSentences: () => Readonly<Record<string, string>>;
+}
+
+export const LANGUAGES: Readonly<Record<LanguageCode, Language>> = {
+  en: { name: 'English', decimalMark: '.', loadSentences: () => en },
+};
+
+/** The first of the system's preferred languages that the app has, or English. */
+export function selectLanguage(preferredCodes: readonly (string | null)[]): LanguageCode {
+  const supportedCodes = preferredCodes.flatMap((preferred) =>
+    LANGUAGE_CODES.filter((code) => code === preferred)
+  );
+  return supportedCodes[0] ?? 'en';
+}

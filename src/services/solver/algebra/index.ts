@@ -1,0 +1,3 @@
+import type { Solver } from '../core';
+
+export const ALGEBRA_SOLVERS: readonly Solver[] = [];

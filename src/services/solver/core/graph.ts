@@ -1,0 +1,147 @@
+import { MathError, type Expr } from '@/services/math';
+
+/** A walk-through hides what is `found` or a `construction`. A construction is dashed. */
+export type GraphRole = 'given' | 'found' | 'construction';
+
+type GraphShape =
+  | { readonly type: 'point'; readonly params: readonly [x: number, y: number] }
+  /** Ax + By + C = 0. */
+  | { readonly type: 'line'; readonly params: readonly [a: number, b: number, c: number] }
+  /** y = ax² + bx + c. */
+  | { readonly type: 'parabola'; readonly params: readonly [a: number, b: number, c: number] }
+  | { readonly type: 'circle'; readonly params: readonly [x: number, y: number, radius: number] }
+  | {
+      readonly type: 'segment' | 'arrow';
+      readonly params: readonly [x1: number, y1: number, x2: number, y2: number];
+    }
+  /** An arc at the vertex (x, y), counterclockwise and in degrees. A sweep of 90 is a square mark. */
+  | {
+      readonly type: 'angle';
+      readonly params: readonly [x: number, y: number, start: number, sweep: number];
+    }
+  /** A part of the x-axis. A null end is infinite, and a closed end is flagged with 1. */
+  | {
+      readonly type: 'interval';
+      readonly params: readonly [
+        low: number | null,
+        high: number | null,
+        isLowClosed: number,
+        isHighClosed: number,
+      ];
+    };
+
+export type GraphObject = GraphShape & {
+  readonly role: GraphRole;
+  /** A short name, such as A or k. */
+  readonly name?: Expr;
+  /** The coordinates of a point, the size of an angle, or the equation of a curve. */
+  readonly caption?: Expr;
+};
+
+export type Domain = readonly [min: number, max: number];
+
+/** `equal` keeps angles and circles true, `free` scales each axis, `numberLine` has no y-axis. */
+export type GraphAxes = 'equal' | 'free' | 'numberLine';
+
+export interface GraphSpec {
+  readonly objects: readonly GraphObject[];
+  readonly axes: GraphAxes;
+  readonly xDomain: Domain;
+  readonly yDomain: Domain;
+}
+
+type Position = readonly [x: number, y: number];
+
+const MARGIN_RATIO = 0.2;
+
+/** Keeps the ends of a domain distinct as doubles, far from the origin. */
+const MIN_RELATIVE_SPAN = 1e-9;
+
+/** Frames `objects` so that each is in view. Throws MathError if a coordinate is not finite. */
+export function createGraph(objects: readonly GraphObject[], axes: GraphAxes = 'equal'): GraphSpec {
+  const boundedPositions = objects.flatMap(getBoundingPositions);
+  const anchor = boundedPositions[0] ?? [0, 0];
+  const positions = [
+    anchor,
+    ...boundedPositions,
+    ...objects.flatMap((object) => getNearestPositions(object, anchor)),
+  ];
+  const xValues = positions.map(([x]) => x);
+  const yValues = positions.map(([, y]) => y);
+  const xDomain = createDomain(xValues, getSpan(yValues));
+  const yDomain = createDomain(yValues, getSpan(xValues));
+  const numbers = [
+    getSpan(xDomain),
+    getSpan(yDomain),
+    ...objects.flatMap((object) => object.params),
+  ];
+  if (!numbers.every((number) => number === null || Number.isFinite(number)))
+    throw new MathError('overflow');
+  return { objects, axes, xDomain, yDomain };
+}
+
+function getBoundingPositions({ type, params }: GraphObject): Position[] {
+  switch (type) {
+    case 'point':
+    case 'angle':
+      return [[params[0], params[1]]];
+    case 'segment':
+    case 'arrow':
+      return [
+        [params[0], params[1]],
+        [params[2], params[3]],
+      ];
+    case 'circle': {
+      const [x, y, radius] = params;
+      return [
+        [x - radius, y - radius],
+        [x + radius, y + radius],
+      ];
+    }
+    case 'parabola':
+      return getParabolaPositions(...params);
+    case 'interval':
+      return [params[0], params[1]].filter((end) => end !== null).map((end) => [end, 0]);
+    case 'line':
+      return [];
+  }
+}
+
+/** The vertex, the x-axis, and enough of both arms to show the shape. */
+function getParabolaPositions(a: number, b: number, c: number): Position[] {
+  const vertexX = -b / (2 * a);
+  const vertexY = c + (b * vertexX) / 2;
+  const touchesAxis = Math.abs(vertexY) <= Math.abs(c) * MIN_RELATIVE_SPAN;
+  const halfWidth =
+    1.6 * (touchesAxis ? Math.min(1, Math.abs(vertexX) || 1) : Math.sqrt(Math.abs(vertexY / a)));
+  const armY = vertexY + a * halfWidth * halfWidth;
+  return [
+    [vertexX, vertexY],
+    [vertexX, 0],
+    [vertexX - halfWidth, armY],
+    [vertexX + halfWidth, armY],
+  ];
+}
+
+/** The point of a line that is nearest to `anchor`, which brings the line into view. */
+function getNearestPositions({ type, params }: GraphObject, [x, y]: Position): Position[] {
+  if (type !== 'line') return [];
+  const norm = Math.hypot(params[0], params[1]);
+  const [a, b, c] = params.map((coefficient) => coefficient / norm);
+  const distance = a * x + b * y + c;
+  return [[x - a * distance, y - b * distance]];
+}
+
+function getSpan(values: readonly number[]): number {
+  return Math.max(...values) - Math.min(...values);
+}
+
+/** Where all `values` are equal, the margin comes from `otherSpan` or from their magnitude. */
+function createDomain(values: readonly number[], otherSpan: number): Domain {
+  const min = Math.min(...values);
+  const max = Math.max(...values);
+  const magnitude = Math.max(Math.abs(min), Math.abs(max));
+  const span = max - min || otherSpan || magnitude / MARGIN_RATIO || 1 / MARGIN_RATIO;
+  const margin = Math.max(span * MARGIN_RATIO, magnitude * MIN_RELATIVE_SPAN);
+  return [min - margin, max + margin];
+}

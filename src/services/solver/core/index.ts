@@ -1,0 +1,7 @@
+export * from './answers';
+export * from './graph';
+export * from './inputError';
+export * from './problem';
+export type * from './solutionTypes';
+export type * from './solverTypes';
+export * from './steps';

@@ -1,0 +1,3 @@
+import type { Solver } from '../core';
+
+export const GEOMETRY_SOLVERS: readonly Solver[] = [];
