@@ -1,0 +1,18 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { useSettings } from '@/hooks/useSettings';
+import { ColorSchemeContext } from '@/theme';
+
+export function AppearanceProvider({ children }: { children: ReactNode }): ReactNode {
+  const { theme } = useSettings();
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = theme === 'system' ? systemScheme : theme;
+  return (
+    <ColorSchemeContext value={scheme}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <PaperProvider>{children}</PaperProvider>
+    </ColorSchemeContext>
+  );
+}

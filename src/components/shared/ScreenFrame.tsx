@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStylesHook, SIZE, SPACING } from '@/theme';
+import { IconButton } from './IconButton';
+import { ThemedText } from './ThemedText';
+
+interface ScreenFrameProps {
+  title: string;
+  /** A `tab` has a large title. A `stack` screen has a back button. */
+  variant: 'tab' | 'stack';
+  /** Buttons at the end of the header. */
+  actions?: ReactNode;
+  maxWidth?: number;
+  children?: ReactNode;
+}
+
+/** The header and the centered column of a screen. The content handles the bottom inset. */
+export function ScreenFrame({
+  title,
+  variant,
+  actions,
+  maxWidth = SIZE.readableWidth,
+  children,
+}: ScreenFrameProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isTab = variant === 'tab';
+  return (
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      <View style={[styles.column, { maxWidth }]}>
+        <View style={[styles.header, isTab && styles.tabHeader]}>
+          {!isTab && (
+            <IconButton
+              icon={ArrowLeft}
+              accessibilityLabel={t('common.back')}
+              onPress={() => navigation.goBack()}
+            />
+          )}
+          <ThemedText
+            role="heading"
+            size={isTab ? 'xxl' : 'lg'}
+            weight={isTab ? 'bold' : 'semiBold'}
+            style={styles.title}
+          >
+            {title}
+          </ThemedText>
+          {actions}
+        </View>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  screen: { flex: 1, alignItems: 'center', backgroundColor: palette.background },
+  column: { flex: 1, width: '100%' },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, padding: SPACING.xs },
+  tabHeader: { paddingHorizontal: SPACING.md, paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
+  title: { flex: 1 },
+}));
