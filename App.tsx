@@ -8,6 +8,8 @@ import { useEffect, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppearanceProvider } from '@/components/providers/AppearanceProvider';
 import { LanguageProvider } from '@/components/providers/LanguageProvider';
+import { ReducedMotionProvider } from '@/components/providers/ReducedMotionProvider';
+import { ToastProvider } from '@/components/providers/ToastProvider';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Storage } from '@/services/storage/storage';
 import { StoreProvider } from '@/store/StoreProvider';
@@ -28,7 +30,11 @@ export default function App({ storage }: { storage: Storage }): ReactNode {
     <StoreProvider storage={storage}>
       <SafeAreaProvider>
         <LanguageProvider>
-          <AppearanceProvider>{isReady && <RootNavigator />}</AppearanceProvider>
+          <AppearanceProvider>
+            <ReducedMotionProvider>
+              <ToastProvider>{isReady && <RootNavigator />}</ToastProvider>
+            </ReducedMotionProvider>
+          </AppearanceProvider>
         </LanguageProvider>
       </SafeAreaProvider>
     </StoreProvider>

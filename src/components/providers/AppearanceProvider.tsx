@@ -1,18 +1,20 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useSettings } from '@/hooks/useSettings';
 import { ColorSchemeContext } from '@/theme';
+import { createPaperTheme } from '@/theme/paperTheme';
 
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactNode {
   const { theme } = useSettings();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
+  const paperTheme = useMemo(() => createPaperTheme(scheme), [scheme]);
   return (
     <ColorSchemeContext value={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <PaperProvider>{children}</PaperProvider>
+      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
     </ColorSchemeContext>
   );
 }

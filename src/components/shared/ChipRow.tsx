@@ -1,0 +1,89 @@
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import { View, type LayoutRectangle, type ScrollView } from 'react-native';
+import { Chip } from 'react-native-paper';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { createStylesHook, RADIUS } from '@/theme';
+import { ChipScroller } from './ChipScroller';
+import type { ChoiceProps } from './choiceTypes';
+import { TouchTarget } from './TouchTarget';
+
+/** A single choice among chips, which scrolls horizontally and keeps the selected one in view. */
+export function ChipRow<Id extends string>({
+  accessibilityLabel,
+  options,
+  selectedId,
+  onSelect,
+  style,
+}: ChoiceProps<Id>): ReactNode {
+  const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
+  const scrollRef = useRef<ScrollView>(null);
+  const [rowWidth, setRowWidth] = useState(0);
+  const [chipCenters, setChipCenters] = useState<Partial<Record<Id, number>>>({});
+  const selectedCenter = selectedId === null ? undefined : chipCenters[selectedId];
+
+  useEffect(() => {
+    if (selectedCenter === undefined || rowWidth === 0) return;
+    const x = Math.max(selectedCenter - rowWidth / 2, 0);
+    scrollRef.current?.scrollTo({ x, animated: !isMotionReduced });
+  }, [selectedCenter, rowWidth, isMotionReduced]);
+
+  function recordChipCenter(id: Id, { x, width }: LayoutRectangle): void {
+    setChipCenters((centers) => ({ ...centers, [id]: x + width / 2 }));
+  }
+
+  return (
+    <ChipScroller
+      ref={scrollRef}
+      role="radiogroup"
+      accessibilityLabel={accessibilityLabel}
+      onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}
+      style={style}
+    >
+      {options.map((option) => (
+        <TouchTarget
+          key={option.id}
+          role="radio"
+          aria-label={option.accessibilityLabel ?? option.label}
+          aria-checked={option.id === selectedId}
+          onPress={() => onSelect(option.id)}
+          onLayout={(event) => recordChipCenter(option.id, event.nativeEvent.layout)}
+          style={styles.target}
+        >
+          <StaticChip label={option.label} isSelected={option.id === selectedId} />
+        </TouchTarget>
+      ))}
+    </ChipScroller>
+  );
+}
+
+/** Paper's Chip cannot expose a checked state, so its parent handles the role and the presses. */
+const StaticChip = memo(function StaticChip({
+  label,
+  isSelected,
+}: {
+  label: string;
+  isSelected: boolean;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.inert}>
+      <Chip
+        accessibilityRole="none"
+        style={[styles.chip, isSelected && styles.selectedChip]}
+        textStyle={[styles.label, isSelected && styles.selectedLabel]}
+      >
+        {label}
+      </Chip>
+    </View>
+  );
+});
+
+const useStyles = createStylesHook((palette) => ({
+  target: { borderRadius: RADIUS.md, outlineOffset: -2 },
+  inert: { pointerEvents: 'none' },
+  chip: { borderRadius: RADIUS.md, borderWidth: 0 },
+  selectedChip: { backgroundColor: palette.primary },
+  label: { marginVertical: 10 },
+  selectedLabel: { color: palette.onPrimary },
+}));

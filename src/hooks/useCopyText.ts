@@ -1,0 +1,17 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToast } from './useToast';
+
+/** Returns a function that writes `text` to the clipboard and reports the outcome in a toast. */
+export function useCopyText(): (text: string) => Promise<void> {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  return useCallback(
+    async (text) => {
+      const isCopied = await setStringAsync(text).catch(() => false);
+      showToast({ text: isCopied ? t('common.copied') : t('common.copyFailed') });
+    },
+    [showToast, t]
+  );
+}
