@@ -1,0 +1,94 @@
+import type { DecimalMark } from '@/services/math/reader/numberSpelling';
+import { createCharacterKey, KEYS, type Key, type KeypadPage } from './keyTable';
+
+/** `angle` is `number` with a degree sign. `answer` adds the signs of sets and intervals. */
+export type KeypadLayout = 'number' | 'angle' | 'equation' | 'answer';
+
+type KeyName = keyof typeof KEYS;
+
+type CharactersOf<Text> = Text extends `${infer First}${infer Rest}`
+  ? First | CharactersOf<Rest>
+  : never;
+
+type Character = CharactersOf<'0123456789abcdefghijklmnopqrstuvwxyz'>;
+
+/** `decimal` stands for the decimal mark of the language. The main key ends the last row. */
+type Grid = readonly (readonly (KeyName | Character | 'decimal')[])[];
+
+const DIGIT_GRIDS: Readonly<Record<KeypadLayout, Grid>> = {
+  number: [
+    ['power', 'powerOfTen', 'mixedNumber', 'left', 'right', 'close'],
+    ['7', '8', '9', 'divide', 'cubeRoot', 'backspace'],
+    ['4', '5', '6', 'times', 'root', 'pi'],
+    ['1', '2', '3', 'plus', 'openRound', 'closeRound'],
+    ['minus', '0', 'decimal', 'next'],
+  ],
+  angle: [
+    ['power', 'powerOfTen', 'mixedNumber', 'left', 'right', 'close'],
+    ['7', '8', '9', 'divide', 'degree', 'backspace'],
+    ['4', '5', '6', 'times', 'root', 'pi'],
+    ['1', '2', '3', 'plus', 'openRound', 'closeRound'],
+    ['minus', '0', 'decimal', 'next'],
+  ],
+  equation: [
+    ['letters', 'symbols', 'y', 'left', 'right', 'close'],
+    ['7', '8', '9', 'divide', 'x', 'backspace'],
+    ['4', '5', '6', 'times', 'square', 'equals'],
+    ['1', '2', '3', 'plus', 'openRound', 'closeRound'],
+    ['minus', '0', 'decimal', 'next'],
+  ],
+  answer: [
+    ['symbols', 'x', 'y', 'left', 'right', 'close'],
+    ['7', '8', '9', 'divide', 'separator', 'backspace'],
+    ['4', '5', '6', 'times', 'root', 'equals'],
+    ['1', '2', '3', 'plus', 'openRound', 'closeRound'],
+    ['minus', '0', 'decimal', 'next'],
+  ],
+};
+
+const EQUATION_SYMBOL_GRID: Grid = [
+  ['letters', 'digits', 'y', 'left', 'right', 'close'],
+  ['less', 'greater', 'atMost', 'atLeast', 'backspace'],
+  ['openSquare', 'closeSquare', 'openCurly', 'closeCurly', 'equals'],
+  ['root', 'cubeRoot', 'pi', 'power', 'powerOfTen'],
+  ['mixedNumber', 'next'],
+];
+
+const ANSWER_SYMBOL_GRID: Grid = [
+  ['digits', 'letters', 'y', 'left', 'right', 'close'],
+  ['less', 'greater', 'atMost', 'atLeast', 'emptySet', 'backspace'],
+  ['openSquare', 'closeSquare', 'openCurly', 'closeCurly', 'infinity', 'union'],
+  ['plusMinus', 'pi', 'square', 'power', 'cubeRoot', 'powerOfTen'],
+  ['mixedNumber', 'next'],
+];
+
+const LETTER_GRID: Grid = [
+  ['digits', 'a', 'b', 'c', 'd', 'e'],
+  ['f', 'g', 'h', 'i', 'j', 'k'],
+  ['l', 'm', 'n', 'o', 'p', 'q'],
+  ['r', 's', 't', 'u', 'v', 'w'],
+  ['x', 'y', 'z'],
+];
+
+export function getKeyRows(
+  layout: KeypadLayout,
+  page: KeypadPage,
+  decimalMark: DecimalMark
+): Key[][] {
+  return getGrid(layout, page).map((row) => row.map((name) => getKey(name, decimalMark)));
+}
+
+function getGrid(layout: KeypadLayout, page: KeypadPage): Grid {
+  if (page === 'digits') return DIGIT_GRIDS[layout];
+  if (page === 'letters') return LETTER_GRID;
+  return layout === 'answer' ? ANSWER_SYMBOL_GRID : EQUATION_SYMBOL_GRID;
+}
+
+function getKey(name: Grid[number][number], decimalMark: DecimalMark): Key {
+  if (name === 'decimal') return decimalMark === ',' ? KEYS.decimalComma : KEYS.decimalPoint;
+  return isCharacter(name) ? createCharacterKey(name) : KEYS[name];
+}
+
+function isCharacter(name: KeyName | Character): name is Character {
+  return name.length === 1;
+}

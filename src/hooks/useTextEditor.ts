@@ -1,0 +1,70 @@
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import type { TextInputProps } from 'react-native';
+import {
+  applyEditCommand,
+  createCaretState,
+  type EditCommand,
+  type EditorState,
+} from '@/services/input/textEditing';
+
+interface TextEditor {
+  readonly inputProps: Pick<
+    TextInputProps,
+    'value' | 'selection' | 'onChangeText' | 'onSelectionChange'
+  >;
+  /** Its identity never changes. */
+  readonly commands: {
+    readonly applyCommand: (command: EditCommand) => void;
+    readonly selectAll: () => void;
+  };
+}
+
+/**
+ * Lets the keypad edit a controlled text input at its caret. The `selection` prop is set only from
+ * a command until the next native event, because a permanently controlled selection makes the
+ * caret jump on Android.
+ */
+export function useTextEditor(value: string, onChangeText: (text: string) => void): TextEditor {
+  const stateRef = useRef(createCaretState(value));
+  const onChangeTextRef = useRef(onChangeText);
+  const [commandResult, setCommandResult] = useState<EditorState | null>(null);
+
+  useLayoutEffect(() => {
+    onChangeTextRef.current = onChangeText;
+    if (stateRef.current.text !== value) stateRef.current = createCaretState(value);
+  });
+
+  const commands = useMemo<TextEditor['commands']>(
+    () => ({
+      applyCommand: (command) => {
+        const previousText = stateRef.current.text;
+        stateRef.current = applyEditCommand(stateRef.current, command);
+        setCommandResult(stateRef.current);
+        if (stateRef.current.text !== previousText) onChangeTextRef.current(stateRef.current.text);
+      },
+      selectAll: () => {
+        const { text } = stateRef.current;
+        stateRef.current = { text, selection: { start: 0, end: text.length } };
+        setCommandResult(stateRef.current);
+      },
+    }),
+    []
+  );
+
+  return {
+    commands,
+    inputProps: {
+      value,
+      selection: commandResult?.text === value ? commandResult.selection : undefined,
+      onChangeText: (text) => {
+        stateRef.current = { ...stateRef.current, text };
+        setCommandResult(null);
+        onChangeText(text);
+      },
+      onSelectionChange: ({ nativeEvent: { selection } }) => {
+        stateRef.current = { ...stateRef.current, selection };
+        setCommandResult(null);
+      },
+    },
+  };
+}
