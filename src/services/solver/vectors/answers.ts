@@ -1,0 +1,117 @@
+import { createMessage, formula, type AngleUnit, type MessageKey } from '@/services/math';
+import {
+  createStep,
+  createUndefinedAnswer,
+  type Answer,
+  type AnswerHeading,
+  type Derivation,
+  type GraphObject,
+} from '../core';
+import { deriveAngleBetween, deriveDirection, type VectorPair } from './angles';
+import { createSquaredLength, deriveDifference, deriveMultiple, deriveSum } from './arithmetic';
+import { deriveCrossProduct } from './crossProduct';
+import {
+  labelAngleMark,
+  ORIGIN,
+  plotAngleMark,
+  plotArrow,
+  plotDirectionMark,
+  plotSegment,
+  plotVector,
+} from './plot';
+import { deriveQuantity, type Quantity } from './quantity';
+import { deriveTuple, isZeroVector, nameVector, stateTuple, type Tuple } from './tuple';
+import { createHeading, prependSteps, presentAngle, presentTuple } from './working';
+
+/** An answer with its steps, and what it adds to the graph if the problem is in 2D. */
+export interface PlottedAnswer extends Derivation<Answer> {
+  readonly objects?: readonly GraphObject[];
+}
+
+export function answerUnitVector(vector: Tuple, length: Derivation<Quantity>): PlottedAnswer {
+  const heading = createHeading('unit', 'vectors.label.unitVector');
+  if (isZeroVector(vector)) return answerUndefined(heading, 'vectors.step.noUnitVector', vector);
+  const unitVector = deriveTuple(
+    createMessage('vectors.step.unitVector'),
+    nameVector('e'),
+    vector.components.map((component) => formula`${component} / ${length.result}`)
+  );
+  return {
+    ...presentTuple(heading, prependSteps([length], unitVector)),
+    objects: [{ ...plotVector(unitVector.result, 'found'), caption: undefined }],
+  };
+}
+
+export function answerDirection(vector: Tuple, angleUnit: AngleUnit): PlottedAnswer {
+  const heading = createHeading('direction', 'vectors.label.direction');
+  if (isZeroVector(vector)) return answerUndefined(heading, 'vectors.step.noDirection', vector);
+  const direction = deriveDirection(vector, angleUnit);
+  const objects = [labelAngleMark(plotDirectionMark(vector.values), direction.result, angleUnit)];
+  return { ...presentAngle(heading, direction, angleUnit), objects };
+}
+
+export function answerSum(first: Tuple, second: Tuple, heading: AnswerHeading): PlottedAnswer {
+  const sum = deriveSum(first, second);
+  const objects = [plotArrow(first, sum.result, 'construction'), plotVector(sum.result, 'found')];
+  return { ...presentTuple(heading, sum), objects };
+}
+
+export function answerDifference(first: Tuple, second: Tuple): PlottedAnswer {
+  const difference = deriveDifference(first, second);
+  const opposite = plotArrow(first, difference.result, 'construction');
+  return {
+    ...presentTuple(createHeading('difference', 'vectors.label.difference'), difference),
+    objects: [
+      { ...opposite, name: formula`-${second.symbol}` },
+      plotVector(difference.result, 'found'),
+    ],
+  };
+}
+
+export function answerAngle(pair: VectorPair, angleUnit: AngleUnit): PlottedAnswer {
+  const heading = createHeading('angle', 'vectors.label.angle');
+  const zeroVector = [pair.first, pair.second].find(isZeroVector);
+  if (zeroVector) return answerUndefined(heading, 'vectors.step.noAngle', zeroVector);
+  const angle = deriveAngleBetween(pair, angleUnit);
+  const mark = plotAngleMark(ORIGIN, pair.first.values, pair.second.values);
+  const objects = [labelAngleMark(mark, angle.result, angleUnit)];
+  return { ...presentAngle(heading, angle, angleUnit), objects };
+}
+
+/** The projection of the first vector on the second. */
+export function answerProjection({ first, second, dotProduct }: VectorPair): PlottedAnswer {
+  const params = { first: first.symbol, second: second.symbol };
+  const heading = createHeading('projection', 'vectors.label.projection');
+  if (isZeroVector(second)) return answerUndefined(heading, 'vectors.step.noProjection', second);
+  const dot = dotProduct.result;
+  const factor = deriveQuantity(
+    createMessage('vectors.step.projectionFactor', params),
+    formula`c = ${dot} / abs(${second.symbol})^2 = ${dot} / ${createSquaredLength(second)}`
+  );
+  const explanation = createMessage('vectors.step.projection', params);
+  const projection = deriveMultiple(explanation, nameVector('p'), factor.result, second);
+  return {
+    ...presentTuple(heading, prependSteps([dotProduct, factor], projection)),
+    objects: [
+      plotSegment(first, projection.result, 'construction'),
+      plotVector(projection.result, 'found'),
+    ],
+  };
+}
+
+export function answerCrossProduct(first: Tuple, second: Tuple): PlottedAnswer {
+  const heading = createHeading('cross', 'solver.cross-product');
+  return presentTuple(heading, deriveCrossProduct(first, second));
+}
+
+/** An answer that does not exist because `zeroVector` has no direction. */
+function answerUndefined(
+  heading: AnswerHeading,
+  explanationKey: MessageKey,
+  zeroVector: Tuple
+): PlottedAnswer {
+  return {
+    result: createUndefinedAnswer(heading, createMessage('vectors.answer.noDirection')),
+    steps: [createStep(createMessage(explanationKey), stateTuple(zeroVector))],
+  };
+}
