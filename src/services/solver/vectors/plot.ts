@@ -2,6 +2,7 @@ import {
   compute,
   createAngle,
   createList,
+  createNumber,
   getSign,
   ZERO,
   type AngleUnit,
@@ -27,8 +28,15 @@ export function plotPoint({ symbol, style, values }: Tuple, role: GraphRole): Gr
   return { type: 'point', params: [x.double, y.double], role, name: symbol, caption };
 }
 
-export function plotSegment(start: Tuple, end: Tuple, role: GraphRole, name?: Expr): GraphObject {
-  return { type: 'segment', params: getEndpointParams(start.values, end.values), role, name };
+export function plotSegment(
+  start: Tuple,
+  end: Tuple,
+  role: GraphRole,
+  length?: Quantity
+): GraphObject {
+  const params = getEndpointParams(start.values, end.values);
+  const caption = length && createNumber(length.value);
+  return { type: 'segment', params, role, name: length, caption };
 }
 
 export function plotArrow(start: Tuple, end: Tuple, role: GraphRole, vector?: Tuple): GraphObject {
