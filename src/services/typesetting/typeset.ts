@@ -1,0 +1,28 @@
+import type { Expr } from '@/services/math';
+import { convertToNotation } from '@/services/math/printing/convertToNotation';
+import type { PrintOptions } from '@/services/math/printing/notation';
+import type { Extent } from './box';
+import { layoutParagraph, type Alignment } from './layout';
+import { paintBox, type TypesetFormula } from './painting';
+import { createStyle } from './style';
+
+export interface TypesetLabel extends Extent {
+  readonly path: string;
+}
+
+/** A displayed formula, wrapped at `maxWidth` font units. Only what cannot break is wider. */
+export function typesetFormula(
+  expr: Expr,
+  options: PrintOptions,
+  maxWidth: number = Infinity,
+  align: Alignment = 'left'
+): TypesetFormula {
+  const notation = convertToNotation(expr, options);
+  return paintBox(layoutParagraph(notation, createStyle('display', maxWidth), align));
+}
+
+/** One line as a single path, for a label in a drawing. `expr` must contain no words. */
+export function typesetLabel(expr: Expr, options: PrintOptions): TypesetLabel {
+  const { path, tintedPath, width, ascent, descent } = typesetFormula(expr, options);
+  return { path: path + tintedPath, width, ascent, descent };
+}
