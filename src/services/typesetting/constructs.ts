@@ -19,7 +19,7 @@ const TEXT_FRACTION = { numeratorRise: 394, denominatorDrop: 345, clearance: 70 
 const FRACTION_MARGIN = 100;
 const FRACTION_BAR_OVERHANG = 70;
 
-const SUPERSCRIPT = { rise: 363, crampedRise: 289, maxDropFromTop: 386 };
+const SUPERSCRIPT = { rise: 363, crampedRise: 289, maxDropFromTop: 460 };
 const SUBSCRIPT = { drop: 150, stackedDrop: 247 };
 const MIN_SCRIPT_GAP = 160;
 const SPACE_AFTER_SCRIPT = 50;

@@ -21,17 +21,17 @@ interface Assembly {
 }
 
 const ASSEMBLIES: Readonly<Record<string, Assembly>> = {
-  '(': { pieces: '⎛⎝', stemX: 291, stemWidth: 111 },
-  ')': { pieces: '⎞⎠', stemX: 472, stemWidth: 111 },
-  '[': { pieces: '⎡⎣', stemX: 326, stemWidth: 69 },
-  ']': { pieces: '⎤⎦', stemX: 271, stemWidth: 69 },
+  '(': { pieces: '⎛⎝', stemX: 291, stemWidth: 126 },
+  ')': { pieces: '⎞⎠', stemX: 457, stemWidth: 126 },
+  '[': { pieces: '⎡⎣', stemX: 319, stemWidth: 84 },
+  ']': { pieces: '⎤⎦', stemX: 263, stemWidth: 84 },
   '{': { pieces: '⎧⎨⎩', stemX: 384, stemWidth: 120 },
   '}': { pieces: '⎫⎬⎭', stemX: 384, stemWidth: 120 },
   '√': { pieces: ' ⎷', stemX: 702, stemWidth: 40 },
 };
 
 /** A stem reaches this far into each piece, so that antialiasing leaves no seam. */
-const STEM_OVERLAP = 20;
+const STEM_OVERLAP = 40;
 
 /** A bracket covers this share of its body, and falls short of it by at most MAX_SHORTFALL. */
 const MIN_COVERAGE = 0.85;

@@ -30,7 +30,8 @@ type FenceNotation = Extract<Notation, { kind: 'fence' }>;
 const MAX_UNGROUPED_LENGTH = 16;
 
 /** The width that the brace of a system takes from its rows. */
-const BRACE_WIDTH = 900;
+const BRACE_WIDTH = 1050;
+const SPACE_AFTER_BRACE: Box = { width: 150, ascent: 0, descent: 0 };
 
 const SPECIAL_OPERATOR_ROLES: Readonly<Record<string, AtomRole | undefined>> = {
   '⇒': 'connective',
@@ -140,12 +141,14 @@ function layoutScripts({ kind, base, script }: ScriptNotation, style: MathStyle)
   return [...atoms.slice(0, -1), { ...last, box: attachScripts(last.box, scripts, style) }];
 }
 
-function layoutFence({ open, close, body }: FenceNotation, style: MathStyle): Atom[] {
+function layoutFence({ role, open, close, body }: FenceNotation, style: MathStyle): Atom[] {
   const atoms = layoutAtoms(body, { ...style, maxWidth: style.maxWidth - BRACE_WIDTH });
-  const extent = joinBoxes(atoms.map((atom) => atom.box));
+  const bodyBox = joinBoxes(atoms.map((atom) => atom.box));
+  const opening = layoutDelimiter(open, bodyBox, style.scale);
+  if (role === 'system') return [createAtom(joinBoxes([opening, SPACE_AFTER_BRACE, bodyBox]))];
   return [
-    createAtom(layoutDelimiter(open, extent, style.scale), 'open'),
+    createAtom(opening, 'open'),
     ...atoms.map((atom) => ({ ...atom, depth: atom.depth + 1 })),
-    ...(close ? [createAtom(layoutDelimiter(close, extent, style.scale), 'close')] : []),
+    createAtom(layoutDelimiter(close, bodyBox, style.scale), 'close'),
   ];
 }

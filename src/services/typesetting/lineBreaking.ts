@@ -61,8 +61,9 @@ export function breakLines(atoms: readonly SpacedAtom[], maxWidth: number): Line
   function getContinuationIndent(run: readonly SpacedAtom[], rank: number, indent: number): number {
     if (rank < BREAK_RANK.relation) return indent;
     const relationIndex = run.findIndex((atom) => atom.role === 'relation');
-    const offset = relationIndex < 0 ? 0 : measureOffset(run, relationIndex) + TERM_INDENT;
-    return Math.min(indent + offset, maxWidth * MAX_ALIGNMENT_SHARE + TERM_INDENT);
+    if (relationIndex < 0) return rank === BREAK_RANK.digits ? indent : indent + TERM_INDENT;
+    const relationX = indent + measureOffset(run, relationIndex);
+    return Math.min(relationX, maxWidth * MAX_ALIGNMENT_SHARE) + TERM_INDENT;
   }
 
   addRun(atoms, 0);

@@ -23,7 +23,7 @@ const TABLE_FORMATS = {
 } satisfies Record<string, TableFormat>;
 
 /** Gives every row the height of a bracket, whatever its cells hold. */
-const STRUT: PlacedBox = { box: { width: 0, ascent: 800, descent: 300 }, x: 0, y: 0 };
+const STRUT: PlacedBox = { box: { width: 0, ascent: 750, descent: 250 }, x: 0, y: 0 };
 
 /** Aligns the cells of `rows` in columns, and centers the table on the axis. */
 export function layoutTable(
