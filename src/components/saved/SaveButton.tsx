@@ -1,0 +1,70 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, TextInput, ViewStyle } from 'react-native';
+import { ActionButton } from '@/components/shared/ActionButton';
+import { ThemedDialog } from '@/components/shared/ThemedDialog';
+import { useSaveSolution } from '@/hooks/useSaveSolution';
+import { useTitleDraft } from '@/hooks/useTitleDraft';
+import type { SolveRequest } from '@/services/solver/core';
+import { TitleField } from './TitleField';
+
+interface SaveButtonProps {
+  request: SolveRequest;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Saves `request` under an optional title. Once it is saved, the button changes that title. */
+export function SaveButton({ request, style }: SaveButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const { savedRecord, saveWithTitle } = useSaveSolution(request);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  // The draft outlives the dialog, so a failed write or a stray tap outside loses no title.
+  const draft = useTitleDraft(null);
+  const inputRef = useRef<TextInput>(null);
+
+  function openDialog(): void {
+    if (savedRecord) draft.setText(savedRecord.title ?? '');
+    setIsDialogOpen(true);
+  }
+
+  function closeDialog(): void {
+    setIsDialogOpen(false);
+  }
+
+  function submitTitle(): void {
+    closeDialog();
+    void saveWithTitle(draft.title);
+  }
+
+  return (
+    <>
+      <ActionButton
+        icon={savedRecord ? BookmarkCheck : Bookmark}
+        label={savedRecord ? t('saved.saved') : t('saved.save')}
+        accessibilityLabel={savedRecord && t('saved.savedRename')}
+        onPress={openDialog}
+        style={style}
+      />
+      {isDialogOpen && (
+        <ThemedDialog
+          title={savedRecord ? t('saved.renameTitle') : t('saved.saveTitle')}
+          actions={[
+            { label: t('common.cancel'), onPress: closeDialog },
+            {
+              label: t('saved.save'),
+              variant: 'filled',
+              disabled: draft.isTooLong,
+              onPress: submitTitle,
+            },
+          ]}
+          onShow={() => inputRef.current?.focus()}
+          onDismiss={closeDialog}
+        >
+          <TitleField ref={inputRef} draft={draft} onSubmit={submitTitle} />
+        </ThemedDialog>
+      )}
+    </>
+  );
+}

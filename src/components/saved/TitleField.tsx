@@ -1,0 +1,56 @@
+import type { ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type TextInput as NativeTextInput } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { ThemedText } from '@/components/shared/ThemedText';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { MAX_TITLE_LENGTH, type TitleDraft } from '@/hooks/useTitleDraft';
+import { RADIUS, usePalette } from '@/theme';
+
+interface TitleFieldProps {
+  draft: TitleDraft;
+  /** Called on the keyboard's Done key, unless the title is too long. */
+  onSubmit: () => void;
+  autoFocus?: boolean;
+  ref?: Ref<NativeTextInput>;
+}
+
+export function TitleField({ draft, onSubmit, ...inputProps }: TitleFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const lengths = { length: draft.length, limit: MAX_TITLE_LENGTH };
+  const error = draft.isTooLong ? t('saved.titleTooLong', lengths) : null;
+  useAnnouncement(error);
+  return (
+    <>
+      <TextInput
+        {...inputProps}
+        mode="outlined"
+        label={t('saved.titleLabel')}
+        accessibilityLabel={t('saved.titleLabel')}
+        value={draft.text}
+        error={draft.isTooLong}
+        autoComplete="off"
+        returnKeyType="done"
+        onChangeText={draft.setText}
+        onSubmitEditing={draft.isTooLong ? undefined : onSubmit}
+        style={{ backgroundColor: palette.surface }}
+        outlineStyle={styles.outline}
+      />
+      {error === null ? (
+        <ThemedText size="xs" color="muted" style={styles.counter}>
+          {draft.length}/{MAX_TITLE_LENGTH}
+        </ThemedText>
+      ) : (
+        <ThemedText role="alert" aria-live="polite" size="xs" color="error">
+          {error}
+        </ThemedText>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: { borderRadius: RADIUS.md },
+  counter: { textAlign: 'right' },
+});
