@@ -1,0 +1,112 @@
+import {
+  compareValues,
+  createMessage,
+  createNumber,
+  MathError,
+  type Expr,
+  type Message,
+  type Value,
+} from '@/services/math';
+import type { PrintOptions } from '@/services/math/printing/notation';
+import { ReadError } from '@/services/math/reader/readError';
+import { getReadIssue, readNumber, type TypedNumber } from '@/services/math/reader/readText';
+import type { Answer, ScalarInput, Solution, Step } from '@/services/solver/core';
+import { createStep } from '@/services/solver/core/steps';
+import { convertValue } from './convertValue';
+import { equateToAmount, roundAmount, type RoundedAmount } from './roundedAmount';
+import { createScalingStep } from './scalingStep';
+import { createTemperatureStep, getAbsoluteZero } from './temperatureStep';
+import { createMeasure } from './unitSymbol';
+import { findUnit, listUnits, type Unit } from './unitTable';
+
+type NumberFormat = Pick<PrintOptions, 'decimals' | 'decimalMark'>;
+
+export interface Conversion {
+  readonly amount: TypedNumber;
+  readonly value: Value;
+  readonly result: RoundedAmount;
+  readonly step: Step;
+}
+
+export interface TableRow {
+  readonly unit: Unit;
+  /** Null if the amount overflows in this unit. */
+  readonly result: RoundedAmount | null;
+}
+
+const EMPTY_SOLUTION: Solution = {
+  status: 'ok',
+  message: null,
+  issues: [],
+  redirect: null,
+  statement: null,
+  steps: [],
+  branches: [],
+  graph: null,
+  notes: [],
+};
+
+/** Converts typed `text`. Throws ReadError or MathError; see `getReadIssue`. */
+export function convertText(text: string, from: Unit, to: Unit, format: NumberFormat): Conversion {
+  if (from.category !== to.category)
+    throwReadError(createMessage('units.error.differentCategories'));
+  const amount = readNumber(text, { decimalMark: format.decimalMark, integerStyle: 'auto' });
+  if (from.category === 'temperature' && compareValues(amount.value, getAbsoluteZero(from)) < 0) {
+    const limit = createMeasure(getAbsoluteZero(from), from);
+    throwReadError(createMessage('units.error.belowAbsoluteZero', { limit }));
+  }
+  const value = convertValue(amount.value, from, to);
+  const result = roundAmount(value, format.decimals);
+  return { amount, value, result, step: createWorking(amount, from, to, result) };
+}
+
+/** `convertText` in the shape of `solve`: it takes canonical input and unit ids, and never throws. */
+export function convertAmount(
+  input: ScalarInput,
+  fromId: string,
+  toId: string,
+  decimals: number
+): Solution {
+  try {
+    const [from, to] = [findUnit(fromId), findUnit(toId)];
+    if (!from || !to) throwReadError(createMessage('units.error.unknownUnit'));
+    const format = { decimals, decimalMark: '.' } as const;
+    const { amount, value, result, step } = convertText(String(input), from, to, format);
+    const statement = createMeasure(amount.expr, from);
+    const answer: Answer = {
+      key: 'value',
+      label: createMessage(`unit.${to.id}`),
+      data: { kind: 'number', value },
+      lines: [equateToAmount(statement, result, to)],
+    };
+    return { ...EMPTY_SOLUTION, statement, steps: [step], branches: [{ answers: [answer] }] };
+  } catch (error) {
+    const issue = getReadIssue(error);
+    return { ...EMPTY_SOLUTION, status: 'invalid', message: issue.message, issues: [issue] };
+  }
+}
+
+/** `amount` in every unit of the category of `from`. */
+export function convertToAllUnits(amount: Value, from: Unit, decimals: number): TableRow[] {
+  return listUnits(from.category).map((unit) => {
+    try {
+      return { unit, result: roundAmount(convertValue(amount, from, unit), decimals) };
+    } catch (error) {
+      if (error instanceof MathError) return { unit, result: null };
+      throw error;
+    }
+  });
+}
+
+function createWorking(amount: TypedNumber, from: Unit, to: Unit, result: RoundedAmount): Step {
+  if (from === to) return createStep(createMessage('units.step.sameUnit'));
+  const number = amount.expr.kind === 'number' ? amount.expr : createNumber(amount.value);
+  const substituted: Expr = { ...number, isSubstituted: true };
+  return from.category === 'temperature'
+    ? createTemperatureStep(substituted, from, to, result)
+    : createScalingStep(substituted, from, to, result);
+}
+
+function throwReadError(message: Message): never {
+  throw new ReadError({ message });
+}
