@@ -9,9 +9,11 @@ import { isSolverId } from '@/services/solver/catalog/sections';
 import type { Inputs, Solution } from '@/services/solver/core';
 import { printWorking } from '@/services/solver/solutionText';
 import { solve } from '@/services/solver/solve';
+import { convertAmount } from '@/services/units/convertAmount';
 import { createJsonReply } from './solve/jsonReply';
 
 const USAGE = `Usage: npm run solve -- <solver> [key=value | key=[x;y]]... [options]
+       npm run solve -- units value=100 from=celsius to=fahrenheit
        npm run -s solve -- --json < requests.jsonl
 Options: --mode --method --angle deg|rad --pi exact|3.14|22/7 --language --decimals
 Without inputs, the mode's example is solved.`;
@@ -43,6 +45,10 @@ const language = z.enum(LANGUAGE_CODES).parse(values.language);
 const printOptions = createPrintOptions(createI18n(language).t, language, Number(values.decimals));
 
 function runRequest({ solver, mode, method, inputs }: Request): Solution {
+  if (solver === 'units') {
+    const { value = '', from, to } = inputs;
+    return convertAmount(String(value), String(from), String(to), printOptions.decimals);
+  }
   const solution = solve(solver, mode ?? null, method ?? null, inputs, settings);
   if (solution.message?.key === 'solve.internalError')
     console.error(solution.message.params?.cause);

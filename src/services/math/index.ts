@@ -9,5 +9,6 @@ export * from './number/arithmetic';
 export * from './number/comparison';
 export * from './number/mathError';
 export * from './number/rational';
+export * from './number/shortForm';
 export * from './number/trigonometry';
 export * from './number/value';

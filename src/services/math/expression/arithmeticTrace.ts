@@ -1,9 +1,16 @@
 import { computeRoot, multiplyValues, negateValue } from '../number/arithmetic';
 import { getSign, isZero } from '../number/comparison';
 import { findConjugate } from '../number/exact';
+import { hasShortExactForm } from '../number/shortForm';
 import type { AngleUnit } from '../number/trigonometry';
-import { createExactValue, createValue, getRational, type Value } from '../number/value';
-import { createNumber, createQuotient, createSum } from './builders';
+import {
+  createExactValue,
+  createValue,
+  getRational,
+  setNumberStyle,
+  type Value,
+} from '../number/value';
+import { createAngle, createNumber, createQuotient, createSum } from './builders';
 import { evaluateExpr } from './evaluate';
 import { getChildren, mapChildren } from './traversal';
 import type { Expr, NumberExpr } from './types';
@@ -54,8 +61,10 @@ function isMonomial(expr: Expr): boolean {
 }
 
 function evaluateToNumber(expr: Expr, angleUnit: AngleUnit): NumberExpr {
-  const hasDegreeSign = angleUnit === 'deg' && isAngle(expr);
-  return { kind: 'number', value: evaluateExpr(expr, {}, angleUnit), hasDegreeSign };
+  const value = evaluateExpr(expr, {}, angleUnit);
+  if (isAngle(expr)) return createAngle(value, angleUnit);
+  // Textbooks write sin 30° as 1/2, also among decimals.
+  return createNumber(expr.kind === 'call' ? setNumberStyle(value, 'fraction') : value);
 }
 
 function isAngle(expr: Expr): boolean {
@@ -72,7 +81,8 @@ function rationalizeDenominator(expr: Expr): Expr | null {
   const multiplier = findRationalizingFactor(denominator);
   if (multiplier === null) return null;
   const quotient = evaluateExpr(expr);
-  if (quotient.exact === null || getRational(quotient) !== null) return null;
+  const isPrintedExactly = hasShortExactForm(denominator) && hasShortExactForm(quotient);
+  if (!isPrintedExactly || getRational(quotient) !== null) return null;
   return createQuotient(
     createNumber(multiplyValues(evaluateExpr(expr.numerator), multiplier)),
     createNumber(multiplyValues(denominator, multiplier))

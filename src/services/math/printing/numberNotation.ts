@@ -1,8 +1,9 @@
 import type { NumberExpr } from '../expression/types';
 import { getSign } from '../number/comparison';
 import type { Exact, ExactTerm } from '../number/exact';
-import { countDecimalPlaces, createRational, type Rational } from '../number/rational';
-import { getRational, type NumberStyle, type Value } from '../number/value';
+import { createRational } from '../number/rational';
+import { hasShortExactForm, isShortDecimal, MAX_EXACT_DECIMAL_PLACES } from '../number/shortForm';
+import type { NumberStyle, Value } from '../number/value';
 import { roundMagnitude, roundToPlaces, type DecimalDigits } from './decimalDigits';
 import {
   createFence,
@@ -12,17 +13,6 @@ import {
   type Notation,
   type PrintOptions,
 } from './notation';
-
-/** An exact form with more digits than these does not help a reader, so a decimal is shown. */
-const MAX_EXACT_DECIMAL_PLACES = 10;
-const MAX_EXACT_NUMERATOR = 10n ** 9n;
-const MAX_EXACT_DENOMINATOR = 10n ** 5n;
-const MAX_EXACT_RADICAND = 10n ** 6n;
-const MAX_EXACT_INTEGER = 1e21;
-const MAX_EXACT_TERM_COUNT = 4;
-
-/** Decimal input gives radicands that no textbook would write, as in √841.37 = 0.1√84137. */
-const MAX_DECIMAL_STYLE_RADICAND = 100n;
 
 const MINUS_SIGN = createOperator('−', 'prefix');
 const PI_IDENTIFIER: Notation = { kind: 'identifier', text: 'π' };
@@ -87,26 +77,7 @@ function convertToShortExactForm(
   options: PrintOptions
 ): Notation | null {
   if (literal !== undefined) return createDigits(literal, options);
-  return isShort(value) ? convertToExactForm(value, options) : null;
-}
-
-function isShort(value: Value): boolean {
-  if (value.exact === null || value.exact.length > MAX_EXACT_TERM_COUNT) return false;
-  const rational = getRational(value);
-  if (rational !== null && (rational.d === 1n || isShortDecimal(rational))) {
-    return Math.abs(value.double) < MAX_EXACT_INTEGER;
-  }
-  const maxRadicand = value.style === 'decimal' ? MAX_DECIMAL_STYLE_RADICAND : MAX_EXACT_RADICAND;
-  return value.exact.every(
-    ({ coefficient, radicand }) =>
-      coefficient.n < MAX_EXACT_NUMERATOR &&
-      coefficient.d < MAX_EXACT_DENOMINATOR &&
-      radicand < maxRadicand
-  );
-}
-
-function isShortDecimal(rational: Rational): boolean {
-  return (countDecimalPlaces(rational) ?? Infinity) <= MAX_EXACT_DECIMAL_PLACES;
+  return hasShortExactForm(value) ? convertToExactForm(value, options) : null;
 }
 
 function convertToDecimal(value: Value, options: PrintOptions): PrintedNumber {

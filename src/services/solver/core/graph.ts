@@ -129,7 +129,8 @@ function getNearestPositions({ type, params }: GraphObject, [x, y]: Position): P
   const norm = Math.hypot(params[0], params[1]);
   const [a, b, c] = params.map((coefficient) => coefficient / norm);
   const distance = a * x + b * y + c;
-  return [[x - a * distance, y - b * distance]];
+  const isOnLine = Math.abs(distance) <= MIN_RELATIVE_SPAN * Math.hypot(x, y);
+  return isOnLine ? [] : [[x - a * distance, y - b * distance]];
 }
 
 function getSpan(values: readonly number[]): number {
