@@ -1,45 +1,86 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
-import { TopicsScreen } from '@/screens/TopicsScreen';
-import { UnitsScreen } from '@/screens/UnitsScreen';
-import { SavedScreen } from '@/screens/SavedScreen';
-import { SettingsScreen } from '@/screens/SettingsScreen';
-import { SectionScreen } from '@/screens/SectionScreen';
-import { SolverInputScreen } from '@/screens/SolverInputScreen';
-import { SolutionScreen } from '@/screens/SolutionScreen';
-import { WalkThroughScreen } from '@/screens/WalkThroughScreen';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { CheckAnswerScreen } from '@/screens/CheckAnswerScreen';
 import { GraphScreen } from '@/screens/GraphScreen';
+import { SectionScreen } from '@/screens/SectionScreen';
+import { SolutionScreen } from '@/screens/SolutionScreen';
+import { SolverInputScreen } from '@/screens/SolverInputScreen';
+import { WalkThroughScreen } from '@/screens/WalkThroughScreen';
+import type { SolverId } from '@/services/solver/catalog/sections';
+import { useActiveColorScheme } from '@/theme';
+import { createNavigationTheme } from '@/theme/navigationTheme';
 import { LINKING } from './linking';
-import type { StackParams, TabParams } from './types';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
+import { TabNavigator } from './TabNavigator';
+import type { StackParams } from './types';
 
-const Tabs = createBottomTabNavigator<TabParams>();
 const Stack = createNativeStackNavigator<StackParams>();
 
-function TabNavigator(): ReactNode {
-  return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }}>
-      <Tabs.Screen name="Topics" getComponent={() => TopicsScreen} />
-      <Tabs.Screen name="Units" getComponent={() => UnitsScreen} />
-      <Tabs.Screen name="Saved" getComponent={() => SavedScreen} />
-      <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
-    </Tabs.Navigator>
-  );
-}
-
 export function RootNavigator(): ReactNode {
+  const { t } = useTranslation();
+  const scheme = useActiveColorScheme();
+  const theme = useMemo(() => createNavigationTheme(scheme), [scheme]);
+  const isMotionReduced = useReducedMotion();
+
+  function formatDocumentTitle(options?: { title?: string }): string {
+    return [options?.title, t('common.appName')].filter(Boolean).join(' · ');
+  }
+
+  function getSolverOptions(screen: {
+    route: { params: { solverId: SolverId } };
+  }): NativeStackNavigationOptions {
+    return { title: t(`solver.${screen.route.params.solverId}`) };
+  }
+
+  // With inline requires, `getComponent` evaluates a screen's modules when it first opens.
   return (
-    <NavigationContainer linking={LINKING}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <NavigationContainer
+      linking={LINKING}
+      theme={theme}
+      documentTitle={{ formatter: formatDocumentTitle }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Section" getComponent={() => SectionScreen} />
-        <Stack.Screen name="SolverInput" getComponent={() => SolverInputScreen} />
-        <Stack.Screen name="Solution" getComponent={() => SolutionScreen} />
-        <Stack.Screen name="WalkThrough" getComponent={() => WalkThroughScreen} />
-        <Stack.Screen name="CheckAnswer" getComponent={() => CheckAnswerScreen} />
-        <Stack.Screen name="Graph" getComponent={() => GraphScreen} />
+        <Stack.Group
+          screenLayout={({ children }) => (
+            <ScreenErrorBoundary variant="stack">{children}</ScreenErrorBoundary>
+          )}
+        >
+          <Stack.Screen
+            name="Section"
+            getComponent={() => SectionScreen}
+            options={({ route }) => ({ title: t(`section.${route.params.sectionId}`) })}
+          />
+          <Stack.Screen
+            name="SolverInput"
+            getComponent={() => SolverInputScreen}
+            options={getSolverOptions}
+          />
+          <Stack.Screen
+            name="Solution"
+            getComponent={() => SolutionScreen}
+            options={getSolverOptions}
+          />
+          <Stack.Screen
+            name="WalkThrough"
+            getComponent={() => WalkThroughScreen}
+            options={getSolverOptions}
+          />
+          <Stack.Screen
+            name="CheckAnswer"
+            getComponent={() => CheckAnswerScreen}
+            options={getSolverOptions}
+          />
+          <Stack.Screen name="Graph" getComponent={() => GraphScreen} options={getSolverOptions} />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,13 +1,17 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { validateLinkedRoute } from './linkedRoute';
 import type { StackParams } from './types';
 
 const REQUEST_CODEC = {
-  parse: { inputs: JSON.parse },
-  stringify: { inputs: (inputs: unknown) => JSON.stringify(inputs) },
+  parse: { inputs: parseJson },
+  stringify: {
+    inputs: (inputs: unknown) => JSON.stringify(inputs),
+    method: (method?: string | null) => method ?? '',
+  },
 };
 
 export const LINKING: LinkingOptions<StackParams> = {
-  prefixes: [],
+  prefixes: ['chalkstep://'],
   config: {
     initialRouteName: 'Tabs',
     screens: {
@@ -20,4 +24,21 @@ export const LINKING: LinkingOptions<StackParams> = {
       Graph: { path: 'graph/:solverId', ...REQUEST_CODEC },
     },
   },
+  // An undefined state opens Topics.
+  getStateFromPath(path, config) {
+    const state = getStateFromPath(path, config);
+    const routes = state?.routes.flatMap((route) =>
+      route.name === 'Tabs' ? route : (validateLinkedRoute(route) ?? [])
+    );
+    return routes && { routes };
+  },
 };
+
+/** Malformed `text` gives null, which then fails validation. */
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}

@@ -21,6 +21,8 @@ export const SIZE = {
   /** From this window width on, a drawing stands beside its steps. */
   twoColumnBreakpoint: 840,
   twoColumnWidth: 1120,
+  /** Below this window height, as on a phone in landscape, titles and the tab bar are smaller. */
+  compactHeightBreakpoint: 480,
 } as const;
 
 export type FontSizeName = keyof typeof FONT_SIZE;

@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
+import { usePlatformColorScheme } from '@/hooks/usePlatformColorScheme';
 import { useSettings } from '@/hooks/useSettings';
 import { ColorSchemeContext } from '@/theme';
 import { createPaperTheme } from '@/theme/paperTheme';
@@ -11,6 +12,7 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
   const paperTheme = useMemo(() => createPaperTheme(scheme), [scheme]);
+  usePlatformColorScheme(theme);
   return (
     <ColorSchemeContext value={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />

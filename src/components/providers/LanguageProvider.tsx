@@ -1,6 +1,7 @@
 import { useLocales } from 'expo-localization';
 import { useMemo, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { useDocumentLanguage } from '@/hooks/useDocumentLanguage';
 import { PrintOptionsContext } from '@/hooks/usePrintOptions';
 import { useSettings } from '@/hooks/useSettings';
 import { createI18n } from '@/i18n/createI18n';
@@ -16,6 +17,7 @@ export function LanguageProvider({ children }: { children: ReactNode }): ReactNo
     () => createPrintOptions(i18n.t, language, settings.decimals),
     [i18n, language, settings.decimals]
   );
+  useDocumentLanguage(language);
   return (
     <I18nextProvider i18n={i18n}>
       <PrintOptionsContext value={printOptions}>{children}</PrintOptionsContext>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, SIZE, SPACING } from '@/theme';
 import { IconButton } from './IconButton';
@@ -31,6 +31,8 @@ export function ScreenFrame({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isTab = variant === 'tab';
+  const isCompact = useWindowDimensions().height < SIZE.compactHeightBreakpoint;
+  const hasLargeTitle = isTab && !isCompact;
   return (
     <View
       style={[
@@ -39,7 +41,9 @@ export function ScreenFrame({
       ]}
     >
       <View style={[styles.column, { maxWidth }]}>
-        <View style={[styles.header, isTab && styles.tabHeader]}>
+        <View
+          style={[styles.header, isTab && styles.tabHeader, hasLargeTitle && styles.largeHeader]}
+        >
           {!isTab && (
             <IconButton
               icon={ArrowLeft}
@@ -49,7 +53,7 @@ export function ScreenFrame({
           )}
           <ThemedText
             role="heading"
-            size={isTab ? 'xxl' : 'lg'}
+            size={hasLargeTitle ? 'xxl' : 'lg'}
             weight={isTab ? 'bold' : 'semiBold'}
             style={styles.title}
           >
@@ -67,6 +71,7 @@ const useStyles = createStylesHook((palette) => ({
   screen: { flex: 1, alignItems: 'center', backgroundColor: palette.background },
   column: { flex: 1, width: '100%' },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, padding: SPACING.xs },
-  tabHeader: { paddingHorizontal: SPACING.md, paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
+  tabHeader: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  largeHeader: { paddingTop: SPACING.lg },
   title: { flex: 1 },
 }));

@@ -1,4 +1,5 @@
 export const common = {
+  'common.appName': 'Chalkstep',
   'common.back': 'Back',
   'common.cancel': 'Cancel',
   'common.close': 'Close',
@@ -7,6 +8,9 @@ export const common = {
   'common.dismissDialog': 'Dismiss',
   'common.search': 'Search',
   'common.clearSearch': 'Clear search',
+  'screenError.title': 'This screen could not be shown',
+  'screenError.text': 'Your saved solutions are safe. Try again, or open another screen.',
+  'screenError.retry': 'Try again',
   'tab.topics': 'Topics',
   'tab.units': 'Units',
   'tab.saved': 'Saved',
