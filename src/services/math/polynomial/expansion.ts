@@ -1,0 +1,48 @@
+import type { Expr } from '../expression/types';
+import { convertExprToTerms } from './conversion';
+import {
+  collectTerms,
+  createTerm,
+  multiplyTerms,
+  negateTerms,
+  type Bracket,
+  type Polynomial,
+  type Sum,
+  type Term,
+} from './terms';
+
+/**
+ * Throws like `convertExprToTerms`. The caller bounds the number of letters, because the term count
+ * grows exponentially with it.
+ */
+export function expandExpr(expr: Expr): Polynomial {
+  return expandTerms(convertExprToTerms(expr));
+}
+
+export function expandTerms(terms: Sum): Polynomial {
+  return collectTerms(terms.flatMap(expandTerm));
+}
+
+/** `left − right`. */
+export function expandDifference(left: Sum, right: Sum): Polynomial {
+  return expandTerms(left.concat(negateTerms(right)));
+}
+
+export function expandBracket({ terms, exponent }: Bracket): Polynomial {
+  return new Array<Polynomial>(exponent).fill(expandTerms(terms)).reduce(multiplyPolynomials);
+}
+
+/** Each term of `left` times each term of `right`, with like terms kept apart. */
+export function multiplySums(left: Sum, right: Sum): Sum {
+  return left.flatMap((leftTerm) => right.map((rightTerm) => multiplyTerms(leftTerm, rightTerm)));
+}
+
+function multiplyPolynomials(left: Polynomial, right: Polynomial): Polynomial {
+  return collectTerms(multiplySums(left, right));
+}
+
+function expandTerm({ coefficient, letters, brackets }: Term): Polynomial {
+  return brackets
+    .map(expandBracket)
+    .reduce(multiplyPolynomials, [createTerm(coefficient, letters)]);
+}

@@ -1,0 +1,4 @@
+export * from './conversion';
+export * from './expansion';
+export * from './terms';
+export * from './wholeNumberScale';

@@ -1,0 +1,113 @@
+import { createMessage, getInteger, type Message } from '@/services/math';
+import {
+  createTerm,
+  expandBracket,
+  hasBrackets,
+  multiplySums,
+  type Sum,
+  type Term,
+} from '@/services/math/polynomial';
+import { combineInsideBrackets } from './likeTerms';
+import { appendMove, mapSides, type Rewriting } from './rewriting';
+
+/** Multiplies out from the innermost brackets outward, powers first. */
+export function removeBrackets(rewriting: Rewriting): Rewriting {
+  let current = rewriting;
+  while (current.result.sides.some((side) => side.some(hasBrackets))) {
+    current = expandInnermostBrackets(combineInsideBrackets(current));
+  }
+  return current;
+}
+
+/** The terms inside, if `term` is a bracket with nothing to multiply it by. */
+export function unwrapBareBracket(term: Term): Sum {
+  return getBracketMultiplier(term) === 1n ? term.brackets[0].terms : [term];
+}
+
+function expandInnermostBrackets(rewriting: Rewriting): Rewriting {
+  const innermostTerms = rewriting.result.sides.flatMap(findInnermostTerms);
+  const powers = innermostTerms.filter(hasBracketPower);
+  const [explanation, expandTerm] =
+    powers.length > 0
+      ? [explainPowers(powers), expandPowers]
+      : [explainProducts(innermostTerms), expandProduct];
+  const expanded = mapSides(rewriting.result, (side) => replaceInnermostTerms(side, expandTerm));
+  return appendMove(rewriting, explanation, expanded);
+}
+
+function isInnermost(term: Term): boolean {
+  return hasBrackets(term) && !term.brackets.some((bracket) => bracket.terms.some(hasBrackets));
+}
+
+function findInnermostTerms(terms: Sum): Term[] {
+  return terms
+    .filter(hasBrackets)
+    .flatMap((term) =>
+      isInnermost(term)
+        ? term
+        : term.brackets.flatMap((bracket) => findInnermostTerms(bracket.terms))
+    );
+}
+
+function replaceInnermostTerms(terms: Sum, expandTerm: (term: Term) => Sum): Sum {
+  return terms.flatMap((term) => {
+    if (isInnermost(term)) return expandTerm(term);
+    const brackets = term.brackets.map((bracket) => ({
+      terms: replaceInnermostTerms(bracket.terms, expandTerm),
+      exponent: bracket.exponent,
+    }));
+    return createTerm(term.coefficient, term.letters, brackets);
+  });
+}
+
+function hasBracketPower(term: Term): boolean {
+  return term.brackets.some((bracket) => bracket.exponent > 1);
+}
+
+/** 3(x − 4)² gives 3(x² − 8x + 16). */
+function expandPowers(term: Term): Sum {
+  if (!hasBracketPower(term)) return [term];
+  const brackets = term.brackets.map((bracket) =>
+    bracket.exponent > 1 ? { terms: expandBracket(bracket), exponent: 1 } : bracket
+  );
+  return unwrapBareBracket(createTerm(term.coefficient, term.letters, brackets));
+}
+
+/** Multiplies the first two brackets together, or the only one by the factor before it. */
+function expandProduct({ coefficient, letters, brackets }: Term): Sum {
+  if (brackets.length === 1)
+    return multiplySums([createTerm(coefficient, letters)], brackets[0].terms);
+  const [first, second, ...others] = brackets;
+  const product = { terms: multiplySums(first.terms, second.terms), exponent: 1 };
+  return unwrapBareBracket(createTerm(coefficient, letters, [product, ...others]));
+}
+
+/** The integer k if `term` is k(…), otherwise null. */
+function getBracketMultiplier(term: Term): bigint | null {
+  const isSingleBracket = term.letters === '' && term.brackets.length === 1;
+  return isSingleBracket && !hasBracketPower(term) ? getInteger(term.coefficient) : null;
+}
+
+function explainPowers(terms: Sum): Message {
+  const powers = terms.flatMap((term) => term.brackets).filter(({ exponent }) => exponent > 1);
+  const areBinomialSquares = powers.every(
+    (bracket) => bracket.exponent === 2 && bracket.terms.length === 2
+  );
+  return areBinomialSquares
+    ? createMessage('equations.move.expandSquare', { count: powers.length })
+    : createMessage('equations.move.expandPower');
+}
+
+function explainProducts(terms: Sum): Message {
+  if (terms.some((term) => term.brackets.length > 1)) {
+    return createMessage('equations.move.multiplyBrackets');
+  }
+  const count = terms.length;
+  const multipliers = terms.map(getBracketMultiplier);
+  if (multipliers.some((multiplier) => multiplier !== 1n && multiplier !== -1n)) {
+    return createMessage('equations.move.multiplyOut', { count });
+  }
+  return multipliers.includes(-1n)
+    ? createMessage('equations.move.dropAfterMinus', { count })
+    : createMessage('equations.move.dropBracket', { count });
+}

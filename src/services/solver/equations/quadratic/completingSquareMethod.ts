@@ -1,0 +1,143 @@
+import {
+  compute,
+  computeRoot,
+  createMessage,
+  createNumber,
+  createSymbol,
+  divideValues,
+  formula,
+  getRational,
+  getSign,
+  isZero,
+  negateValue,
+  ONE,
+  type MessageKey,
+  type Value,
+} from '@/services/math';
+import {
+  convertTermsToExpr,
+  createBracketTerm,
+  createLetterTerm,
+  createPolynomial,
+  createTerm,
+  expandTerms,
+  getDegree,
+  isConstantTerm,
+  listCoefficients,
+  type Polynomial,
+  type Term,
+} from '@/services/math/polynomial';
+import { createStep, type Derivation } from '../../core';
+import { getRightConstant, isolateUnknown } from '../moves/isolation';
+import { combineInsideBrackets, combineLikeTerms } from '../moves/likeTerms';
+import {
+  appendMove,
+  createEquation,
+  mapSides,
+  prependSteps,
+  type Relation,
+  type Rewriting,
+} from '../moves/rewriting';
+import { clearFractions } from '../moves/simplification';
+import { appendAddition } from '../moves/transposition';
+import { createMembership } from '../shared/sets';
+import { createAlternativesLine, solveAlternatives } from './alternatives';
+import type { GivenQuadratic } from './givenQuadratic';
+import { createQuadratic } from './quadratic';
+import { sortByPower } from './standardForm';
+
+export function solveByCompletingSquare(given: GivenQuadratic): Derivation<Value[]> {
+  const { result, steps } =
+    isolateGivenSquare(given) ?? rewritePerfectSquare(given) ?? completeSquare(given);
+  return prependSteps(steps, takeSquareRoots(result, given.unknown));
+}
+
+/** For an equation whose only term with the unknown is already a square, as in 3(x − 4)² = 15. */
+function isolateGivenSquare({ rewriting, unknown }: GivenQuadratic): Rewriting | null {
+  const terms = rewriting.result.sides.flat().filter((term) => !isConstantTerm(term));
+  if (terms.length !== 1 || !isBracketSquare(terms[0])) return null;
+  return isolateUnknown(
+    combineLikeTerms(clearFractions(combineInsideBrackets(rewriting))),
+    unknown
+  );
+}
+
+export function isBracketSquare({ letters, brackets }: Term): boolean {
+  return letters === '' && brackets.length === 1 && brackets[0].exponent === 2;
+}
+
+/** For a left side that needs nothing added, as in 9x² − 12x + 4 = 25. */
+function rewritePerfectSquare({ simplified, unknown }: GivenQuadratic): Rewriting | null {
+  const [left, right] = simplified.result.sides;
+  if (left.length !== 3 || getDegree(right) > 0) return null;
+  const { a, b, discriminant } = createQuadratic(left, unknown);
+  if (!isZero(discriminant) || getSign(a) < 0) return null;
+  const slope = computeRoot(a);
+  if (getRational(slope) === null) return null;
+  const base = createPolynomial(unknown, [slope, compute`${b} / (2 ${slope})`]);
+  return appendSquare(simplified, base, 'equations.square.alreadyPerfect');
+}
+
+function completeSquare({ simplified, unknown }: GivenQuadratic): Rewriting {
+  const monic = isolateUnknown(sortByPower(simplified), unknown);
+  const [, coefficient] = listCoefficients(monic.result.sides[0], unknown);
+  if (isZero(coefficient)) return monic;
+
+  const half = compute`${coefficient} / 2`;
+  const addend = compute`${half}^2`;
+  const explanation = createMessage('equations.square.complete', {
+    unknown: createSymbol(unknown),
+    half: createNumber(half),
+    square: formula`${half}^2 = ${addend}`,
+  });
+  const sums = mapSides(monic.result, (side) => [...side, createTerm(addend)]);
+  const completed = appendAddition(monic, explanation, sums);
+  return appendSquare(completed, createPolynomial(unknown, [ONE, half]), 'equations.square.write');
+}
+
+function appendSquare(
+  rewriting: Rewriting,
+  base: Polynomial,
+  explanationKey: MessageKey
+): Rewriting {
+  const equation = createEquation([createBracketTerm(base, 2)], rewriting.result.sides[1]);
+  return appendMove(rewriting, createMessage(explanationKey), equation);
+}
+
+/** `equation` is x² = k or (mx + n)² = k. */
+function takeSquareRoots(equation: Relation, unknown: string): Derivation<Value[]> {
+  const square = getRightConstant(equation);
+  if (getSign(square) < 0) {
+    const explanation = createMessage('equations.square.negative');
+    return { result: [], steps: [createStep(explanation, createMembership(unknown, []))] };
+  }
+  const [{ brackets }] = equation.sides[0];
+  const base = brackets.length > 0 ? expandTerms(brackets[0].terms) : [createLetterTerm(unknown)];
+  const root = computeRoot(square);
+  const values = isZero(root) ? [root] : [negateValue(root), root];
+  const alternatives = values.map((value) =>
+    createEquation(base, createPolynomial(unknown, [value]))
+  );
+  const line = createAlternativesLine(alternatives);
+  const step = isZero(root)
+    ? createStep(createMessage('equations.square.zero'), line)
+    : createStep(
+        createMessage('equations.square.takeRoot'),
+        formula`${convertTermsToExpr(base)} = ± sqrt(${square})`,
+        line
+      );
+  const [slope, offset] = listCoefficients(base, unknown);
+  const rootProduct = compute`(${offset}^2 - ${square}) / ${slope}^2`;
+  return prependSteps(
+    [step],
+    solveAlternatives(alternatives, unknown, (roots) => restoreSmallerRoot(roots, rootProduct))
+  );
+}
+
+/** A rounded root near 0 is a difference of close numbers, so it is recomputed from the other. */
+function restoreSmallerRoot([first, second]: Value[], rootProduct: Value): Value[] {
+  if (first.exact !== null && second.exact !== null) return [first, second];
+  return Math.abs(first.double) < Math.abs(second.double)
+    ? [divideValues(rootProduct, second), second]
+    : [first, divideValues(rootProduct, first)];
+}

@@ -1,0 +1,58 @@
+import {
+  createChain,
+  createMessage,
+  createNumber,
+  createPhrase,
+  createSymbol,
+  type Expr,
+  type Message,
+  type RelationExpr,
+  type Value,
+} from '@/services/math';
+import type { Answer, Step } from '../../core';
+import { createCheckStep } from './checkStep';
+import { createMembership } from './sets';
+
+/** x for an only root, otherwise x₁ and x₂. */
+export function createRootSymbol(unknown: string, index: number, rootCount: number): Expr {
+  return createSymbol(rootCount === 1 ? unknown : `${unknown}${index + 1}`);
+}
+
+export function createRootLines(unknown: string, roots: readonly Value[]): Expr[] {
+  return roots.map((root, index) =>
+    createChain([createRootSymbol(unknown, index, roots.length), root])
+  );
+}
+
+export function createRootsAnswer(
+  label: Message,
+  unknown: string,
+  roots: readonly Value[]
+): Answer {
+  return {
+    key: 'roots',
+    label,
+    data: { kind: 'roots', values: roots },
+    lines: roots.length > 0 ? createRootLines(unknown, roots) : [createMembership(unknown, [])],
+  };
+}
+
+export function checkRoots(
+  equation: RelationExpr,
+  unknown: string,
+  roots: readonly Value[]
+): Step[] {
+  return roots.map((root) => {
+    const params = { unknown: createSymbol(unknown), value: createNumber(root) };
+    return createCheckStep(createMessage('equations.check', params), equation, { [unknown]: root });
+  });
+}
+
+/** `x = 1 or x = 2`. */
+export function joinStatements(statements: readonly Expr[], conjunction: 'or' | 'and'): Expr {
+  if (statements.length === 1) return statements[0];
+  const word = createMessage(conjunction === 'or' ? 'math.or' : 'math.and');
+  return createPhrase(
+    statements.flatMap((statement, index) => (index === 0 ? [statement] : [word, statement]))
+  );
+}
