@@ -23,6 +23,9 @@ type NumberFormat = Pick<PrintOptions, 'decimals' | 'decimalMark'>;
 
 export interface Conversion {
   readonly amount: TypedNumber;
+  readonly from: Unit;
+  readonly to: Unit;
+  /** The unrounded result. */
   readonly value: Value;
   readonly result: RoundedAmount;
   readonly step: Step;
@@ -57,7 +60,7 @@ export function convertText(text: string, from: Unit, to: Unit, format: NumberFo
   }
   const value = convertValue(amount.value, from, to);
   const result = roundAmount(value, format.decimals);
-  return { amount, value, result, step: createWorking(amount, from, to, result) };
+  return { amount, from, to, value, result, step: createWorking(amount, from, to, result) };
 }
 
 /** `convertText` in the shape of `solve`: it takes canonical input and unit ids, and never throws. */

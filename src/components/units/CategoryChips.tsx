@@ -1,0 +1,24 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChipRow } from '@/components/shared/ChipRow';
+import { UNIT_CATEGORIES, type UnitCategory } from '@/services/units/unitTable';
+
+interface CategoryChipsProps {
+  category: UnitCategory;
+  onSelect: (category: UnitCategory) => void;
+}
+
+export const CategoryChips = memo(function CategoryChips({
+  category,
+  onSelect,
+}: CategoryChipsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ChipRow
+      accessibilityLabel={t('units.categories')}
+      options={UNIT_CATEGORIES.map((id) => ({ id, label: t(`units.category.${id}`) }))}
+      selectedId={category}
+      onSelect={onSelect}
+    />
+  );
+});

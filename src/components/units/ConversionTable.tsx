@@ -1,0 +1,75 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ListCard } from '@/components/shared/ListCard';
+import { SectionHeading } from '@/components/shared/SectionHeading';
+import { ThemedText } from '@/components/shared/ThemedText';
+import { TouchTarget } from '@/components/shared/TouchTarget';
+import { usePrintOptions } from '@/hooks/usePrintOptions';
+import type { UnitConverter } from '@/hooks/useUnitConverter';
+import { speakAmount } from '@/services/units/amountText';
+import { convertToAllUnits, type Conversion } from '@/services/units/convertAmount';
+import { createStylesHook, SPACING } from '@/theme';
+import { AmountText } from './AmountText';
+
+interface ConversionTableProps {
+  conversion: Conversion;
+  onSelectUnit: UnitConverter['selectUnit'];
+}
+
+/** The amount in every unit of its category. A press on a row makes that unit the target. */
+export const ConversionTable = memo(function ConversionTable({
+  conversion: { amount, from, to },
+  onSelectUnit,
+}: ConversionTableProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const printOptions = usePrintOptions();
+  const rows = convertToAllUnits(amount.value, from, printOptions.decimals);
+  return (
+    <View>
+      <SectionHeading style={styles.heading}>{t('units.tableHeading')}</SectionHeading>
+      <ListCard role="radiogroup" aria-label={t('units.tableHeading')}>
+        {rows.map(({ unit, result }, index) => {
+          const name = t(`unit.${unit.id}`);
+          const speech = result ? speakAmount(result, printOptions) : t('units.tooLarge');
+          const isTarget = unit === to;
+          const color = isTarget ? 'primary' : 'text';
+          return (
+            <TouchTarget
+              key={unit.id}
+              role="radio"
+              aria-checked={isTarget}
+              aria-label={`${name}: ${speech}`}
+              onPress={() => onSelectUnit('to', unit.id)}
+              style={[styles.row, index > 0 && styles.divider]}
+            >
+              <ThemedText
+                size="sm"
+                weight={isTarget ? 'semiBold' : 'regular'}
+                color={color}
+                style={styles.name}
+              >
+                {name}
+              </ThemedText>
+              {result ? (
+                <AmountText amount={result} size="sm" weight="semiBold" color={color} />
+              ) : (
+                <ThemedText size="sm" color="muted">
+                  {speech}
+                </ThemedText>
+              )}
+            </TouchTarget>
+          );
+        })}
+      </ListCard>
+    </View>
+  );
+});
+
+const useStyles = createStylesHook((palette) => ({
+  heading: { marginTop: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.sm },
+  divider: { borderTopWidth: 1, borderTopColor: palette.divider },
+  name: { flex: 1, minWidth: '36%' },
+}));

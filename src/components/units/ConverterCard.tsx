@@ -1,0 +1,97 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { InputRegion } from '@/components/input/InputRegion';
+import { IssueNotice } from '@/components/input/IssueNotice';
+import { MathInput } from '@/components/input/MathInput';
+import { useKeypadContext } from '@/components/keypad/keypadController';
+import { Card } from '@/components/shared/Card';
+import { IconButton } from '@/components/shared/IconButton';
+import { ThemedText } from '@/components/shared/ThemedText';
+import { useAmountSize } from '@/hooks/useAmountSize';
+import { INITIAL_AMOUNT, type UnitConverter } from '@/hooks/useUnitConverter';
+import type { MessageKey } from '@/services/math';
+import { createStylesHook, SPACING } from '@/theme';
+import { ResultButton } from './ResultButton';
+import { UnitButton } from './UnitButton';
+
+const AMOUNT_INPUT_ID = 'amount';
+
+/** The next key press usually resolves these issues, so they are not shown during typing. */
+const INCOMPLETE_TEXT_KEYS: readonly MessageKey[] = [
+  'reader.missingAfter',
+  'reader.unclosedBracket',
+];
+
+/** The amount and its result, each with its unit. It must be inside a KeypadArea. */
+export function ConverterCard({ converter }: { converter: UnitConverter }): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { keypad } = useKeypadContext();
+  const isTyping = useStore(keypad.store, (state) => state.activeId === AMOUNT_INPUT_ID);
+  const { text, setText, from, to, conversion, issue, selectUnit, swapUnits } = converter;
+  const inputSize = useAmountSize(text.length);
+  const isIssueVisible = issue && !(isTyping && INCOMPLETE_TEXT_KEYS.includes(issue.message.key));
+
+  // The first key press replaces the initial amount instead of appending to it.
+  const selectInitialAmount = useEffectEvent(() => {
+    if (text === INITIAL_AMOUNT) keypad.getActiveHandle()?.selectAll();
+  });
+  useEffect(() => {
+    if (isTyping) selectInitialAmount();
+  }, [isTyping]);
+
+  return (
+    <InputRegion style={styles.region}>
+      <Card>
+        <View style={styles.row}>
+          <MathInput
+            inputId={AMOUNT_INPUT_ID}
+            accessibilityLabel={t('units.amount')}
+            placeholder={t('units.amount')}
+            size={inputSize}
+            weight="bold"
+            value={text}
+            onChangeText={setText}
+          />
+          <UnitButton side="from" unit={from} onSelectUnit={selectUnit} />
+        </View>
+        <View style={[styles.row, styles.swapRow]}>
+          <View style={styles.rule} />
+          <IconButton
+            icon={ArrowUpDown}
+            color="primary"
+            accessibilityLabel={t('units.swap')}
+            onPress={swapUnits}
+            style={styles.swapButton}
+          />
+          <View style={styles.rule} />
+        </View>
+        <View style={styles.row}>
+          <View aria-live="polite" style={styles.result}>
+            {conversion ? (
+              <ResultButton result={conversion.result} unit={to} />
+            ) : (
+              <ThemedText aria-hidden size="xxl" color="muted">
+                –
+              </ThemedText>
+            )}
+          </View>
+          <UnitButton side="to" unit={to} onSelectUnit={selectUnit} />
+        </View>
+      </Card>
+      {isIssueVisible && <IssueNotice issue={issue} text={text} onChangeText={setText} />}
+    </InputRegion>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  region: { gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  swapRow: { zIndex: 1, marginVertical: -SPACING.xs, pointerEvents: 'box-none' },
+  swapButton: { backgroundColor: palette.tint },
+  rule: { flex: 1, height: 1, backgroundColor: palette.divider },
+  result: { flex: 1 },
+}));

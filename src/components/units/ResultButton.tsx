@@ -1,0 +1,56 @@
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TouchTarget } from '@/components/shared/TouchTarget';
+import { useAmountSize } from '@/hooks/useAmountSize';
+import { useCopyText } from '@/hooks/useCopyText';
+import { usePrintOptions } from '@/hooks/usePrintOptions';
+import { printText } from '@/services/math/printing/printText';
+import { printAmountParts, speakAmount } from '@/services/units/amountText';
+import { createAmountExpr, type RoundedAmount } from '@/services/units/roundedAmount';
+import { createMeasure } from '@/services/units/unitSymbol';
+import type { Unit } from '@/services/units/unitTable';
+import { RADIUS, SPACING, usePalette } from '@/theme';
+import { AmountText } from './AmountText';
+
+const ICON_SIZE = 16;
+
+interface ResultButtonProps {
+  result: RoundedAmount;
+  unit: Unit;
+}
+
+/** The converted amount. A press copies it with its unit. */
+export function ResultButton({ result, unit }: ResultButtonProps): ReactNode {
+  const palette = usePalette();
+  const { t } = useTranslation();
+  const printOptions = usePrintOptions();
+  const copyText = useCopyText();
+  const { base, exponent } = printAmountParts(result, printOptions.decimalMark);
+  const size = useAmountSize(base.length + exponent.length);
+  return (
+    <TouchTarget
+      aria-label={t('units.copyResult', { result: speakAmount(result, printOptions) })}
+      onPress={() =>
+        copyText(printText(createMeasure(createAmountExpr(result), unit), printOptions))
+      }
+      style={styles.button}
+    >
+      <AmountText amount={result} size={size} weight="bold" color="primary" />
+      <View>
+        <Copy size={ICON_SIZE} color={palette.muted} />
+      </View>
+    </TouchTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: SPACING.sm,
+    borderRadius: RADIUS.sm,
+  },
+});
