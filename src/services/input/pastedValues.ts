@@ -1,0 +1,81 @@
+import { normalizeCharacters } from '@/services/math/reader/characters';
+import { MAX_TEXT_LENGTH } from '@/services/math/reader/readText';
+import type { ListField, TupleField } from '@/services/solver/core';
+import { readCellText, type TextConventions } from './cellReading';
+import { getFieldTexts, setFieldTexts, type Drafts } from './drafts';
+
+/** An optional name, as in "A(1, 2)" or "v = [1; 2]", and brackets around all that follows. */
+const BRACKETED_PATTERN = /^(?:[A-Za-z][\w'′]{0,2} *[=:]? *)?[([{<⟨](.*)[)\]}>⟩]$/;
+
+/** The "…" that continues a progression, and the punctuation that ends a sentence. */
+const TRAILING_PUNCTUATION_PATTERN = /[ ,;.…]+$/;
+
+/** The values in text such as "(1, 2)" or "12; 18; 24". Text with one value gives one item. */
+export function splitValues(text: string, conventions: TextConventions): string[] {
+  if (text.length > MAX_TEXT_LENGTH) return [text];
+  const line = normalizeCharacters(text.trim().replace(/[,;]? *[\t\r\n]+/g, ';')).replace(
+    TRAILING_PUNCTUATION_PATTERN,
+    ''
+  );
+  const bracketContent = BRACKETED_PATTERN.exec(line)?.[1];
+  const isBracketed = bracketContent !== undefined && hasBalancedBrackets(bracketContent);
+  const content = isBracketed ? bracketContent.trim() : line;
+  const separator = findSeparator(content, isBracketed, conventions);
+  return separator ? content.split(separator).map((value) => value.trim()) : [text];
+}
+
+/**
+ * Spreads `values`, which were pasted into the item at `itemIndex`, over the cells of `field`.
+ * Null if there is only one value, or if the values do not fit.
+ */
+export function spreadPastedValues(
+  field: TupleField | ListField,
+  drafts: Drafts,
+  itemIndex: number,
+  values: readonly string[]
+): Drafts | null {
+  if (values.length < 2) return null;
+  if (field.kind === 'tuple') {
+    return values.length === field.components.length ? setFieldTexts(field, drafts, values) : null;
+  }
+  const texts = getFieldTexts(field, drafts)
+    .flatMap((text, index) => (index === itemIndex ? values : [text]))
+    .filter((text) => text.trim() !== '');
+  return texts.length <= field.maxCount ? setFieldTexts(field, drafts, texts) : null;
+}
+
+/** True if the change inserts several characters at once, as a paste does. */
+export function isBulkInsertion(previousText: string, text: string): boolean {
+  let prefixLength = 0;
+  while (prefixLength < text.length && text[prefixLength] === previousText[prefixLength]) {
+    prefixLength += 1;
+  }
+  return !previousText.slice(prefixLength).endsWith(text.slice(prefixLength + 1));
+}
+
+/** A bare comma or a space separates values only where it cannot be part of one number. */
+function findSeparator(
+  content: string,
+  isBracketed: boolean,
+  conventions: TextConventions
+): RegExp | undefined {
+  const certainSeparator = [/[;|]/, /, /].find((separator) => separator.test(content));
+  if (certainSeparator) return certainSeparator;
+  const isNumber = (text: string): boolean => {
+    const { issue } = readCellText(text, 'number', conventions);
+    return issue === null || issue.interpretations !== undefined;
+  };
+  if (isNumber(content)) return isBracketed && content.includes(',') ? /,/ : undefined;
+  return [/ +/, /,/].find((separator) => content.split(separator).every(isNumber));
+}
+
+/** False for "1/2), (3/4", whose outer brackets belong to the values. */
+function hasBalancedBrackets(text: string): boolean {
+  let depth = 0;
+  for (const character of text) {
+    if (character === '(') depth += 1;
+    if (character === ')') depth -= 1;
+    if (depth < 0) return false;
+  }
+  return depth === 0;
+}
