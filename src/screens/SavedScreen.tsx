@@ -1,6 +1,62 @@
-import type { ReactNode } from 'react';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyRecordList } from '@/components/saved/EmptyRecordList';
+import { HistoryHeader } from '@/components/saved/HistoryHeader';
+import { RecordDialog } from '@/components/saved/RecordDialog';
+import { RecordList } from '@/components/saved/RecordList';
+import { EmptyState } from '@/components/shared/EmptyState';
 import { ScreenFrame } from '@/components/shared/ScreenFrame';
+import { SearchField } from '@/components/shared/SearchField';
+import { SegmentedControl } from '@/components/shared/SegmentedControl';
+import { useRecordActions } from '@/hooks/useRecordActions';
+import { useRecordList, type RecordSegment } from '@/hooks/useRecordList';
+import { SPACING } from '@/theme';
+
+const SEGMENTS: readonly RecordSegment[] = ['saved', 'history'];
 
 export function SavedScreen(): ReactNode {
-  return <ScreenFrame title="Saved" variant="tab" />;
+  const { t } = useTranslation();
+  const [segment, setSegment] = useState<RecordSegment>('saved');
+  const [query, setQuery] = useState('');
+  const { records, hasRecords, status } = useRecordList(segment, query);
+  const { actions, dialog, unwrittenTitles } = useRecordActions();
+
+  const header = (
+    <View style={styles.header}>
+      <SegmentedControl
+        accessibilityLabel={t('saved.segments')}
+        options={SEGMENTS.map((id) => ({ id, label: t(`saved.segment.${id}`) }))}
+        selectedId={segment}
+        onSelect={setSegment}
+      />
+      {hasRecords && segment === 'saved' && (
+        <SearchField label={t('saved.search')} value={query} onChangeText={setQuery} />
+      )}
+      {hasRecords && segment === 'history' && <HistoryHeader />}
+    </View>
+  );
+  const emptyState = hasRecords ? (
+    <EmptyState icon={SearchX} text={t('saved.noMatch')} />
+  ) : (
+    <EmptyRecordList segment={segment} status={status} />
+  );
+
+  return (
+    <ScreenFrame title={t('tab.saved')} variant="tab">
+      <RecordList records={records} actions={actions} header={header} emptyState={emptyState} />
+      {dialog && (
+        <RecordDialog
+          {...dialog}
+          initialTitle={unwrittenTitles[dialog.record.id] ?? dialog.record.title}
+          actions={actions}
+        />
+      )}
+    </ScreenFrame>
+  );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.sm, paddingBottom: SPACING.sm + SPACING.xs },
+});

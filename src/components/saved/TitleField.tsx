@@ -11,7 +11,6 @@ interface TitleFieldProps {
   draft: TitleDraft;
   /** Called on the keyboard's Done key, unless the title is too long. */
   onSubmit: () => void;
-  autoFocus?: boolean;
   ref?: Ref<NativeTextInput>;
 }
 

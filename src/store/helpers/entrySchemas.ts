@@ -20,7 +20,7 @@ const solverIdSchema = z.custom<SolverId>((id) => typeof id === 'string' && isSo
 const timestampSchema = z.string().refine((text) => !Number.isNaN(Date.parse(text)));
 const scalarSchema = z.union([z.string(), z.number()]);
 
-const requestSchema = z.object({
+export const requestSchema = z.object({
   solverId: solverIdSchema,
   mode: z.string(),
   method: z.string().nullable(),

@@ -5,7 +5,7 @@ import { isSolveRecord, type SolveRecord } from './entrySchemas';
 /** The document of the `records` key. An entry that is not a SolveRecord is hidden and kept. */
 export type RecordEntries = readonly unknown[];
 
-const MAX_HISTORY_LENGTH = 100;
+export const MAX_HISTORY_LENGTH = 100;
 
 /** The valid records, newest first. */
 export function listRecords(entries: RecordEntries): SolveRecord[] {
