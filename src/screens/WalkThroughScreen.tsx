@@ -1,6 +1,68 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Formula } from '@/components/formula/Formula';
 import { ScreenFrame } from '@/components/shared/ScreenFrame';
+import { InvalidRequestNotice } from '@/components/solution/InvalidRequestNotice';
+import { SolutionColumns, type ColumnsScroller } from '@/components/solution/SolutionColumns';
+import { SolutionResults } from '@/components/solution/SolutionResults';
+import { WalkThroughControls } from '@/components/solution/WalkThroughControls';
+import { WalkThroughProgress } from '@/components/solution/WalkThroughProgress';
+import { WalkThroughSteps } from '@/components/solution/WalkThroughSteps';
+import { useSolution } from '@/hooks/useSolution';
+import { useSolutionLayout } from '@/hooks/useSolutionLayout';
+import { useWalkThrough } from '@/hooks/useWalkThrough';
+import type { StackScreenProps } from '@/navigation/types';
 
-export function WalkThroughScreen(): ReactNode {
-  return <ScreenFrame title="WalkThrough" variant="tab" />;
+export function WalkThroughScreen({
+  route,
+  navigation,
+}: StackScreenProps<'WalkThrough'>): ReactNode {
+  const request = route.params;
+  const { t } = useTranslation();
+  const solution = useSolution(request);
+  const { statement, steps } = solution;
+  const walkThrough = useWalkThrough(steps);
+  const { frameWidth } = useSolutionLayout();
+  const scrollerRef = useRef<ColumnsScroller>(null);
+  const showsAnswers = walkThrough.stage.kind === 'answers';
+
+  useEffect(() => {
+    if (showsAnswers) scrollerRef.current?.scrollTo('overview');
+  }, [showsAnswers]);
+
+  function followCurrentStep(): void {
+    if (!showsAnswers) scrollerRef.current?.scrollTo('stepsEnd');
+  }
+
+  const title = t(`solver.${request.solverId}`);
+  if (solution.status === 'invalid') {
+    return (
+      <InvalidRequestNotice
+        title={title}
+        issue={solution.issues[0]}
+        onEdit={() => navigation.popTo('SolverInput', request)}
+      />
+    );
+  }
+
+  return (
+    <ScreenFrame title={title} variant="stack" maxWidth={frameWidth}>
+      <WalkThroughProgress walkThrough={walkThrough} stepCount={steps.length} />
+      <SolutionColumns
+        ref={scrollerRef}
+        overview={
+          <>
+            {statement && <Formula expr={statement} align="center" />}
+            {showsAnswers ? <SolutionResults request={request} solution={solution} /> : null}
+          </>
+        }
+        steps={<WalkThroughSteps steps={steps} stage={walkThrough.stage} />}
+        onContentSizeChange={followCurrentStep}
+      />
+      <WalkThroughControls
+        walkThrough={walkThrough}
+        onFinish={() => navigation.popTo('Solution', request)}
+      />
+    </ScreenFrame>
+  );
 }

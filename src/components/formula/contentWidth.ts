@@ -6,7 +6,7 @@ import { SIZE, SPACING } from '@/theme';
 export const ContentWidthContext = createContext<number | null>(null);
 
 /** The screen's margins and a Card's padding. */
-const CARD_INSET = 4 * SPACING.md;
+export const CARD_INSET = 4 * SPACING.md;
 
 /** Without a provider, this is the width inside a Card that spans the screen's column. */
 export function useContentWidth(): number {

@@ -1,0 +1,78 @@
+import Info from 'lucide-react-native/icons/info';
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Sentence } from '@/components/formula/Sentence';
+import { SectionHeading } from '@/components/shared/SectionHeading';
+import type { AnswerSelection } from '@/hooks/useAnswerSelection';
+import type { Message } from '@/services/math';
+import type { Solution, SolveRequest } from '@/services/solver/core';
+import { SIZE, SPACING, usePalette } from '@/theme';
+import { AnswerBox } from './AnswerBox';
+
+interface SolutionResultsProps {
+  request: SolveRequest;
+  solution: Solution;
+  selection?: AnswerSelection;
+}
+
+/** The answers, the notes and the drawings of a Solution. */
+export function SolutionResults(props: SolutionResultsProps): ReactNode {
+  const { branches } = props.solution;
+  return (
+    <>
+      {branches.length > 1 ? <BranchedResults {...props} /> : <SingleResult {...props} />}
+    </>
+  );
+}
+
+/** A problem without a solution may have a message and no branch. */
+function SingleResult({ solution, selection }: SolutionResultsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <AnswerBox
+        accessibilityLabel={t('solution.answers')}
+        message={solution.message}
+        answers={solution.branches[0]?.answers ?? []}
+        selection={selection}
+      />
+      <Notes notes={solution.notes} />
+    </>
+  );
+}
+
+function BranchedResults({ solution, selection }: SolutionResultsProps): ReactNode {
+  const { t } = useTranslation();
+  const { message, notes, branches } = solution;
+  return (
+    <>
+      <Notes notes={message ? [message, ...notes] : notes} />
+      {branches.map(({ answers }, index) => {
+        const heading = t('solve.branchHeading', { number: index + 1 });
+        return (
+          <Fragment key={index}>
+            <SectionHeading style={styles.branchHeading}>{heading}</SectionHeading>
+            <AnswerBox accessibilityLabel={heading} answers={answers} selection={selection} />
+          </Fragment>
+        );
+      })}
+    </>
+  );
+}
+
+function Notes({ notes }: { notes: readonly Message[] }): ReactNode {
+  const palette = usePalette();
+  return notes.map((note, index) => (
+    <View key={index} style={styles.note}>
+      <Info size={SIZE.smallIcon} color={palette.primary} />
+      <Sentence message={note} size="sm" color="muted" style={styles.noteText} />
+    </View>
+  ));
+}
+
+const styles = StyleSheet.create({
+  branchHeading: { marginTop: SPACING.xs, marginBottom: -SPACING.xs },
+  note: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.xs },
+  noteText: { flex: 1 },
+});

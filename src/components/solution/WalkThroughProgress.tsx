@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ThemedText } from '@/components/shared/ThemedText';
+import type { WalkThrough } from '@/hooks/useWalkThrough';
+import { createStylesHook, RADIUS, SPACING } from '@/theme';
+
+interface WalkThroughProgressProps {
+  walkThrough: WalkThrough;
+  stepCount: number;
+}
+
+export function WalkThroughProgress({
+  walkThrough: { stage, progress },
+  stepCount,
+}: WalkThroughProgressProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <View style={styles.row}>
+      <ThemedText size="sm" weight="semiBold" color="muted" style={styles.label}>
+        {stage.kind === 'answers'
+          ? t('walkThrough.complete')
+          : t('walkThrough.progress', { number: stage.stepIndex + 1, total: stepCount })}
+      </ThemedText>
+      <View style={styles.track}>
+        <View style={[styles.fill, { width: `${100 * progress}%` }]} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingBottom: SPACING.sm,
+  },
+  label: { flexShrink: 1 },
+  track: { width: '55%', borderRadius: RADIUS.pill, backgroundColor: palette.tint },
+  fill: { height: SPACING.sm, borderRadius: RADIUS.pill, backgroundColor: palette.primary },
+}));

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ThemedText } from '@/components/shared/ThemedText';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { usePrintOptions } from '@/hooks/usePrintOptions';
+import type { Stage } from '@/hooks/useWalkThrough';
+import type { PrintOptions } from '@/services/math/printing/notation';
+import { speakExpr, speakMessage } from '@/services/math/printing/speech';
+import { getStepLines, type Step } from '@/services/solver/core';
+import { createStylesHook, RADIUS, SPACING } from '@/theme';
+import { SpringIn } from './SpringIn';
+import { StepRow } from './StepRow';
+import { StepsCard } from './StepsCard';
+import { StepWorking } from './StepWorking';
+
+interface WalkThroughStepsProps {
+  steps: readonly Step[];
+  stage: Stage;
+}
+
+/** The steps up to `stage`. While a step is only a hint, a prompt stands for its working. */
+export function WalkThroughSteps({ steps, stage }: WalkThroughStepsProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  useAnnouncement(speakStage(steps, stage, usePrintOptions()));
+  return (
+    <StepsCard aria-live="polite">
+      {steps.slice(0, stage.stepIndex + 1).map((step, index) => {
+        const isCurrent = index === stage.stepIndex && stage.kind !== 'answers';
+        return (
+          <SpringIn key={index}>
+            <StepRow
+              step={step}
+              previousStep={steps[index - 1]}
+              number={index + 1}
+              isCurrent={isCurrent}
+            >
+              {isCurrent && stage.kind === 'hint' ? (
+                <ThemedText size="sm" color="muted" style={styles.prompt}>
+                  {t('walkThrough.prompt')}
+                </ThemedText>
+              ) : (
+                <SpringIn style={styles.working}>
+                  <StepWorking step={step} />
+                </SpringIn>
+              )}
+            </StepRow>
+          </SpringIn>
+        );
+      })}
+    </StepsCard>
+  );
+}
+
+function speakStage(steps: readonly Step[], stage: Stage, options: PrintOptions): string {
+  if (stage.kind === 'answers') return options.translate({ key: 'walkThrough.complete' });
+  const step = steps[stage.stepIndex];
+  if (stage.kind !== 'working') return speakMessage(step.explanation, options);
+  return getStepLines(step)
+    .map((line) => speakExpr(line, options))
+    .join('. ');
+}
+
+const useStyles = createStylesHook((palette) => ({
+  working: { gap: SPACING.sm },
+  prompt: {
+    padding: SPACING.md,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: palette.outline,
+    borderRadius: RADIUS.md,
+    textAlign: 'center',
+  },
+}));
