@@ -77,8 +77,8 @@ function getSpace(left: AtomRole, right: AtomRole, separatorSpace: number): numb
   if (right === 'colon') return SPACE.thin / 2;
   if (left === 'separator') return separatorSpace;
   if (left === 'word' && right === 'word') return SPACE.word;
-  if (isBeside('word') || isBeside('connective') || left === 'colon') return SPACE.phrase;
   if (isBeside('relation') || right === 'unit') return SPACE.thick;
+  if (isBeside('word') || isBeside('connective') || left === 'colon') return SPACE.phrase;
   if (isBeside('additive') || isBeside('multiplicative')) return SPACE.medium;
   if (left === 'function') return right === 'open' ? 0 : SPACE.thin;
   if (right === 'function') return left === 'prefix' ? 0 : SPACE.thin;
@@ -90,9 +90,9 @@ function getBreakRank(left: AtomRole, right: AtomRole): number {
     return Infinity;
   }
   if (left === 'separator' || right === 'connective') return BREAK_RANK.statement;
-  if (left === 'word') return BREAK_RANK.word;
-  if (right === 'word') return BREAK_RANK.statement;
   if (right === 'relation') return BREAK_RANK.relation;
+  if (left === 'word') return BREAK_RANK.word;
+  if (right === 'word' && left !== 'relation') return BREAK_RANK.statement;
   if (right === 'additive') return BREAK_RANK.term;
   if (right === 'multiplicative' || (left === 'close' && right === 'open')) {
     return BREAK_RANK.factor;

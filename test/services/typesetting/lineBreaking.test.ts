@@ -48,6 +48,7 @@ test.each([
   ['stays on one line where it fits', 'y = 1 + 2 = 3', 10, ['y=1+2=3']],
   ['breaks at a relation before a sum', 'y = 11 + 22 = 30 + 3', 8, ['y=11+22', '=30+3']],
   ['fills a line with whole sides', 'y = 11 + 22 = 3 + 3 = 6', 7, ['y=11+22', '=3+3=6']],
+  ['keeps its last two sides together', 'y = 1 + 2 = 3 = 3', 7, ['y=1+2', '=3=3']],
   ['breaks a long side at + and −', 'y = 111 + 222 - 333 + 444', 7.5, ['y=111+222', '−333+444']],
   ['breaks a long product at a dot', 'n = 1111 * 2222 * 3333', 7, ['n=1111·2222', '·3333']],
   ['keeps a bracket whole', '1111 + 2 (x + 3333)', 8, ['1111', '+2(x+3333)']],
