@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { Circle, Path, Rect } from 'react-native-svg';
+import { getBoxCenter } from '@/services/drawing/box';
+import {
+  createPathData,
+  type Dot,
+  type Fill,
+  type Label,
+  type Stroke,
+} from '@/services/drawing/shapes';
+import { usePalette } from '@/theme';
+
+const DASH_PATTERN = [4, 4];
+const DOT_BORDER_WIDTH = 1.75;
+const BADGE_RADIUS = 6;
+
+export function StrokeShape({ shape }: { shape: Stroke }): ReactNode {
+  const palette = usePalette();
+  return (
+    <Path
+      d={createPathData(shape.lines)}
+      fill="none"
+      stroke={palette[shape.color]}
+      strokeWidth={shape.width}
+      strokeOpacity={shape.opacity}
+      strokeDasharray={shape.isDashed ? DASH_PATTERN : undefined}
+      strokeLinecap={shape.isDashed ? 'butt' : 'round'}
+      strokeLinejoin="round"
+    />
+  );
+}
+
+export function FillShape({ shape }: { shape: Fill }): ReactNode {
+  const palette = usePalette();
+  return (
+    <Path
+      d={createPathData(shape.polygons)}
+      fill={palette[shape.color]}
+      fillOpacity={shape.opacity}
+    />
+  );
+}
+
+export function DotShape({ shape }: { shape: Dot }): ReactNode {
+  const palette = usePalette();
+  return (
+    <Circle
+      cx={shape.center[0]}
+      cy={shape.center[1]}
+      r={shape.radius}
+      fill={palette[shape.color]}
+      stroke={shape.borderColor ? palette[shape.borderColor] : 'none'}
+      strokeWidth={DOT_BORDER_WIDTH}
+    />
+  );
+}
+
+export function LabelShape({ shape }: { shape: Label }): ReactNode {
+  const palette = usePalette();
+  const { text, box, color, badgeColor } = shape;
+  const [centerX, centerY] = getBoxCenter(box);
+  const left = centerX - text.width / 2;
+  const baseline = centerY - text.height / 2 + text.ascent;
+  return (
+    <>
+      {badgeColor && (
+        <Rect
+          x={box.minX}
+          y={box.minY}
+          width={box.maxX - box.minX}
+          height={box.maxY - box.minY}
+          rx={BADGE_RADIUS}
+          fill={palette[badgeColor]}
+        />
+      )}
+      <Path
+        d={text.path}
+        transform={`translate(${left} ${baseline}) scale(${text.pathScale})`}
+        fill={palette[color]}
+      />
+    </>
+  );
+}

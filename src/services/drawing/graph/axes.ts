@@ -1,0 +1,122 @@
+import type { GraphAxes } from '@/services/solver/core';
+import { clampPoint, doesLineCrossBox, isPointInBox, type Box } from '../box';
+import type { LabelAnchor } from '../labelAnchors';
+import type { LabelRequest } from '../labelPlacer';
+import type { LabelSettings } from '../labelText';
+import { createArrowhead, createCrossTick } from '../markers';
+import { getDirection, getPolarPoint, ORIGIN, type Segment } from '../plane';
+import { fillPolygons, strokeLines, type LabelText, type Shape } from '../shapes';
+import { convertToScreen } from '../viewport';
+import type { GraphView } from './graphView';
+import { getTicks, typesetTick, type Tick } from './ticks';
+
+interface AxesDrawing {
+  /** Apart from `shapes`, because labels may cover it. */
+  readonly grid: readonly Shape[];
+  readonly shapes: readonly Shape[];
+  readonly labels: readonly LabelRequest[];
+}
+
+const TICK_HALF_LENGTH = 4.5;
+const ARROWHEAD_LENGTH = 8;
+
+export function drawAxes(axes: GraphAxes, view: GraphView, settings: LabelSettings): AxesDrawing {
+  const { xTicks, yTicks } = getTicks(view, axes === 'equal', settings);
+  if (axes === 'numberLine') return drawNumberLine(xTicks, view, settings);
+  const { viewport, canvas } = view;
+  const [originX, originY] = convertToScreen(ORIGIN, viewport);
+  const gridLines = [
+    ...xTicks.map((tick) => createVerticalLine(tick.position, canvas)),
+    ...yTicks.map((tick) => createHorizontalLine(tick.position, canvas)),
+  ];
+  const axisLines = [createHorizontalLine(originY, canvas), createVerticalLine(originX, canvas)];
+  return {
+    grid: strokeLines(gridLines, { color: 'divider', width: 1 }),
+    shapes: drawAxisLines(axisLines.filter((line) => doesLineCrossBox(line, canvas))),
+    labels: createTickLabels(xTicks, yTicks, view, settings),
+  };
+}
+
+function drawNumberLine(
+  ticks: readonly Tick[],
+  { viewport, canvas }: GraphView,
+  settings: LabelSettings
+): AxesDrawing {
+  const [, axisY] = convertToScreen(ORIGIN, viewport);
+  const tickMarks = ticks.map((tick) =>
+    createCrossTick([tick.position, axisY], [1, 0], TICK_HALF_LENGTH)
+  );
+  return {
+    grid: [],
+    shapes: drawAxisLines([createHorizontalLine(axisY, canvas)], tickMarks),
+    labels: ticks.map(({ value, position }) =>
+      createTickLabel(typesetTick(value, settings), {
+        point: [position, axisY + TICK_HALF_LENGTH + 2],
+        direction: [0, 1],
+      })
+    ),
+  };
+}
+
+function drawAxisLines(axisLines: readonly Segment[], tickMarks: readonly Segment[] = []): Shape[] {
+  const arrowheads = axisLines.map(([from, to]) =>
+    createArrowhead(to, getDirection(from, to), ARROWHEAD_LENGTH)
+  );
+  return [
+    ...strokeLines([...axisLines, ...tickMarks, ...arrowheads], { color: 'muted', width: 1 }),
+    ...fillPolygons(arrowheads, { color: 'muted' }),
+  ];
+}
+
+/** Labels run along their axis, or along the edge of the frame if that axis is out of view. */
+function createTickLabels(
+  xTicks: readonly Tick[],
+  yTicks: readonly Tick[],
+  { viewport, frame }: GraphView,
+  settings: LabelSettings
+): LabelRequest[] {
+  const origin = convertToScreen(ORIGIN, viewport);
+  const [labelX, labelY] = clampPoint(origin, frame);
+  const isOriginVisible = isPointInBox(origin, frame);
+  const labels: LabelRequest[] = [];
+  for (const { value, position } of xTicks) {
+    if (position < frame.minX || position > frame.maxX) continue;
+    const text = typesetTick(value, settings);
+    const hasRoomBelow = frame.maxY - labelY > 2 * text.height;
+    const angle = value === 0 && isOriginVisible ? 135 : hasRoomBelow ? 90 : -90;
+    labels.push(
+      createTickLabel(text, { point: [position, labelY], direction: getPolarPoint(angle) })
+    );
+  }
+  const yLabels = yTicks
+    .filter(({ position }) => position >= frame.minY && position <= frame.maxY)
+    .filter(({ value }) => value !== 0 || !isOriginVisible)
+    .map(({ value, position }) => ({ text: typesetTick(value, settings), position }));
+  const hasRoomLeft = yLabels.every(({ text }) => labelX - frame.minX > text.width + text.height);
+  for (const { text, position } of yLabels) {
+    labels.push(
+      createTickLabel(text, { point: [labelX, position], direction: [hasRoomLeft ? -1 : 1, 0] })
+    );
+  }
+  return labels;
+}
+
+function createTickLabel(text: LabelText, anchor: LabelAnchor): LabelRequest {
+  return { variants: [{ text, anchors: [anchor] }], color: 'muted' };
+}
+
+/** From left to right. */
+function createHorizontalLine(y: number, box: Box): Segment {
+  return [
+    [box.minX, y],
+    [box.maxX, y],
+  ];
+}
+
+/** From bottom to top. */
+function createVerticalLine(x: number, box: Box): Segment {
+  return [
+    [x, box.maxY],
+    [x, box.minY],
+  ];
+}

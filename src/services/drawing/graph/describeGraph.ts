@@ -1,0 +1,87 @@
+import {
+  createList,
+  createMessage,
+  createNegation,
+  createNumber,
+  createSymbol,
+  createValue,
+  type Expr,
+  type Message,
+  type NumberExpr,
+} from '@/services/math';
+import type { PrintOptions } from '@/services/math/printing/notation';
+import { speakMessage } from '@/services/math/printing/speech';
+import type { GraphObject, GraphSpec } from '@/services/solver/core';
+import { getFullLabel, groupObjectsByRole } from './objects';
+
+const SPOKEN_DIGIT_COUNT = 6;
+
+/** The graph in words, for a screen reader: its objects, grouped by role. */
+export function describeGraph(
+  graph: GraphSpec,
+  hidesFound: boolean,
+  options: PrintOptions
+): string {
+  const sentences = groupObjectsByRole(graph, hidesFound).flatMap(({ role, objects }) => [
+    createMessage('graph.heading', { role: createMessage(`graph.role.${role}`) }),
+    ...objects.map(describeObject),
+  ]);
+  const title = createMessage(graph.axes === 'numberLine' ? 'graph.numberLine' : 'graph.plane');
+  return [title, ...sentences].map((message) => speakMessage(message, options)).join(' ');
+}
+
+/** An object without a caption is described by its position. */
+function describeObject(object: GraphObject): Message {
+  const label = getFullLabel({ ...object, caption: object.caption ?? createCaption(object) });
+  if (label !== undefined) return createMessage(`graph.object.${object.type}`, { label });
+  const { type, params } = object;
+  switch (type) {
+    case 'segment':
+    case 'arrow':
+      return createMessage(`graph.unlabeled.${type}`, {
+        from: createPoint(params[0], params[1]),
+        to: createPoint(params[2], params[3]),
+      });
+    case 'circle':
+      return createMessage('graph.unlabeled.circle', {
+        center: createPoint(params[0], params[1]),
+        radius: createRoundedNumber(params[2]),
+      });
+    case 'parabola':
+      return createMessage(
+        params[0] > 0 ? 'graph.unlabeled.upwardParabola' : 'graph.unlabeled.downwardParabola'
+      );
+    default:
+      return createMessage('graph.unlabeled.line');
+  }
+}
+
+function createCaption({ type, params }: GraphObject): Expr | undefined {
+  switch (type) {
+    case 'point':
+      return createPoint(...params);
+    case 'angle':
+      return { ...createRoundedNumber(params[3]), hasDegreeSign: true };
+    case 'interval': {
+      const [low, high, isLowClosed, isHighClosed] = params;
+      const infinity = createSymbol('infinity');
+      return {
+        kind: 'interval',
+        low: low === null ? createNegation(infinity) : createRoundedNumber(low),
+        high: high === null ? infinity : createRoundedNumber(high),
+        isLowClosed: isLowClosed === 1,
+        isHighClosed: isHighClosed === 1,
+      };
+    }
+    default:
+      return undefined;
+  }
+}
+
+function createPoint(x: number, y: number): Expr {
+  return createList('point', [x, y].map(createRoundedNumber));
+}
+
+function createRoundedNumber(value: number): NumberExpr {
+  return createNumber(createValue(Number(value.toPrecision(SPOKEN_DIGIT_COUNT))));
+}

@@ -1,0 +1,51 @@
+import {
+  getDirection,
+  getPerpendicular,
+  interpolatePoints,
+  movePoint,
+  type Point,
+  type Polyline,
+  type Segment,
+} from './plane';
+
+// Markers keep their size at any scale, so all parameters here are in screen coordinates.
+
+const CROSS_TICK_SPACING = 3.5;
+const ARROWHEAD_HALF_WIDTH_RATIO = 0.38;
+
+/** A rhombus along both arms: a square in the plane, and foreshortened in a projection. */
+export function createRightAngleMarker(
+  vertex: Point,
+  firstArm: Point,
+  secondArm: Point,
+  size: number
+): Polyline {
+  const secondDirection = getDirection(vertex, secondArm);
+  const start = movePoint(vertex, getDirection(vertex, firstArm), size);
+  return [start, movePoint(start, secondDirection, size), movePoint(vertex, secondDirection, size)];
+}
+
+export function createArrowhead(tip: Point, direction: Point, length: number): Polyline {
+  const base = movePoint(tip, direction, -length);
+  return [tip, ...createCrossTick(base, direction, length * ARROWHEAD_HALF_WIDTH_RATIO), tip];
+}
+
+/** A short segment through `center`, perpendicular to `direction`. */
+export function createCrossTick(center: Point, direction: Point, halfLength: number): Segment {
+  const normal = getPerpendicular(direction);
+  return [movePoint(center, normal, halfLength), movePoint(center, normal, -halfLength)];
+}
+
+/** `tickCount` ticks across the middle of a side. Sides with the same count are equal. */
+export function createEqualityTicks(
+  [from, to]: Polyline,
+  tickCount: number,
+  halfLength: number
+): Segment[] {
+  const direction = getDirection(from, to);
+  const midpoint = interpolatePoints(from, to, 0.5);
+  return Array.from({ length: tickCount }, (_, index) => {
+    const offset = (index - (tickCount - 1) / 2) * CROSS_TICK_SPACING;
+    return createCrossTick(movePoint(midpoint, direction, offset), direction, halfLength);
+  });
+}
