@@ -1,12 +1,5 @@
 import { createMessage, formula, type AngleUnit, type MessageKey } from '@/services/math';
-import {
-  createStep,
-  createUndefinedAnswer,
-  type Answer,
-  type AnswerHeading,
-  type Derivation,
-  type GraphObject,
-} from '../core';
+import { createStep, createUndefinedAnswer, type AnswerHeading, type Derivation } from '../core';
 import { deriveAngleBetween, deriveDirection, type VectorPair } from './angles';
 import { createSquaredLength, deriveDifference, deriveMultiple, deriveSum } from './arithmetic';
 import { deriveCrossProduct } from './crossProduct';
@@ -21,12 +14,13 @@ import {
 } from './plot';
 import { deriveQuantity, type Quantity } from './quantity';
 import { deriveTuple, isZeroVector, nameVector, stateTuple, type Tuple } from './tuple';
-import { createHeading, prependSteps, presentAngle, presentTuple } from './working';
-
-/** An answer with its steps, and what it adds to the graph if the problem is in 2D. */
-export interface PlottedAnswer extends Derivation<Answer> {
-  readonly objects?: readonly GraphObject[];
-}
+import {
+  createHeading,
+  prependSteps,
+  presentAngle,
+  presentTuple,
+  type PlottedAnswer,
+} from './working';
 
 export function answerUnitVector(vector: Tuple, length: Derivation<Quantity>): PlottedAnswer {
   const heading = createHeading('unit', 'vectors.label.unitVector');

@@ -92,9 +92,11 @@ export function labelAngleMark(
   return { ...mark, role, name: angle, caption: createAngle(angle.value, angleUnit) };
 }
 
-/** Frames `objects`, without the segments and arrows of length 0 and the angles of 0°. */
+/** Frames `objects` with the points on top, and drops lengths of 0 and angles of 0°. */
 export function createPlaneGraph(objects: readonly GraphObject[]): GraphSpec {
-  return createGraph(objects.filter((object) => !isDegenerate(object)));
+  const points = objects.filter((object) => object.type === 'point');
+  const shapes = objects.filter((object) => object.type !== 'point' && !isDegenerate(object));
+  return createGraph([...shapes, ...points]);
 }
 
 function isDegenerate({ type, params }: GraphObject): boolean {

@@ -47,6 +47,12 @@ export function deriveQuantity(
   };
 }
 
+/** Works out `expr`, which has no symbol of its own, such as r₁ + r₂. */
+export function deriveExpressionValue(explanation: Message, expr: Expr): Derivation<Quantity> {
+  const { result, steps } = deriveQuantity(explanation, createRelation(expr, '=', expr));
+  return { result, steps: [{ ...steps[0], formula: null }] };
+}
+
 /** The equation `symbol = value`. */
 export function stateQuantity(quantity: Quantity): Expr {
   return createRelation(quantity, '=', quantity.value);

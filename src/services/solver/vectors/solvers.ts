@@ -27,11 +27,9 @@ import {
   answerProjection,
   answerSum,
   answerUnitVector,
-  type PlottedAnswer,
 } from './answers';
 import { deriveLength, deriveMultiple, deriveVectorBetween } from './arithmetic';
 import {
-  createPlaneGraph,
   labelAngleMark,
   plotArrow,
   plotComponents,
@@ -49,12 +47,14 @@ import {
   type Tuple,
 } from './tuple';
 import {
+  assemblePlottedWorking,
   assembleWorking,
   collectSteps,
   createHeading,
   prependSteps,
   presentQuantity,
   presentTuple,
+  type PlottedAnswer,
 } from './working';
 
 /** One of the two vectors that are added, after it was multiplied by its optional factor. */
@@ -201,14 +201,13 @@ function isPlanar(problem: Problem): boolean {
   return problem.mode.id === '2d';
 }
 
-/** A 2D problem gets a graph of `baseObjects` and of the objects of its `answers`. */
+/** Only a 2D problem has a graph. */
 function createWorking(
   problem: Problem,
   baseObjects: readonly GraphObject[],
   answers: readonly PlottedAnswer[]
 ): Working {
-  const working = assembleWorking(answers);
-  if (!isPlanar(problem)) return working;
-  const answerObjects = answers.flatMap((answer) => answer.objects ?? []);
-  return { ...working, graph: createPlaneGraph([...baseObjects, ...answerObjects]) };
+  return isPlanar(problem)
+    ? assemblePlottedWorking(baseObjects, answers)
+    : assembleWorking(answers);
 }

@@ -1,10 +1,9 @@
-import { createMessage, createSymbol, formula, type Expr } from '@/services/math';
+import { createMessage, createSymbol, formula, type Expr, type Value } from '@/services/math';
 import type { Derivation } from '../../core';
 import { deriveVectorBetween } from '../../vectors/arithmetic';
-import { deriveQuantity, type Quantity } from '../../vectors/quantity';
+import { deriveQuantity, evaluateFormula, type Quantity } from '../../vectors/quantity';
 import {
   deriveTuple,
-  namePoint,
   nameVector,
   zipComponents,
   type Tuple,
@@ -17,12 +16,23 @@ export function nameImage(name: string): TupleNotation {
   return { symbol: createSymbol(`${name}'`), style: 'point', componentNames: ["x'", "y'"] };
 }
 
+/** The point P₁ = (x₁, y₁), for the letter P and the number 1. */
+export function nameIndexedPoint(letter: string, number: number): TupleNotation {
+  const symbol = createSymbol(`${letter}${number}`);
+  return { symbol, style: 'point', componentNames: [`x${number}`, `y${number}`] };
+}
+
 /** AB, for the points A and B. */
 export function nameSegment(start: Tuple, end: Tuple): Expr {
   return formula`${start.symbol} ${end.symbol}`;
 }
 
-export function createSquaredDistance(start: Tuple, end: Tuple): Expr {
+/** Exact also where the distance is a nested root. */
+export function computeSquaredDistance(start: Tuple, end: Tuple): Value {
+  return evaluateFormula(createSquaredDistance(start, end));
+}
+
+function createSquaredDistance(start: Tuple, end: Tuple): Expr {
   return formula`(${end.x} - ${start.x})^2 + (${end.y} - ${start.y})^2`;
 }
 
@@ -37,10 +47,14 @@ export function deriveDistance(
   );
 }
 
-export function deriveMidpoint(start: Tuple, end: Tuple, name: string = 'M'): Derivation<Tuple> {
+export function deriveMidpoint(
+  start: Tuple,
+  end: Tuple,
+  notation: TupleNotation
+): Derivation<Tuple> {
   return deriveTuple(
     createMessage('analytic.step.midpoint', { segment: nameSegment(start, end) }),
-    namePoint(name),
+    notation,
     zipComponents(start, end, (first, second) => formula`(${first} + ${second}) / 2`)
   );
 }

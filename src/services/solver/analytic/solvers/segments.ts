@@ -71,7 +71,7 @@ function solveSegmentLength(problem: Problem): Working {
 function solveMidpoint(problem: Problem): Working {
   const start = readPoint(problem, 'A');
   const end = readPoint(problem, 'B');
-  const midpoint = deriveMidpoint(start, end);
+  const midpoint = deriveMidpoint(start, end, namePoint('M'));
   return {
     ...assembleWorking([presentTuple(createHeading('midpoint', 'solver.midpoint'), midpoint)]),
     graph: createPlaneGraph([

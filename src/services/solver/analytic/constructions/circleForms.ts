@@ -1,0 +1,139 @@
+import {
+  compute,
+  createLinearCombination,
+  createMessage,
+  createSymbol,
+  formula,
+  isZero,
+  negateValue,
+  ONE,
+  type Expr,
+  type Value,
+  type WeightedTerm,
+} from '@/services/math';
+import { createStep, type Coordinates, type Derivation, type Step } from '../../core';
+import { createQuantity, substituteValues, type Quantity } from '../../vectors/quantity';
+import type { Tuple, TupleNotation } from '../../vectors/tuple';
+
+export interface Circle {
+  readonly center: Tuple;
+  readonly radius: Quantity;
+  /** Exact also where the radius is a nested root, so every decision uses it. */
+  readonly radiusSquared: Value;
+}
+
+/** D, E and F of x² + y² + Dx + Ey + F = 0. */
+export type CircleCoefficients = readonly [d: Value, e: Value, f: Value];
+
+/** (x − a)² + (y − b)² = `rightSide`, which is a circle only if `rightSide` is positive. */
+export interface CompletedSquares {
+  readonly center: Coordinates;
+  readonly rightSide: Value;
+}
+
+/** The center S = (a, b). `suffix` is a digit or a prime that tells two circles apart. */
+export function nameCenter(letter: string = 'S', suffix: string = ''): TupleNotation {
+  const symbol = createSymbol(letter + suffix);
+  return { symbol, style: 'point', componentNames: [`a${suffix}`, `b${suffix}`] };
+}
+
+export function createCircle(center: Tuple, radius: Quantity): Circle {
+  return { center, radius, radiusSquared: compute`${radius.value}^2` };
+}
+
+export function getCircleCoefficients({ center, radiusSquared }: Circle): CircleCoefficients {
+  const [a, b] = center.values;
+  return [compute`-2 ${a}`, compute`-2 ${b}`, compute`${a}^2 + ${b}^2 - ${radiusSquared}`];
+}
+
+export function createStandardForm({ center, radiusSquared }: Circle): Expr {
+  return createSumOfSquares({ center: center.values, rightSide: radiusSquared });
+}
+
+export function createCircleGeneralForm(
+  [d, e, f]: CircleCoefficients,
+  leadingCoefficient: Value = ONE
+): Expr {
+  const leftSide = createLinearCombination([
+    [leadingCoefficient, formula`x^2`],
+    [leadingCoefficient, formula`y^2`],
+    [d, formula`x`],
+    [e, formula`y`],
+    [f],
+  ]);
+  return formula`${leftSide} = 0`;
+}
+
+/** From the center and the radius to the standard form. */
+export function createStandardFormSteps(circle: Circle): Step[] {
+  const { center, radius } = circle;
+  const template = formula`(x - ${center.x})^2 + (y - ${center.y})^2 = ${radius}^2`;
+  return [
+    createStep(createMessage('analytic.step.standardForm'), template, substituteValues(template)),
+    createStep(createMessage('analytic.step.simplifyStandardForm'), createStandardForm(circle)),
+  ];
+}
+
+/** From the standard form to the general form. */
+export function createExpansionSteps(circle: Circle): Step[] {
+  const { center, radiusSquared } = circle;
+  const collectStep = createStep(
+    createMessage('analytic.step.circleGeneralForm'),
+    createCircleGeneralForm(getCircleCoefficients(circle))
+  );
+  if (center.values.every(isZero)) return [collectStep];
+  const expandStep = createStep(
+    createMessage('analytic.step.expandSquares'),
+    formula`${createExpandedSquares(center.values)} = ${radiusSquared}`
+  );
+  return [expandStep, collectStep];
+}
+
+export function completeSquares([d, e, f]: CircleCoefficients): Derivation<CompletedSquares> {
+  const center = [compute`-${d} / 2`, compute`-${e} / 2`];
+  const [xAddend, yAddend] = center.map((coordinate) => compute`${coordinate}^2`);
+  const result = { center, rightSide: compute`${xAddend} + ${yAddend} - ${f}` };
+  const groupedTerms = createLinearCombination([
+    [ONE, formula`x^2`],
+    [d, formula`x`],
+    [ONE, formula`y^2`],
+    [e, formula`y`],
+  ]);
+  const groupStep = createStep(
+    createMessage('analytic.step.groupTerms'),
+    formula`${groupedTerms} = ${negateValue(f)}`
+  );
+  if (center.every(isZero)) return { result, steps: [groupStep] };
+
+  const addends = createLinearCombination([[negateValue(f)], [xAddend], [yAddend]]);
+  const completeStep = createStep(
+    createMessage('analytic.step.completeSquares'),
+    formula`${createExpandedSquares(center)} = ${addends}`
+  );
+  const factorStep = createStep(
+    createMessage('analytic.step.factorSquares'),
+    createSumOfSquares(result)
+  );
+  return { result, steps: [groupStep, completeStep, factorStep] };
+}
+
+/** The square of `terms` − `offset`, such as (x + 2)² or x². */
+export function createShiftedSquare(terms: readonly WeightedTerm[], offset: Value): Expr {
+  return formula`${createLinearCombination([...terms, [negateValue(offset)]])}^2`;
+}
+
+function createSumOfSquares({ center: [a, b], rightSide }: CompletedSquares): Expr {
+  const xSquare = createShiftedSquare([[ONE, formula`x`]], a);
+  const ySquare = createShiftedSquare([[ONE, formula`y`]], b);
+  return formula`${xSquare} + ${ySquare} = ${rightSide}`;
+}
+
+/** x² − 2ax + a² + y² − 2by + b², in numbers. */
+function createExpandedSquares(center: Coordinates): Expr {
+  const terms = [formula`x`, formula`y`].flatMap((unknown, index): WeightedTerm[] => [
+    [ONE, formula`${unknown}^2`],
+    [compute`-2 ${center[index]}`, unknown],
+    [compute`${center[index]}^2`],
+  ]);
+  return createLinearCombination(terms);
+}

@@ -1,0 +1,89 @@
+import {
+  createList,
+  createMessage,
+  createSymbol,
+  formula,
+  substituteSymbols,
+  type MessageKey,
+} from '@/services/math';
+import { createStep, type Derivation } from '../../core';
+import { createGeneralForm, createSlopeForm } from '../../equations/line/lineForms';
+import { solveLinePair } from '../../equations/system/solveLinePair';
+import {
+  createQuantity,
+  deriveQuantity,
+  stateQuantity,
+  type Quantity,
+} from '../../vectors/quantity';
+import {
+  createTuple,
+  namePoint,
+  stateTuple,
+  type Tuple,
+  type TupleNotation,
+} from '../../vectors/tuple';
+import { collectSteps, prependSteps } from '../../vectors/working';
+import type { GivenLine } from '../inputs/givenLine';
+import { deriveGeneralForm, isHorizontal, isVertical, type Line } from './lineForms';
+import { derivePerpendicularLine, isPointOnLine } from './lines';
+
+/** A, B and C of the general form. `suffix` tells the coefficients of two lines apart. */
+export function deriveCoefficients(line: GivenLine, suffix: string = ''): Derivation<Quantity[]> {
+  const { coefficients } = line.generalForm.result;
+  const result = ['A', 'B', 'C'].map((letter, index) =>
+    createQuantity(letter + suffix, coefficients[index])
+  );
+  const step = createStep(
+    createMessage('analytic.step.readCoefficients', { line: line.symbol }),
+    line.generalForm.steps.length === 0 ? createGeneralForm(coefficients) : null,
+    createList('plain', result.map(stateQuantity))
+  );
+  return { result, steps: [...line.generalForm.steps, step] };
+}
+
+export function deriveDistanceToLine(point: Tuple, line: GivenLine): Derivation<Quantity> {
+  const coefficients = deriveCoefficients(line);
+  const [a, b, c] = coefficients.result;
+  const distance = deriveQuantity(
+    createMessage('analytic.step.distanceToLine', { point: point.symbol, line: line.symbol }),
+    formula`d = abs(${a} ${point.x} + ${b} ${point.y} + ${c}) / sqrt(${a}^2 + ${b}^2)`
+  );
+  return prependSteps([coefficients], distance);
+}
+
+/** The common point of two lines that are not parallel. */
+export function deriveIntersection(
+  first: Derivation<Line>,
+  second: Derivation<Line>,
+  notation: TupleNotation,
+  conclusionKey: MessageKey
+): Derivation<Tuple> {
+  const lines = [first.result, second.result];
+  const system = solveLinePair(first.result.coefficients, second.result.coefficients);
+  if (system.result.kind !== 'unique')
+    throw new Error(`Lines have no single common point: kind=${system.result.kind}`);
+  const point = createTuple(notation, system.result.point);
+  const params = { first: lines[0].symbol, second: lines[1].symbol, point: point.symbol };
+  const conclusion = createStep(createMessage(conclusionKey, params), stateTuple(point));
+  const isSolvedAlready = lines.some(isVertical) && lines.some(isHorizontal);
+  const systemSteps = isSolvedAlready ? [] : system.steps;
+  return { result: point, steps: [...collectSteps(first, second), ...systemSteps, conclusion] };
+}
+
+/** The foot H of the perpendicular from `point` to `line`. */
+export function deriveFoot(point: Tuple, line: GivenLine): Derivation<Tuple> {
+  const notation = namePoint('H');
+  if (isPointOnLine(point, line)) {
+    const foot = createTuple(notation, point.values);
+    const [x, y] = point.values;
+    const step = createStep(
+      createMessage('analytic.step.ownFoot', { point: point.symbol, line: line.symbol }),
+      substituteSymbols(createSlopeForm(line.coefficients), { x, y }),
+      stateTuple(foot)
+    );
+    return { result: foot, steps: [...line.slopeForm.steps, step] };
+  }
+  const perpendicular = derivePerpendicularLine(createSymbol('l'), point, line);
+  const generalForm = prependSteps([perpendicular], deriveGeneralForm(perpendicular.result));
+  return deriveIntersection(generalForm, line.systemRow, notation, 'analytic.step.foot');
+}

@@ -1,0 +1,114 @@
+import { createMessage, createSymbol, formula, subtractValues } from '@/services/math';
+import { createStep, type Derivation, type Problem, type Solver, type Working } from '../../core';
+import { createPointField } from '../../vectors/fields';
+import { createPlaneGraph, plotPoint } from '../../vectors/plot';
+import { deriveQuantity, type Quantity } from '../../vectors/quantity';
+import { readPoint, stateTuple, type Tuple } from '../../vectors/tuple';
+import { assembleBranches, createHeading, prependSteps, presentTuple } from '../../vectors/working';
+import { presentLine } from '../answers';
+import { createStandardForm, type Circle } from '../constructions/circleForms';
+import { deriveCircleCirclePoints } from '../constructions/commonPoints';
+import type { Line } from '../constructions/lineForms';
+import { createSegment, derivePerpendicularLine } from '../constructions/lines';
+import { computeSquaredDistance, deriveDistance } from '../constructions/points';
+import { readCircle } from '../inputs/givenCircle';
+import { joinStatements } from '../inputs/givens';
+import { createCircleField, createCoordinatesMode } from '../inputs/modes';
+import { plotCircle, plotLine, plotPerpendicular } from '../plot';
+import { concludeCirclePoint } from '../position';
+
+export const CIRCLE_TANGENT_SOLVER: Solver = {
+  id: 'circle-tangent',
+  modes: [
+    createCoordinatesMode(
+      formula`y - y_P = m (x - x_P)`,
+      [createCircleField(), createPointField('P')],
+      { circle: [1, 2, 5], P: [8, 3] }
+    ),
+  ],
+  solveProblem: solveCircleTangent,
+};
+
+function solveCircleTangent(problem: Problem): Working {
+  const givenCircle = readCircle(problem, 'circle');
+  const circle = givenCircle.result;
+  const point = readPoint(problem, 'P');
+  const distance = prependSteps([givenCircle], deriveDistance(circle.center, point, formula`d`));
+  const { position, step } = concludeCirclePoint(circle, point, distance.result);
+  const steps = [...distance.steps, step];
+  const statement = joinStatements(givenCircle.statement, stateTuple(point));
+  const objects = [...plotCircle(circle, 'given'), plotPoint(point, 'given')];
+  if (position === 'circlePoint.inside') {
+    const message = createMessage('analytic.message.noTangent');
+    const graph = createPlaneGraph(objects);
+    return { status: 'noSolution', message, statement, steps, branches: [], graph };
+  }
+
+  const isOutside = position === 'circlePoint.outside';
+  const contacts = isOutside
+    ? deriveContactPoints(circle, point, distance.result)
+    : { result: [point], steps: [] };
+  const tangents = contacts.result.map((contact, index) =>
+    deriveTangent(isOutside ? `t${index + 1}` : 't', circle, contact, point)
+  );
+  const contactHeading = createHeading('point', 'analytic.label.contactPoint');
+  const branches = tangents.map((tangent, index) => [
+    presentLine('analytic.label.tangent', tangent),
+    presentTuple(contactHeading, { result: contacts.result[index], steps: [] }),
+  ]);
+  return {
+    ...assembleBranches([...steps, ...contacts.steps], branches),
+    statement,
+    graph: createPlaneGraph([
+      ...tangents.flatMap(({ result }) => plotPerpendicular(circle.center, result, 'construction')),
+      ...tangents.map(({ result }) => plotLine(result, 'found')),
+      ...objects,
+      ...(isOutside ? contacts.result.map((contact) => plotPoint(contact, 'found')) : []),
+    ]),
+  };
+}
+
+/** Intersects `circle` with the circle around `point` whose radius is the length of a tangent. */
+function deriveContactPoints(
+  circle: Circle,
+  point: Tuple,
+  distance: Quantity
+): Derivation<Tuple[]> {
+  const params = { point: point.symbol, contact: formula`T` };
+  const tangentLength = deriveQuantity(
+    createMessage('analytic.step.tangentLength', params),
+    formula`abs(P T) = sqrt(${distance}^2 - ${circle.radius}^2)`
+  );
+  const auxiliaryCircle: Circle = {
+    center: point,
+    radius: tangentLength.result,
+    radiusSquared: subtractValues(
+      computeSquaredDistance(circle.center, point),
+      circle.radiusSquared
+    ),
+  };
+  const circleStep = createStep(
+    createMessage('analytic.step.contactCircle', params),
+    createStandardForm(auxiliaryCircle)
+  );
+  return prependSteps(
+    [tangentLength, { steps: [circleStep] }],
+    deriveCircleCirclePoints(circle, auxiliaryCircle, 'T')
+  );
+}
+
+/** The line through `point` that touches `circle` at `contact`. */
+function deriveTangent(
+  name: string,
+  circle: Circle,
+  contact: Tuple,
+  point: Tuple
+): Derivation<Line> {
+  const symbol = createSymbol(name);
+  const radius = createSegment(circle.center, contact);
+  const step = createStep(
+    createMessage('analytic.step.tangentAndRadius', { line: symbol, contact: contact.symbol }),
+    formula`${symbol} ⊥ ${radius.symbol}`
+  );
+  return prependSteps([{ steps: [step] }], derivePerpendicularLine(symbol, point, radius));
+}
