@@ -1,6 +1,33 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { AboutCard } from '@/components/settings/AboutCard';
+import { CalculationSettings } from '@/components/settings/CalculationSettings';
+import { DataSettings } from '@/components/settings/DataSettings';
+import { DisplaySettings } from '@/components/settings/DisplaySettings';
 import { ScreenFrame } from '@/components/shared/ScreenFrame';
+import { SectionHeading } from '@/components/shared/SectionHeading';
+import { SPACING } from '@/theme';
 
 export function SettingsScreen(): ReactNode {
-  return <ScreenFrame title="Settings" variant="tab" />;
+  const { t } = useTranslation();
+  return (
+    <ScreenFrame title={t('tab.settings')} variant="tab">
+      <ScrollView contentContainerStyle={styles.content}>
+        <SectionHeading style={styles.firstHeading}>{t('settings.calculation')}</SectionHeading>
+        <CalculationSettings />
+        <SectionHeading>{t('settings.display')}</SectionHeading>
+        <DisplaySettings />
+        <SectionHeading>{t('settings.data')}</SectionHeading>
+        <DataSettings />
+        <SectionHeading>{t('settings.about')}</SectionHeading>
+        <AboutCard />
+      </ScrollView>
+    </ScreenFrame>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  firstHeading: { marginTop: SPACING.xs },
+});

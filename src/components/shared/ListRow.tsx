@@ -1,11 +1,12 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStylesHook, RADIUS, SPACING } from '@/theme';
-import { ThemedText } from './ThemedText';
+import { ThemedText, type TextColorName } from './ThemedText';
 import { TouchTarget } from './TouchTarget';
 
 interface ListRowProps extends Omit<ComponentProps<typeof TouchTarget>, 'children'> {
   title: string;
+  titleColor?: TextColorName;
   subtitle?: string;
   leading?: ReactNode;
   /** Content at the end of the pressable area, such as a value or a chevron. */
@@ -19,6 +20,7 @@ interface ListRowProps extends Omit<ComponentProps<typeof TouchTarget>, 'childre
 /** A pressable row. It has no side padding: ListCard or a dialog provides that. */
 export function ListRow({
   title,
+  titleColor,
   subtitle,
   leading,
   trailing,
@@ -33,7 +35,9 @@ export function ListRow({
       <TouchTarget {...targetProps} style={styles.target}>
         {leading}
         <View style={styles.texts}>
-          <ThemedText weight="medium">{title}</ThemedText>
+          <ThemedText weight="medium" color={titleColor}>
+            {title}
+          </ThemedText>
           {subtitle !== undefined && (
             <ThemedText size="sm" color="muted">
               {subtitle}

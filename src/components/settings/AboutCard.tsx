@@ -1,0 +1,39 @@
+import Constants from 'expo-constants';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ListCard } from '@/components/shared/ListCard';
+import { ListRow } from '@/components/shared/ListRow';
+import { ThemedText } from '@/components/shared/ThemedText';
+import { SIZE, SPACING, usePalette } from '@/theme';
+import { LicensesDialog } from './LicensesDialog';
+
+export function AboutCard(): ReactNode {
+  const palette = usePalette();
+  const { t } = useTranslation();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  return (
+    <ListCard>
+      <View style={styles.summary}>
+        <ThemedText weight="medium">
+          {t('settings.about.version', { version: Constants.expoConfig?.version })}
+        </ThemedText>
+        <ThemedText size="sm" color="muted">
+          {t('settings.about.privacy')}
+        </ThemedText>
+      </View>
+      <ListRow
+        title={t('settings.licenses')}
+        trailing={<ChevronRight size={SIZE.smallIcon} color={palette.muted} />}
+        hasDivider
+        onPress={() => setIsDialogOpen(true)}
+      />
+      {isDialogOpen && <LicensesDialog onDismiss={() => setIsDialogOpen(false)} />}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACING.xs, paddingVertical: SPACING.sm + SPACING.xs },
+});
