@@ -6,6 +6,7 @@ import {
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { useStorageFailureToast } from '@/hooks/useStorageFailureToast';
 import { CheckAnswerScreen } from '@/screens/CheckAnswerScreen';
 import { GraphScreen } from '@/screens/GraphScreen';
 import { SectionScreen } from '@/screens/SectionScreen';
@@ -27,6 +28,7 @@ export function RootNavigator(): ReactNode {
   const scheme = useActiveColorScheme();
   const theme = useMemo(() => createNavigationTheme(scheme), [scheme]);
   const isMotionReduced = useReducedMotion();
+  useStorageFailureToast();
 
   function formatDocumentTitle(options?: { title?: string }): string {
     return [options?.title, t('common.appName')].filter(Boolean).join(' · ');

@@ -99,7 +99,7 @@ export function TabNavigator(): ReactNode {
 
 const useStyles = createStylesHook((palette) => ({
   // Sized by content, so that a long label takes width from the other tabs and is not truncated.
-  item: { flex: 0, flexGrow: 1, flexShrink: 1, flexBasis: 'auto' },
+  item: { flex: undefined, flexGrow: 1, flexShrink: 1, flexBasis: 'auto' },
   icon: { width: 56, height: 32 },
   indicator: {
     alignItems: 'center',

@@ -1,24 +1,20 @@
 import { z } from 'zod/v3';
-import { isSolverId, SECTIONS } from '@/services/solver/catalog/sections';
+import { SECTIONS } from '@/services/solver/catalog/sections';
+import { requestSchema } from '@/store/helpers/entrySchemas';
 
 export interface LinkedRoute {
   readonly name: string;
   readonly params?: object;
 }
 
-const scalarSchema = z.union([z.number().finite(), z.string()]);
-
-const solverSchema = z.object({ solverId: z.string().refine(isSolverId) });
-
-const requestSchema = solverSchema.extend({
-  mode: z.string(),
+/** A URL has no null: it gives an empty or missing `method` instead. */
+const linkedRequestSchema = requestSchema.extend({
   method: z.string().min(1).nullable().catch(null),
-  inputs: z.record(z.union([scalarSchema, z.array(scalarSchema)])),
 });
 
 const solverInputSchema = z.union([
-  requestSchema.partial({ mode: true, method: true, inputs: true }),
-  solverSchema,
+  linkedRequestSchema.partial({ mode: true, method: true, inputs: true }),
+  linkedRequestSchema.pick({ solverId: true }),
 ]);
 
 const sectionSchema = z.object({
@@ -32,7 +28,8 @@ const sectionSchema = z.object({
 export function validateLinkedRoute({ name, params }: LinkedRoute): LinkedRoute | null {
   if (name === 'Section') return parseRoute(name, sectionSchema, params);
   return (
-    parseRoute(name, requestSchema, params) ?? parseRoute('SolverInput', solverInputSchema, params)
+    parseRoute(name, linkedRequestSchema, params) ??
+    parseRoute('SolverInput', solverInputSchema, params)
   );
 }
 

@@ -16,6 +16,7 @@ export const SIZE = {
   mainButton: 56,
   icon: 24,
   smallIcon: 20,
+  thumbnail: 44,
   /** The widest that one column of content gets. */
   readableWidth: 640,
   /** From this window width on, a drawing stands beside its steps. */

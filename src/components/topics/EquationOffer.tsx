@@ -1,0 +1,46 @@
+import Variable from 'lucide-react-native/icons/variable';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Formula } from '@/components/formula/Formula';
+import { ActionButton } from '@/components/shared/ActionButton';
+import { Card } from '@/components/shared/Card';
+import { EmptyState } from '@/components/shared/EmptyState';
+import { SectionHeading } from '@/components/shared/SectionHeading';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { readRequestEquations } from '@/services/search/equationQuery';
+import type { SolveRequest } from '@/services/solver/core';
+import { SPACING } from '@/theme';
+
+interface EquationOfferProps {
+  /** Null while the query is not a problem that a solver takes. */
+  request: SolveRequest | null;
+  onSolve: () => void;
+}
+
+export function EquationOffer({ request, onSolve }: EquationOfferProps): ReactNode {
+  const { t } = useTranslation();
+  const expr = useMemo(() => request && readRequestEquations(request), [request]);
+  const solverName = request && t(`solver.${request.solverId}`);
+  useAnnouncement(solverName);
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <View aria-live="polite">
+        {solverName !== null && <SectionHeading>{solverName}</SectionHeading>}
+      </View>
+      {expr ? (
+        <Card style={styles.card}>
+          <Formula expr={expr} size="lg" align="center" />
+          <ActionButton label={t('search.solve')} onPress={onSolve} />
+        </Card>
+      ) : (
+        <EmptyState icon={Variable} text={t('search.equationHint')} />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  card: { gap: SPACING.md },
+});

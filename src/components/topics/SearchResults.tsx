@@ -1,0 +1,77 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { ActionButton } from '@/components/shared/ActionButton';
+import { EmptyState } from '@/components/shared/EmptyState';
+import { SectionHeading } from '@/components/shared/SectionHeading';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { getHomeSection, type SolverId } from '@/services/solver/catalog/sections';
+import { SPACING } from '@/theme';
+import { SectionBadge } from './SectionBadge';
+import { SolverRow, type SolverRowProps } from './SolverRow';
+
+/** About the rows that fit above the system keyboard. The others render after the key press. */
+const INITIAL_ROW_COUNT = 6;
+
+interface SearchResultsProps {
+  solverIds: readonly SolverId[];
+  onClearQuery: () => void;
+}
+
+export function SearchResults({ solverIds, onClearQuery }: SearchResultsProps): ReactNode {
+  const { t } = useTranslation();
+  const listRef = useRef<FlatList<SolverId>>(null);
+  const summary = t('search.resultCount', { count: solverIds.length });
+  useAnnouncement(summary);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [solverIds]);
+
+  return (
+    <FlatList
+      ref={listRef}
+      data={solverIds}
+      keyExtractor={(solverId) => solverId}
+      renderItem={({ item, index }) => (
+        <ResultRow solverId={item} isFirst={index === 0} isLast={index === solverIds.length - 1} />
+      )}
+      ListHeaderComponent={
+        <View aria-live="polite">
+          <SectionHeading>{summary}</SectionHeading>
+        </View>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon={SearchX}
+          title={t('search.noResults.title')}
+          text={t('search.noResults.text')}
+        >
+          <ActionButton variant="tonal" label={t('search.browseTopics')} onPress={onClearQuery} />
+        </EmptyState>
+      }
+      initialNumToRender={INITIAL_ROW_COUNT}
+      maxToRenderPerBatch={INITIAL_ROW_COUNT}
+      windowSize={2}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const ResultRow = memo(function ResultRow(props: SolverRowProps): ReactNode {
+  const { t } = useTranslation();
+  const sectionId = getHomeSection(props.solverId).id;
+  return (
+    <SolverRow
+      {...props}
+      subtitle={t(`section.${sectionId}`)}
+      leading={<SectionBadge sectionId={sectionId} />}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+});
