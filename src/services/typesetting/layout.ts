@@ -55,7 +55,7 @@ export function layoutRow(notation: Notation, style: MathStyle): SpacedAtom[] {
   return spaceAtoms(layoutAtoms(notation, style), style);
 }
 
-function layoutBox(notation: Notation, style: MathStyle): Box {
+export function layoutBox(notation: Notation, style: MathStyle): Box {
   return joinAtoms(layoutRow(notation, style));
 }
 

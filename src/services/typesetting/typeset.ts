@@ -2,7 +2,7 @@ import type { Expr } from '@/services/math';
 import { convertToNotation } from '@/services/math/printing/convertToNotation';
 import type { PrintOptions } from '@/services/math/printing/notation';
 import type { Extent } from './box';
-import { layoutParagraph, type Alignment } from './layout';
+import { layoutBox, layoutParagraph, type Alignment } from './layout';
 import { paintBox, type TypesetFormula } from './painting';
 import { createStyle } from './style';
 
@@ -21,8 +21,9 @@ export function typesetFormula(
   return paintBox(layoutParagraph(notation, createStyle('display', maxWidth), align));
 }
 
-/** One line as a single path, for a label in a drawing. `expr` must contain no words. */
+/** One line with small fractions as a single path, for a drawing. `expr` must contain no words. */
 export function typesetLabel(expr: Expr, options: PrintOptions): TypesetLabel {
-  const { path, tintedPath, width, ascent, descent } = typesetFormula(expr, options);
+  const box = layoutBox(convertToNotation(expr, options), createStyle('text'));
+  const { path, tintedPath, width, ascent, descent } = paintBox(box);
   return { path: path + tintedPath, width, ascent, descent };
 }
