@@ -60,6 +60,11 @@ export function isConstantTerm(term: Term): boolean {
   return term.letters === '' && !hasBrackets(term);
 }
 
+/** True for k(…)². */
+export function isBracketSquare({ letters, brackets }: Term): boolean {
+  return letters === '' && brackets.length === 1 && brackets[0].exponent === 2;
+}
+
 export function hasLetter(term: Term, letter: string): boolean {
   return getTermDegree(term, letter) > 0;
 }

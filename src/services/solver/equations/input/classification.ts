@@ -57,7 +57,8 @@ function classifyRelation(expr: RelationExpr): TextSolverId | null {
   if (degree > 2) return null;
   if (isEquation(expr)) return degree === 2 ? 'quadratic-equation' : 'linear-equation';
   if (!isInequality(expr)) return null;
-  return degree === 2 ? 'quadratic-inequality' : 'linear-inequality';
+  if (degree < 2) return 'linear-inequality';
+  return expr.operators.length === 1 ? 'quadratic-inequality' : null;
 }
 
 function classifyPlaneEquation({ equation, axes }: PlaneEquation): TextSolverId | null {

@@ -1,15 +1,11 @@
 import { collectSymbolNames, createMessage, type RelationExpr } from '@/services/math';
+import type { Sum } from '@/services/math/polynomial';
 import { getEquationInput, InputError, type Problem } from '../../core';
-import {
-  convertRelationToExpr,
-  isEquation,
-  type Relation,
-  type Rewriting,
-} from '../moves/rewriting';
+import { convertRelationToExpr, isEquation, type Rewriting } from '../moves/rewriting';
 import { startRewriting } from '../moves/termArithmetic';
 import { getRelationDegree, isInequality } from './classification';
 import { createLettersMessage, startFieldRewriting } from './fieldErrors';
-import { TEXT_KEY } from './fields';
+import { getOperatorInput, TEXT_KEY } from './fields';
 import { createDegreeError, createMismatchError } from './redirects';
 
 /** An equation or an inequality in one unknown, as the user gave it. */
@@ -32,16 +28,23 @@ const RELATION_KINDS = {
   },
 } as const;
 
-/** For a relation in x that is built from coefficient fields. */
-export function createGivenRelation(relation: Relation): GivenRelation {
-  const statement = convertRelationToExpr(relation);
+export type RelationKind = keyof typeof RELATION_KINDS;
+
+/** For `sides` in x that are built from the coefficient fields of `problem`. */
+export function createGivenRelation(
+  problem: Problem,
+  kind: RelationKind,
+  sides: readonly Sum[]
+): GivenRelation {
+  const operator = kind === 'equation' ? '=' : getOperatorInput(problem);
+  const statement = convertRelationToExpr({ sides, operators: [operator] });
   return { statement, unknown: 'x', rewriting: startRewriting(statement) };
 }
 
 /** Throws InputError unless the text is of `kind` and `degree`. Degree 0 counts as linear. */
 export function readTypedRelation(
   problem: Problem,
-  kind: keyof typeof RELATION_KINDS,
+  kind: RelationKind,
   degree: 1 | 2
 ): GivenRelation {
   const { matches, missingSignKey, wrongSignsKey } = RELATION_KINDS[kind];
@@ -61,6 +64,9 @@ export function readTypedRelation(
     throw createMismatchError(problem, reason);
   }
   const actualDegree = Math.max(getRelationDegree(rewriting.result.sides), 1);
+  if (actualDegree > 1 && statement.operators.length > 1) {
+    throw createMismatchError(problem, createMessage('equations.refusal.doubleNotLinear'));
+  }
   if (actualDegree !== degree) throw createDegreeError(problem, actualDegree);
   return { statement, unknown: letters[0], rewriting };
 }

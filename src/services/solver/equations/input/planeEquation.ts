@@ -2,14 +2,13 @@ import {
   collectSymbolNames,
   createRelation,
   createSymbol,
-  substituteSymbols,
   unwrapGroup,
   type Expr,
   type RelationExpr,
 } from '@/services/math';
 import { expandDifference, type Polynomial } from '@/services/math/polynomial';
 import { getEquationInput, InputError, type Problem } from '../../core';
-import { isEquation } from '../moves/rewriting';
+import { isEquation, substituteInRelation } from '../moves/rewriting';
 import { DEFAULT_AXES, type Axes } from '../shared/axes';
 import { createLettersMessage, requireEquation, startFieldRewriting } from './fieldErrors';
 
@@ -49,8 +48,7 @@ export function respellLetters(equation: RelationExpr, letters: readonly string[
       [letter.toUpperCase(), createSymbol(letter)],
     ])
   );
-  const operands = equation.operands.map((side) => substituteSymbols(side, spellings));
-  return { ...equation, operands };
+  return substituteInRelation(equation, spellings);
 }
 
 export function sortLetters(letters: readonly string[]): string[] {

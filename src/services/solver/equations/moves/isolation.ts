@@ -1,5 +1,18 @@
-import { compareValues, createMessage, createSymbol, type Value } from '@/services/math';
-import { getCoefficient, hasLetter, isConstantTerm } from '@/services/math/polynomial';
+import {
+  areValuesEqual,
+  compareValues,
+  createMessage,
+  createSymbol,
+  ONE,
+  type Value,
+} from '@/services/math';
+import {
+  getCoefficient,
+  hasBrackets,
+  hasLetter,
+  isConstantTerm,
+  type Sum,
+} from '@/services/math/polynomial';
 import { appendMove, satisfiesOperator, type Relation, type Rewriting } from './rewriting';
 import { divideByCoefficient } from './scaling';
 import { moveTerms } from './transposition';
@@ -46,6 +59,13 @@ export function moveLettersLeft(rewriting: Rewriting): Rewriting {
 
 export function containsUnknown({ sides }: Relation, unknown: string): boolean {
   return sides.some((side) => side.some((term) => hasLetter(term, unknown)));
+}
+
+/** True if `side` is `letter` and nothing else. */
+export function isLoneLetter(side: Sum, letter: string): boolean {
+  if (side.length !== 1) return false;
+  const [term] = side;
+  return term.letters === letter && !hasBrackets(term) && areValuesEqual(term.coefficient, ONE);
 }
 
 export function getRightConstant({ sides }: Relation): Value {

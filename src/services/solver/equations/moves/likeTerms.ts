@@ -22,6 +22,15 @@ export function combineInsideBrackets(rewriting: Rewriting): Rewriting {
   return appendMove(rewriting, createMessage('equations.move.combineInBrackets'), merged);
 }
 
+/** Applies if a side is not in descending order. Like terms must be combined. */
+export function sortByPower(rewriting: Rewriting): Rewriting {
+  const sorted = mapSides(rewriting.result, collectTerms);
+  const isSorted = rewriting.result.sides.every((side, sideIndex) =>
+    side.every((term, termIndex) => term === sorted.sides[sideIndex][termIndex])
+  );
+  return isSorted ? rewriting : appendMove(rewriting, createMessage('equations.move.sort'), sorted);
+}
+
 export function hasFewerTerms(relation: Relation, other: Relation): boolean {
   return countWrittenTerms(relation.sides) < countWrittenTerms(other.sides);
 }

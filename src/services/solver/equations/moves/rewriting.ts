@@ -1,4 +1,13 @@
-import type { Message, RelationExpr, RelationOperator, Sign } from '@/services/math';
+import {
+  createMessage,
+  substituteSymbols,
+  type Message,
+  type MessageKey,
+  type RelationExpr,
+  type RelationOperator,
+  type Sign,
+  type Substitutions,
+} from '@/services/math';
 import { convertTermsToExpr, type Sum } from '@/services/math/polynomial';
 import { createStep, type Derivation, type Step } from '../../core';
 
@@ -41,6 +50,19 @@ export function reverseOperator(operator: RelationOperator): RelationOperator {
   return REVERSED_OPERATORS[operator] ?? operator;
 }
 
+/** The same relation, read from right to left. */
+export function reverseRelation({ sides, operators }: Relation): Relation {
+  return { sides: [...sides].reverse(), operators: operators.map(reverseOperator).reverse() };
+}
+
+/** One two-sided relation for each operator. */
+export function splitRelation({ sides, operators }: Relation): Relation[] {
+  return operators.map((operator, index) => ({
+    sides: sides.slice(index, index + 2),
+    operators: [operator],
+  }));
+}
+
 /** True if `left operator right` holds, where `sign` is that of `left − right`. */
 export function satisfiesOperator(sign: Sign, operator: RelationOperator): boolean {
   if (sign === 0) return operator === '=' || operator === '≤' || operator === '≥';
@@ -49,6 +71,13 @@ export function satisfiesOperator(sign: Sign, operator: RelationOperator): boole
 
 export function convertRelationToExpr({ sides, operators }: Relation): RelationExpr {
   return { kind: 'relation', operands: sides.map(convertTermsToExpr), operators };
+}
+
+export function substituteInRelation(
+  expr: RelationExpr,
+  substitutions: Substitutions
+): RelationExpr {
+  return { ...expr, operands: expr.operands.map((side) => substituteSymbols(side, substitutions)) };
 }
 
 /** Adds a step that shows `result`, after the line `intermediate` if there is one. */
@@ -70,4 +99,12 @@ export function prependSteps<Result>(
   derivation: Derivation<Result>
 ): Derivation<Result> {
   return { result: derivation.result, steps: [...steps, ...derivation.steps] };
+}
+
+/** Embeds each explanation as `sentence` in `labelKey`, which says what the step works on. */
+export function labelSteps(steps: readonly Step[], labelKey: MessageKey): Step[] {
+  return steps.map((step) => ({
+    ...step,
+    explanation: createMessage(labelKey, { sentence: step.explanation }),
+  }));
 }

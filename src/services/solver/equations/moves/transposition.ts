@@ -12,7 +12,7 @@ import {
   convertRelationToExpr,
   isEquation,
   mapSides,
-  reverseOperator,
+  reverseRelation,
   type Relation,
   type Rewriting,
 } from './rewriting';
@@ -21,15 +21,13 @@ type TermPredicate = (term: Term) => boolean;
 
 /** Applies if only the right side has terms that belong on the left. */
 export function swapSides(rewriting: Rewriting, belongsLeft: TermPredicate): Rewriting {
-  const { sides, operators } = rewriting.result;
-  const [left, right] = sides;
+  const [left, right] = rewriting.result.sides;
   if (left.some(belongsLeft) || !right.some(belongsLeft)) return rewriting;
   const explanation = createMessage(
     isEquation(rewriting.result) ? 'equations.move.swap' : 'equations.move.swapInequality',
     { term: convertTermsToExpr(right.filter(belongsLeft)) }
   );
-  const swapped = { sides: [right, left], operators: operators.map(reverseOperator) };
-  return appendMove(rewriting, explanation, swapped);
+  return appendMove(rewriting, explanation, reverseRelation(rewriting.result));
 }
 
 /** Moves each term to its side. `explanation` is used if several terms move. */

@@ -22,14 +22,14 @@ import {
   createTerm,
   expandTerms,
   getDegree,
+  isBracketSquare,
   isConstantTerm,
   listCoefficients,
   type Polynomial,
-  type Term,
 } from '@/services/math/polynomial';
 import { createStep, type Derivation } from '../../core';
 import { getRightConstant, isolateUnknown } from '../moves/isolation';
-import { combineInsideBrackets, combineLikeTerms } from '../moves/likeTerms';
+import { combineInsideBrackets, combineLikeTerms, sortByPower } from '../moves/likeTerms';
 import {
   appendMove,
   createEquation,
@@ -43,8 +43,7 @@ import { appendAddition } from '../moves/transposition';
 import { createMembership } from '../shared/sets';
 import { createAlternativesLine, solveAlternatives } from './alternatives';
 import type { GivenQuadratic } from './givenQuadratic';
-import { createQuadratic } from './quadratic';
-import { sortByPower } from './standardForm';
+import { findSquareBase } from './quadratic';
 
 export function solveByCompletingSquare(given: GivenQuadratic): Derivation<Value[]> {
   const { result, steps } =
@@ -62,19 +61,12 @@ function isolateGivenSquare({ rewriting, unknown }: GivenQuadratic): Rewriting |
   );
 }
 
-export function isBracketSquare({ letters, brackets }: Term): boolean {
-  return letters === '' && brackets.length === 1 && brackets[0].exponent === 2;
-}
-
 /** For a left side that needs nothing added, as in 9x² − 12x + 4 = 25. */
 function rewritePerfectSquare({ simplified, unknown }: GivenQuadratic): Rewriting | null {
   const [left, right] = simplified.result.sides;
   if (left.length !== 3 || getDegree(right) > 0) return null;
-  const { a, b, discriminant } = createQuadratic(left, unknown);
-  if (!isZero(discriminant) || getSign(a) < 0) return null;
-  const slope = computeRoot(a);
-  if (getRational(slope) === null) return null;
-  const base = createPolynomial(unknown, [slope, compute`${b} / (2 ${slope})`]);
+  const base = findSquareBase(left, unknown);
+  if (base === null || getRational(base[0].coefficient) === null) return null;
   return appendSquare(simplified, base, 'equations.square.alreadyPerfect');
 }
 

@@ -18,7 +18,7 @@ import { prependSteps } from '../moves/rewriting';
 import { simplifyRelation } from '../moves/simplification';
 import { startRewriting } from '../moves/termArithmetic';
 import { createRootSymbol } from '../shared/roots';
-import { createQuadratic, renameCoefficients, type Quadratic } from './quadratic';
+import { createQuadratic, avoidLetter, type Quadratic } from './quadratic';
 import { moveToStandardForm } from './standardForm';
 
 /** Below this ratio of |4ac| to b², subtracting a rounded √Δ from |b| loses three digits or more. */
@@ -45,7 +45,7 @@ export function deriveDiscriminant(quadratic: Quadratic): Step[] {
 /** `letters` are those of the equation, which the names of the coefficients must avoid. */
 export function createCoefficientsStep([a, b, c]: readonly Operand[], letters: string): Step {
   const coefficients = Object.entries({ a, b, c }).map(([name, coefficient]) =>
-    createRelation(renameCoefficients(createSymbol(name), letters), '=', coefficient)
+    createRelation(avoidLetter(createSymbol(name), letters), '=', coefficient)
   );
   return createStep(
     createMessage('equations.discriminant.coefficients'),
@@ -62,7 +62,7 @@ export function applyFormula(
 ): ComputedStep {
   const step = computeStep(
     createMessage(explanationKey),
-    createRelation(symbol, '=', renameCoefficients(rule, unknown)),
+    createRelation(symbol, '=', avoidLetter(rule, unknown)),
     { a, b, c, A: a, B: b, C: c, Delta: discriminant }
   );
   const wouldShowNegativeZero = rule.kind === 'negation' && isZero(step.value);

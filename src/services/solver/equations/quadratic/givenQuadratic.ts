@@ -1,8 +1,13 @@
 import { isZero } from '@/services/math';
 import { createPolynomial } from '@/services/math/polynomial';
 import type { Problem } from '../../core';
-import { getOperatorInput, isTextMode, listNumberInputs } from '../input/fields';
-import { createGivenRelation, readTypedRelation, type GivenRelation } from '../input/givenRelation';
+import { isTextMode, listNumberInputs } from '../input/fields';
+import {
+  createGivenRelation,
+  readTypedRelation,
+  type GivenRelation,
+  type RelationKind,
+} from '../input/givenRelation';
 import { createRedirectError } from '../input/redirects';
 import type { Rewriting } from '../moves/rewriting';
 import { simplifyRelation } from '../moves/simplification';
@@ -18,10 +23,7 @@ export interface GivenQuadratic extends GivenRelation {
   readonly quadratic: Quadratic;
 }
 
-export function readGivenQuadratic(
-  problem: Problem,
-  kind: 'equation' | 'inequality'
-): GivenQuadratic {
+export function readGivenQuadratic(problem: Problem, kind: RelationKind): GivenQuadratic {
   const isTyped = isTextMode(problem);
   const given = isTyped ? readTypedRelation(problem, kind, 2) : readCoefficients(problem, kind);
   // Clearing the fractions of entered coefficients would change their discriminant.
@@ -31,7 +33,7 @@ export function readGivenQuadratic(
   return { ...given, simplified, standardForm, quadratic };
 }
 
-function readCoefficients(problem: Problem, kind: 'equation' | 'inequality'): GivenRelation {
+function readCoefficients(problem: Problem, kind: RelationKind): GivenRelation {
   const coefficients = listNumberInputs(problem);
   if (isZero(coefficients[0])) {
     const { b, c, ...otherInputs } = problem.inputs;
@@ -41,8 +43,5 @@ function readCoefficients(problem: Problem, kind: 'equation' | 'inequality'): Gi
       b: c,
     });
   }
-  return createGivenRelation({
-    sides: [createPolynomial('x', coefficients), []],
-    operators: [kind === 'equation' ? '=' : getOperatorInput(problem)],
-  });
+  return createGivenRelation(problem, kind, [createPolynomial('x', coefficients), []]);
 }

@@ -1,5 +1,8 @@
 import {
   createMessage,
+  createPower,
+  getSign,
+  type Message,
   createRelation,
   createSymbol,
   type Expr,
@@ -55,4 +58,13 @@ export function createRootObjects(unknown: string, roots: readonly Value[]): Gra
     role: 'found',
     name: createRootSymbol(unknown, index, roots.length),
   }));
+}
+
+/** Says where the parabola lies above and below the axis. */
+export function explainOpening({ a, unknown }: Quadratic, roots: readonly Value[]): Message {
+  const direction = getSign(a) > 0 ? 'upward' : 'downward';
+  const contact = (['misses', 'touches', 'crosses'] as const)[roots.length];
+  return createMessage(`equations.opening.${direction}.${contact}`, {
+    square: createPower(createSymbol(unknown), 2),
+  });
 }

@@ -1,5 +1,19 @@
-import { compute, createSymbol, substituteSymbols, type Expr, type Value } from '@/services/math';
-import { createPolynomial, listCoefficients, type Polynomial } from '@/services/math/polynomial';
+import {
+  compute,
+  computeRoot,
+  createSymbol,
+  getSign,
+  isZero,
+  substituteSymbols,
+  type Expr,
+  type Value,
+} from '@/services/math';
+import {
+  createPolynomial,
+  getDegree,
+  listCoefficients,
+  type Polynomial,
+} from '@/services/math/polynomial';
 import type { Point } from '../shared/axes';
 import type { SignChart } from '../shared/signChart';
 
@@ -11,6 +25,11 @@ export interface Quadratic {
   readonly discriminant: Value;
   readonly unknown: string;
 }
+
+const NAME_GROUPS = [
+  ['a', 'b', 'c'],
+  ['p', 'q'],
+];
 
 export function createQuadratic(polynomial: Polynomial, unknown: string): Quadratic {
   const [a, b, c] = listCoefficients(polynomial, unknown);
@@ -25,17 +44,27 @@ export function computeVertex({ a, b, discriminant }: Quadratic): Point {
   return [compute`-${b} / (2 ${a})`, compute`-${discriminant} / (4 ${a})`];
 }
 
-/** `roots` has a double root once. */
-export function createQuadraticChart({ a }: Quadratic, roots: readonly Value[]): SignChart {
-  return { leadingCoefficient: a, roots: roots.length === 1 ? [roots[0], roots[0]] : roots };
+/** The mx + n with m > 0 whose square is `polynomial`, or null. */
+export function findSquareBase(polynomial: Polynomial, letter: string): Polynomial | null {
+  if (getDegree(polynomial) !== 2) return null;
+  const { a, b, discriminant } = createQuadratic(polynomial, letter);
+  if (!isZero(discriminant) || getSign(a) < 0) return null;
+  return createPolynomial(letter, [computeRoot(a), compute`${b} / (2 sqrt(${a}))`]);
 }
 
-/** Writes the coefficients in a formula as A, B and C if one of `letters` is a, b or c. */
-export function renameCoefficients(expr: Expr, letters: string): Expr {
-  if (!/[abc]/.test(letters)) return expr;
-  return substituteSymbols(expr, {
-    a: createSymbol('A'),
-    b: createSymbol('B'),
-    c: createSymbol('C'),
-  });
+/** `roots` has a double root once, and the result has it twice. */
+export function repeatDoubleRoot(roots: readonly Value[]): readonly Value[] {
+  return roots.length === 1 ? [roots[0], roots[0]] : roots;
+}
+
+export function createQuadraticChart({ a }: Quadratic, roots: readonly Value[]): SignChart {
+  return { leadingCoefficient: a, roots: repeatDoubleRoot(roots) };
+}
+
+/** Capitalizes a, b and c, or p and q, in the formula `expr` if `letter` is one of them. */
+export function avoidLetter(expr: Expr, letter: string): Expr {
+  const names = NAME_GROUPS.find((group) => group.includes(letter));
+  if (names === undefined) return expr;
+  const capitals = names.map((name) => [name, createSymbol(name.toUpperCase())]);
+  return substituteSymbols(expr, Object.fromEntries(capitals));
 }

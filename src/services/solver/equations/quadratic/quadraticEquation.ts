@@ -35,7 +35,7 @@ import {
   createVertexAnswer,
   VERTEX_SYMBOL,
 } from './parabolaParts';
-import { computeVertex, renameCoefficients, type Quadratic } from './quadratic';
+import { computeVertex, avoidLetter, type Quadratic } from './quadratic';
 
 export const QUADRATIC_EQUATION: Solver = {
   id: 'quadratic-equation',
@@ -60,9 +60,8 @@ function solveQuadraticEquation(problem: Problem): Working {
   const { statement, quadratic, unknown } = given;
   const vertex = computeVertex(quadratic);
   const { result: roots, steps } = applyMethod(problem.method, given, vertex);
-  const rootsLabel = createMessage('equations.label.roots', { count: roots.length });
   const answers = [
-    createRootsAnswer(rootsLabel, unknown, roots),
+    createRootsAnswer(unknown, roots),
     createDiscriminantAnswer(quadratic),
     createVertexAnswer(vertex),
   ];
@@ -99,7 +98,7 @@ function createVertexStep(unknown: string, vertex: Point): Step {
   const rule = createList('point', [formula`-b / (2 a)`, formula`-Delta / (4 a)`]);
   return createStep(
     createMessage('equations.discriminant.vertex'),
-    createChain([VERTEX_SYMBOL, renameCoefficients(rule, unknown), createList('point', vertex)])
+    createChain([VERTEX_SYMBOL, avoidLetter(rule, unknown), createList('point', vertex)])
   );
 }
 

@@ -1,8 +1,7 @@
-import { createList, type Expr } from '@/services/math';
+import { createList, createNumber, type Expr, type Value } from '@/services/math';
 import type { Coordinates, GraphObject, GraphRole, Interval, LineCoefficients } from '../../core';
 import { createSlopeForm } from '../line/lineForms';
 import type { Axes } from './axes';
-import { createSetExpr } from './sets';
 
 export function createPointObject(point: Coordinates, role: GraphRole, name?: Expr): GraphObject {
   const [x, y] = point;
@@ -27,6 +26,16 @@ export function createIntervalObject(interval: Interval): GraphObject {
     type: 'interval',
     params: [low && low.double, high && high.double, Number(isLowClosed), Number(isHighClosed)],
     role: 'found',
-    caption: createSetExpr([interval]),
   };
+}
+
+/** A point of the horizontal axis that is labeled with its value. */
+export function createAxisPointObject(value: Value): GraphObject {
+  return { type: 'point', params: [value.double, 0], role: 'found', caption: createNumber(value) };
+}
+
+/** Keeps the first of several `points` at one position, so that their labels do not pile up. */
+export function removeCoincidentPoints(points: readonly GraphObject[]): GraphObject[] {
+  const positions = points.map((point) => point.params.join());
+  return points.filter((_, index) => positions.indexOf(positions[index]) === index);
 }

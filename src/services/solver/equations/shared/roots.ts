@@ -5,7 +5,6 @@ import {
   createPhrase,
   createSymbol,
   type Expr,
-  type Message,
   type RelationExpr,
   type Value,
 } from '@/services/math';
@@ -18,20 +17,16 @@ export function createRootSymbol(unknown: string, index: number, rootCount: numb
   return createSymbol(rootCount === 1 ? unknown : `${unknown}${index + 1}`);
 }
 
-export function createRootLines(unknown: string, roots: readonly Value[]): Expr[] {
+function createRootLines(unknown: string, roots: readonly Value[]): Expr[] {
   return roots.map((root, index) =>
     createChain([createRootSymbol(unknown, index, roots.length), root])
   );
 }
 
-export function createRootsAnswer(
-  label: Message,
-  unknown: string,
-  roots: readonly Value[]
-): Answer {
+export function createRootsAnswer(unknown: string, roots: readonly Value[]): Answer {
   return {
     key: 'roots',
-    label,
+    label: createMessage(roots.length === 1 ? 'equations.label.root' : 'equations.label.roots'),
     data: { kind: 'roots', values: roots },
     lines: roots.length > 0 ? createRootLines(unknown, roots) : [createMembership(unknown, [])],
   };

@@ -17,7 +17,7 @@ import {
 } from '../moves/rewriting';
 import { simplifyRelation } from '../moves/simplification';
 import { startRewriting } from '../moves/termArithmetic';
-import { labelSteps } from './system';
+import { labelEquationSteps } from './system';
 
 interface Replacement {
   readonly letter: string;
@@ -57,5 +57,5 @@ export function solveOneEquation(
   unknown: string
 ): Rewriting {
   const { result, steps } = solveForUnknown(equation, unknown);
-  return { result, steps: labelSteps(steps, equationIndex) };
+  return { result, steps: labelEquationSteps(steps, equationIndex) };
 }

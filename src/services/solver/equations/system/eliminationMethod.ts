@@ -14,7 +14,6 @@ import {
   createBracketTerm,
   expandTerms,
   findWholeNumberScale,
-  getCoefficient,
   negateTerms,
   scaleTerms,
   type Sum,
@@ -39,6 +38,7 @@ import {
   createUniqueOutcome,
   deriveRows,
   getOtherLetter,
+  listColumn,
   type System,
   type SystemOutcome,
 } from './system';
@@ -144,10 +144,6 @@ function findSecondUnknown(
   }
   const valuesByLetter = { [letter]: value, [unknown]: getRightConstant(other.result) };
   return { result: createUniqueOutcome(axes, valuesByLetter), steps };
-}
-
-function listColumn(rows: readonly Relation[], letter: string): Value[] {
-  return rows.map(({ sides }) => getCoefficient(sides[0], letter));
 }
 
 function haveSameSign(rows: readonly Relation[], letter: string): boolean {

@@ -1,8 +1,21 @@
-import { createList, createMessage, type Expr, type MessageKey, type Value } from '@/services/math';
-import { collectTerms } from '@/services/math/polynomial';
+import {
+  createList,
+  createMessage,
+  createSymbol,
+  type Expr,
+  type MessageKey,
+  type Value,
+} from '@/services/math';
+import { collectTerms, getCoefficient } from '@/services/math/polynomial';
 import { createStep, type Derivation, type Step } from '../../core';
 import { isTrueStatement, moveLettersLeft } from '../moves/isolation';
-import { convertRelationToExpr, mapSides, type Relation, type Rewriting } from '../moves/rewriting';
+import {
+  convertRelationToExpr,
+  labelSteps,
+  mapSides,
+  type Relation,
+  type Rewriting,
+} from '../moves/rewriting';
 import { simplifyRelation } from '../moves/simplification';
 import type { Axes, Point } from '../shared/axes';
 
@@ -17,17 +30,16 @@ export type SystemOutcome =
   | { readonly kind: 'none' }
   | { readonly kind: 'infinite' };
 
+export const CROSSING_SYMBOL: Expr = createSymbol('P');
+
 export function createSystemExpr(equations: readonly Relation[]): Expr {
   return createList('system', equations.map(convertRelationToExpr));
 }
 
 /** Says in each of `steps` that it works on the equation at `equationIndex`. */
-export function labelSteps(steps: readonly Step[], equationIndex: number): Step[] {
+export function labelEquationSteps(steps: readonly Step[], equationIndex: number): Step[] {
   const key = equationIndex === 0 ? 'equations.system.inFirst' : 'equations.system.inSecond';
-  return steps.map((step) => ({
-    ...step,
-    explanation: createMessage(key, { sentence: step.explanation }),
-  }));
+  return labelSteps(steps, key);
 }
 
 /** Brings both equations to the form ax + by = c. */
@@ -35,8 +47,13 @@ export function deriveRows({ equations }: System): Derivation<Relation[]> {
   const rewritings = equations.map((equation) => moveLettersLeft(simplifyRelation(equation)));
   return {
     result: rewritings.map(({ result }) => mapSides(result, collectTerms)),
-    steps: rewritings.flatMap(({ steps }, index) => labelSteps(steps, index)),
+    steps: rewritings.flatMap(({ steps }, index) => labelEquationSteps(steps, index)),
   };
+}
+
+/** The coefficient of `letter` in each of `rows`. */
+export function listColumn(rows: readonly Relation[], letter: string): Value[] {
+  return rows.map(({ sides }) => getCoefficient(sides[0], letter));
 }
 
 export function getOtherLetter([x, y]: Axes, letter: string): string {

@@ -1,0 +1,141 @@
+import {
+  createChain,
+  createList,
+  createMessage,
+  createRelation,
+  createSymbol,
+  formula,
+  getSign,
+  ZERO,
+  type Value,
+} from '@/services/math';
+import {
+  createChoiceAnswer,
+  createGraph,
+  createNumberAnswer,
+  createStep,
+  createUndefinedAnswer,
+  type Answer,
+  type GraphObject,
+  type LineCoefficients,
+  type Step,
+  type Working,
+} from '../../core';
+import { isLoneLetter } from '../moves/isolation';
+import { convertRelationToExpr, type Rewriting } from '../moves/rewriting';
+import type { Axes } from '../shared/axes';
+import {
+  createLineObject,
+  createPointObject,
+  removeCoincidentPoints,
+} from '../shared/graphObjects';
+import { deriveBothForms } from './formConversion';
+import {
+  convertEquationToLine,
+  createSlopeAnswer,
+  createSlopeForm,
+  getSlope,
+  getXIntercept,
+  getYIntercept,
+  isCoordinateAxis,
+  normalizeLine,
+} from './lineForms';
+
+/** For a negative, a zero and a positive slope. */
+const MONOTONICITY_IDS = ['decreasing', 'constant', 'increasing'] as const;
+
+/** Continues from the equation of a line. `givenPoints` are those it was found from, if any. */
+export function studyLine(
+  given: Rewriting,
+  axes: Axes,
+  givenPoints: readonly GraphObject[] = []
+): Working {
+  const line = convertEquationToLine(given.result, axes);
+  const standardForm = deriveBothForms(given.result, axes);
+  const [xIntercept, yIntercept] = [getXIntercept(line), getYIntercept(line)];
+  const slopeForm = createSlopeForm(line, axes);
+  const hasOneForm = axes.some((letter) => isLoneLetter(standardForm.result.sides[0], letter));
+  const lineAnswer: Answer = {
+    key: 'line',
+    label: createMessage('equations.label.line'),
+    data: { kind: 'line', coefficients: normalizeLine(line) },
+    lines: hasOneForm ? [slopeForm] : [slopeForm, convertRelationToExpr(standardForm.result)],
+  };
+  const answers = [
+    lineAnswer,
+    createSlopeAnswer(line),
+    createInterceptAnswer('yIntercept', yIntercept, line),
+    createInterceptAnswer('xIntercept', xIntercept, line),
+    createMonotonicityAnswer(getSlope(line)),
+  ];
+  const points = removeCoincidentPoints([
+    ...givenPoints,
+    ...(yIntercept ? [createPointObject([ZERO, yIntercept], 'found')] : []),
+    ...(xIntercept ? [createPointObject([xIntercept, ZERO], 'found')] : []),
+  ]);
+  const lineObject = createLineObject(
+    line,
+    givenPoints.length > 0 ? 'found' : 'given',
+    undefined,
+    axes
+  );
+  return {
+    steps: [...given.steps, ...standardForm.steps, ...describeLine(line, axes)],
+    branches: [{ answers }],
+    graph: createGraph([lineObject, ...points]),
+  };
+}
+
+function describeLine(line: LineCoefficients, axes: Axes): Step[] {
+  const [x, y] = axes.map(createSymbol);
+  const [slope, xIntercept, yIntercept] = [
+    getSlope(line),
+    getXIntercept(line),
+    getYIntercept(line),
+  ];
+  if (slope === null || yIntercept === null) {
+    return [createStep(createMessage('equations.line.vertical', { variable: x }))];
+  }
+  const steps = [
+    createStep(
+      createMessage('equations.line.readSlope', { variable: x }),
+      createList('plain', [formula`m = ${slope}`, formula`b = ${yIntercept}`])
+    ),
+    createStep(createMessage(`equations.line.${getMonotonicityId(slope)}`)),
+  ];
+  if (xIntercept === null) return steps;
+  const interceptStep = createStep(
+    createMessage('equations.line.xIntercept', { output: y }),
+    createRelation(0, '=', createSlopeForm(line, axes).operands[1]),
+    createChain([x, xIntercept])
+  );
+  return [...steps, interceptStep];
+}
+
+function getMonotonicityId(slope: Value): (typeof MONOTONICITY_IDS)[number] {
+  return MONOTONICITY_IDS[getSign(slope) + 1];
+}
+
+function createInterceptAnswer(
+  key: 'xIntercept' | 'yIntercept',
+  intercept: Value | null,
+  line: LineCoefficients
+): Answer {
+  const heading = { key, label: createMessage(`equations.label.${key}`) };
+  if (intercept !== null) return createNumberAnswer(heading, intercept);
+  const reasonKey = isCoordinateAxis(line)
+    ? 'equations.value.alongAxis'
+    : 'equations.value.parallelToAxis';
+  return createUndefinedAnswer(heading, createMessage(reasonKey));
+}
+
+function createMonotonicityAnswer(slope: Value | null): Answer {
+  const heading = { key: 'monotonicity', label: createMessage('equations.label.monotonicity') };
+  if (slope === null)
+    return createUndefinedAnswer(heading, createMessage('equations.value.verticalSlope'));
+  const options = MONOTONICITY_IDS.map((id) => ({
+    id,
+    label: createMessage(`equations.label.${id}`),
+  }));
+  return createChoiceAnswer(heading, getMonotonicityId(slope), options);
+}

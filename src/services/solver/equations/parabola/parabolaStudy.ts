@@ -1,0 +1,107 @@
+import { createChain, createMessage, createRelation, createSymbol, ZERO } from '@/services/math';
+import { convertTermsToExpr, type Sum } from '@/services/math/polynomial';
+import {
+  createGraph,
+  createNumberAnswer,
+  createStep,
+  createUndefinedAnswer,
+  type Answer,
+  type GraphObject,
+  type Working,
+} from '../../core';
+import { isLoneLetter, isolateUnknown } from '../moves/isolation';
+import { createRewriting, labelSteps, type Rewriting } from '../moves/rewriting';
+import { expandSides } from '../moves/simplification';
+import {
+  createDiscriminantAnswer,
+  createParabolaObject,
+  createRootObjects,
+  createVertexAnswer,
+  VERTEX_SYMBOL,
+} from '../quadratic/parabolaParts';
+import { createQuadratic, type Quadratic } from '../quadratic/quadratic';
+import { sortByPower } from '../moves/likeTerms';
+import type { Axes } from '../shared/axes';
+import { createPointObject, removeCoincidentPoints } from '../shared/graphObjects';
+import { createRootsAnswer } from '../shared/roots';
+import { deriveBehavior } from './parabolaBehavior';
+import { createFactoredForm, createVertexForm } from './parabolaForms';
+import { deriveVertex, deriveZeros } from './zerosAndVertex';
+
+/** Continues from the equation of a parabola. `givenPoints` are those it was found from, if any. */
+export function studyParabola(
+  given: Rewriting,
+  axes: Axes,
+  givenPoints: readonly GraphObject[] = []
+): Working {
+  const [x, y] = axes;
+  const expanded = sortByPower(isolateUnknown(expandSides(createRewriting(given.result)), y));
+  const [, standardForm] = expanded.result.sides;
+  const [givenLeft, givenRight] = given.result.sides;
+  const givenRule = isLoneLetter(givenLeft, y) ? givenRight : standardForm;
+  const quadratic = createQuadratic(standardForm, x);
+  const { a, c } = quadratic;
+
+  const { result: roots, steps: rootSteps } = deriveZeros(quadratic, givenRule, y);
+  const { result: vertex, steps: vertexSteps } = deriveVertex(quadratic, givenRule, y);
+  const behavior = deriveBehavior(quadratic, roots, vertex, axes);
+  const steps = [
+    ...given.steps,
+    ...labelSteps(expanded.steps, 'equations.function.toStandardForm'),
+    ...rootSteps,
+    ...vertexSteps,
+    createStep(
+      createMessage('equations.parabola.yIntercept', { variable: createSymbol(x) }),
+      createChain([createSymbol(y), c])
+    ),
+    ...behavior.steps,
+  ];
+  const answers = [
+    createFormAnswer('standardForm', standardForm, axes),
+    createFormAnswer('vertexForm', createVertexForm(a, vertex, x), axes),
+    createFormAnswer(
+      'factoredForm',
+      roots.length > 0 ? createFactoredForm(a, roots, x) : null,
+      axes
+    ),
+    createRootsAnswer(x, roots),
+    createVertexAnswer(vertex),
+    createDiscriminantAnswer(quadratic),
+    createNumberAnswer(
+      { key: 'yIntercept', label: createMessage('equations.label.yIntercept') },
+      c
+    ),
+    ...behavior.result,
+    ...createCoefficientAnswers(quadratic),
+  ];
+  const points = removeCoincidentPoints([
+    ...givenPoints,
+    createPointObject(vertex, 'found', VERTEX_SYMBOL),
+    ...createRootObjects(x, roots),
+  ]);
+  const parabola = createParabolaObject(quadratic, givenPoints.length > 0 ? 'found' : 'given', y);
+  return { steps, branches: [{ answers }], graph: createGraph([parabola, ...points], 'free') };
+}
+
+function createFormAnswer(
+  key: 'standardForm' | 'vertexForm' | 'factoredForm',
+  form: Sum | null,
+  [x, y]: Axes
+): Answer {
+  const heading = { key, label: createMessage(`equations.label.${key}`) };
+  if (form === null)
+    return createUndefinedAnswer(heading, createMessage('equations.value.noFactoredForm'));
+  const expr = convertTermsToExpr(form);
+  return {
+    ...heading,
+    data: { kind: 'expression', variable: x, expr },
+    lines: [createRelation(createSymbol(y), '=', expr)],
+  };
+}
+
+function createCoefficientAnswers({ a, b, c }: Quadratic): Answer[] {
+  const label = createMessage('equations.label.coefficient');
+  return Object.entries({ a, b, c }).map(([key, value]) =>
+    createNumberAnswer({ key, label, symbol: createSymbol(key), isSecondary: true }, value)
+  );
+}

@@ -1,0 +1,70 @@
+import {
+  compute,
+  createChain,
+  createList,
+  createMessage,
+  createValue,
+  getInteger,
+  getRational,
+  isZero,
+  ONE,
+  ZERO,
+} from '@/services/math';
+import { createStep, type Derivation, type LineCoefficients, type Step } from '../../core';
+import { deriveSlopeForm } from '../line/formConversion';
+import { convertEquationToLine, getSlope } from '../line/lineForms';
+import { createRewriting, prependSteps } from '../moves/rewriting';
+import type { Point } from '../shared/axes';
+import { solveBySubstitution } from './substitutionMethod';
+import {
+  createConclusion,
+  CROSSING_SYMBOL,
+  labelEquationSteps,
+  type System,
+  type SystemOutcome,
+} from './system';
+
+/** A slope with a larger denominator is plotted over a run of 1. */
+const MAX_RUN = 10n;
+
+export function solveByGraph({ equations, axes }: System): Derivation<SystemOutcome> {
+  const slopeForms = equations.map((equation) => deriveSlopeForm(equation, axes));
+  const drawingSteps = slopeForms.flatMap(({ result, steps }, index) =>
+    labelEquationSteps([...steps, createPlotStep(convertEquationToLine(result, axes))], index)
+  );
+  const calculation = solveBySubstitution({
+    equations: slopeForms.map(({ result }) => createRewriting(result)),
+    axes,
+  });
+  return prependSteps(drawingSteps, readCrossing(calculation));
+}
+
+/** Two points that are easy to plot: an intercept, and one whole step of the slope from it. */
+export function listPlotPoints(line: LineCoefficients): Point[] {
+  const [a, b, c] = line;
+  const slope = getSlope(line);
+  if (slope === null) return [ZERO, ONE].map((y) => [compute`-${c} / ${a}`, y]);
+  const denominator = getRational(slope)?.d ?? 1n;
+  const run = denominator <= MAX_RUN ? createValue(denominator) : ONE;
+  return [ZERO, run].map((x) => [x, compute`${slope} ${x} - ${c} / ${b}`]);
+}
+
+function createPlotStep(line: LineCoefficients): Step {
+  const points = listPlotPoints(line).map((point) => createList('point', point));
+  return createStep(createMessage('equations.graph.plot'), createList('plain', points));
+}
+
+/** A crossing off the grid cannot be read exactly, so the steps of `calculation` are shown for it. */
+function readCrossing({ result, steps }: Derivation<SystemOutcome>): Derivation<SystemOutcome> {
+  if (result.kind === 'none') return createConclusion('none', 'equations.graph.parallel');
+  if (result.kind === 'infinite') return createConclusion('infinite', 'equations.graph.identical');
+  const crossing = createChain([CROSSING_SYMBOL, createList('point', result.point)]);
+  if (result.point.every((coordinate) => getInteger(coordinate) !== null)) {
+    return { result, steps: [createStep(createMessage('equations.graph.read'), crossing)] };
+  }
+  // The first step of the calculation only points out that an unknown stands alone.
+  return {
+    result,
+    steps: [createStep(createMessage('equations.graph.offGrid')), ...steps.slice(1)],
+  };
+}
