@@ -1,3 +1,5 @@
 import type { Solver } from '../core';
+import { FIGURES } from './figures';
+import { createFigureSolver } from './figureSolver';
 
-export const GEOMETRY_SOLVERS: readonly Solver[] = [];
+export const GEOMETRY_SOLVERS: readonly Solver[] = FIGURES.map(createFigureSolver);

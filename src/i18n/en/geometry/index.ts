@@ -1,0 +1,7 @@
+import { planeFigures } from './planeFigures';
+import { planner } from './planner';
+import { quantities } from './quantities';
+import { rules } from './rules';
+import { solids } from './solids';
+
+export const geometry = { ...planeFigures, ...planner, ...quantities, ...rules, ...solids };

@@ -1,0 +1,155 @@
+import {
+  createRational,
+  createRationalValue,
+  divideValues,
+  getRational,
+  multiplyValues,
+  ONE,
+  type Expr,
+  type RelationExpr,
+  type Value,
+} from '@/services/math';
+import {
+  collectTerms,
+  createTerm,
+  getCoefficient,
+  multiplySums,
+  negateTerms,
+  type Polynomial,
+} from '@/services/math/polynomial';
+import { getLiteralInteger } from './tidyExpr';
+
+/** a·u² + b·u + c = 0 with u = x^exponent. `a` is 0 for a linear equation, and `c` is never 0. */
+export interface QuadraticForm {
+  readonly coefficients: readonly Value[];
+  readonly exponent: number;
+  readonly degree: number;
+  readonly isSquared: boolean;
+}
+
+interface RationalFunction {
+  readonly numerator: Polynomial;
+  readonly denominator: Polynomial;
+}
+
+const LETTER = 'x';
+const POLYNOMIAL_ONE: Polynomial = [createTerm(ONE)];
+
+/** Larger multipliers give whole coefficients that are harder to read than decimals. */
+const MAX_WHOLE_NUMBER_SCALE = 1000;
+
+/**
+ * Clears the fractions of `equation`, squares it if a side is a root, and collects the terms. Its
+ * constants must be folded. Null if the result is not linear or quadratic in a power of the unknown.
+ */
+export function findQuadraticForm(equation: RelationExpr): QuadraticForm | null {
+  const unsquared = subtractSides(equation, 1);
+  const polynomial = unsquared ?? subtractSides(equation, 2);
+  if (polynomial === null || polynomial.length < 2 || polynomial.length > 3) return null;
+
+  // The unknown is positive, so its lowest power is divided out.
+  const degrees = polynomial.map(({ letters }) => letters.length);
+  const minDegree = degrees[degrees.length - 1];
+  const degree = degrees[0] - minDegree;
+  const exponent = degrees[degrees.length - 2] - minDegree;
+  if (degree !== exponent && degree !== 2 * exponent) return null;
+  const monic = [2, 1, 0].map((multiple) =>
+    divideValues(
+      getCoefficient(polynomial, LETTER.repeat(minDegree + multiple * exponent)),
+      polynomial[0].coefficient
+    )
+  );
+  return { coefficients: clearFractions(monic), exponent, degree, isSquared: unsquared === null };
+}
+
+function clearFractions(coefficients: readonly Value[]): readonly Value[] {
+  if (coefficients.some(({ style }) => style === 'decimal')) return coefficients;
+  const scale = createRationalValue(
+    coefficients.reduce(
+      (multiple, coefficient) => multiple.lcm(getRational(coefficient)?.d ?? 1n),
+      createRational(1n)
+    )
+  );
+  if (scale.double > MAX_WHOLE_NUMBER_SCALE) return coefficients;
+  return coefficients.map((coefficient) => multiplyValues(coefficient, scale));
+}
+
+/** The numerator of left^exponent − right^exponent. */
+function subtractSides({ operands }: RelationExpr, exponent: number): Polynomial | null {
+  const [left, right] = operands.map((side) => expandPower(side, exponent));
+  return left && right && addFunctions(left, negateFunction(right)).numerator;
+}
+
+/** expr^exponent, or null if that is not a rational function. */
+function expandPower(expr: Expr, exponent: number): RationalFunction | null {
+  switch (expr.kind) {
+    case 'number':
+    case 'symbol': {
+      const term = expr.kind === 'number' ? createTerm(expr.value) : createTerm(ONE, LETTER);
+      return raiseFunction({ numerator: [term], denominator: POLYNOMIAL_ONE }, exponent);
+    }
+    case 'negation': {
+      const power = expandPower(expr.operand, exponent);
+      return power && exponent % 2 !== 0 ? negateFunction(power) : power;
+    }
+    case 'sum': {
+      const terms = expr.terms.map((term) => expandPower(term, 1));
+      const sum = combineFunctions(terms, addFunctions);
+      return sum && raiseFunction(sum, exponent);
+    }
+    case 'product': {
+      const factors = expr.factors.map((factor) => expandPower(factor, exponent));
+      return combineFunctions(factors, multiplyFunctions);
+    }
+    case 'quotient':
+      return combineFunctions(
+        [expandPower(expr.numerator, exponent), expandPower(expr.denominator, -exponent)],
+        multiplyFunctions
+      );
+    case 'power': {
+      const inner = getLiteralInteger(expr.exponent);
+      return inner ? expandPower(expr.base, inner * exponent) : null;
+    }
+    case 'root':
+      return !expr.degree && exponent % 2 === 0 ? expandPower(expr.radicand, exponent / 2) : null;
+    default:
+      return null;
+  }
+}
+
+function combineFunctions(
+  operands: readonly (RationalFunction | null)[],
+  combine: (left: RationalFunction, right: RationalFunction) => RationalFunction
+): RationalFunction | null {
+  return operands.reduce((left, right) => left && right && combine(left, right));
+}
+
+function multiplyPolynomials(left: Polynomial, right: Polynomial): Polynomial {
+  return collectTerms(multiplySums(left, right));
+}
+
+function negateFunction({ numerator, denominator }: RationalFunction): RationalFunction {
+  return { numerator: negateTerms(numerator), denominator };
+}
+
+function addFunctions(left: RationalFunction, right: RationalFunction): RationalFunction {
+  return {
+    numerator: collectTerms([
+      ...multiplySums(left.numerator, right.denominator),
+      ...multiplySums(right.numerator, left.denominator),
+    ]),
+    denominator: multiplyPolynomials(left.denominator, right.denominator),
+  };
+}
+
+function multiplyFunctions(left: RationalFunction, right: RationalFunction): RationalFunction {
+  return {
+    numerator: multiplyPolynomials(left.numerator, right.numerator),
+    denominator: multiplyPolynomials(left.denominator, right.denominator),
+  };
+}
+
+function raiseFunction(base: RationalFunction, exponent: number): RationalFunction {
+  const factor = exponent > 0 ? base : { numerator: base.denominator, denominator: base.numerator };
+  return new Array<RationalFunction>(Math.abs(exponent)).fill(factor).reduce(multiplyFunctions);
+}

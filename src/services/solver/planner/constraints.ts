@@ -1,0 +1,187 @@
+import {
+  compareValues,
+  convertFromDegrees,
+  createAngle,
+  createMessage,
+  createRelation,
+  createSymbol,
+  createValue,
+  evaluateExpr,
+  getInteger,
+  getSign,
+  MathError,
+  type Expr,
+  type Message,
+  type RelationOperator,
+  type Sign,
+  type Value,
+} from '@/services/math';
+import { catchMathError } from './catchMathError';
+import type { Comparison, Model, Quantity, Relation, Rule } from './model';
+import { estimateExpr } from './numeric/estimateExpr';
+import { createScope, displayValue, getKnown, type State } from './state';
+
+/** In descending order of how well the message names the cause. */
+export const VIOLATION_KINDS = [
+  'clash',
+  'rule',
+  'noRoot',
+  'domain',
+  'relation',
+  'assumption',
+] as const;
+
+export interface Violation {
+  readonly kind: (typeof VIOLATION_KINDS)[number];
+  readonly message: Message;
+  /** The quantities that conflict. */
+  readonly symbols: readonly string[];
+  readonly rule?: Rule;
+}
+
+/** The results of `compareValues` that satisfy each operator. */
+const SATISFYING_SIGNS: Partial<Record<RelationOperator, readonly Sign[]>> = {
+  '=': [0],
+  '≠': [-1, 1],
+  '<': [-1],
+  '≤': [-1, 0],
+  '>': [1],
+  '≥': [0, 1],
+};
+
+const RELATION_TOLERANCE = 1e-9;
+
+/** Error bounds are of first order, so they get a margin. */
+const ERROR_MARGIN = 8;
+
+/** The first constraint that the latest known value, that of `symbol`, violates. */
+export function findViolation(state: State, symbol: string): Violation | null {
+  const { rules, relations, assumption, quantities } = state.model;
+  const isDecided = (comparison: Comparison): boolean =>
+    comparison.symbols.includes(symbol) && areAllKnown(state, comparison);
+  const rule = rules.find((candidate) => isDecided(candidate) && isRuleBroken(state, candidate));
+  const isOutOfDomain = !isKnownInDomain(state, quantities[symbol]);
+
+  // A rule about this value alone is more specific than its domain.
+  if (rule && (!isOutOfDomain || rule.symbols.length === 1)) {
+    return { kind: 'rule', message: rule.message, symbols: rule.symbols, rule };
+  }
+  if (isOutOfDomain) {
+    return { kind: 'domain', message: describeDomain(state, symbol), symbols: [symbol] };
+  }
+  if (assumption && isDecided(assumption) && !isSatisfied(state, assumption)) {
+    return createContradiction('assumption', assumption);
+  }
+  const relation = relations.find(
+    (candidate) =>
+      isDecided(candidate) && isActive(state, candidate) && isRelationBroken(state, candidate)
+  );
+  return relation ? createContradiction('relation', relation) : null;
+}
+
+/** False while the condition of `relation` is undecided. */
+export function isActive(state: State, { condition }: Relation): boolean {
+  return condition === null || (areAllKnown(state, condition) && isSatisfied(state, condition));
+}
+
+/** Whether a derived `value` is possible for `quantity`. */
+export function isInDomain(value: Value, quantity: Quantity, model: Model): boolean {
+  const { domain, canVanish, maxDegrees } = quantity;
+  if (domain === 'real') return true;
+  if (getSign(value) < (canVanish ? 0 : 1)) return false;
+  if (domain === 'count') return getInteger(value) !== null;
+  return maxDegrees === undefined || compareValues(value, convertDegrees(maxDegrees, model)) < 0;
+}
+
+/** `symbol = value`, for a sentence. */
+export function createAssignment({ model }: State, symbol: string, value: Value): Expr {
+  const display = displayValue(value, model.quantities[symbol], model);
+  return createRelation(createSymbol(symbol), '=', display);
+}
+
+function areAllKnown({ knowns }: State, { symbols }: Comparison): boolean {
+  return symbols.every((symbol) => knowns.has(symbol));
+}
+
+function convertDegrees(degrees: number, { angleUnit }: Model): Value {
+  return convertFromDegrees(createValue(degrees), angleUnit);
+}
+
+function isKnownInDomain(state: State, quantity: Quantity): boolean {
+  const { value, move } = getKnown(state, quantity.symbol);
+  return isInDomain(value, move ? quantity : { ...quantity, canVanish: false }, state.model);
+}
+
+function describeDomain(state: State, symbol: string): Message {
+  const { model } = state;
+  const { domain, maxDegrees, failureKey } = model.quantities[symbol];
+  const { value, error, move } = getKnown(state, symbol);
+  if (move && failureKey) return createMessage(failureKey);
+  const result = createAssignment(state, symbol, value);
+  if (maxDegrees !== undefined) {
+    const [min, max] = [0, maxDegrees].map((degrees) =>
+      createAngle(convertDegrees(degrees, model), model.angleUnit)
+    );
+    return move
+      ? createMessage('planner.error.derivedAngle', { result, min, max })
+      : createMessage('planner.error.angle', { min, max });
+  }
+  if (!move) {
+    return createMessage(domain === 'count' ? 'planner.error.count' : 'planner.error.positive');
+  }
+  // A zero from cancellation has an error bound; one without it comes from underflow.
+  const hasUnderflow = value.exact === null && value.double === 0 && error === 0;
+  return hasUnderflow
+    ? createMessage('planner.error.underflow')
+    : createMessage('planner.error.derivedPositive', { result });
+}
+
+function compareSides(state: State, comparison: Comparison): Sign {
+  const { values } = createScope(state, comparison);
+  const [left, right] = comparison.expr.operands.map((side) =>
+    evaluateExpr(side, values, state.model.angleUnit)
+  );
+  return compareValues(left, right);
+}
+
+function isSatisfyingSign(sign: Sign, { expr }: Comparison): boolean {
+  return SATISFYING_SIGNS[expr.operators[0]]?.includes(sign) ?? false;
+}
+
+function isSatisfied(state: State, comparison: Comparison): boolean {
+  return isSatisfyingSign(compareSides(state, comparison), comparison);
+}
+
+/**
+ * The rounded sides of a needle-thin triangle can tie in a strict inequality. Such a tie passes,
+ * because a figure that is really degenerate has a quantity outside its domain.
+ */
+function isRuleBroken(state: State, rule: Rule): boolean {
+  const sign = catchMathError(() => compareSides(state, rule));
+  if (sign instanceof MathError || isSatisfyingSign(sign, rule)) return false;
+  const hasRoundedOperand = rule.symbols
+    .map((symbol) => getKnown(state, symbol))
+    .some(({ value, move }) => move !== null && value.exact === null);
+  return sign !== 0 || rule.expr.operators[0] === '≠' || !hasRoundedOperand;
+}
+
+function isRelationBroken(state: State, relation: Relation): boolean {
+  if (relation.compute) return false;
+  const { estimates } = createScope(state, relation);
+  const [left, right] = relation.expr.operands.map((side) =>
+    estimateExpr(side, estimates, state.model.angleUnit)
+  );
+  const tolerance =
+    RELATION_TOLERANCE * Math.abs(left.double) + ERROR_MARGIN * (left.error + right.error);
+  // A side that overflows or underflows in doubles proves nothing.
+  const hasUnderflow = left.error === 0 || right.error === 0;
+  return !hasUnderflow && Math.abs(left.double - right.double) > tolerance;
+}
+
+function createContradiction(kind: Violation['kind'], { expr, symbols }: Comparison): Violation {
+  return {
+    kind,
+    message: createMessage('planner.error.contradiction', { formula: expr }),
+    symbols,
+  };
+}

@@ -1,0 +1,22 @@
+import type { Model } from './model';
+import { findPlans, listParameters } from './substitutionPlan';
+
+/** `symbols` and all that the planner derives from them for general values. */
+export function findDerivableSymbols(model: Model, symbols: Iterable<string>): Set<string> {
+  const known = new Set(symbols);
+  for (let next = findNextSymbol(model, known); next; next = findNextSymbol(model, known)) {
+    known.add(next);
+  }
+  return known;
+}
+
+function findNextSymbol(model: Model, known: ReadonlySet<string>): string | undefined {
+  const isUnknown = (symbol: string): boolean => !known.has(symbol);
+  for (const { symbols, condition } of model.relations) {
+    const unknowns = symbols.filter(isUnknown);
+    if (unknowns.length === 1 && !condition?.symbols.some(isUnknown)) return unknowns[0];
+  }
+  return listParameters(model, known).find(
+    (parameter) => findPlans(model, known, parameter).length > 0
+  );
+}

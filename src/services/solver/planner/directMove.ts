@@ -1,0 +1,144 @@
+import { evaluateExpr, MathError, substituteSymbols, type Expr, type Value } from '@/services/math';
+import { isolateSymbol } from './algebra/isolateSymbol';
+import { catchMathError } from './catchMathError';
+import { isActive, isInDomain } from './constraints';
+import { createDirectMove, type Candidate, type Root } from './directSteps';
+import { isAngle, type Relation } from './model';
+import { confirmExactRoot } from './numeric/confirmExactRoot';
+import { createEstimate, estimateExpr } from './numeric/estimateExpr';
+import { createScope, getKnown, type Move, type Scope, type State } from './state';
+
+/** A formula that loses more than this to cancellation gives way to another one. */
+const MAX_RELATIVE_ERROR = 1e-10;
+
+/** The two angles of an arcsine near 1 are one root if they are this close. */
+const DOUBLE_ROOT_TOLERANCE = 1e-9;
+
+/**
+ * Solves a relation that has one unknown. The order of the relations selects the unknown, except
+ * that a fork or a loss of accuracy is put off. Throws MathError if every such relation overflows.
+ */
+export function findDirectMove(state: State): Move | null {
+  const postponed: Candidate[] = [];
+  let overflow: MathError | null = null;
+  for (const relation of state.model.relations) {
+    const candidate = solveRelation(state, relation);
+    if (candidate instanceof MathError) {
+      if (candidate.reason === 'overflow') overflow = candidate;
+    } else if (candidate !== null) {
+      if (candidate.roots.length <= 1 && isAccurate(candidate)) {
+        return createDirectMove(state, selectFormula(state, candidate));
+      }
+      postponed.push(candidate);
+    }
+  }
+  if (postponed.length === 0) {
+    if (overflow) throw overflow;
+    return null;
+  }
+  const [mostAccurate] = [...postponed].sort(
+    (left, right) => getRelativeError(left) - getRelativeError(right)
+  );
+  return createDirectMove(state, postponed.find(isAccurate) ?? mostAccurate);
+}
+
+/** Of the formulas for one unknown, prefers an exact result, and then given values to derived ones. */
+function selectFormula(state: State, first: Candidate): Candidate {
+  const { symbol } = first;
+  if (first.roots.length === 0) return first;
+  const relations = state.model.relations
+    .filter((relation) => findOnlyUnknown(state, relation) === symbol)
+    .filter((relation) => relation === first.relation || !relation.isFallback)
+    .sort((left, right) => getCost(state, left, symbol) - getCost(state, right, symbol));
+  let cheapest: Candidate | null = null;
+  for (const relation of relations) {
+    const candidate = relation === first.relation ? first : solveRelation(state, relation);
+    if (candidate === null || candidate instanceof MathError) continue;
+    if (candidate.roots.length !== 1 || !isAccurate(candidate)) continue;
+    if (candidate.roots[0].value.exact !== null) return candidate;
+    cheapest ??= candidate;
+  }
+  return cheapest ?? first;
+}
+
+/** A derived operand costs 1, or 2 if it is rounded. A sum of angles is free. */
+function getCost(state: State, { symbols, isFallback }: Relation, unknown: string): number {
+  if (isFallback) return Number.MAX_SAFE_INTEGER;
+  if (symbols.every((symbol) => isAngle(state.model.quantities[symbol]))) return -1;
+  return symbols
+    .filter((symbol) => symbol !== unknown)
+    .map((symbol) => getKnown(state, symbol))
+    .filter(({ move }) => move !== null)
+    .reduce((cost, { value }) => cost + (value.exact === null ? 2 : 1), 0);
+}
+
+function findOnlyUnknown({ knowns }: State, { symbols }: Relation): string | null {
+  const unknowns = symbols.filter((symbol) => !knowns.has(symbol));
+  return unknowns.length === 1 ? unknowns[0] : null;
+}
+
+/** Null if `relation` does not apply. A MathError is a division by zero or an overflow. */
+function solveRelation(state: State, relation: Relation): Candidate | MathError | null {
+  const symbol = findOnlyUnknown(state, relation);
+  if (symbol === null || !isActive(state, relation)) return null;
+  const { model } = state;
+  const scope = createScope(state, relation);
+  const formulas = isolateSymbol(relation.expr, { symbol, model, values: scope.values });
+  if (formulas.length === 0) return null;
+
+  const realRoots: Root[] = [];
+  for (const expr of formulas) {
+    const root = catchMathError(() => evaluateRoot(state, relation, symbol, expr, scope));
+    if (root instanceof MathError) {
+      if (root.reason === 'overflow' || root.reason === 'divisionByZero') return root;
+    } else if (!realRoots.some((other) => isSameRoot(other.value, root.value))) {
+      realRoots.push(root);
+    }
+  }
+  const roots = realRoots.filter(({ value }) => isInDomain(value, model.quantities[symbol], model));
+  // One root outside the domain is kept, so that the message can name it.
+  return {
+    relation,
+    symbol,
+    scope,
+    principalFormula: formulas[0],
+    roots: roots.length > 0 ? roots : realRoots.slice(0, 1),
+  };
+}
+
+function evaluateRoot(
+  { model: { angleUnit, quantities } }: State,
+  relation: Relation,
+  symbol: string,
+  expr: Expr,
+  { values, estimates, substitutions }: Scope
+): Root {
+  let value = relation.compute ? relation.compute(values) : evaluateExpr(expr, values, angleUnit);
+  if (value.exact === null && quantities[symbol].domain === 'count') {
+    const operands = relation.expr.operands.map((side) => substituteSymbols(side, substitutions));
+    value = confirmExactRoot(value, { ...relation.expr, operands }, quantities[symbol], angleUnit);
+  }
+  if (value.exact !== null || relation.compute) {
+    return { expr, value, error: createEstimate(value.double).error };
+  }
+  const estimate = estimateExpr(expr, estimates, angleUnit);
+  const error = estimate.error + Math.abs(estimate.double - value.double);
+  return { expr, value, error: Number.isNaN(error) ? Infinity : error };
+}
+
+function isSameRoot(left: Value, right: Value): boolean {
+  return Math.abs(left.double - right.double) <= DOUBLE_ROOT_TOLERANCE * Math.abs(left.double);
+}
+
+/** An inexact zero has no correct digit. */
+function getRelativeError({ roots }: Candidate): number {
+  const errors = roots.map(({ value, error }) => {
+    if (value.exact !== null) return 0;
+    return value.double === 0 ? 1 : Math.min(error / Math.abs(value.double), 0.5);
+  });
+  return Math.max(0, ...errors);
+}
+
+function isAccurate(candidate: Candidate): boolean {
+  return getRelativeError(candidate) <= MAX_RELATIVE_ERROR;
+}

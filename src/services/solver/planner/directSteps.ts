@@ -1,0 +1,148 @@
+import {
+  createChain,
+  createMessage,
+  createNumber,
+  createRelation,
+  createSymbol,
+  mapChildren,
+  substituteSymbols,
+  type Expr,
+  type Message,
+  type MessageKey,
+  type Value,
+} from '@/services/math';
+import { computeStep, type ComputedStep, type ComputeOptions, type Step } from '../core';
+import { containsSymbol, listNodes } from './algebra/searchExpr';
+import { isAngle, type Relation } from './model';
+import { deferCreation, getUnitLabel, type Move, type Scope, type State } from './state';
+
+export interface Root {
+  /** The right side of the rearranged relation. */
+  readonly expr: Expr;
+  readonly value: Value;
+  readonly error: number;
+}
+
+/** A relation solved for its only unknown, `symbol`. */
+export interface Candidate {
+  readonly relation: Relation;
+  readonly symbol: string;
+  readonly scope: Scope;
+  readonly principalFormula: Expr;
+  readonly roots: readonly Root[];
+}
+
+type CallExpr = Extract<Expr, { kind: 'call' }>;
+
+/** An angle takes two steps, as in a textbook: its sine, cosine or tangent, and then the angle. */
+export function createDirectMove(state: State, candidate: Candidate): Move {
+  const { relation, symbol, scope, principalFormula, roots } = candidate;
+  const inverseCall = isAngle(state.model.quantities[symbol])
+    ? listNodes(principalFormula).find(isInverseCall)
+    : undefined;
+  const getRatioStep =
+    inverseCall && deferCreation(() => createRatioStep(state, candidate, inverseCall.operand));
+  const createSteps = (root: Root): Step[] =>
+    getRatioStep
+      ? [getRatioStep(), createAngleStep(state, candidate, root, getRatioStep().value)]
+      : [createValueStep(state, candidate, root)];
+  return {
+    symbol,
+    relations: [relation],
+    noSolutionKey: inverseCall && relation.noSolutionKey,
+    outcomes: roots.map((root) => ({ ...root, getSteps: deferCreation(() => createSteps(root)) })),
+    explainFailure: () => {
+      if (!getRatioStep) {
+        const equation = substituteSymbols(relation.expr, scope.substitutions);
+        return { message: describeMissingRoot(symbol, equation), steps: [] };
+      }
+      const result = createRelation(findRatio(candidate), '=', getRatioStep().value);
+      return { message: createMessage('planner.error.ratio', { result }), steps: [getRatioStep()] };
+    },
+  };
+}
+
+export function describeMissingRoot(symbol: string, equation: Expr): Message {
+  return createMessage('planner.error.noRoot', { symbol: createSymbol(symbol), equation });
+}
+
+export function getComputeOptions({ model, unitSymbol }: State, symbol: string): ComputeOptions {
+  const quantity = model.quantities[symbol];
+  return {
+    angleUnit: model.angleUnit,
+    isAngle: isAngle(quantity),
+    unit: getUnitLabel(quantity, unitSymbol),
+  };
+}
+
+/** The parts of a step that show `relation` before it is solved for `subject`, if it has to be. */
+export function describeRearrangement(
+  relation: Relation,
+  subject: Expr,
+  sentenceKey: MessageKey = 'planner.step.solveFor'
+): Pick<Step, 'premise' | 'rearrangement'> {
+  const isSubject = (side: Expr): boolean =>
+    side.kind === 'symbol' && subject.kind === 'symbol'
+      ? side.name === subject.name
+      : side === subject;
+  if (relation.expr.operands.some(isSubject)) return {};
+  return { premise: relation.expr, rearrangement: createMessage(sentenceKey, { symbol: subject }) };
+}
+
+function createValueStep(state: State, candidate: Candidate, root: Root): Step {
+  const { relation, symbol, scope, principalFormula, roots } = candidate;
+  const { explanation } = relation;
+  const subject = createSymbol(symbol);
+  const formula = createRelation(subject, '=', root.expr);
+  if (relation.compute) {
+    const { value } = root;
+    return { explanation, formula, substituted: createChain([subject, value]), value };
+  }
+  const signKey =
+    root.expr === principalFormula ? 'planner.step.positiveRoot' : 'planner.step.negativeRoot';
+  return {
+    ...computeStep(explanation, formula, scope.substitutions, getComputeOptions(state, symbol)),
+    ...describeRearrangement(relation, subject, roots.length > 1 ? signKey : undefined),
+  };
+}
+
+function createRatioStep({ model }: State, candidate: Candidate, expr: Expr): ComputedStep {
+  const { relation, scope } = candidate;
+  const ratio = findRatio(candidate);
+  const formula = createRelation(ratio, '=', expr);
+  const { angleUnit } = model;
+  return {
+    ...computeStep(relation.explanation, formula, scope.substitutions, { angleUnit }),
+    ...describeRearrangement(relation, ratio),
+  };
+}
+
+function createAngleStep(state: State, candidate: Candidate, root: Root, ratioValue: Value): Step {
+  const { symbol, principalFormula } = candidate;
+  const insertRatio = (node: Expr): Expr =>
+    isInverseCall(node)
+      ? { ...node, operand: createNumber(ratioValue) }
+      : mapChildren(node, insertRatio);
+  const ratio = findRatio(candidate);
+  const obtuseKey = ratio.name === 'sin' ? 'planner.step.obtuseSine' : 'planner.step.obtuseTangent';
+  const explanation =
+    root.expr === principalFormula
+      ? createMessage('planner.step.angleFromRatio', { ratio })
+      : createMessage(obtuseKey);
+  const formula = createRelation(createSymbol(symbol), '=', insertRatio(root.expr));
+  return {
+    ...computeStep(explanation, formula, {}, getComputeOptions(state, symbol)),
+    formula: null,
+  };
+}
+
+function isInverseCall(expr: Expr): expr is CallExpr {
+  return expr.kind === 'call' && expr.name.startsWith('arc');
+}
+
+/** The trigonometric function of the unknown angle, such as sin β. */
+function findRatio({ relation, symbol }: Candidate): CallExpr {
+  return listNodes(relation.expr)
+    .filter((node) => node.kind === 'call')
+    .filter((call) => containsSymbol(call, symbol))[0];
+}

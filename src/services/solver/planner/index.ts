@@ -1,0 +1,11 @@
+export { createAssignment } from './constraints';
+export type * from './declaration';
+export { findDerivableSymbols } from './derivableSymbols';
+export { readGivens, type Given } from './givens';
+export { getModels, isAngle, listQuantities } from './model';
+export { createFields, createKnownsMode } from './modes';
+export { isPiUsed } from './piUsage';
+export { describeFigure } from './presentSolutions';
+export { getQuantitySymbol, getSymbolName } from './quantitySymbol';
+export { ANY_MODE_ID, getUnitSymbol, solveSystem } from './solveSystem';
+export { getKnown, getUnitLabel, type State } from './state';

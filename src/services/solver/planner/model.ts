@@ -1,0 +1,152 @@
+import {
+  collectSymbolNames,
+  convertFromDegrees,
+  createAngle,
+  createMessage,
+  createValue,
+  formula,
+  mapChildren,
+  parseFormula,
+  type AngleUnit,
+  type Expr,
+  type Message,
+  type RelationExpr,
+} from '@/services/math';
+import { tidyExpr } from './algebra/tidyExpr';
+import type {
+  CaseDeclaration,
+  QuantityDeclaration,
+  RelationDeclaration,
+  RelationOptions,
+  RuleOptions,
+  Sample,
+  SystemDeclaration,
+} from './declaration';
+import { getSymbolName } from './quantitySymbol';
+
+export interface Quantity extends QuantityDeclaration {
+  readonly key: string;
+  readonly symbol: string;
+}
+
+/** An equation or an inequality with two sides. */
+export interface Comparison {
+  readonly expr: RelationExpr;
+  readonly symbols: readonly string[];
+}
+
+export interface Relation extends Comparison, Omit<RelationOptions, 'condition'> {
+  readonly explanation: Message;
+  readonly condition: Comparison | null;
+  /** True if an angle is a factor of a length, an area or a volume, as in l = rα. */
+  readonly hasAngleFactor: boolean;
+  readonly hasFunction: boolean;
+}
+
+export interface Rule extends Comparison, RuleOptions {
+  readonly message: Message;
+}
+
+/** One case of a SystemDeclaration, parsed for one angle unit and one method. */
+export interface Model {
+  readonly angleUnit: AngleUnit;
+  /** By symbol. */
+  readonly quantities: Readonly<Record<string, Quantity>>;
+  readonly relations: readonly Relation[];
+  readonly rules: readonly Rule[];
+  readonly assumption: Comparison | null;
+  readonly sample?: Sample;
+}
+
+const DEGREES_PREFIX = 'degrees';
+
+const parsedModels = new WeakMap<SystemDeclaration, Record<string, readonly Model[]>>();
+
+export function listQuantities(system: SystemDeclaration): Quantity[] {
+  return Object.entries(system.quantities).map(([key, declaration]) => ({
+    key,
+    symbol: getSymbolName(key),
+    ...declaration,
+  }));
+}
+
+export function isAngle(quantity: QuantityDeclaration): boolean {
+  return quantity.maxDegrees !== undefined;
+}
+
+/** One Model for each case of `system`. Its formulas are parsed on first use. */
+export function getModels(
+  system: SystemDeclaration,
+  angleUnit: AngleUnit,
+  method: string | null
+): readonly Model[] {
+  const variants = parsedModels.get(system) ?? {};
+  parsedModels.set(system, variants);
+  const variantKey = `${angleUnit}/${method}`;
+  variants[variantKey] ??= (system.cases ?? [{}]).map((systemCase) =>
+    parseModel(system, systemCase, angleUnit, method)
+  );
+  return variants[variantKey];
+}
+
+function parseModel(
+  system: SystemDeclaration,
+  { condition, sample }: CaseDeclaration,
+  angleUnit: AngleUnit,
+  method: string | null
+): Model {
+  return {
+    angleUnit,
+    quantities: Object.fromEntries(
+      listQuantities(system).map((quantity) => [quantity.symbol, quantity])
+    ),
+    relations: system.relations
+      .filter(([, , options]) => (options?.method ?? method) === method)
+      .map((relation) => parseRelation(relation, condition, angleUnit)),
+    rules: (system.rules ?? []).map(([source, messageKey, options]) => ({
+      ...options,
+      ...parseComparison(source, angleUnit),
+      message: createMessage(messageKey),
+    })),
+    assumption: condition ? parseComparison(condition, angleUnit) : null,
+    sample,
+  };
+}
+
+function parseRelation(
+  [source, explanationKey, options = {}]: RelationDeclaration,
+  assumption: string | undefined,
+  angleUnit: AngleUnit
+): Relation {
+  const { condition } = options;
+  return {
+    ...options,
+    ...parseComparison(source, angleUnit),
+    explanation: createMessage(explanationKey),
+    condition: condition && condition !== assumption ? parseComparison(condition, angleUnit) : null,
+    hasAngleFactor: hasAngleFactor(source),
+    hasFunction: /sin|cos|tan/.test(source),
+  };
+}
+
+function hasAngleFactor(source: string): boolean {
+  return source.includes('°') && source.includes('pi');
+}
+
+function parseComparison(source: string, angleUnit: AngleUnit): Comparison {
+  // In radians, the π of the full turn cancels the π of the circle: α/360° · 2πr becomes rα.
+  const cancelsPi = angleUnit === 'rad' && hasAngleFactor(source);
+  const replaceDegrees = (node: Expr): Expr => {
+    if (node.kind !== 'symbol' || !node.name.startsWith(DEGREES_PREFIX)) {
+      return mapChildren(node, replaceDegrees);
+    }
+    const degrees = createValue(Number(node.name.slice(DEGREES_PREFIX.length)));
+    return cancelsPi
+      ? formula`${degrees} pi / 180`
+      : createAngle(convertFromDegrees(degrees, angleUnit), angleUnit);
+  };
+  const parsed = replaceDegrees(parseFormula(source.replace(/(\d+)°/g, `${DEGREES_PREFIX}$1`)));
+  const expr = cancelsPi ? tidyExpr(parsed) : parsed;
+  if (expr.kind !== 'relation') throw new Error(`Formula is not a comparison: source=${source}`);
+  return { expr, symbols: collectSymbolNames(expr).filter((name) => name !== 'ellipsis') };
+}

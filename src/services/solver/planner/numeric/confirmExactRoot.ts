@@ -1,0 +1,51 @@
+import {
+  areValuesEqual,
+  computeRoot,
+  createValue,
+  evaluateExpr,
+  MathError,
+  setNumberStyle,
+  type AngleUnit,
+  type RelationExpr,
+  type Value,
+} from '@/services/math';
+import { catchMathError } from '../catchMathError';
+import type { Quantity } from '../model';
+
+/** A double root is found to only about half the digits of a double. */
+const CANDIDATE_DIGITS = 6;
+
+/**
+ * An exact value near the inexact `root` that is proved to satisfy `equation`, or else `root`.
+ * A count is an integer by definition, so for it agreement in doubles is enough.
+ */
+export function confirmExactRoot(
+  root: Value,
+  equation: RelationExpr,
+  { symbol, domain }: Quantity,
+  angleUnit: AngleUnit
+): Value {
+  const isCount = domain === 'count';
+  const isRoot = (candidate: Value): boolean => {
+    const [left, right] = equation.operands.map((side) =>
+      evaluateExpr(side, { [symbol]: candidate }, angleUnit)
+    );
+    const isDecisive = isCount || (left.exact !== null && right.exact !== null);
+    return isDecisive && areValuesEqual(left, right);
+  };
+  const confirmed = catchMathError(() => listCandidates(root.double, isCount).find(isRoot));
+  return confirmed === undefined || confirmed instanceof MathError ? root : confirmed;
+}
+
+function listCandidates(root: number, isCount: boolean): Value[] {
+  if (isCount) return [createValue(Math.round(root))];
+  const square = root * root;
+  return [
+    roundDouble(root),
+    ...(Number.isFinite(square) ? [computeRoot(roundDouble(square))] : []),
+  ];
+}
+
+function roundDouble(double: number): Value {
+  return setNumberStyle(createValue(Number(double.toPrecision(CANDIDATE_DIGITS))), 'auto');
+}

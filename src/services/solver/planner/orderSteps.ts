@@ -1,0 +1,72 @@
+import { createMessage, type Message, type Value } from '@/services/math';
+import { createStep, type Step } from '../core';
+import { createAssignment } from './constraints';
+import type { Leaf } from './search';
+import { getKnown, type Known, type State } from './state';
+
+/** `targets` and the symbols that they were derived from, in the order of derivation. */
+export function listRequiredSymbols(state: State, targets: readonly string[]): string[] {
+  const required = new Set(targets);
+  // A Set also visits the elements that are added while it is iterated.
+  for (const symbol of required) {
+    getKnown(state, symbol).sources.forEach((source) => required.add(source));
+  }
+  return [...state.knowns.keys()].filter((symbol) => required.has(symbol));
+}
+
+/**
+ * By known value of `solutions`, its steps. The last kept outcome of a move also gets a step for
+ * each outcome that was dropped.
+ */
+export function collectSteps(
+  solutions: readonly State[],
+  leaves: readonly Leaf[]
+): Map<Known, readonly Step[]> {
+  const stepsByKnown = new Map<Known, readonly Step[]>();
+  for (const solution of solutions) {
+    for (const [symbol, known] of solution.knowns) {
+      if (stepsByKnown.has(known)) continue;
+      const values = known.move?.outcomes.map(({ value }) => value) ?? [];
+      const kept = values.filter((value) =>
+        solutions.some(({ knowns }) => knowns.get(symbol)?.value === value)
+      );
+      const isLastKept = kept[kept.length - 1] === known.value;
+      const dropSteps = values
+        .filter((value) => isLastKept && !kept.includes(value))
+        .map((value) => createStep(explainDrop(solution, symbol, value, leaves)));
+      stepsByKnown.set(known, [...known.getSteps(), ...dropSteps]);
+    }
+  }
+  return stepsByKnown;
+}
+
+/** The steps of all branches in one list, and for each branch the index there of each of its steps. */
+export function mergeBranchSteps(stepLists: readonly (readonly Step[])[]): {
+  steps: Step[];
+  indexMaps: Map<Step, number>[];
+} {
+  const [first] = stepLists;
+  const forkIndex = first.findIndex((step, index) =>
+    stepLists.some((list) => list[index] !== step)
+  );
+  const steps = forkIndex < 0 ? [...first] : first.slice(0, forkIndex);
+  const sharedCount = steps.length;
+  const indexMaps = stepLists.map((list, branchIndex) => {
+    const offset = steps.length - sharedCount;
+    steps.push(...list.slice(sharedCount).map((step) => ({ ...step, branchIndex })));
+    return new Map(list.map((step, index) => [step, index < sharedCount ? index : index + offset]));
+  });
+  return { steps, indexMaps };
+}
+
+function explainDrop(state: State, symbol: string, value: Value, leaves: readonly Leaf[]): Message {
+  const result = createAssignment(state, symbol, value);
+  const violations = leaves
+    .filter((leaf) => leaf.state.knowns.get(symbol)?.value === value)
+    .map(({ violation }) => violation);
+  if (violations.includes(null)) return createMessage('planner.step.dropSwapped', { result });
+  const reason = violations.find((violation) => violation?.kind === 'rule')?.message;
+  return reason
+    ? createMessage('planner.step.dropByRule', { result, reason })
+    : createMessage('planner.step.drop', { result });
+}

@@ -1,0 +1,69 @@
+import {
+  createMessage,
+  substituteSymbols,
+  type Expr,
+  type RelationOperator,
+} from '@/services/math';
+import { createStep, InputError, type Inputs, type SolveRequest, type Working } from '../core';
+import { isBlank } from '../core/readFields';
+import { VIOLATION_KINDS } from './constraints';
+import type { Rule } from './model';
+import { listRequiredSymbols } from './orderSteps';
+import type { Failure } from './search';
+import { createScope, getKnown } from './state';
+
+const NEGATED_OPERATORS: Partial<Record<RelationOperator, RelationOperator>> = {
+  '<': '≥',
+  '≤': '>',
+  '>': '≤',
+  '≥': '<',
+  '≠': '=',
+};
+
+/** Reports the failure that names the cause best: as `noSolution`, or by throwing InputError. */
+export function reportFailure(failures: readonly Failure[], inputs: Inputs): Working {
+  const getRank = ({ violation }: Failure): number => VIOLATION_KINDS.indexOf(violation.kind);
+  const [failure] = [...failures].sort((left, right) => getRank(left) - getRank(right));
+  const { state, violation, failedMove } = failure;
+  const { rule, message } = violation;
+  const knowns = listRequiredSymbols(state, violation.symbols).map((symbol) =>
+    getKnown(state, symbol)
+  );
+  const moves = [failedMove, ...knowns.map(({ move }) => move)];
+  const noSolutionKey = moves.find((move) => move?.noSolutionKey)?.noSolutionKey;
+  if (!noSolutionKey && !rule?.isNoSolution) throw createInputError(failure, inputs);
+
+  const negation = rule ? negateRule(rule) : null;
+  const { substitutions } = createScope(state, violation);
+  return {
+    status: 'noSolution',
+    message: noSolutionKey ? createMessage(noSolutionKey) : message,
+    steps: [
+      ...knowns.flatMap((known) => known.getSteps()),
+      ...(failedMove?.explainFailure().steps ?? []),
+      createStep(message, negation, negation && substituteSymbols(negation, substitutions)),
+    ],
+    branches: [],
+  };
+}
+
+function negateRule({ expr }: Rule): Expr {
+  return { ...expr, operators: [NEGATED_OPERATORS[expr.operators[0]] ?? '≠'] };
+}
+
+function createInputError({ state, violation }: Failure, inputs: Inputs): InputError {
+  const { kind, message, symbols, rule } = violation;
+  const keys = symbols.map((symbol) => state.model.quantities[symbol].key);
+  const isAboutOneField = kind !== 'noRoot' && keys.length === 1 && !isBlank(inputs[keys[0]]);
+  const fieldKey = isAboutOneField ? keys[0] : undefined;
+  return new InputError({ message, fieldKey }, rule ? createRedirect(rule, inputs) : null);
+}
+
+function createRedirect({ redirect }: Rule, inputs: Inputs): SolveRequest | null {
+  if (!redirect) return null;
+  const entries = Object.entries({ ...redirect.keys, unit: 'unit' })
+    .filter(([key]) => !isBlank(inputs[key]))
+    .map(([key, targetKey]) => [targetKey, inputs[key]]);
+  const { solverId } = redirect;
+  return { solverId, mode: 'any', method: null, inputs: Object.fromEntries(entries) };
+}

@@ -1,0 +1,48 @@
+import { createMessage, type Value } from '@/services/math';
+import { findViolation, type Violation } from './constraints';
+import { findDirectMove } from './directMove';
+import { addKnown, createGiven, type Known, type Move, type State } from './state';
+import { findSubstitutionMove } from './substitutionMove';
+
+/** The end of one path of the search: a solution, or a Failure. */
+export interface Leaf {
+  readonly state: State;
+  readonly violation: Violation | null;
+  /** The move that had no outcome. */
+  readonly failedMove?: Move;
+}
+
+export interface Failure extends Leaf {
+  readonly violation: Violation;
+}
+
+/** Adds `givens`, by symbol, to `start` and derives all that follows, forking at several outcomes. */
+export function searchSolutions(start: State, givens: ReadonlyMap<string, Value>): Leaf[] {
+  let state = start;
+  for (const [symbol, value] of givens) {
+    state = addKnown(state, symbol, createGiven(value));
+    const violation = findViolation(state, symbol);
+    if (violation) return [{ state, violation }];
+  }
+  return expandState(state);
+}
+
+function expandState(state: State): Leaf[] {
+  const move = findDirectMove(state) ?? findSubstitutionMove(state);
+  if (move === null) return [{ state, violation: null }];
+  const { symbol, relations, outcomes } = move;
+  const sources = relations
+    .flatMap((relation) => relation.symbols)
+    .filter((source) => state.knowns.has(source));
+  if (outcomes.length === 0) {
+    const { failureKey } = state.model.quantities[symbol];
+    const message = failureKey ? createMessage(failureKey) : move.explainFailure().message;
+    return [{ state, violation: { kind: 'noRoot', message, symbols: sources }, failedMove: move }];
+  }
+  return outcomes.flatMap((outcome) => {
+    const known: Known = { ...outcome, move, sources };
+    const next = addKnown(state, symbol, known);
+    const violation = findViolation(next, symbol);
+    return violation ? [{ state: next, violation }] : expandState(next);
+  });
+}

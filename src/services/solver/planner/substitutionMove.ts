@@ -1,0 +1,171 @@
+import {
+  createChain,
+  createMessage,
+  createRelation,
+  createSymbol,
+  MathError,
+  substituteSymbols,
+  type Expr,
+  type RelationExpr,
+} from '@/services/math';
+import { createStep, type Step } from '../core';
+import { foldConstants } from './algebra/foldConstants';
+import { isolateSymbol } from './algebra/isolateSymbol';
+import { findQuadraticForm, type QuadraticForm } from './algebra/quadraticForm';
+import { listNodes } from './algebra/searchExpr';
+import { catchMathError } from './catchMathError';
+import { describeMissingRoot, describeRearrangement } from './directSteps';
+import { solveNumerically, solveQuadraticForm } from './equationRoots';
+import type { Relation } from './model';
+import { createEstimate } from './numeric/estimateExpr';
+import { createScope, type Move, type Outcome, type State } from './state';
+import { findPlans, listParameters, type Link, type SubstitutionPlan } from './substitutionPlan';
+
+/** Some links of a plan with values put in. A link with two formulas forks the chain. */
+interface Chain {
+  /** By symbol, in terms of the parameter. */
+  readonly expressions: Readonly<Record<string, Expr>>;
+  readonly steps: readonly Step[];
+}
+
+interface Equation {
+  readonly expr: RelationExpr;
+  readonly form: QuadraticForm | null;
+  readonly steps: readonly Step[];
+}
+
+interface Attempt {
+  readonly plan: SubstitutionPlan;
+  readonly equations: readonly Equation[];
+}
+
+/** Bounds the time spent on looking for an equation that can be solved exactly. */
+const MAX_ATTEMPT_COUNT = 8;
+
+/** A larger expression is unreadable on a phone, so only its formula in symbols is shown. */
+const MAX_DISPLAYED_NODE_COUNT = 45;
+
+/** Roots from different chains, or on both sides of a double root, that are one root. */
+const SAME_ROOT_TOLERANCE = 1e-7;
+
+/** Puts relations into each other until one unknown is left, and solves for it. */
+export function findSubstitutionMove(state: State): Move | null {
+  const { model, knowns } = state;
+  const plans = listParameters(model, knowns)
+    .flatMap((parameter) => findPlans(model, knowns, parameter))
+    .sort((left, right) => getPlanCost(left) - getPlanCost(right));
+  let best: Attempt | null = null;
+  let overflow: MathError | null = null;
+  for (const plan of plans.slice(0, MAX_ATTEMPT_COUNT)) {
+    const isLonger = best !== null && getPlanCost(plan) > getPlanCost(best.plan);
+    if (best && isLonger && getDegree(best) < Infinity) break;
+    const equations = catchMathError(() => listEquations(state, plan));
+    if (equations instanceof MathError) {
+      if (equations.reason === 'overflow') overflow = equations;
+    } else if (best === null || getDegree({ plan, equations }) < getDegree(best)) {
+      best = { plan, equations };
+    }
+  }
+  if (best === null && overflow) throw overflow;
+  return best && createMove(state, best);
+}
+
+/** Trigonometric functions rarely leave an equation that can be solved exactly. */
+function getPlanCost(plan: SubstitutionPlan): number {
+  return listRelations(plan).reduce((cost, { hasFunction }) => cost + (hasFunction ? 1.5 : 1), 0);
+}
+
+function listRelations({ links, closing }: SubstitutionPlan): Relation[] {
+  return [...links.map(({ relation }) => relation), closing];
+}
+
+/** Infinite if an equation needs the numeric method. */
+function getDegree({ equations }: Attempt): number {
+  return Math.max(...equations.map(({ form }) => form?.degree ?? Infinity));
+}
+
+function listEquations(state: State, { parameter, links, closing }: SubstitutionPlan): Equation[] {
+  const chains = links.reduce<Chain[]>(
+    (previous, link) => previous.flatMap((chain) => extendChain(state, chain, link, parameter)),
+    [{ expressions: {}, steps: [] }]
+  );
+  const sentenceKey = links.length > 0 ? 'planner.step.putInAll' : 'planner.step.putInValues';
+  return chains.map((chain) => {
+    const [left, right] = closing.expr.operands.map((side) =>
+      substituteChain(state, chain, closing, side, parameter)
+    );
+    const expr = createRelation(left, '=', right);
+    const withValues = substituteSymbols(closing.expr, createScope(state, closing).substitutions);
+    const step: Step = {
+      ...createStep(closing.explanation, isReadable(expr) ? expr : withValues),
+      premise: closing.expr,
+      rearrangement: createMessage(sentenceKey, { symbol: createSymbol(parameter) }),
+    };
+    const form = catchMathError(() => findQuadraticForm(expr));
+    return { expr, form: form instanceof MathError ? null : form, steps: [...chain.steps, step] };
+  });
+}
+
+function extendChain(state: State, chain: Chain, link: Link, parameter: string): Chain[] {
+  const { symbol, relation } = link;
+  const subject = createSymbol(symbol);
+  return isolateSymbol(relation.expr, { symbol, model: state.model, values: {} }).map((expr) => {
+    const expression = substituteChain(state, chain, relation, expr, parameter);
+    const isUnchanged = relation.symbols.every((name) => name === symbol || name === parameter);
+    const working =
+      isUnchanged || !isReadable(expression) ? null : createChain([subject, expression]);
+    const step: Step = {
+      ...createStep(relation.explanation, createRelation(subject, '=', expr), working),
+      ...describeRearrangement(relation, subject),
+    };
+    return {
+      expressions: { ...chain.expressions, [symbol]: expression },
+      steps: [...chain.steps, step],
+    };
+  });
+}
+
+/** `expr`, a part of `relation`, in terms of `parameter` alone. */
+function substituteChain(
+  state: State,
+  { expressions }: Chain,
+  relation: Relation,
+  expr: Expr,
+  parameter: string
+): Expr {
+  const { substitutions } = createScope(state, relation);
+  const substituted = substituteSymbols(expr, { ...substitutions, ...expressions });
+  return foldConstants(substituted, parameter, state.model.angleUnit);
+}
+
+function createMove(state: State, { plan, equations }: Attempt): Move {
+  const { parameter } = plan;
+  const outcomes: Outcome[] = [];
+  for (const equation of equations) {
+    const { steps, roots } = equation.form
+      ? solveQuadraticForm(state, parameter, equation.form)
+      : solveNumerically(state, parameter, equation.expr);
+    for (const { value, steps: rootSteps } of roots) {
+      const tolerance = SAME_ROOT_TOLERANCE * Math.abs(value.double);
+      if (outcomes.some((other) => Math.abs(other.value.double - value.double) <= tolerance)) {
+        continue;
+      }
+      const getSteps = (): Step[] => [...equation.steps, ...steps, ...rootSteps];
+      outcomes.push({ value, error: createEstimate(value.double).error, getSteps });
+    }
+  }
+  return {
+    symbol: parameter,
+    relations: listRelations(plan),
+    outcomes,
+    explainFailure: () => {
+      const [{ expr }] = equations;
+      const message = describeMissingRoot(parameter, isReadable(expr) ? expr : plan.closing.expr);
+      return { message, steps: [] };
+    },
+  };
+}
+
+function isReadable(expr: Expr): boolean {
+  return listNodes(expr).length <= MAX_DISPLAYED_NODE_COUNT;
+}

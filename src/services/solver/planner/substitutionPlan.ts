@@ -1,0 +1,153 @@
+import { containsSymbol, countOccurrences, listNodes } from './algebra/searchExpr';
+import type { Sample } from './declaration';
+import type { Model, Relation } from './model';
+import { getSensitivities } from './sensitivities';
+
+/** A relation that expresses `symbol` in terms of the parameter and earlier links. */
+export interface Link {
+  readonly symbol: string;
+  readonly relation: Relation;
+}
+
+/** Putting `links`, in order, into `closing` leaves an equation in `parameter` alone. */
+export interface SubstitutionPlan {
+  readonly parameter: string;
+  readonly links: readonly Link[];
+  readonly closing: Relation;
+}
+
+/** A Set of symbols, or a Map by symbol. */
+export type SymbolSet = Pick<ReadonlySet<string>, 'has'>;
+
+/** A symbol that is expressed in terms of the parameter. */
+interface Dependent {
+  readonly links: readonly Link[];
+  /** The derivative of its logarithm by that of the parameter, at the sample. */
+  readonly elasticity: number;
+}
+
+/** Roots and trigonometric functions keep an equation from being a polynomial. */
+const ROOT_COST = 10;
+const TRIGONOMETRY_COST = 100;
+
+/** Well above the error of the finite differences. */
+const INDEPENDENCE_THRESHOLD = 1e-6;
+
+const isolationCosts = new WeakMap<Relation, Readonly<Record<string, number>>>();
+
+/** The unknowns that an equation may be written in. Numeric root finding needs positive ones. */
+export function listParameters({ quantities }: Model, knownSymbols: SymbolSet): string[] {
+  return Object.values(quantities)
+    .filter(({ isResultOnly, domain }) => !isResultOnly && domain !== 'real')
+    .map(({ symbol }) => symbol)
+    .filter((symbol) => !knownSymbols.has(symbol));
+}
+
+/** The ways to reach an equation that fixes `parameter`. They depend on no value. */
+export function findPlans(
+  model: Model,
+  knownSymbols: SymbolSet,
+  parameter: string
+): SubstitutionPlan[] {
+  const { sample } = model;
+  if (!sample) return [];
+  const dependents = new Map<string, Dependent>([[parameter, { links: [], elasticity: 1 }]]);
+  const isUnknown = (symbol: string): boolean =>
+    !knownSymbols.has(symbol) && !dependents.has(symbol);
+  const relations = model.relations.filter(({ condition, compute }) => !condition && !compute);
+  const linkRelations: Relation[] = [];
+
+  for (;;) {
+    const link = findCheapestLink(relations, isUnknown, dependents);
+    if (!link) break;
+    const { symbol, relation } = link;
+    const change = sumChanges(listChanges(model, sample, relation, dependents));
+    dependents.set(symbol, {
+      links: [...collectLinks(relation, dependents), link],
+      elasticity: -change / getSensitivities(model, sample, relation)[symbol],
+    });
+    linkRelations.push(relation);
+  }
+  return relations
+    .filter((relation) => !linkRelations.includes(relation) && !relation.symbols.some(isUnknown))
+    .filter((relation) => isIndependent(model, sample, relation, dependents))
+    .map((closing) => ({ parameter, links: collectLinks(closing, dependents), closing }));
+}
+
+function findCheapestLink(
+  relations: readonly Relation[],
+  isUnknown: (symbol: string) => boolean,
+  dependents: ReadonlyMap<string, Dependent>
+): Link | null {
+  let cheapest: Link | null = null;
+  let minCost = Infinity;
+  for (const relation of relations) {
+    const unknowns = relation.symbols.filter(isUnknown);
+    if (unknowns.length !== 1) continue;
+    const [symbol] = unknowns;
+    const cost = relation.symbols.reduce(
+      (sum, operand) => sum + (dependents.get(operand)?.links.length ?? 0),
+      getIsolationCosts(relation)[symbol]
+    );
+    if (cost < minCost) [cheapest, minCost] = [{ symbol, relation }, cost];
+  }
+  return cheapest;
+}
+
+/** By symbol. The cost is infinite for a symbol that cannot be isolated. */
+function getIsolationCosts(relation: Relation): Readonly<Record<string, number>> {
+  const costs =
+    isolationCosts.get(relation) ??
+    Object.fromEntries(
+      relation.symbols.map((symbol) => [symbol, computeIsolationCost(relation, symbol)])
+    );
+  isolationCosts.set(relation, costs);
+  return costs;
+}
+
+function computeIsolationCost({ expr, symbols }: Relation, symbol: string): number {
+  if (countOccurrences(expr, symbol) > 1) return Infinity;
+  const nodes = listNodes(expr).filter((node) =>
+    symbols.some((name) => containsSymbol(node, name))
+  );
+  if (nodes.some((node) => node.kind === 'call' && containsSymbol(node, symbol))) {
+    return TRIGONOMETRY_COST;
+  }
+  const needsRoot = nodes.some((node) =>
+    containsSymbol(node, symbol) ? node.kind === 'power' : node.kind === 'root'
+  );
+  return needsRoot ? ROOT_COST : 0;
+}
+
+function collectLinks({ symbols }: Relation, dependents: ReadonlyMap<string, Dependent>): Link[] {
+  return [...new Set(symbols.flatMap((symbol) => dependents.get(symbol)?.links ?? []))];
+}
+
+/** What each dependent symbol adds to the derivative of `relation` by the parameter. */
+function listChanges(
+  model: Model,
+  sample: Sample,
+  relation: Relation,
+  dependents: ReadonlyMap<string, Dependent>
+): number[] {
+  const sensitivities = getSensitivities(model, sample, relation);
+  return relation.symbols.map(
+    (symbol) => sensitivities[symbol] * (dependents.get(symbol)?.elasticity ?? 0)
+  );
+}
+
+function sumChanges(changes: readonly number[]): number {
+  return changes.reduce((sum, change) => sum + change, 0);
+}
+
+/** False if `relation` holds for every value of the parameter. */
+function isIndependent(
+  model: Model,
+  sample: Sample,
+  relation: Relation,
+  dependents: ReadonlyMap<string, Dependent>
+): boolean {
+  const scale = sumChanges(Object.values(getSensitivities(model, sample, relation)).map(Math.abs));
+  const change = sumChanges(listChanges(model, sample, relation, dependents));
+  return Math.abs(change) > INDEPENDENCE_THRESHOLD * scale;
+}
