@@ -32,7 +32,9 @@ interface Side {
 }
 
 export function convertToNotation(expr: Expr, options: PrintOptions): Notation {
-  return convertSide(expr, options, 'exact').notation;
+  const { notation, isRounded } = convertSide(expr, options, 'exact');
+  const startsRounded = expr.kind === 'chain' && isRounded;
+  return startsRounded ? createRow([createOperator('≈', 'relation'), notation]) : notation;
 }
 
 function convertSide(expr: Expr, options: PrintOptions, numberForm: NumberForm): Side {
@@ -94,7 +96,7 @@ function convertExpr(expr: Expr, context: Context): Notation {
     case 'relation':
       return convertRelation(expr, context);
     case 'chain':
-      return convertChain(expr, context.options);
+      return convertChain(expr, context);
     case 'list':
       return convertList(expr.style, expr.items.map(convertChild), context.options);
     case 'phrase':
@@ -145,17 +147,18 @@ function convertRelation({ operands, operators }: RelationExpr, context: Context
   return createRow(items);
 }
 
-function convertChain({ links, unit }: ChainExpr, options: PrintOptions): Notation {
+function convertChain({ links, unit }: ChainExpr, context: Context): Notation {
+  const { options } = context;
   const sides = links.map((link) => convertSide(link, options, 'exact'));
   sides.push(convertSide(links[links.length - 1], options, 'decimal'));
+  context.hasRoundedNumber ||= sides[0].isRounded;
 
   const items: Notation[] = [];
   let previousText = '';
   for (const { notation, isRounded } of sides) {
     const text = printNotationAsText(notation);
     if (text === previousText) continue;
-    if (items.length > 0 || isRounded)
-      items.push(createOperator(isRounded ? '≈' : '=', 'relation'));
+    if (items.length > 0) items.push(createOperator(isRounded ? '≈' : '=', 'relation'));
     items.push(notation);
     previousText = text;
   }

@@ -79,7 +79,7 @@ function parseText(text: string, syntax: TokenizerOptions['syntax'], options: Re
 }
 
 /** Enforces the length limit, and drops the punctuation that ends a pasted exercise. */
-function prepareText(text: string): string {
+export function prepareText(text: string): string {
   if (text.length > MAX_TEXT_LENGTH) {
     throw new ReadError({ message: createMessage('reader.tooLong', { limit: MAX_TEXT_LENGTH }) });
   }
