@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
-import { getBoxCenter } from '@/services/drawing/box';
 import {
   createPathData,
   type Dot,
@@ -12,6 +11,7 @@ import { usePalette } from '@/theme';
 
 const DASH_PATTERN = [4, 4];
 const DOT_BORDER_WIDTH = 1.75;
+const BADGE_PADDING = 4;
 const BADGE_RADIUS = 6;
 
 export function StrokeShape({ shape }: { shape: Stroke }): ReactNode {
@@ -58,24 +58,21 @@ export function DotShape({ shape }: { shape: Dot }): ReactNode {
 export function LabelShape({ shape }: { shape: Label }): ReactNode {
   const palette = usePalette();
   const { text, box, color, badgeColor } = shape;
-  const [centerX, centerY] = getBoxCenter(box);
-  const left = centerX - text.width / 2;
-  const baseline = centerY - text.height / 2 + text.ascent;
   return (
     <>
       {badgeColor && (
         <Rect
-          x={box.minX}
-          y={box.minY}
-          width={box.maxX - box.minX}
-          height={box.maxY - box.minY}
+          x={box.minX - BADGE_PADDING}
+          y={box.minY - BADGE_PADDING}
+          width={text.width + 2 * BADGE_PADDING}
+          height={text.height + 2 * BADGE_PADDING}
           rx={BADGE_RADIUS}
           fill={palette[badgeColor]}
         />
       )}
       <Path
         d={text.path}
-        transform={`translate(${left} ${baseline}) scale(${text.pathScale})`}
+        transform={`translate(${box.minX} ${box.minY + text.ascent}) scale(${text.pathScale})`}
         fill={palette[color]}
       />
     </>

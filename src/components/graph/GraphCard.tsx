@@ -8,9 +8,9 @@ import { Card } from '@/components/shared/Card';
 import { TouchTarget } from '@/components/shared/TouchTarget';
 import { useLabelSettings } from '@/hooks/useLabelSettings';
 import { describeGraph } from '@/services/drawing/graph/describeGraph';
-import { frameGraph } from '@/services/drawing/graph/graphView';
+import { frameGraph, getGraphHeight } from '@/services/drawing/graph/graphView';
 import { layoutGraph } from '@/services/drawing/graph/layoutGraph';
-import type { GraphAxes, GraphSpec } from '@/services/solver/core';
+import type { GraphSpec } from '@/services/solver/core';
 import { SPACING, usePalette } from '@/theme';
 import { GraphLegend } from './GraphLegend';
 
@@ -22,8 +22,6 @@ interface GraphCardProps {
   onPress?: () => void;
 }
 
-const HEIGHTS: Readonly<Record<GraphAxes, number>> = { equal: 256, free: 216, numberLine: 92 };
-
 const ICON_SIZE = 16;
 
 /** A still graph. It handles no gesture but a tap, so it never takes over the scroll. */
@@ -32,7 +30,7 @@ export function GraphCard({ graph, hidesFound = false, onPress }: GraphCardProps
   const palette = usePalette();
   const settings = useLabelSettings();
   const width = useContentWidth() + 2 * (SPACING.md - SPACING.sm);
-  const height = HEIGHTS[graph.axes];
+  const height = getGraphHeight(graph, width);
   const { shapes, description } = useMemo(
     () => ({
       shapes: layoutGraph(graph, frameGraph(graph, { width, height }), { ...settings, hidesFound }),

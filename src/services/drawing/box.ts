@@ -1,4 +1,11 @@
-import { clampNumber, interpolatePoints, type Point, type Polyline, type Segment } from './plane';
+import {
+  clampNumber,
+  getSegments,
+  interpolatePoints,
+  type Point,
+  type Polyline,
+  type Segment,
+} from './plane';
 
 export interface Size {
   readonly width: number;
@@ -104,6 +111,17 @@ export function clipPolyline(line: Polyline, box: Box): Polyline[] {
     const continuesRun = runs.length > 0 && isPointInBox(line[index - 1], box);
     if (continuesRun) runs[runs.length - 1].push(clipped[1]);
     else runs.push([...clipped]);
+  }
+  return runs;
+}
+
+/** The runs of `line` outside `box`. */
+export function erasePolyline(line: Polyline, box: Box): Polyline[] {
+  const runs: Point[][] = isPointInBox(line[0], box) ? [] : [[line[0]]];
+  for (const [from, to] of getSegments(line)) {
+    const clipped = clipSegment(from, to, box);
+    if (!isPointInBox(from, box)) runs[runs.length - 1].push(clipped ? clipped[0] : to);
+    if (clipped && !isPointInBox(to, box)) runs.push([clipped[1], to]);
   }
   return runs;
 }

@@ -2,22 +2,36 @@ import {
   clampPoint,
   doBoxesOverlap,
   doesLineCrossBox,
+  erasePolyline,
   expandBox,
   getBoundingBox,
   isBoxInBox,
   type Box,
   type Size,
 } from './box';
-import { createAnchorsAround, getAnchoredBox, type LabelAnchor } from './labelAnchors';
-import type { Polyline, Segment } from './plane';
-import { strokeLines, type DrawingColor, type LabelText, type Shape } from './shapes';
+import { getAnchoredBox, type LabelAnchor } from './labelAnchors';
+import {
+  doSegmentsCross,
+  getDistance,
+  getPolarPoint,
+  getSegments,
+  interpolatePoints,
+  type Point,
+  type Polyline,
+  type Segment,
+} from './plane';
+import { strokeLines, type DrawingColor, type Label, type LabelText, type Shape } from './shapes';
 
 /** One wording of a label, with its anchors in order of preference. */
 export interface LabelVariant {
   readonly text: LabelText;
   readonly anchors: readonly LabelAnchor[];
-  /** If no anchor is free, the label may stand farther off, with a line to the first anchor. */
-  readonly allowsLeader?: boolean;
+  /** If no anchor is free, the label may stand up to this far from the first, with a line to it. */
+  readonly maxLeaderLength?: number;
+  /** Areas that only this variant stays clear of. */
+  readonly avoidedBoxes?: readonly Box[];
+  /** Whether this variant may stand on an interruptible stroke, which then gets a gap. */
+  readonly interruptsLines?: boolean;
 }
 
 export interface LabelRequest {
@@ -33,9 +47,12 @@ interface Placement {
   readonly leader?: Segment;
 }
 
+type Callout = Required<Pick<Placement, 'box' | 'leader'>>;
+
 interface LineObstacle {
   readonly line: Polyline;
   readonly bounds: Box;
+  readonly isInterruptible: boolean;
 }
 
 /** What the next label must stay inside of and clear of. */
@@ -46,95 +63,134 @@ interface FreeSpace {
   readonly labelBoxes: Box[];
 }
 
-const LINE_CLEARANCE = 2.5;
+const LINE_CLEARANCE = 2.25;
 const LABEL_CLEARANCE = 4;
-const BADGE_PADDING = 4;
-const LEADER_LENGTHS = [16, 28, 42, 60, 80, 110];
+
+const LEADER_WIDTH = 0.75;
+const LEADER_LENGTHS = [14, 24, 36, 52, 74, 104];
+
+/** In degrees. A horizontal or vertical leader would read as a line of the figure. */
+const LEADER_ANGLES = [-45, -135, 45, 135, -20, -160, 20, 160, -70, -110, 70, 110];
+
+/** The dp of leader length that are as bad as one crossed line. */
+const CROSSING_COST = 24;
 
 /**
- * Gives each request, in order, its first position that is inside `frame` and clear of the strokes
- * and dots among `obstacles`, of `reservedBoxes`, and of earlier labels. A request with no such
- * position is left out. Returns the labels with their leader lines.
+ * Returns `shapes` with labels added. Each request, in order, gets its first position that is inside
+ * `frame` and clear of the strokes and dots of `shapes`, of `reservedBoxes`, and of earlier labels.
+ * A request with no such position is left out.
  */
 export function placeLabels(
   requests: readonly LabelRequest[],
   frame: Box,
-  obstacles: readonly Shape[],
+  shapes: readonly Shape[],
   reservedBoxes: readonly Box[] = []
 ): Shape[] {
   const space: FreeSpace = {
     frame,
-    lines: obstacles.flatMap((shape) =>
-      shape.kind === 'stroke' ? shape.lines.map(createLineObstacle) : []
-    ),
-    dotBoxes: obstacles.flatMap((shape) =>
-      shape.kind === 'dot' ? [expandBox(getBoundingBox([shape.center]), shape.radius)] : []
-    ),
+    lines: shapes
+      .filter((shape) => shape.kind === 'stroke')
+      .flatMap((stroke) =>
+        stroke.lines.map((line) => createLineObstacle(line, stroke.isInterruptible))
+      ),
+    dotBoxes: shapes
+      .filter((shape) => shape.kind === 'dot')
+      .map((dot) => expandBox(getBoundingBox([dot.center]), dot.radius)),
     labelBoxes: [...reservedBoxes],
   };
-  const shapes: Shape[] = [];
+  const leaders: Shape[] = [];
+  const labels: Label[] = [];
   for (const { variants, color, badgeColor } of requests) {
-    const placement = findPlacement(variants, badgeColor ? BADGE_PADDING : 0, space);
+    const placement = findPlacement(variants, space);
     if (placement === null) continue;
     const { text, box, leader } = placement;
     if (leader) {
       space.lines.push(createLineObstacle(leader));
-      shapes.push(...strokeLines([leader], { color: badgeColor ?? color, width: 0.75 }));
+      leaders.push(...strokeLines([leader], { color: badgeColor ?? color, width: LEADER_WIDTH }));
     }
     space.labelBoxes.push(expandBox(box, LABEL_CLEARANCE));
-    shapes.push({ kind: 'label', text, box, color, badgeColor });
+    labels.push({ kind: 'label', text, box, color, badgeColor });
   }
-  return shapes;
+  return [...shapes.map((shape) => interruptStroke(shape, labels)), ...leaders, ...labels];
 }
 
-function createLineObstacle(line: Polyline): LineObstacle {
-  return { line, bounds: getBoundingBox(line) };
+/** Where the label stands if nothing is in its way. The request must have an anchor. */
+export function getPreferredBox({ variants: [{ anchors, text }] }: LabelRequest): Box {
+  return getAnchoredBox(anchors[0], text);
 }
 
-function findPlacement(
-  variants: readonly LabelVariant[],
-  padding: number,
-  space: FreeSpace
-): Placement | null {
-  for (const { text, anchors, allowsLeader } of variants) {
-    const size = { width: text.width + 2 * padding, height: text.height + 2 * padding };
+function createLineObstacle(line: Polyline, isInterruptible: boolean = false): LineObstacle {
+  return { line, bounds: getBoundingBox(line), isInterruptible };
+}
+
+function interruptStroke(shape: Shape, labels: readonly Label[]): Shape {
+  if (shape.kind !== 'stroke' || !shape.isInterruptible) return shape;
+  let { lines } = shape;
+  for (const { box } of labels) {
+    lines = lines.flatMap((line) => erasePolyline(line, expandBox(box, LINE_CLEARANCE)));
+  }
+  return { ...shape, lines };
+}
+
+function findPlacement(variants: readonly LabelVariant[], space: FreeSpace): Placement | null {
+  for (const variant of variants) {
+    const { text, anchors, maxLeaderLength = 0, avoidedBoxes = [], interruptsLines } = variant;
+    const anchorSpace = interruptsLines
+      ? { ...space, lines: space.lines.filter((line) => !line.isInterruptible) }
+      : space;
     for (const anchor of anchors) {
-      const box = getAnchoredBox(anchor, size);
-      if (isBoxFree(box, space)) return { text, box };
+      const box = getAnchoredBox(anchor, text);
+      if (!overlapsAnyBox(box, avoidedBoxes) && isBoxFree(box, anchorSpace)) return { text, box };
     }
-    const callout = allowsLeader && anchors.length > 0 && findCallout(anchors[0], size, space);
+    const callout =
+      anchors.length > 0 && findCallout(anchors[0].point, text, maxLeaderLength, space);
     if (callout) return { text, ...callout };
   }
   return null;
 }
 
-/** The nearest free box around `target` whose leader crosses no label. */
+/** The free box around `target` with the shortest leader, where each crossed line adds length. */
 function findCallout(
-  { point: target }: LabelAnchor,
+  target: Point,
   size: Size,
+  maxLeaderLength: number,
   space: FreeSpace
-): { box: Box; leader: Segment } | null {
-  // A horizontal or vertical leader would read as a line of the figure.
-  const slantedAnchors = createAnchorsAround(target, 0).filter(
-    ({ direction }) => Math.abs(direction[0] * direction[1]) > 0.1
-  );
+): Callout | null {
+  let best: Callout | null = null;
+  let bestCost = Infinity;
   for (const length of LEADER_LENGTHS) {
-    for (const anchor of slantedAnchors) {
-      const box = getAnchoredBox(anchor, size, length);
+    if (length > maxLeaderLength || length >= bestCost) break;
+    for (const angle of LEADER_ANGLES) {
+      const box = getAnchoredBox({ point: target, direction: getPolarPoint(angle) }, size, length);
       // The wider margin keeps the label from reading as that of a nearby line.
       const paddedBox = expandBox(box, LINE_CLEARANCE);
       if (!isBoxFree(paddedBox, space)) continue;
       const leader: Segment = [target, clampPoint(target, paddedBox)];
-      if (!space.labelBoxes.some((other) => doesLineCrossBox(leader, other)))
-        return { box, leader };
+      if (space.labelBoxes.some((other) => doesLineCrossBox(leader, other))) continue;
+      const cost = getDistance(...leader) + CROSSING_COST * countCrossedLines(leader, space.lines);
+      if (cost < bestCost) [best, bestCost] = [{ box, leader }, cost];
     }
   }
-  return null;
+  return best;
+}
+
+function countCrossedLines([target, end]: Segment, lines: readonly LineObstacle[]): number {
+  // The leader starts on the line that it labels, which does not count.
+  const leader: Segment = [interpolatePoints(target, end, 0.1), end];
+  const leaderBounds = getBoundingBox(leader);
+  return lines.filter(
+    ({ line, bounds }) =>
+      doBoxesOverlap(leaderBounds, bounds) &&
+      getSegments(line).some((segment) => doSegmentsCross(leader, segment))
+  ).length;
+}
+
+function overlapsAnyBox(box: Box, others: readonly Box[]): boolean {
+  return others.some((other) => doBoxesOverlap(box, other));
 }
 
 function isBoxFree(box: Box, { frame, lines, dotBoxes, labelBoxes }: FreeSpace): boolean {
-  const overlapsBox = (other: Box): boolean => doBoxesOverlap(box, other);
-  if (!isBoxInBox(box, frame) || labelBoxes.some(overlapsBox) || dotBoxes.some(overlapsBox)) {
+  if (!isBoxInBox(box, frame) || overlapsAnyBox(box, labelBoxes) || overlapsAnyBox(box, dotBoxes)) {
     return false;
   }
   const paddedBox = expandBox(box, LINE_CLEARANCE);

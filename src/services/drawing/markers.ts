@@ -10,8 +10,17 @@ import {
 
 // Markers keep their size at any scale, so all parameters here are in screen coordinates.
 
+const MIN_ANGLE_RADIUS = 13;
+const MAX_ANGLE_RADIUS = 32;
+const WIDE_ANGLE = 120;
 const CROSS_TICK_SPACING = 3.5;
 const ARROWHEAD_HALF_WIDTH_RATIO = 0.38;
+
+/** The radius of an angle's arc. A narrower angle needs a larger one to be visible. */
+export function getAngleRadius(sweep: number): number {
+  const narrowness = Math.max(0, 1 - Math.abs(sweep) / WIDE_ANGLE);
+  return MIN_ANGLE_RADIUS + narrowness * (MAX_ANGLE_RADIUS - MIN_ANGLE_RADIUS);
+}
 
 /** A rhombus along both arms: a square in the plane, and foreshortened in a projection. */
 export function createRightAngleMarker(

@@ -75,6 +75,14 @@ export function getOrientation(first: Point, second: Point, third: Point): numbe
   );
 }
 
+export function doSegmentsCross(first: Segment, second: Segment): boolean {
+  return doesLineSeparate(first, second) && doesLineSeparate(second, first);
+}
+
+function doesLineSeparate([from, to]: Segment, ends: Segment): boolean {
+  return getOrientation(from, to, ends[0]) * getOrientation(from, to, ends[1]) <= 0;
+}
+
 export function clampNumber(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }

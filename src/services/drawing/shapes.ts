@@ -18,6 +18,8 @@ export interface StrokeStyle {
   readonly color: DrawingColor;
   readonly width: number;
   readonly isDashed?: boolean;
+  /** A minor line, which is interrupted for a label that has no other room. */
+  readonly isInterruptible?: boolean;
   readonly opacity?: number;
 }
 
@@ -63,7 +65,7 @@ export interface LabelText {
 export interface Label {
   readonly kind: 'label';
   readonly text: LabelText;
-  /** The text is centered in it. */
+
   readonly box: Box;
   readonly color: DrawingColor;
   readonly badgeColor?: DrawingColor;

@@ -1,5 +1,6 @@
 import type { Domain, GraphSpec } from '@/services/solver/core';
 import { createBox, type Box, type Size } from '../box';
+import { clampNumber } from '../plane';
 import { fitViewport, type Viewport } from '../viewport';
 
 /** Which part of a graph is drawn, and where. Boxes are in screen coordinates. */
@@ -17,19 +18,33 @@ const NEAR_AXIS_RATIO = 0.8;
 /** The room for tick labels beyond an axis, as a fraction of the objects' extent. */
 const AXIS_MARGIN_RATIO = 0.14;
 
+const NUMBER_LINE_HEIGHT = 92;
+const MIN_HEIGHT = 216;
+const MAX_HEIGHT = 320;
+const FREE_ASPECT_RATIO = 0.72;
+
 /** The view that a graph opens with: all of its objects, and each axis that is near them. */
-export function frameGraph({ axes, xDomain, yDomain }: GraphSpec, size: Size): GraphView {
-  const [xSpan, ySpan] = [xDomain, yDomain].map(([min, max]) => max - min);
-  const scaling = axes === 'equal' ? 'equal' : 'free';
-  const largerSpan = Math.max(xSpan, ySpan);
-  const [minX, maxX] = includeNearAxis(xDomain, scaling === 'equal' ? largerSpan : xSpan);
-  const [minY, maxY] =
-    axes === 'numberLine'
-      ? [-1, 1.3]
-      : includeNearAxis(yDomain, scaling === 'equal' ? largerSpan : ySpan);
+export function frameGraph(graph: GraphSpec, size: Size): GraphView {
   const frame = createBox(size);
-  const viewport = fitViewport({ minX, minY, maxX, maxY }, frame, scaling);
-  return { viewport, frame, canvas: frame };
+  const scaling = graph.axes === 'equal' ? 'equal' : 'free';
+  return { viewport: fitViewport(getGraphBounds(graph), frame, scaling), frame, canvas: frame };
+}
+
+/** The height in dp that suits `graph` in a card, where it is `width` dp wide. */
+export function getGraphHeight(graph: GraphSpec, width: number): number {
+  if (graph.axes === 'numberLine') return NUMBER_LINE_HEIGHT;
+  const { minX, minY, maxX, maxY } = getGraphBounds(graph);
+  const aspectRatio = graph.axes === 'equal' ? (maxY - minY) / (maxX - minX) : FREE_ASPECT_RATIO;
+  return Math.round(clampNumber(width * Math.min(aspectRatio, 0.95), MIN_HEIGHT, MAX_HEIGHT));
+}
+
+function getGraphBounds({ axes, xDomain, yDomain }: GraphSpec): Box {
+  const [xSpan, ySpan] = [xDomain, yDomain].map(([min, max]) => max - min);
+  const largerSpan = Math.max(xSpan, ySpan);
+  const [minX, maxX] = includeNearAxis(xDomain, axes === 'equal' ? largerSpan : xSpan);
+  if (axes === 'numberLine') return { minX, maxX, minY: -1, maxY: 1.3 };
+  const [minY, maxY] = includeNearAxis(yDomain, axes === 'equal' ? largerSpan : ySpan);
+  return { minX, minY, maxX, maxY };
 }
 
 function includeNearAxis([min, max]: Domain, span: number): Domain {

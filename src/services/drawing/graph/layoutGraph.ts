@@ -1,6 +1,7 @@
+import type { Expr } from '@/services/math';
 import type { GraphObject, GraphSpec } from '@/services/solver/core';
-import { isPointInBox, type Box } from '../box';
-import { placeLabels, type LabelRequest, type LabelVariant } from '../labelPlacer';
+import { expandBox, isPointInBox, type Box } from '../box';
+import { getPreferredBox, placeLabels, type LabelRequest, type LabelVariant } from '../labelPlacer';
 import {
   createLabelText,
   limitDecimals,
@@ -20,7 +21,14 @@ interface GraphOptions extends LabelSettings {
   readonly reservedBoxes?: readonly Box[];
 }
 
+interface DrawnObject {
+  readonly object: GraphObject;
+  readonly drawing: ObjectDrawing;
+}
+
 const FONT_SIZE = 14.5;
+const LABEL_MARGIN = 2;
+const MAX_CAPTION_LEADER_LENGTH = 52;
 
 /** Labels are placed in this order, so those with the fewest possible positions choose first. */
 const LABEL_PRIORITY: readonly GraphObject['type'][] = [
@@ -47,16 +55,16 @@ export function layoutGraph(graph: GraphSpec, view: GraphView, options: GraphOpt
     .filter((shape) => shape.kind === 'dot')
     .sort((left, right) => left.radius - right.radius);
   const shapes = [...axes.shapes, ...objectShapes.filter((shape) => shape.kind !== 'dot'), ...dots];
+  const tickBoxes = axes.labels.map(getPreferredBox);
   const objectLabels = LABEL_PRIORITY.flatMap((type) =>
     drawings
       .filter(({ object }) => object.type === type)
-      .map(({ object, drawing }) => createLabelRequest(object, drawing, view.frame, settings))
+      .map((drawn) => createLabelRequest(drawn, view.frame, tickBoxes, settings))
   );
   const requests = [...objectLabels, ...axes.labels];
   return [
     ...axes.grid,
-    ...shapes,
-    ...placeLabels(requests, view.frame, shapes, options.reservedBoxes),
+    ...placeLabels(requests, expandBox(view.frame, -LABEL_MARGIN), shapes, options.reservedBoxes),
   ];
 }
 
@@ -66,24 +74,29 @@ function getUsefulDecimals({ xDomain, yDomain }: GraphSpec): number {
   return MAX_LABEL_DECIMALS + Math.max(0, -Math.floor(Math.log10(span)));
 }
 
+/** Tries the full label, then the name alone, each first where it displaces no tick label. */
 function createLabelRequest(
-  object: GraphObject,
-  { getAnchors }: ObjectDrawing,
+  { object, drawing }: DrawnObject,
   frame: Box,
+  tickBoxes: readonly Box[],
   settings: LabelSettings
 ): LabelRequest {
-  const fullLabel = getFullLabel(object);
-  const wordings = fullLabel === object.name ? [fullLabel] : [fullLabel, object.name];
-  const variants = wordings
-    .filter((expr) => expr !== undefined)
-    .map((expr): LabelVariant => {
-      const text = createLabelText(expr, FONT_SIZE, settings);
-      return {
-        text,
-        anchors: getAnchors(text).filter((anchor) => isPointInBox(anchor.point, frame)),
-        // The equation of a curve is also in the problem or the answers, so it can be left out.
-        allowsLeader: expr === object.name || !isCurve(object),
-      };
-    });
-  return { variants, color: ROLE_STROKES[object.role].color };
+  const createVariants = (expr: Expr | undefined, maxLeaderLength: number): LabelVariant[] => {
+    if (expr === undefined) return [];
+    const text = createLabelText(expr, FONT_SIZE, settings);
+    const anchors = drawing.getAnchors(text).filter(({ point }) => isPointInBox(point, frame));
+    return [
+      { text, anchors, avoidedBoxes: tickBoxes },
+      { text, anchors, maxLeaderLength },
+    ];
+  };
+  // The equation of a curve is also in the problem or the answers, so it is not worth a leader.
+  const captionLeaderLength = isCurve(object) ? 0 : MAX_CAPTION_LEADER_LENGTH;
+  return {
+    variants: [
+      ...createVariants(object.caption && getFullLabel(object), captionLeaderLength),
+      ...createVariants(object.name, Infinity),
+    ],
+    color: ROLE_STROKES[object.role].color,
+  };
 }

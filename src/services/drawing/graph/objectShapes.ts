@@ -6,7 +6,7 @@ import {
   createAngleAnchors,
   type LabelAnchor,
 } from '../labelAnchors';
-import { createArrowhead, createRightAngleMarker } from '../markers';
+import { createArrowhead, createRightAngleMarker, getAngleRadius } from '../markers';
 import {
   createArc,
   getDirection,
@@ -35,7 +35,6 @@ const CURVE_LABEL_FRACTIONS = [0.88, 0.12, 0.8, 0.2, 0.95, 0.05, 0.7, 0.3, 0.6, 
 const SEGMENT_LABEL_FRACTIONS = [0.5, 0.62, 0.38, 0.75, 0.25];
 
 const ARROWHEAD_LENGTH = 11;
-const ANGLE_RADIUS = 22;
 const RIGHT_ANGLE_SIZE = 11;
 const INTERVAL_WIDTH = 5;
 const INTERVAL_END_RADIUS = 5.5;
@@ -82,7 +81,8 @@ function drawPoint({ params, role }: ObjectOfType<'point'>, view: GraphView): Ob
   const style = ROLE_DOTS[role];
   return {
     shapes: drawDots([center], style),
-    getAnchors: () => [0, 6].flatMap((gap) => createAnchorsAround(center, style.radius - 1 + gap)),
+    getAnchors: () =>
+      [0, 5, 10].flatMap((gap) => createAnchorsAround(center, style.radius - 1 + gap)),
   };
 }
 
@@ -136,10 +136,10 @@ function drawAngle({ params, role }: ObjectOfType<'angle'>, view: GraphView): Ob
   const [start, sweep] = [-params[2], -params[3]];
   const [firstArm, secondArm] = [start, start + sweep].map((arm) => getPolarPoint(arm, 1, vertex));
   const isRightAngle = sweep === -90;
+  const radius = isRightAngle ? RIGHT_ANGLE_SIZE * Math.SQRT2 : getAngleRadius(sweep);
   const marker = isRightAngle
     ? createRightAngleMarker(vertex, firstArm, secondArm, RIGHT_ANGLE_SIZE)
-    : createArc(vertex, ANGLE_RADIUS, start, sweep);
-  const radius = isRightAngle ? RIGHT_ANGLE_SIZE * Math.SQRT2 : ANGLE_RADIUS;
+    : createArc(vertex, radius, start, sweep);
   const { color } = ROLE_STROKES[role];
   return {
     shapes: [

@@ -4,8 +4,8 @@ import type { DotStyle, StrokeStyle } from '../shapes';
 // Roles differ in stroke and size as well as in color, so that no meaning rests on color alone.
 
 export const ROLE_STROKES: Readonly<Record<GraphRole, StrokeStyle>> = {
-  given: { color: 'primary', width: 1.75 },
-  found: { color: 'accent', width: 3 },
+  given: { color: 'primary', width: 1.7 },
+  found: { color: 'accent', width: 2.8 },
   construction: { color: 'muted', width: 1.25, isDashed: true },
 };
 

@@ -1,0 +1,65 @@
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { DrawingCanvas } from '@/components/drawing/DrawingCanvas';
+import { useContentWidth } from '@/components/formula/contentWidth';
+import { Card } from '@/components/shared/Card';
+import { ThemedText } from '@/components/shared/ThemedText';
+import { useLabelSettings } from '@/hooks/useLabelSettings';
+import { describeSketch } from '@/services/sketch/describeSketch';
+import { layoutSketch } from '@/services/sketch/layoutSketch';
+import { planSketch, type SketchRequest } from '@/services/sketch/planSketch';
+import { SPACING } from '@/theme';
+
+interface FigureSketchProps extends SketchRequest {
+  /** The height of the drawing in dp. */
+  height?: number;
+}
+
+const INPUT_HEIGHT = 160;
+const SOLVED_HEIGHT = 220;
+
+/** A card with the sketch of a Geometry solver: to scale if it has a `figure`. */
+export function FigureSketch({
+  solverId,
+  figure,
+  knownKeys = [],
+  activeKey,
+  hidesFound,
+  height = figure ? SOLVED_HEIGHT : INPUT_HEIGHT,
+}: FigureSketchProps): ReactNode {
+  const { t } = useTranslation();
+  const settings = useLabelSettings();
+  const width = useContentWidth() + 2 * SPACING.md;
+  // Compared by value, so that a key press that changes no known lays nothing out again.
+  const joinedKeys = knownKeys.join();
+  const { shapes, description, isNotToScale } = useMemo(() => {
+    const plan = planSketch({
+      solverId,
+      figure,
+      knownKeys: joinedKeys.split(','),
+      activeKey,
+      hidesFound,
+    });
+    return {
+      shapes: layoutSketch(plan, { width, height }, settings),
+      description: describeSketch(plan, settings.printOptions),
+      isNotToScale: plan.isNotToScale,
+    };
+  }, [solverId, figure, joinedKeys, activeKey, hidesFound, width, height, settings]);
+  return (
+    <Card accessible role="img" aria-label={description} style={styles.card}>
+      <DrawingCanvas shapes={shapes} width={width} height={height} />
+      {isNotToScale && (
+        <ThemedText size="xs" color="muted" style={styles.note}>
+          {t('sketch.notToScale')}
+        </ThemedText>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', padding: 0 },
+  note: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,65 @@
+import { getBoundingBox, type Box } from '@/services/drawing/box';
+import type { ScreenAngle } from '@/services/drawing/labelAnchors';
+import { createRightAngleMarker, getAngleRadius } from '@/services/drawing/markers';
+import {
+  createArc,
+  getDistance,
+  getPolarAngle,
+  normalizeAngle,
+  type Polyline,
+} from '@/services/drawing/plane';
+import { convertToScreen, type Viewport } from '@/services/drawing/viewport';
+import type { AngleMark, Corner, Mark, Scene } from './scene';
+
+const RIGHT_ANGLE_SIZE = 9;
+const RIGHT_ANGLE_TOLERANCE = 1e-6;
+
+/** A marker covers at most this fraction of the shorter arm of its corner. */
+const MAX_ARM_FRACTION = 0.32;
+
+export function convertLineToScreen(line: Polyline, viewport: Viewport): Polyline {
+  return line.map((point) => convertToScreen(point, viewport));
+}
+
+/** The model bounds of the scene together with the given marks. */
+export function getSceneBounds(scene: Scene, marks: readonly Mark[]): Box {
+  const lines = [
+    ...scene.edges,
+    ...(scene.hiddenEdges ?? []),
+    ...(scene.surfaceLines ?? []),
+    ...[scene, ...marks].flatMap((construction) => construction.guides ?? []),
+    ...marks.flatMap((mark) => (mark.kind === 'length' ? [mark.line] : [])),
+  ];
+  return getBoundingBox(lines.flat());
+}
+
+export function getScreenAngle(mark: AngleMark, viewport: Viewport): ScreenAngle {
+  const [vertex, from, to] = convertLineToScreen(mark.corner, viewport);
+  const start = getPolarAngle(vertex, from);
+  // On screen, y points down, so a counterclockwise angle is negative.
+  const sweep = mark.degrees === 360 ? -360 : -normalizeAngle(start - getPolarAngle(vertex, to));
+  const radius = isRightAngle(mark) ? RIGHT_ANGLE_SIZE * Math.SQRT2 : getAngleRadius(sweep);
+  return { vertex, start, sweep, radius: limitMarkerSize(radius, [vertex, from, to]) };
+}
+
+/** An arc, or a square for a right angle. */
+export function traceAngleMarker(mark: AngleMark, viewport: Viewport): Polyline {
+  if (isRightAngle(mark)) return traceRightAngleMarker(mark.corner, viewport);
+  const { vertex, radius, start, sweep } = getScreenAngle(mark, viewport);
+  return createArc(vertex, radius, start, sweep);
+}
+
+export function traceRightAngleMarker(corner: Corner, viewport: Viewport): Polyline {
+  const screenCorner = convertLineToScreen(corner, viewport);
+  const [vertex, from, to] = screenCorner;
+  return createRightAngleMarker(vertex, from, to, limitMarkerSize(RIGHT_ANGLE_SIZE, screenCorner));
+}
+
+function isRightAngle({ degrees }: AngleMark): boolean {
+  return Math.abs(degrees - 90) < RIGHT_ANGLE_TOLERANCE;
+}
+
+function limitMarkerSize(size: number, [vertex, from, to]: Polyline): number {
+  const shorterArm = Math.min(getDistance(vertex, from), getDistance(vertex, to));
+  return Math.min(size, MAX_ARM_FRACTION * shorterArm);
+}
