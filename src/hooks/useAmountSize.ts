@@ -10,10 +10,12 @@ const DIGIT_WIDTH = 0.6;
 /** The dp that a typical unit button and the copy icon take from an amount's row. */
 const CONTROLS_WIDTH = 124;
 
-/** The largest font size at which `characterCount` characters fit beside a unit button. */
-export function useAmountSize(characterCount: number): FontSizeName {
+/** The largest font size at which `text` fits beside a unit button. */
+export function useAmountSize(text: string): FontSizeName {
   const { fontScale } = useWindowDimensions();
   const availableWidth = useContentWidth() - CONTROLS_WIDTH;
-  const maxFontSize = availableWidth / (characterCount * DIGIT_WIDTH * fontScale);
+  const narrowCharacterCount = text.match(/[ .,]/g)?.length ?? 0;
+  const textWidth = (text.length - narrowCharacterCount / 2) * DIGIT_WIDTH;
+  const maxFontSize = availableWidth / (textWidth * fontScale);
   return CANDIDATE_SIZES.find((size) => FONT_SIZE[size] <= maxFontSize) ?? 'sm';
 }

@@ -20,6 +20,8 @@ export interface UnitConverter extends ConversionOutcome {
   readonly from: Unit;
   readonly to: Unit;
   readonly text: string;
+  /** True while `text` is SAMPLE_AMOUNT and not the user's. */
+  readonly isSample: boolean;
   readonly setText: (text: string) => void;
   readonly setCategory: (category: UnitCategory) => void;
   readonly selectUnit: (side: ConversionSide, id: UnitId) => void;
@@ -27,7 +29,8 @@ export interface UnitConverter extends ConversionOutcome {
   readonly swapUnits: () => void;
 }
 
-export const INITIAL_AMOUNT = '1';
+/** Converted until the user types. It is a placeholder, so the first key press replaces it. */
+const SAMPLE_AMOUNT = '1';
 
 const DEFAULT_PAIRS: Readonly<Record<UnitCategory, UnitPair>> = {
   length: { from: 'meter', to: 'centimeter' },
@@ -44,7 +47,8 @@ const DEFAULT_PAIRS: Readonly<Record<UnitCategory, UnitPair>> = {
 /** The state of the Units screen. Each category remembers its own pair of units. */
 export function useUnitConverter(): UnitConverter {
   const printOptions = usePrintOptions();
-  const [text, setText] = useState(INITIAL_AMOUNT);
+  const [typedText, setText] = useState<string | null>(null);
+  const text = typedText ?? SAMPLE_AMOUNT;
   const [category, setCategory] = useState<UnitCategory>('length');
   const [pairs, setPairs] = useState(DEFAULT_PAIRS);
   const from = getUnit(pairs[category].from);
@@ -69,5 +73,16 @@ export function useUnitConverter(): UnitConverter {
     setPairs({ ...pairs, [category]: { from: to.id, to: from.id } });
   }
 
-  return { ...outcome, category, from, to, text, setText, setCategory, selectUnit, swapUnits };
+  return {
+    ...outcome,
+    category,
+    from,
+    to,
+    text,
+    isSample: typedText === null,
+    setText,
+    setCategory,
+    selectUnit,
+    swapUnits,
+  };
 }

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { RecordActions } from '@/hooks/useRecordActions';
@@ -6,6 +6,7 @@ import { useRecordDateFormatter } from '@/hooks/useRecordDateFormatter';
 import type { SolveRecord } from '@/store/helpers/entrySchemas';
 import { SPACING } from '@/theme';
 import { RecordRow } from './RecordRow';
+import type { SwipeableRef } from './SwipeableRow';
 
 interface RecordListProps {
   records: readonly SolveRecord[];
@@ -18,11 +19,11 @@ interface RecordListProps {
 /** It has its own gesture root, so that the gesture libraries stay out of the app's start-up. */
 export function RecordList({ records, actions, header, emptyState }: RecordListProps): ReactNode {
   const formatDate = useRecordDateFormatter();
-  const [openRecordId, setOpenRecordId] = useState<string | null>(null);
+  const openRowRef = useRef<SwipeableRef>(null);
 
-  const handleOpenChange = useCallback((recordId: string, isOpen: boolean) => {
-    if (isOpen) setOpenRecordId(recordId);
-    else setOpenRecordId((currentId) => (currentId === recordId ? null : currentId));
+  const closeOtherRow = useCallback((rowRef: SwipeableRef) => {
+    if (openRowRef.current !== rowRef) openRowRef.current?.current?.close();
+    openRowRef.current = rowRef;
   }, []);
 
   return (
@@ -35,8 +36,7 @@ export function RecordList({ records, actions, header, emptyState }: RecordListP
             record={record}
             actions={actions}
             formatDate={formatDate}
-            isOpen={record.id === openRecordId}
-            onOpenChange={handleOpenChange}
+            onSwipeStart={closeOtherRow}
           />
         )}
         ListHeaderComponent={header}

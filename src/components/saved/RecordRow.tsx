@@ -1,5 +1,5 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Formula } from '@/components/formula/Formula';
@@ -11,32 +11,32 @@ import { useSolution } from '@/hooks/useSolution';
 import type { SolveRecord } from '@/store/helpers/entrySchemas';
 import { RADIUS, SIZE, SPACING } from '@/theme';
 import { listRowActions } from './listRowActions';
-import { SwipeableRow } from './SwipeableRow';
+import { SwipeableRow, type SwipeableRef } from './SwipeableRow';
 
 interface RecordRowProps {
   record: SolveRecord;
   actions: RecordActions;
   formatDate: (record: SolveRecord) => string;
-  isOpen: boolean;
-  onOpenChange: (recordId: string, isOpen: boolean) => void;
+  onSwipeStart: (rowRef: SwipeableRef) => void;
 }
 
 export const RecordRow = memo(function RecordRow({
   record,
   actions,
   formatDate,
-  isOpen,
-  onOpenChange,
+  onSwipeStart,
 }: RecordRowProps): ReactNode {
   const { t } = useTranslation();
   const { statement } = useSolution(record);
+  const [isOpen, setIsOpen] = useState(false);
   const solverName = t(`solver.${record.solverId}`);
   const name = record.title ?? solverName;
   return (
     <SwipeableRow
       actions={listRowActions(record, actions, t)}
       isOpen={isOpen}
-      onOpenChange={(isNowOpen) => onOpenChange(record.id, isNowOpen)}
+      onOpenChange={setIsOpen}
+      onSwipeStart={onSwipeStart}
     >
       {/* A swipe with a mouse ends in a click, which must not open the solution. */}
       <TouchTarget onPress={() => !isOpen && actions.openSolution(record)} style={styles.summary}>

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useRef, type ReactNode, type RefObject } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -10,6 +10,8 @@ import { createStylesHook, RADIUS, SIZE, SPACING, usePalette } from '@/theme';
 
 const ACTION_WIDTH = 88;
 
+export type SwipeableRef = RefObject<SwipeableMethods | null>;
+
 export interface RowAction {
   readonly label: string;
   readonly icon: LucideIcon;
@@ -19,9 +21,11 @@ export interface RowAction {
 
 interface SwipeableRowProps {
   actions: readonly RowAction[];
-  /** True from the start of a swipe until the row has closed. Setting it to false closes the row. */
+  /** True from the start of a swipe until the row has closed. */
   isOpen: boolean;
   onOpenChange: (isOpen: boolean) => void;
+  /** Lets the list close the row that was open before. */
+  onSwipeStart: (rowRef: SwipeableRef) => void;
   children: ReactNode;
 }
 
@@ -30,17 +34,17 @@ export function SwipeableRow({
   actions,
   isOpen,
   onOpenChange,
+  onSwipeStart,
   children,
 }: SwipeableRowProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   const swipeableRef = useRef<SwipeableMethods>(null);
 
-  useEffect(() => {
-    if (!isOpen) return;
-    const swipeable = swipeableRef.current;
-    return () => swipeable?.close();
-  }, [isOpen]);
+  function handleSwipeStart(): void {
+    onOpenChange(true);
+    onSwipeStart(swipeableRef);
+  }
 
   function renderAction({ label, icon: Icon, isDestructive, onPress }: RowAction): ReactNode {
     const color = isDestructive ? 'onDestructive' : 'text';
@@ -48,7 +52,7 @@ export function SwipeableRow({
       <TouchTarget
         key={label}
         onPress={() => {
-          onOpenChange(false);
+          swipeableRef.current?.close();
           onPress();
         }}
         style={[styles.action, isDestructive && styles.destructiveAction]}
@@ -66,7 +70,7 @@ export function SwipeableRow({
       ref={swipeableRef}
       overshootRight={false}
       rightThreshold={SIZE.touchTarget}
-      onSwipeableOpenStartDrag={() => onOpenChange(true)}
+      onSwipeableOpenStartDrag={handleSwipeStart}
       onSwipeableClose={() => onOpenChange(false)}
       // A closed row mounts no buttons, so they cost no render time and take no focus.
       renderRightActions={() => (

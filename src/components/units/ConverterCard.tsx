@@ -1,5 +1,5 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -11,7 +11,7 @@ import { Card } from '@/components/shared/Card';
 import { IconButton } from '@/components/shared/IconButton';
 import { ThemedText } from '@/components/shared/ThemedText';
 import { useAmountSize } from '@/hooks/useAmountSize';
-import { INITIAL_AMOUNT, type UnitConverter } from '@/hooks/useUnitConverter';
+import type { UnitConverter } from '@/hooks/useUnitConverter';
 import type { MessageKey } from '@/services/math';
 import { createStylesHook, SPACING } from '@/theme';
 import { ResultButton } from './ResultButton';
@@ -31,17 +31,9 @@ export function ConverterCard({ converter }: { converter: UnitConverter }): Reac
   const { t } = useTranslation();
   const { keypad } = useKeypadContext();
   const isTyping = useStore(keypad.store, (state) => state.activeId === AMOUNT_INPUT_ID);
-  const { text, setText, from, to, conversion, issue, selectUnit, swapUnits } = converter;
-  const inputSize = useAmountSize(text.length);
+  const { text, isSample, setText, from, to, conversion, issue, selectUnit, swapUnits } = converter;
+  const inputSize = useAmountSize(text || t('units.amount'));
   const isIssueVisible = issue && !(isTyping && INCOMPLETE_TEXT_KEYS.includes(issue.message.key));
-
-  // The first key press replaces the initial amount instead of appending to it.
-  const selectInitialAmount = useEffectEvent(() => {
-    if (text === INITIAL_AMOUNT) keypad.getActiveHandle()?.selectAll();
-  });
-  useEffect(() => {
-    if (isTyping) selectInitialAmount();
-  }, [isTyping]);
 
   return (
     <InputRegion style={styles.region}>
@@ -50,10 +42,10 @@ export function ConverterCard({ converter }: { converter: UnitConverter }): Reac
           <MathInput
             inputId={AMOUNT_INPUT_ID}
             accessibilityLabel={t('units.amount')}
-            placeholder={t('units.amount')}
+            placeholder={isSample ? text : t('units.amount')}
             size={inputSize}
             weight="bold"
-            value={text}
+            value={isSample ? '' : text}
             onChangeText={setText}
           />
           <UnitButton side="from" unit={from} onSelectUnit={selectUnit} />

@@ -28,7 +28,7 @@ export function ResultButton({ result, unit }: ResultButtonProps): ReactNode {
   const printOptions = usePrintOptions();
   const copyText = useCopyText();
   const { base, exponent } = printAmountParts(result, printOptions.decimalMark);
-  const size = useAmountSize(base.length + exponent.length);
+  const size = useAmountSize(base + exponent);
   return (
     <TouchTarget
       aria-label={t('units.copyResult', { result: speakAmount(result, printOptions) })}

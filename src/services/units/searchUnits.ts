@@ -15,6 +15,8 @@ export function searchUnits(category: UnitCategory, query: string, options: Prin
 
   const index = new Fuse(units, {
     keys: [
+      // The id is the English singular, which finds "Feet" by "foot".
+      'id',
       { name: 'name', getFn: ({ id }) => options.translate(createMessage(`unit.${id}`)) },
       { name: 'symbol', getFn: (unit) => printUnitSymbol(unit, options) },
     ],
