@@ -91,9 +91,10 @@ function rationalizeDenominator(expr: Expr): Expr | null {
 
 function findRationalizingFactor(denominator: Value): Value | null {
   const { exact } = denominator;
-  if (exact?.length === 1 && exact[0].radicand > 1n)
+  if (exact === null || exact.some((term) => term.coefficient.d > 1n)) return null;
+  if (exact.length === 1 && exact[0].radicand > 1n)
     return computeRoot(createValue(exact[0].radicand));
-  if (exact?.length === 2 && exact[0].piPower === 0 && exact[1].piPower === 0) {
+  if (exact.length === 2 && exact[0].piPower === 0 && exact[1].piPower === 0) {
     const conjugate = createExactValue(findConjugate(exact));
     return getSign(conjugate) === getSign(denominator) ? conjugate : negateValue(conjugate);
   }

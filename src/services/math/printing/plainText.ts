@@ -52,13 +52,22 @@ function printNode(notation: Notation): string {
 function printRow(items: readonly Notation[]): string {
   let text = '';
   items.forEach((item, index) => {
-    const next = items[index + 1];
-    const isBeforeFactor = next !== undefined && !['operator', 'words', 'unit'].includes(next.kind);
-    if (item.kind !== 'fraction') text += printNode(item);
-    else if (index > 0 && items[index - 1].kind === 'digits') text += ` ${printNode(item)}`;
-    else text += isBeforeFactor ? `(${printNode(item)})` : printNode(item);
+    const itemText = printNode(item);
+    text +=
+      item.kind === 'fraction'
+        ? separateFraction(itemText, items[index - 1], items[index + 1])
+        : itemText;
   });
   return text;
+}
+
+/** Keeps a fraction apart from its neighbors: 2 1/2, (1/2)x and a + (−9/2). */
+function separateFraction(text: string, previous?: Notation, next?: Notation): string {
+  if (previous?.kind === 'digits') return ` ${text}`;
+  const isBeforeFactor = next !== undefined && !['operator', 'words', 'unit'].includes(next.kind);
+  const isOperand =
+    previous?.kind === 'operator' && !['relation', 'separator'].includes(previous.role);
+  return isBeforeFactor || (isOperand && text.startsWith('−')) ? `(${text})` : text;
 }
 
 function printOperator(text: string, role: OperatorRole): string {
