@@ -1,8 +1,9 @@
 export const equations = {
   'polynomial.unknownInDenominator': 'An unknown in a denominator is beyond this solver.',
-  'polynomial.unknownUnderRoot': 'An unknown under a root is beyond this solver.',
+  'polynomial.unknownUnderRoot':
+    'An unknown under a root, or with a fractional exponent, is beyond this solver.',
   'polynomial.unknownInExponent': 'An unknown in an exponent is beyond this solver.',
-  'polynomial.exponentNotNatural': 'The exponent of an unknown must be a positive whole number.',
+  'polynomial.zeroExponent': 'The exponent of an unknown must be a positive whole number.',
   'polynomial.degreeTooHigh':
     'A power of the unknown is too high. Chalkstep solves first and second degree problems.',
 
@@ -122,10 +123,10 @@ export const equations = {
   'equations.where.negative': 'negative for',
   'equations.where.increasing': 'increasing for',
   'equations.where.decreasing': 'decreasing for',
-  'equations.value.noFactoredForm': 'none: there are no real roots',
-  'equations.value.alongAxis': 'every point: the line is this axis',
-  'equations.value.parallelToAxis': 'none: the line is parallel to this axis',
-  'equations.value.verticalSlope': 'none: the line is vertical',
+  'equations.value.noFactoredForm': 'none, as there are no real roots',
+  'equations.value.alongAxis': 'every point, as the line is this axis',
+  'equations.value.parallelToAxis': 'none, as the line is parallel to this axis',
+  'equations.value.verticalSlope': 'none, as the line is vertical',
 
   'equations.move.simplifyTerms': 'Work out the numbers and signs in each term.',
   'equations.move.clearFractions': 'Multiply both sides by {{factor}} to clear the fractions.',
@@ -147,7 +148,7 @@ export const equations = {
   'equations.move.dropBracket_other': 'Nothing multiplies the brackets, so leave them out.',
   'equations.move.combine': 'Combine like terms.',
   'equations.move.combineInBrackets': 'Combine like terms inside the brackets.',
-  'equations.move.sort': 'Order the terms from the highest power down.',
+  'equations.move.sort': 'Put the terms in their usual order.',
   'equations.move.swap': 'Swap the sides to have {{term}} on the left.',
   'equations.move.swapInequality':
     'Swap the sides to have {{term}} on the left. The inequality sign turns around with them.',
@@ -159,8 +160,7 @@ export const equations = {
     'Move the unknowns left and the numbers right. A term that changes sides changes its sign.',
   'equations.move.allLeft':
     'Move every term to the left, so that the right side is zero. A term that changes sides changes its sign.',
-  'equations.move.divide':
-    'Divide both sides by {{divisor}} to leave {{term}} with no number before it.',
+  'equations.move.divide': 'Divide both sides by {{divisor}}, the coefficient of {{term}}.',
   'equations.move.divideByPositive':
     'Divide both sides by {{divisor}}. A positive divisor keeps the inequality sign.',
   'equations.move.divideByNegative':
@@ -274,6 +274,8 @@ export const equations = {
     'For every other {{parameter}}, divide by the coefficient of x. That gives exactly one solution.',
   'equations.parameter.neverZero':
     'No value of {{parameter}} makes the coefficient of x zero, so dividing by it always gives exactly one solution.',
+  'equations.parameter.alreadySolved':
+    'This gives exactly one solution for every value of {{parameter}}.',
   'equations.parameter.withoutX':
     'The equation does not depend on x. For these values of {{parameter}} it is true for every x, and for all others it is false.',
   'equations.parameter.linearCase.one':
@@ -285,7 +287,7 @@ export const equations = {
   'equations.parameter.leadingZeros':
     'Where the coefficient of x² is zero, the equation is not quadratic. Find those values of {{parameter}} first.',
   'equations.parameter.discriminantZeros':
-    'The discriminant can change its sign only where it is zero. Find those values of {{parameter}}.',
+    'The discriminant can change its sign only where it is zero. Find those values of {{parameter}}. Between them, any one value shows its sign.',
   'equations.parameter.twoRoots':
     'Where the equation is quadratic and the discriminant is positive, the quadratic formula gives two solutions.',
   'equations.parameter.doubleRoot':

@@ -1,4 +1,6 @@
 import {
+  createNegation,
+  createNumber,
   createPower,
   createProduct,
   createSum,
@@ -9,7 +11,7 @@ import { evaluateExpr } from '../expression/evaluate';
 import { collectSymbolNames } from '../expression/traversal';
 import type { Expr } from '../expression/types';
 import { createMessage, type MessageKey } from '../message';
-import { addValues, divideValues, raiseValue } from '../number/arithmetic';
+import { addValues, divideValues, negateValue, raiseValue } from '../number/arithmetic';
 import { getSign } from '../number/comparison';
 import { getInteger, PI, ZERO, type Value } from '../number/value';
 import { ReadError } from '../reader/readError';
@@ -85,8 +87,9 @@ function encloseTerms(terms: Sum): Term {
 function raiseTerm(base: Term, exponent: Value): Term {
   if (isConstantTerm(base)) return createTerm(raiseValue(base.coefficient, exponent));
   if (getSign(exponent) < 0) throw createRefusal('polynomial.unknownInDenominator');
-  const power = Number(getInteger(exponent) ?? 0n);
-  if (power === 0) throw createRefusal('polynomial.exponentNotNatural');
+  if (getInteger(exponent) === null) throw createRefusal('polynomial.unknownUnderRoot');
+  const power = exponent.double;
+  if (power === 0) throw createRefusal('polynomial.zeroExponent');
   validateDegree(getTermDegree(base) * power);
   return createTerm(
     raiseValue(base.coefficient, exponent),
@@ -109,12 +112,22 @@ function createRefusal(key: MessageKey): ReadError {
   return new ReadError({ message: createMessage(key) });
 }
 
-function convertTermToExpr(term: Term): Expr {
-  if (isConstantTerm(term)) return createWeightedTerm([term.coefficient]);
+function convertTermToExpr(term: Term, index: number): Expr {
+  if (isConstantTerm(term))
+    return index === 0 ? createNumber(term.coefficient) : convertAddend(term.coefficient);
   const powers = convertLettersToPowers(term.letters);
   const brackets = term.brackets.map(convertBracketToExpr);
   const factors = areBracketsFirst(term) ? brackets.concat(powers) : powers.concat(brackets);
   return createWeightedTerm([term.coefficient, createProduct(factors)]);
+}
+
+/** Gives x − (5 − √17)/2 instead of x + (−5 + √17)/2. */
+function convertAddend(value: Value): Expr {
+  const terms = value.exact ?? [];
+  const isFractionOfSum = terms.length > 1 && terms.some((term) => term.coefficient.d > 1n);
+  return isFractionOfSum && terms[0].coefficient.s < 0n
+    ? createNegation(negateValue(value))
+    : createNumber(value);
 }
 
 /** Factors follow the alphabet, which gives (m − 2)x as well as m(x − 2) and x(x − 2). */

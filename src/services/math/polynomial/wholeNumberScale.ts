@@ -1,6 +1,7 @@
-import { divideValues, negateValue } from '../number/arithmetic';
+import { divideValues, multiplyValues, negateValue } from '../number/arithmetic';
 import { getSign, isZero } from '../number/comparison';
 import { convertRationalToDouble } from '../number/rational';
+import { hasShortExactForm } from '../number/shortForm';
 import { createRationalValue, getRational, ONE, type Value } from '../number/value';
 
 /** Whole numbers above this are harder to read than the fractions that they replace. */
@@ -31,6 +32,8 @@ function findPositiveScale(values: readonly Value[]): Value {
     .reduce((divisor, coefficient) => divisor.gcd(coefficient))
     .inverse();
   const largestMagnitude = Math.max(...values.map((value) => Math.abs(value.double)));
-  const isReadable = largestMagnitude * convertRationalToDouble(scale) < MAX_WHOLE_NUMBER;
-  return isReadable ? createRationalValue(scale, 'fraction') : ONE;
+  if (largestMagnitude * convertRationalToDouble(scale) >= MAX_WHOLE_NUMBER) return ONE;
+  const factor = createRationalValue(scale, 'fraction');
+  // Scaling is of no use to values that are then printed as rounded decimals.
+  return values.every((value) => hasShortExactForm(multiplyValues(value, factor))) ? factor : ONE;
 }

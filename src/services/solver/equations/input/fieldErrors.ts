@@ -13,7 +13,7 @@ import type { Rewriting } from '../moves/rewriting';
 import { startRewriting } from '../moves/termArithmetic';
 
 /** `startRewriting`, with a refusal reported at the field. */
-export function startFieldRewriting(expr: RelationExpr, fieldKey: string): Rewriting {
+export function startFieldRewriting(expr: RelationExpr, fieldKey?: string): Rewriting {
   try {
     return startRewriting(expr);
   } catch (error) {
@@ -22,7 +22,7 @@ export function startFieldRewriting(expr: RelationExpr, fieldKey: string): Rewri
 }
 
 /** Throws InputError unless `expr` is two sides joined by =. */
-export function requireEquation(expr: Expr, fieldKey: string): RelationExpr {
+export function requireEquation(expr: Expr, fieldKey?: string): RelationExpr {
   if (expr.kind !== 'relation' || !expr.operators.includes('=')) {
     throw new InputError({ message: createMessage('equations.refusal.noEqualsSign'), fieldKey });
   }

@@ -18,9 +18,13 @@ export interface PlaneEquation {
   readonly axes: Axes;
 }
 
-/** `left − right` of an equation typed in x and y. Throws InputError for anything else. */
 export function expandPlaneEquation(problem: Problem, fieldKey: string): Polynomial {
-  const typed = requireEquation(getEquationInput(problem, fieldKey), fieldKey);
+  return expandTypedEquation(getEquationInput(problem, fieldKey), fieldKey);
+}
+
+/** `left − right` of an equation typed in x and y. Throws InputError for anything else. */
+export function expandTypedEquation(expr: Expr, fieldKey?: string): Polynomial {
+  const typed = requireEquation(expr, fieldKey);
   const equation = respellLetters(replaceFunctionName(typed), DEFAULT_AXES);
   const otherLetters = collectSymbolNames(equation).filter((name) => !DEFAULT_AXES.includes(name));
   if (otherLetters.length > 0) {

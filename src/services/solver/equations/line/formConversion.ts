@@ -1,7 +1,7 @@
 import { isZero } from '@/services/math';
 import { isConstantTerm } from '@/services/math/polynomial';
 import type { Derivation } from '../../core';
-import { isolateUnknown, moveLettersLeft } from '../moves/isolation';
+import { isLoneLetter, isolateUnknown, moveLettersLeft } from '../moves/isolation';
 import { sortByPower } from '../moves/likeTerms';
 import { createRewriting, labelSteps, type Relation, type Rewriting } from '../moves/rewriting';
 import { scaleToWholeNumbers } from '../moves/scaling';
@@ -16,17 +16,23 @@ export function deriveSlopeForm(rewriting: Rewriting, axes: Axes): Rewriting {
   return sortByPower(isolateUnknown(expandSides(rewriting), isZero(yCoefficient) ? x : y));
 }
 
-/** The working to the slope form and to Ax + By = C, which is the result. */
-export function deriveBothForms(equation: Relation, axes: Axes): Derivation<Relation> {
+/** The working to the slope form and to Ax + By = C. The result is the latter, if it differs. */
+export function deriveBothForms(equation: Relation, axes: Axes): Derivation<Relation | null> {
   const slopeForm = deriveSlopeForm(createRewriting(equation), axes);
+  const isVertical = isLoneLetter(slopeForm.result.sides[0], axes[0]);
+  const slopeSteps = isVertical
+    ? slopeForm.steps
+    : labelSteps(slopeForm.steps, 'equations.function.toSlopeForm');
+
   const start = hasStandardShape(equation) ? equation : slopeForm.result;
-  const standardForm = scaleToWholeNumbers(sortByPower(moveLettersLeft(createRewriting(start))));
+  const { result, steps } = scaleToWholeNumbers(
+    sortByPower(moveLettersLeft(createRewriting(start)))
+  );
+  const isSlopeForm = axes.some((letter) => isLoneLetter(result.sides[0], letter));
+  if (isSlopeForm) return { result: null, steps: slopeSteps };
   return {
-    result: standardForm.result,
-    steps: [
-      ...labelSteps(slopeForm.steps, 'equations.function.toSlopeForm'),
-      ...labelSteps(standardForm.steps, 'equations.function.toStandardForm'),
-    ],
+    result,
+    steps: [...slopeSteps, ...labelSteps(steps, 'equations.function.toStandardForm')],
   };
 }
 

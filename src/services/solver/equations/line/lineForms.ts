@@ -1,10 +1,15 @@
 import {
+  createInexactValue,
   createMessage,
   createSymbol,
   divideValues,
+  getInteger,
+  getRational,
+  hasShortExactForm,
   isZero,
   multiplyValues,
   negateValue,
+  type Expr,
   type RelationExpr,
   type Value,
 } from '@/services/math';
@@ -15,6 +20,7 @@ import {
   expandDifference,
   findWholeNumberScale,
   getCoefficient,
+  mapCoefficients,
   removeZeroTerms,
 } from '@/services/math/polynomial';
 import {
@@ -57,16 +63,8 @@ export function getYIntercept([, b, c]: LineCoefficients): Value | null {
 }
 
 /** y = mx + b, or x = k for a vertical line. */
-export function createSlopeForm(
-  [a, b, c]: LineCoefficients,
-  [x, y]: Axes = DEFAULT_AXES
-): RelationExpr {
-  const [subject, coefficients] = isZero(b)
-    ? [x, [divideOpposite(c, a)]]
-    : [y, [divideOpposite(a, b), divideOpposite(c, b)]];
-  return convertRelationToExpr(
-    createEquation([createLetterTerm(subject)], createPolynomial(x, coefficients))
-  );
+export function createSlopeForm(line: LineCoefficients, axes: Axes = DEFAULT_AXES): RelationExpr {
+  return convertRelationToExpr(createSlopeEquation(line, axes));
 }
 
 /** Ax + By + C = 0, with the coefficients as given. */
@@ -95,12 +93,33 @@ export function isCoordinateAxis(line: LineCoefficients): boolean {
 
 /** Shows the line in slope form and in general form. */
 export function createLineAnswer(heading: AnswerHeading, line: LineCoefficients): Answer {
-  const coefficients = normalizeLine(line);
-  const slopeForm = createSlopeForm(line);
+  const generalForms = isCoordinateAxis(line) ? [] : [createGeneralForm(normalizeLine(line))];
+  return createSlopeFormAnswer(heading, line, DEFAULT_AXES, generalForms);
+}
+
+/** Shows the slope form, then `otherForms`, and last the slope form in decimals if it has roots. */
+export function createSlopeFormAnswer(
+  heading: AnswerHeading,
+  line: LineCoefficients,
+  axes: Axes,
+  otherForms: readonly Expr[] = []
+): Answer {
+  const slopeForm = createSlopeEquation(line, axes);
+  const [subject, rule] = slopeForm.sides;
+  const showsRoots = rule.some(
+    ({ coefficient }) => getRational(coefficient) === null && hasShortExactForm(coefficient)
+  );
+  const decimalForms = showsRoots
+    ? [createEquation(subject, mapCoefficients(rule, convertToDecimal))]
+    : [];
   return {
     ...heading,
-    data: { kind: 'line', coefficients },
-    lines: isCoordinateAxis(line) ? [slopeForm] : [slopeForm, createGeneralForm(coefficients)],
+    data: { kind: 'line', coefficients: normalizeLine(line) },
+    lines: [
+      convertRelationToExpr(slopeForm),
+      ...otherForms,
+      ...decimalForms.map(convertRelationToExpr),
+    ],
   };
 }
 
@@ -111,6 +130,17 @@ export function createSlopeAnswer(line: LineCoefficients): Answer {
   return slope
     ? createNumberAnswer(heading, slope)
     : createUndefinedAnswer(heading, createMessage('equations.value.verticalSlope'));
+}
+
+function createSlopeEquation([a, b, c]: LineCoefficients, [x, y]: Axes): Relation {
+  const [subject, coefficients] = isZero(b)
+    ? [x, [divideOpposite(c, a)]]
+    : [y, [divideOpposite(a, b), divideOpposite(c, b)]];
+  return createEquation([createLetterTerm(subject)], createPolynomial(x, coefficients));
+}
+
+function convertToDecimal(value: Value): Value {
+  return getInteger(value) === null ? createInexactValue(value.double) : value;
 }
 
 function divideOpposite(dividend: Value, divisor: Value): Value {

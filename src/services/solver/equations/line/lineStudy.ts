@@ -21,7 +21,6 @@ import {
   type Step,
   type Working,
 } from '../../core';
-import { isLoneLetter } from '../moves/isolation';
 import { convertRelationToExpr, type Rewriting } from '../moves/rewriting';
 import type { Axes } from '../shared/axes';
 import {
@@ -34,11 +33,11 @@ import {
   convertEquationToLine,
   createSlopeAnswer,
   createSlopeForm,
+  createSlopeFormAnswer,
   getSlope,
   getXIntercept,
   getYIntercept,
   isCoordinateAxis,
-  normalizeLine,
 } from './lineForms';
 
 /** For a negative, a zero and a positive slope. */
@@ -53,16 +52,14 @@ export function studyLine(
   const line = convertEquationToLine(given.result, axes);
   const standardForm = deriveBothForms(given.result, axes);
   const [xIntercept, yIntercept] = [getXIntercept(line), getYIntercept(line)];
-  const slopeForm = createSlopeForm(line, axes);
-  const hasOneForm = axes.some((letter) => isLoneLetter(standardForm.result.sides[0], letter));
-  const lineAnswer: Answer = {
-    key: 'line',
-    label: createMessage('equations.label.line'),
-    data: { kind: 'line', coefficients: normalizeLine(line) },
-    lines: hasOneForm ? [slopeForm] : [slopeForm, convertRelationToExpr(standardForm.result)],
-  };
+  const standardForms = standardForm.result ? [convertRelationToExpr(standardForm.result)] : [];
   const answers = [
-    lineAnswer,
+    createSlopeFormAnswer(
+      { key: 'line', label: createMessage('equations.label.line') },
+      line,
+      axes,
+      standardForms
+    ),
     createSlopeAnswer(line),
     createInterceptAnswer('yIntercept', yIntercept, line),
     createInterceptAnswer('xIntercept', xIntercept, line),

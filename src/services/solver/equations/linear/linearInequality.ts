@@ -25,7 +25,7 @@ import {
 import { simplifyRelation } from '../moves/simplification';
 import { createAxisPointObject, createIntervalObject } from '../shared/graphObjects';
 import { createSignChart } from '../shared/polynomialRoots';
-import { createMembership } from '../shared/sets';
+import { createMembership, listEnds } from '../shared/sets';
 import { selectIntervals, sortDistinctValues } from '../shared/signChart';
 import { createSolutionSetAnswer, describeSolutionSet } from '../shared/solutionSet';
 import { solveDoubleInequality } from './doubleInequality';
@@ -53,9 +53,7 @@ export const LINEAR_INEQUALITY: Solver = {
 function solveLinearInequality(problem: Problem): Working {
   const { statement, unknown, rewriting } = readGivenLinear(problem, 'inequality');
   const intervals = findSolutionSet(rewriting.result, unknown);
-  const ends = sortDistinctValues(
-    intervals.flatMap(({ low, high }) => [low, high]).filter((end) => end !== null)
-  );
+  const ends = sortDistinctValues(listEnds(intervals));
   const objects = [...intervals.map(createIntervalObject), ...ends.map(createAxisPointObject)];
   return {
     ...describeSolutionSet(intervals),

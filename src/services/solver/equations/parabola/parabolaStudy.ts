@@ -1,4 +1,4 @@
-import { createChain, createMessage, createRelation, createSymbol, ZERO } from '@/services/math';
+import { createChain, createMessage, createRelation, createSymbol } from '@/services/math';
 import { convertTermsToExpr, type Sum } from '@/services/math/polynomial';
 import {
   createGraph,
@@ -57,6 +57,8 @@ export function studyParabola(
     ...behavior.steps,
   ];
   const answers = [
+    createRootsAnswer(x, roots),
+    createVertexAnswer(vertex),
     createFormAnswer('standardForm', standardForm, axes),
     createFormAnswer('vertexForm', createVertexForm(a, vertex, x), axes),
     createFormAnswer(
@@ -64,8 +66,6 @@ export function studyParabola(
       roots.length > 0 ? createFactoredForm(a, roots, x) : null,
       axes
     ),
-    createRootsAnswer(x, roots),
-    createVertexAnswer(vertex),
     createDiscriminantAnswer(quadratic),
     createNumberAnswer(
       { key: 'yIntercept', label: createMessage('equations.label.yIntercept') },

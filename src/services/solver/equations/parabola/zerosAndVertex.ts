@@ -64,8 +64,8 @@ export function deriveVertex(quadratic: Quadratic, givenRule: Sum, y: string): D
     return { result: vertex, steps: [step] };
   }
   const steps = [
-    applyFormula(quadratic, 'equations.parabola.vertexX', p, formula`-b / (2 a)`),
-    applyFormula(quadratic, 'equations.parabola.vertexY', q, formula`-Delta / (4 a)`),
+    applyFormula(quadratic, 'equations.parabola.vertexX', p, formula`(-b) / (2 a)`),
+    applyFormula(quadratic, 'equations.parabola.vertexY', q, formula`(-Delta) / (4 a)`),
     createFormStep(
       'equations.parabola.vertexForm',
       pattern,

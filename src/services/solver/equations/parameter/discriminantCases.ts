@@ -4,9 +4,9 @@ import {
   createValue,
   evaluateExpr,
   formula,
-  substituteSymbols,
   type Expr,
   type MessageKey,
+  type RelationExpr,
   type Sign,
 } from '@/services/math';
 import {
@@ -30,7 +30,7 @@ import { createReducedQuotient, createRootFormulas } from './solutionFormulas';
 export interface DiscriminantCases {
   readonly chart: SignChart;
   readonly twoRootLines: readonly Expr[];
-  readonly doubleRootLines: readonly Expr[];
+  readonly doubleRootLines: readonly RelationExpr[];
   readonly steps: readonly Step[];
 }
 
@@ -80,10 +80,10 @@ function createDiscriminantStep(
   parameter: string
 ): Step {
   const [a, b, c] = coefficients.map(convertTermsToExpr);
-  const rule = formula`b^2 - 4 a c`;
+  const rule = avoidLetter(formula`b^2 - 4 a c`, parameter);
   return createStep(
     createMessage('equations.discriminant.compute'),
-    formula`Delta = ${avoidLetter(rule, parameter)} = ${substituteSymbols(rule, { a, b, c })} = ${convertTermsToExpr(discriminant)}`
+    formula`Delta = ${rule} = ${b}^2 - 4 * ${a} * ${c} = ${convertTermsToExpr(discriminant)}`
   );
 }
 
@@ -92,7 +92,7 @@ function createDoubleRootLines(
   doubleRoot: Expr,
   parameter: string,
   intervals: readonly Interval[]
-): Expr[] {
+): RelationExpr[] {
   const values = intervals.map(getSingleValue);
   if (!values.every((value) => value !== null)) {
     return [createCaseLine(createMembership(parameter, intervals), doubleRoot)];

@@ -1,4 +1,4 @@
-import { createChain, createMessage, createSymbol, formula } from '@/services/math';
+import { createChain, createMessage, createSymbol, formula, type Expr } from '@/services/math';
 import {
   convertTermsToExpr,
   expandDifference,
@@ -29,7 +29,7 @@ import {
   type SolutionCount,
 } from './parameterCases';
 import { factorOutX, splitPowersOfX } from './powersOfX';
-import { createFraction, createReducedQuotient } from './solutionFormulas';
+import { createFraction, createReducedQuotient, isOne } from './solutionFormulas';
 
 export const LINEAR_PARAMETER: Solver = {
   id: 'linear-parameter',
@@ -85,9 +85,12 @@ function splitByCoefficient(
     solution,
   ]);
   const params = { parameter: createSymbol(parameter) };
+  const onlyCaseKey = isOne(coefficient)
+    ? 'equations.parameter.alreadySolved'
+    : 'equations.parameter.neverZero';
   const steps: Step[] =
     zeros.length === 0
-      ? [createStep(createMessage('equations.parameter.neverZero', params), division)]
+      ? [createStep(createMessage(onlyCaseKey, params), division)]
       : [
           createZerosStep('equations.parameter.coefficientZeros', coefficient, parameter, zeros),
           createStep(createMessage('equations.parameter.divide', params), division),
@@ -98,8 +101,20 @@ function splitByCoefficient(
     createCaseAnswer('one', parameter, regularValues, [formula`x = ${solution}`]),
     createCaseAnswer('none', parameter, selectCases('none')),
     createCaseAnswer('infinite', parameter, selectCases('infinite')),
+    createFormulaAnswer(solution, parameter),
   ];
   return { result: answers, steps };
+}
+
+/** Repeats x apart from its case, so that a user's own formula can be checked against it. */
+function createFormulaAnswer(solution: Expr, parameter: string): Answer {
+  return {
+    key: 'x',
+    label: createMessage('equations.label.solution'),
+    isSecondary: true,
+    data: { kind: 'expression', variable: parameter, expr: solution },
+    lines: [formula`x = ${solution}`],
+  };
 }
 
 /** The cases of `constant` = 0, which does not depend on x. */

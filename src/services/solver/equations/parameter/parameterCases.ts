@@ -11,6 +11,7 @@ import {
   type Expr,
   type MessageKey,
   type Operand,
+  type RelationExpr,
   type Value,
 } from '@/services/math';
 import { convertTermsToExpr, createPolynomial, type Polynomial } from '@/services/math/polynomial';
@@ -27,7 +28,7 @@ interface LinearCase {
   readonly count: SolutionCount;
   readonly step: Step;
   /** Gives x, if there is exactly one. */
-  readonly solutionLines: readonly Expr[];
+  readonly solutionLines: readonly RelationExpr[];
 }
 
 /** Solves `coefficient` · x = `right` for one `value` of the parameter. */
@@ -65,7 +66,7 @@ export function deriveLinearCase(
 }
 
 /** m = 2 ⇒ x = 3. */
-export function createCaseLine(condition: Expr, root: Operand): Expr {
+export function createCaseLine(condition: Expr, root: Operand): RelationExpr {
   return createRelation(condition, '⇒', formula`x = ${root}`);
 }
 

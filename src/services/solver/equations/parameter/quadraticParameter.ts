@@ -1,4 +1,4 @@
-import { formula, ONE, type Sign } from '@/services/math';
+import { formula, ONE, type Expr, type RelationExpr, type Sign } from '@/services/math';
 import { convertTermsToExpr, negateTerms } from '@/services/math/polynomial';
 import type { Interval, Problem, Solver, Working } from '../../core';
 import { createCoefficientFields, createCoefficientsMode, createTextMode } from '../input/fields';
@@ -50,12 +50,13 @@ function solveQuadraticParameter(problem: Problem): Working {
   const charts = [leadingChart, quadraticCases.chart, identityChart];
   const selectCase = (count: SolutionCount): Interval[] =>
     selectIntervals(charts, (signs) => countSolutions(signs) === count);
+  const oneRootLines = [
+    ...quadraticCases.doubleRootLines,
+    ...linearCases.flatMap(({ solutionLines }) => solutionLines),
+  ];
   const answers = [
     createCaseAnswer('two', parameter, selectCase('two'), quadraticCases.twoRootLines),
-    createCaseAnswer('one', parameter, selectCase('one'), [
-      ...quadraticCases.doubleRootLines,
-      ...linearCases.flatMap(({ solutionLines }) => solutionLines),
-    ]),
+    createCaseAnswer('one', parameter, selectCase('one'), omitOnlyCondition(oneRootLines)),
     createCaseAnswer('none', parameter, selectCase('none')),
     createCaseAnswer('infinite', parameter, selectCase('infinite')),
   ];
@@ -72,6 +73,11 @@ function solveQuadraticParameter(problem: Problem): Working {
     ],
     branches: [{ answers: sortCaseAnswers(answers) }],
   };
+}
+
+/** A single m = 2 ⇒ x = 3 would repeat the set above it. */
+function omitOnlyCondition(caseLines: readonly RelationExpr[]): readonly Expr[] {
+  return caseLines.length === 1 ? [caseLines[0].operands[1]] : caseLines;
 }
 
 function countSolutions([

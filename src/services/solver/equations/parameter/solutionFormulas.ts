@@ -16,6 +16,7 @@ import {
   createPolynomial,
   expandDifference,
   findWholeNumberScale,
+  getCoefficient,
   getDegree,
   listCoefficients,
   negateTerms,
@@ -78,6 +79,9 @@ function createPlusMinusFormula(
   radicand: Polynomial,
   denominator: Polynomial
 ): Expr {
+  if (getSign(denominator[0].coefficient) < 0) {
+    return createPlusMinusFormula(negateTerms(b), radicand, negateTerms(denominator));
+  }
   const root = formula`± sqrt(${convertTermsToExpr(radicand)})`;
   const numerator = b.length === 0 ? root : createSum([convertTermsToExpr(negateTerms(b)), root]);
   return formula`x = ${createFraction(numerator, denominator)}`;
@@ -85,8 +89,13 @@ function createPlusMinusFormula(
 
 /** Leaves out a denominator of 1. */
 export function createFraction(numerator: Expr, denominator: Polynomial): Expr {
-  const isOne = getDegree(denominator) === 0 && getInteger(denominator[0].coefficient) === 1n;
-  return isOne ? numerator : createQuotient(numerator, convertTermsToExpr(denominator));
+  return isOne(denominator)
+    ? numerator
+    : createQuotient(numerator, convertTermsToExpr(denominator));
+}
+
+export function isOne(polynomial: Polynomial): boolean {
+  return getDegree(polynomial) === 0 && getInteger(getCoefficient(polynomial, '')) === 1n;
 }
 
 /** A polynomial of at most first degree whose square is `polynomial`, or null. */

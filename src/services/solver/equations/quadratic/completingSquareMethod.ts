@@ -28,7 +28,7 @@ import {
   type Polynomial,
 } from '@/services/math/polynomial';
 import { createStep, type Derivation } from '../../core';
-import { getRightConstant, isolateUnknown } from '../moves/isolation';
+import { getRightConstant, isolateUnknown, separateUnknown } from '../moves/isolation';
 import { combineInsideBrackets, combineLikeTerms, sortByPower } from '../moves/likeTerms';
 import {
   appendMove,
@@ -38,12 +38,14 @@ import {
   type Relation,
   type Rewriting,
 } from '../moves/rewriting';
+import { divideByCoefficient } from '../moves/scaling';
 import { clearFractions } from '../moves/simplification';
 import { appendAddition } from '../moves/transposition';
 import { createMembership } from '../shared/sets';
 import { createAlternativesLine, solveAlternatives } from './alternatives';
 import type { GivenQuadratic } from './givenQuadratic';
 import { findSquareBase } from './quadratic';
+import { swapSquareToLeft } from './standardForm';
 
 export function solveByCompletingSquare(given: GivenQuadratic): Derivation<Value[]> {
   const { result, steps } =
@@ -71,7 +73,9 @@ function rewritePerfectSquare({ simplified, unknown }: GivenQuadratic): Rewritin
 }
 
 function completeSquare({ simplified, unknown }: GivenQuadratic): Rewriting {
-  const monic = isolateUnknown(sortByPower(simplified), unknown);
+  const monic = divideByCoefficient(
+    sortByPower(separateUnknown(swapSquareToLeft(simplified), unknown))
+  );
   const [, coefficient] = listCoefficients(monic.result.sides[0], unknown);
   if (isZero(coefficient)) return monic;
 

@@ -42,10 +42,10 @@ export function deriveDiscriminant(quadratic: Quadratic): Step[] {
   ];
 }
 
-/** `letters` are those of the equation, which the names of the coefficients must avoid. */
-export function createCoefficientsStep([a, b, c]: readonly Operand[], letters: string): Step {
+/** `letter` occurs in the equation, and the names of the coefficients must avoid it. */
+export function createCoefficientsStep([a, b, c]: readonly Operand[], letter: string): Step {
   const coefficients = Object.entries({ a, b, c }).map(([name, coefficient]) =>
-    createRelation(avoidLetter(createSymbol(name), letters), '=', coefficient)
+    createRelation(avoidLetter(createSymbol(name), letter), '=', coefficient)
   );
   return createStep(
     createMessage('equations.discriminant.coefficients'),
@@ -65,7 +65,8 @@ export function applyFormula(
     createRelation(symbol, '=', avoidLetter(rule, unknown)),
     { a, b, c, A: a, B: b, C: c, Delta: discriminant }
   );
-  const wouldShowNegativeZero = rule.kind === 'negation' && isZero(step.value);
+  const wouldShowNegativeZero =
+    rule.kind === 'quotient' && rule.numerator.kind === 'negation' && isZero(step.value);
   return wouldShowNegativeZero ? { ...step, substituted: createChain([symbol, step.value]) } : step;
 }
 
@@ -78,7 +79,7 @@ function deriveRoots(quadratic: Quadratic): Derivation<Value[]> {
   const unknown = createSymbol(quadratic.unknown);
   const steps =
     sign === 0
-      ? [applyFormula(quadratic, 'equations.discriminant.zero', unknown, formula`-b / (2 a)`)]
+      ? [applyFormula(quadratic, 'equations.discriminant.zero', unknown, formula`(-b) / (2 a)`)]
       : [deriveSimpleRoot(quadratic, 0), deriveSimpleRoot(quadratic, 1)];
   return { result: steps.map((step) => step.value), steps };
 }
@@ -102,6 +103,6 @@ function deriveSimpleRoot(quadratic: Quadratic, index: 0 | 1): ComputedStep {
 }
 
 function selectRootRule(b: Value, addsRoot: boolean): Expr {
-  if (isZero(b)) return addsRoot ? formula`sqrt(Delta) / (2 a)` : formula`-sqrt(Delta) / (2 a)`;
+  if (isZero(b)) return addsRoot ? formula`sqrt(Delta) / (2 a)` : formula`(-sqrt(Delta)) / (2 a)`;
   return addsRoot ? formula`(-b + sqrt(Delta)) / (2 a)` : formula`(-b - sqrt(Delta)) / (2 a)`;
 }

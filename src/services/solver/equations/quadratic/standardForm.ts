@@ -6,8 +6,11 @@ import { moveTerms, swapSides } from '../moves/transposition';
 
 /** Turns a quadratic relation between two polynomials into ax² + bx + c = 0, or < 0 and so on. */
 export function moveToStandardForm(rewriting: Rewriting): Rewriting {
-  const swapped = swapSides(rewriting, (term) => getTermDegree(term) === 2);
-  return sortByPower(moveAllTermsLeft(swapped));
+  return sortByPower(moveAllTermsLeft(swapSquareToLeft(rewriting)));
+}
+
+export function swapSquareToLeft(rewriting: Rewriting): Rewriting {
+  return swapSides(rewriting, (term) => getTermDegree(term) === 2);
 }
 
 export function moveAllTermsLeft(rewriting: Rewriting): Rewriting {

@@ -1,6 +1,7 @@
 import {
   createRelation,
   evaluateExpr,
+  setNumberStyle,
   substituteSymbols,
   type Message,
   type RelationExpr,
@@ -22,6 +23,8 @@ export function createCheckStep(
   return createStep(
     explanation,
     createRelation(left, '=', right),
-    isExact && !isWorkedOut ? createRelation(leftValue, '=', rightValue) : null
+    isExact && !isWorkedOut
+      ? createRelation(leftValue, '=', setNumberStyle(rightValue, leftValue.style))
+      : null
   );
 }

@@ -1,9 +1,11 @@
 import {
+  createChain,
   createList,
   createNegation,
   createNumber,
   createRelation,
   createSymbol,
+  hasShortExactForm,
   type Expr,
   type Value,
 } from '@/services/math';
@@ -29,6 +31,11 @@ export function getSingleValue({ low, high }: Interval): Value | null {
   return low === high ? low : null;
 }
 
+/** The finite ends of `intervals`. */
+export function listEnds(intervals: readonly Interval[]): Value[] {
+  return intervals.flatMap(({ low, high }) => [low, high]).filter((end) => end !== null);
+}
+
 export function createSetExpr(intervals: readonly Interval[]): Expr {
   if (intervals.length === 0) return createSymbol('emptySet');
   if (coversAllReals(intervals)) return createSymbol('reals');
@@ -47,10 +54,13 @@ export function createSetAnswer(
   variable: string,
   intervals: readonly Interval[]
 ): Answer {
+  const set = createSetExpr(intervals);
+  // A chain repeats the set in decimals. That is of no use if its ends are already rounded.
+  const display = listEnds(intervals).every(hasShortExactForm) ? createChain([set]) : set;
   return {
     ...heading,
     data: { kind: 'set', variable, intervals },
-    lines: [createMembership(variable, intervals)],
+    lines: [createRelation(createSymbol(variable), '∈', display)],
   };
 }
 

@@ -37,7 +37,7 @@ export function substituteAndSolve(
   const { operands, operators } = convertRelationToExpr(equation);
   const substituted: RelationExpr = {
     kind: 'relation',
-    operands: operands.map((side) => substituteSymbols(side, { [letter]: expr })),
+    operands: operands.map((side) => unwrapGroup(substituteSymbols(side, { [letter]: expr }))),
     operators,
   };
   const explanation = createMessage(

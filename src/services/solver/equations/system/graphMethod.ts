@@ -6,7 +6,6 @@ import {
   createValue,
   getInteger,
   getRational,
-  isZero,
   ONE,
   ZERO,
 } from '@/services/math';
@@ -25,7 +24,7 @@ import {
 } from './system';
 
 /** A slope with a larger denominator is plotted over a run of 1. */
-const MAX_RUN = 10n;
+const MAX_RUN = 10;
 
 export function solveByGraph({ equations, axes }: System): Derivation<SystemOutcome> {
   const slopeForms = equations.map((equation) => deriveSlopeForm(equation, axes));
@@ -39,14 +38,17 @@ export function solveByGraph({ equations, axes }: System): Derivation<SystemOutc
   return prependSteps(drawingSteps, readCrossing(calculation));
 }
 
-/** Two points that are easy to plot: an intercept, and one whole step of the slope from it. */
+/** Two points near the vertical axis, with whole coordinates where the line has such. */
 export function listPlotPoints(line: LineCoefficients): Point[] {
   const [a, b, c] = line;
   const slope = getSlope(line);
   if (slope === null) return [ZERO, ONE].map((y) => [compute`-${c} / ${a}`, y]);
-  const denominator = getRational(slope)?.d ?? 1n;
-  const run = denominator <= MAX_RUN ? createValue(denominator) : ONE;
-  return [ZERO, run].map((x) => [x, compute`${slope} ${x} - ${c} / ${b}`]);
+  const createPoint = (x: number): Point => [createValue(x), compute`${slope} ${x} - ${c} / ${b}`];
+  const denominator = Number(getRational(slope)?.d ?? 1n);
+  const run = denominator <= MAX_RUN ? denominator : 1;
+  const candidates = Array.from({ length: run }, (_, x) => x);
+  const start = candidates.find((x) => getInteger(createPoint(x)[1]) !== null) ?? 0;
+  return [createPoint(start), createPoint(start + run)];
 }
 
 function createPlotStep(line: LineCoefficients): Step {

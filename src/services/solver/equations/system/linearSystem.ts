@@ -26,7 +26,7 @@ import {
   createEquationField,
   TEXT_KEY,
 } from '../input/fields';
-import { convertEquationToLine, createSlopeForm, normalizeLine } from '../line/lineForms';
+import { convertEquationToLine, createSlopeFormAnswer } from '../line/lineForms';
 import { prependSteps } from '../moves/rewriting';
 import type { Axes, Point } from '../shared/axes';
 import { createCheckStep } from '../shared/checkStep';
@@ -171,12 +171,11 @@ function createEmptyAnswer(axes: Axes): Answer {
 }
 
 function createSolutionLineAnswer(line: LineCoefficients, axes: Axes): Answer {
-  return {
-    key: 'line',
-    label: createMessage('equations.label.line'),
-    data: { kind: 'line', coefficients: normalizeLine(line) },
-    lines: [createSlopeForm(line, axes)],
-  };
+  return createSlopeFormAnswer(
+    { key: 'line', label: createMessage('equations.label.line') },
+    line,
+    axes
+  );
 }
 
 function createSystemGraph(
