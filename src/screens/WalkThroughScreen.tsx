@@ -1,7 +1,9 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Formula } from '@/components/formula/Formula';
+import { GraphCard } from '@/components/graph/GraphCard';
 import { ScreenFrame } from '@/components/shared/ScreenFrame';
+import { BranchSketch } from '@/components/solution/BranchSketch';
 import { InvalidRequestNotice } from '@/components/solution/InvalidRequestNotice';
 import { SolutionColumns, type ColumnsScroller } from '@/components/solution/SolutionColumns';
 import { SolutionResults } from '@/components/solution/SolutionResults';
@@ -20,7 +22,7 @@ export function WalkThroughScreen({
   const request = route.params;
   const { t } = useTranslation();
   const solution = useSolution(request);
-  const { statement, steps } = solution;
+  const { statement, steps, graph } = solution;
   const walkThrough = useWalkThrough(steps);
   const { frameWidth } = useSolutionLayout();
   const scrollerRef = useRef<ColumnsScroller>(null);
@@ -45,6 +47,17 @@ export function WalkThroughScreen({
     );
   }
 
+  const drawingWithoutAnswers = (
+    <>
+      <BranchSketch
+        solverId={request.solverId}
+        solution={solution}
+        branchIndex={steps[walkThrough.stage.stepIndex]?.branchIndex ?? 0}
+        hidesFound
+      />
+      {graph && <GraphCard graph={graph} hidesFound />}
+    </>
+  );
   return (
     <ScreenFrame title={title} variant="stack" maxWidth={frameWidth}>
       <WalkThroughProgress walkThrough={walkThrough} stepCount={steps.length} />
@@ -53,7 +66,11 @@ export function WalkThroughScreen({
         overview={
           <>
             {statement && <Formula expr={statement} align="center" />}
-            {showsAnswers ? <SolutionResults request={request} solution={solution} /> : null}
+            {showsAnswers ? (
+              <SolutionResults request={request} solution={solution} />
+            ) : (
+              drawingWithoutAnswers
+            )}
           </>
         }
         steps={<WalkThroughSteps steps={steps} stage={walkThrough.stage} />}

@@ -1,14 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Sentence } from '@/components/formula/Sentence';
+import { GraphCard } from '@/components/graph/GraphCard';
 import { SectionHeading } from '@/components/shared/SectionHeading';
 import type { AnswerSelection } from '@/hooks/useAnswerSelection';
 import type { Message } from '@/services/math';
 import type { Solution, SolveRequest } from '@/services/solver/core';
 import { SIZE, SPACING, usePalette } from '@/theme';
 import { AnswerBox } from './AnswerBox';
+import { BranchSketch } from './BranchSketch';
 
 interface SolutionResultsProps {
   request: SolveRequest;
@@ -18,16 +21,20 @@ interface SolutionResultsProps {
 
 /** The answers, the notes and the drawings of a Solution. */
 export function SolutionResults(props: SolutionResultsProps): ReactNode {
-  const { branches } = props.solution;
+  const navigation = useNavigation();
+  const { branches, graph } = props.solution;
   return (
     <>
       {branches.length > 1 ? <BranchedResults {...props} /> : <SingleResult {...props} />}
+      {graph && (
+        <GraphCard graph={graph} onPress={() => navigation.navigate('Graph', props.request)} />
+      )}
     </>
   );
 }
 
 /** A problem without a solution may have a message and no branch. */
-function SingleResult({ solution, selection }: SolutionResultsProps): ReactNode {
+function SingleResult({ request, solution, selection }: SolutionResultsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
@@ -38,11 +45,12 @@ function SingleResult({ solution, selection }: SolutionResultsProps): ReactNode 
         selection={selection}
       />
       <Notes notes={solution.notes} />
+      <BranchSketch solverId={request.solverId} solution={solution} branchIndex={0} />
     </>
   );
 }
 
-function BranchedResults({ solution, selection }: SolutionResultsProps): ReactNode {
+function BranchedResults({ request, solution, selection }: SolutionResultsProps): ReactNode {
   const { t } = useTranslation();
   const { message, notes, branches } = solution;
   return (
@@ -54,6 +62,7 @@ function BranchedResults({ solution, selection }: SolutionResultsProps): ReactNo
           <Fragment key={index}>
             <SectionHeading style={styles.branchHeading}>{heading}</SectionHeading>
             <AnswerBox accessibilityLabel={heading} answers={answers} selection={selection} />
+            <BranchSketch solverId={request.solverId} solution={solution} branchIndex={index} />
           </Fragment>
         );
       })}
