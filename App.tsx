@@ -5,14 +5,9 @@ import { Lexend_700Bold } from '@expo-google-fonts/lexend/700Bold';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { AppearanceProvider } from '@/components/providers/AppearanceProvider';
-import { LanguageProvider } from '@/components/providers/LanguageProvider';
-import { ReducedMotionProvider } from '@/components/providers/ReducedMotionProvider';
-import { ToastProvider } from '@/components/providers/ToastProvider';
+import { RootProviders } from '@/components/providers/RootProviders';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Storage } from '@/services/storage/storage';
-import { StoreProvider } from '@/store/StoreProvider';
 
 const FONTS = { Lexend_400Regular, Lexend_500Medium, Lexend_600SemiBold, Lexend_700Bold };
 
@@ -26,17 +21,5 @@ export default function App({ storage }: { storage: Storage }): ReactNode {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
-  return (
-    <StoreProvider storage={storage}>
-      <SafeAreaProvider>
-        <LanguageProvider>
-          <AppearanceProvider>
-            <ReducedMotionProvider>
-              <ToastProvider>{isReady && <RootNavigator />}</ToastProvider>
-            </ReducedMotionProvider>
-          </AppearanceProvider>
-        </LanguageProvider>
-      </SafeAreaProvider>
-    </StoreProvider>
-  );
+  return <RootProviders storage={storage}>{isReady && <RootNavigator />}</RootProviders>;
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { Keyboard } from 'react-native';
 import { isEquationQuery } from '@/services/search/equationQuery';
 import { createSolverSearch } from '@/services/search/solverSearch';
 import type { SolverId } from '@/services/solver/catalog/sections';
@@ -43,6 +44,7 @@ export function useTopicsSearch(query: string): TopicsSearch {
   function solveEquation(): void {
     if (result.kind !== 'equation' || result.request === null) return;
     const { request } = result;
+    Keyboard.dismiss();
     // The input screen is where a refused problem can be corrected.
     if (solveRequest(request, settings).status === 'invalid') {
       navigation.navigate('SolverInput', request);

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { createStylesHook, RADIUS, SIZE, SPACING } from '@/theme';
 import type { ChoiceProps } from './choiceTypes';
+import { SPACE_KEY_PROPS } from './spaceKeyProps';
 import { ThemedText } from './ThemedText';
 
 /**
@@ -24,6 +25,7 @@ export function SegmentedControl<Id extends string>({
         return (
           <TouchableRipple
             key={option.id}
+            {...SPACE_KEY_PROPS}
             borderless
             role="radio"
             aria-label={option.accessibilityLabel}

@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { SIZE } from '@/theme';
+import { SPACE_KEY_PROPS } from './spaceKeyProps';
 
 interface TouchTargetProps extends Omit<PressableProps, 'style'> {
   ref?: Ref<View>;
@@ -22,6 +23,7 @@ export function TouchTarget({
 }: TouchTargetProps): ReactNode {
   return (
     <Pressable
+      {...SPACE_KEY_PROPS}
       {...pressableProps}
       role={role}
       style={({ pressed }) => [

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { ListRow } from '@/components/shared/ListRow';
 import type { SolverId } from '@/services/solver/catalog/sections';
 import { createStylesHook, RADIUS, SPACING } from '@/theme';
@@ -24,13 +24,19 @@ export function SolverRow({
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
+
+  function openSolver(): void {
+    Keyboard.dismiss();
+    navigation.navigate('SolverInput', { solverId });
+  }
+
   return (
     <View style={[styles.slice, isFirst && styles.firstSlice, isLast && styles.lastSlice]}>
       <ListRow
         {...contentProps}
         title={t(`solver.${solverId}`)}
         hasDivider={!isFirst}
-        onPress={() => navigation.navigate('SolverInput', { solverId })}
+        onPress={openSolver}
       />
     </View>
   );

@@ -17,7 +17,7 @@ export function TopicsOverview(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView contentContainerStyle={styles.content}>
       <FavoriteChips />
       <SectionHeading>{t('tab.topics')}</SectionHeading>
       <ListCard>
