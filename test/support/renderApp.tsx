@@ -1,7 +1,10 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import App from '../../App';
 import { createMemoryStorage } from './memoryStorage';
+import { advanceTimers } from './timers';
+
+export { advanceTimers };
 
 // React Navigation gives tabs the role `button` on iOS.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
@@ -15,9 +18,4 @@ export async function renderApp({ path = '/', storage = createMemoryStorage() } 
   const user = userEvent.setup();
   const openTab = (name) => user.press(screen.getByRole(TAB_ROLE, { name }));
   return { storage, user, openTab };
-}
-
-/** Advances the fake timers and flushes the promises and renders that follow. */
-export async function advanceTimers(milliseconds) {
-  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }

@@ -1,0 +1,56 @@
+import { getPathFromState } from '@react-navigation/native';
+import { screen } from '@testing-library/react-native';
+import { LINKING } from '@/navigation/linking';
+import { renderApp } from '@test/support/renderApp';
+
+function getTopRoute(path) {
+  const { name, params } = LINKING.getStateFromPath(path, LINKING.config).routes.at(-1);
+  return { name, params };
+}
+
+const CONE = { solverId: 'cone', mode: 'r+h', method: null, inputs: { r: 3, h: '√2/3' } };
+
+test.each([
+  ['Section', { sectionId: 'vectors' }],
+  ['SolverInput', { solverId: 'cone' }],
+  ['SolverInput', CONE],
+  ['Solution', CONE],
+  ['WalkThrough', { ...CONE, method: 'factoring' }],
+  ['CheckAnswer', { ...CONE, inputs: { text: 'x+1=50% & y#?' } }],
+  ['Graph', { ...CONE, inputs: { A: [1, '-1/2'] } }],
+])('%s with %j survives the round trip through a URL', (name, params) => {
+  const path = getPathFromState({ routes: [{ name, params }] }, LINKING.config);
+
+  expect(getTopRoute(path)).toEqual({ name, params });
+});
+
+test('a missing method is read as null', () => {
+  expect(getTopRoute('/solution/cone?mode=any&inputs={}').params.method).toBeNull();
+});
+
+test.each([
+  '/solution/cone',
+  '/solution/cone?mode=any&inputs={"r":',
+  '/solution/cone?mode=any&inputs=[1]',
+  '/graph/cone?mode=any&inputs={"r":{"a":1}}',
+  '/solver/cone?mode=any&inputs=null',
+])("the damaged link %s opens the solver's input screen", (path) => {
+  expect(getTopRoute(path)).toEqual({ name: 'SolverInput', params: { solverId: 'cone' } });
+});
+
+test.each(['/unknown', '/section/unknown', '/solution/unknown', '/solver/%E0%A4%A'])(
+  'the unknown link %s opens Topics',
+  async (path) => {
+    await renderApp({ path });
+
+    expect(screen.getByRole('heading', { name: 'Topics' })).toBeOnTheScreen();
+  }
+);
+
+test('Back on a linked screen opens Topics', async () => {
+  const { user } = await renderApp({ path: '/section/algebra' });
+
+  await user.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(screen.getByRole('heading', { name: 'Topics' })).toBeOnTheScreen();
+});
