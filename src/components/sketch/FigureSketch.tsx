@@ -7,17 +7,16 @@ import { Card } from '@/components/shared/Card';
 import { ThemedText } from '@/components/shared/ThemedText';
 import { useLabelSettings } from '@/hooks/useLabelSettings';
 import { describeSketch } from '@/services/sketch/describeSketch';
-import { layoutSketch } from '@/services/sketch/layoutSketch';
+import { getSketchHeight, layoutSketch } from '@/services/sketch/layoutSketch';
 import { planSketch, type SketchRequest } from '@/services/sketch/planSketch';
 import { SPACING } from '@/theme';
 
 interface FigureSketchProps extends SketchRequest {
-  /** The height of the drawing in dp. */
+  /** The height of the drawing in dp. By default, that of a `figure` follows its proportions. */
   height?: number;
 }
 
 const INPUT_HEIGHT = 160;
-const SOLVED_HEIGHT = 220;
 
 /** A card with the sketch of a Geometry solver: to scale if it has a `figure`. */
 export function FigureSketch({
@@ -26,14 +25,14 @@ export function FigureSketch({
   knownKeys = [],
   activeKey,
   hidesFound,
-  height = figure ? SOLVED_HEIGHT : INPUT_HEIGHT,
+  height = figure ? undefined : INPUT_HEIGHT,
 }: FigureSketchProps): ReactNode {
   const { t } = useTranslation();
   const settings = useLabelSettings();
   const width = useContentWidth() + 2 * SPACING.md;
   // Compared by value, so that a key press that changes no known lays nothing out again.
   const joinedKeys = knownKeys.join();
-  const { shapes, description, isNotToScale } = useMemo(() => {
+  const { size, shapes, description, isNotToScale } = useMemo(() => {
     const plan = planSketch({
       solverId,
       figure,
@@ -41,15 +40,17 @@ export function FigureSketch({
       activeKey,
       hidesFound,
     });
+    const size = { width, height: height ?? getSketchHeight(plan, width) };
     return {
-      shapes: layoutSketch(plan, { width, height }, settings),
+      size,
+      shapes: layoutSketch(plan, size, settings),
       description: describeSketch(plan, settings.printOptions),
       isNotToScale: plan.isNotToScale,
     };
   }, [solverId, figure, joinedKeys, activeKey, hidesFound, width, height, settings]);
   return (
     <Card accessible role="img" aria-label={description} style={styles.card}>
-      <DrawingCanvas shapes={shapes} width={width} height={height} />
+      <DrawingCanvas shapes={shapes} {...size} />
       {isNotToScale && (
         <ThemedText size="xs" color="muted" style={styles.note}>
           {t('sketch.notToScale')}

@@ -94,21 +94,27 @@ export function createAnchorsAlong(
   return [...outerAnchors, ...innerAnchors];
 }
 
-/** Anchors between the arms if a label of `size` fits near the arc, then outside the angle. */
-export function createAngleAnchors(angle: ScreenAngle, size: Size): LabelAnchor[] {
-  const { vertex, start, sweep, radius } = angle;
-  const bisector = getPolarPoint(start + sweep / 2);
+/** Anchors near the arc and between the arms, for a label of `size`. */
+export function createAnchorsInsideAngle(angle: ScreenAngle, size: Size): LabelAnchor[] {
+  const bisector = getPolarPoint(angle.start + angle.sweep / 2);
+  const arcMidpoint = movePoint(angle.vertex, bisector, angle.radius - 1);
+  return [{ point: arcMidpoint, direction: bisector }, ...createInscribedAnchors(angle, size)];
+}
+
+/** Anchors behind the vertex, and beside the ends of the arc. */
+export function createAnchorsOutsideAngle({
+  vertex,
+  start,
+  sweep,
+  radius,
+}: ScreenAngle): LabelAnchor[] {
+  const end = start + sweep;
   const quarterTurn = Math.sign(sweep) * 90;
   return [
-    { point: movePoint(vertex, bisector, radius - 1), direction: bisector },
-    ...createInscribedAnchors(angle, size),
-    { point: vertex, direction: reverseVector(bisector) },
+    { point: vertex, direction: getPolarPoint(start + sweep / 2 + 180) },
     { point: getPolarPoint(start, radius, vertex), direction: getPolarPoint(start - quarterTurn) },
-    {
-      point: getPolarPoint(start + sweep, radius, vertex),
-      direction: getPolarPoint(start + sweep + quarterTurn),
-    },
-    ...createAnchorsAround(vertex, 0).slice(0, 8),
+    { point: getPolarPoint(end, radius, vertex), direction: getPolarPoint(end + quarterTurn) },
+    ...createAnchorsAround(vertex, 0),
   ];
 }
 

@@ -135,15 +135,15 @@ function interruptStroke(shape: Shape, labels: readonly Label[]): Shape {
 function findPlacement(variants: readonly LabelVariant[], space: FreeSpace): Placement | null {
   for (const variant of variants) {
     const { text, anchors, maxLeaderLength = 0, avoidedBoxes = [], interruptsLines } = variant;
-    const anchorSpace = interruptsLines
+    const variantSpace = interruptsLines
       ? { ...space, lines: space.lines.filter((line) => !line.isInterruptible) }
       : space;
     for (const anchor of anchors) {
       const box = getAnchoredBox(anchor, text);
-      if (!overlapsAnyBox(box, avoidedBoxes) && isBoxFree(box, anchorSpace)) return { text, box };
+      if (!overlapsAnyBox(box, avoidedBoxes) && isBoxFree(box, variantSpace)) return { text, box };
     }
     const callout =
-      anchors.length > 0 && findCallout(anchors[0].point, text, maxLeaderLength, space);
+      anchors.length > 0 && findCallout(anchors[0].point, text, maxLeaderLength, variantSpace);
     if (callout) return { text, ...callout };
   }
   return null;

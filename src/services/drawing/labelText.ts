@@ -1,6 +1,6 @@
 import { createInexactValue, getRational, mapChildren, type Expr } from '@/services/math';
 import type { PrintOptions } from '@/services/math/printing/notation';
-import { typesetLabel, UNITS_PER_EM, type TypesetLabel } from '@/services/typesetting';
+import { typesetLabel, UNITS_PER_EM } from '@/services/typesetting';
 import type { LabelText } from './shapes';
 
 /** The language, the decimal places and the system font size that labels follow. */
@@ -15,12 +15,6 @@ export const MAX_LABEL_DECIMALS = 2;
 /** Larger labels would leave no room for the figure. Their values are also in the answers. */
 const MAX_FONT_SCALE = 1.3;
 
-/** An exact form is replaced by a decimal one that covers less than this fraction of its area. */
-const DECIMAL_AREA_RATIO = 0.55;
-
-/** In square font units. A smaller label always keeps its exact form. */
-const COMPACT_AREA = 6 * UNITS_PER_EM ** 2;
-
 export function limitDecimals(settings: LabelSettings, maxDecimals: number): LabelSettings {
   const decimals = Math.min(settings.printOptions.decimals, maxDecimals);
   return { ...settings, printOptions: { ...settings.printOptions, decimals } };
@@ -28,7 +22,7 @@ export function limitDecimals(settings: LabelSettings, maxDecimals: number): Lab
 
 /** `fontSize` is in dp at the default system font size. */
 export function createLabelText(expr: Expr, fontSize: number, settings: LabelSettings): LabelText {
-  const { path, width, ascent, descent } = typesetCompactly(expr, settings.printOptions);
+  const { path, width, ascent, descent } = typesetLabel(expr, settings.printOptions);
   const pathScale = (fontSize * Math.min(settings.fontScale, MAX_FONT_SCALE)) / UNITS_PER_EM;
   return {
     path,
@@ -39,18 +33,15 @@ export function createLabelText(expr: Expr, fontSize: number, settings: LabelSet
   };
 }
 
-function typesetCompactly(expr: Expr, options: PrintOptions): TypesetLabel {
-  const exact = typesetLabel(expr, options);
-  if (getArea(exact) <= COMPACT_AREA) return exact;
-  const decimal = typesetLabel(dropIrrationalForms(expr), options);
-  return getArea(decimal) < DECIMAL_AREA_RATIO * getArea(exact) ? decimal : exact;
-}
-
-function getArea({ width, ascent, descent }: TypesetLabel): number {
-  return width * (ascent + descent);
-}
-
-function dropIrrationalForms(expr: Expr): Expr {
-  if (expr.kind !== 'number') return mapChildren(expr, dropIrrationalForms);
-  return getRational(expr.value) ? expr : { ...expr, value: createInexactValue(expr.value.double) };
+/** `expr` with decimals in place of its irrational numbers, or undefined if it has none. */
+export function createDecimalForm(expr: Expr): Expr | undefined {
+  let hasChanged = false;
+  function convertNode(node: Expr): Expr {
+    if (node.kind !== 'number') return mapChildren(node, convertNode);
+    if (node.value.exact === null || getRational(node.value) !== null) return node;
+    hasChanged = true;
+    return { ...node, value: createInexactValue(node.value.double) };
+  }
+  const decimalForm = convertNode(expr);
+  return hasChanged ? decimalForm : undefined;
 }

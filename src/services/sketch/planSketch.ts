@@ -1,4 +1,12 @@
-import { createAngle, createRelation, createValue, parseFormula, type Expr } from '@/services/math';
+import { createDecimalForm } from '@/services/drawing/labelText';
+import {
+  createAngle,
+  createChain,
+  createRelation,
+  createValue,
+  parseFormula,
+  type Expr,
+} from '@/services/math';
 import type { SolverId } from '@/services/solver/catalog/sections';
 import type { FigureQuantities } from '@/services/solver/core';
 import { getQuantitySymbol } from '@/services/solver/planner/quantitySymbol';
@@ -24,10 +32,12 @@ export interface Annotation {
   readonly key: string;
   readonly mark: Mark;
   readonly emphasis: Emphasis;
-  /** Such as r = 3. */
+  /** Such as r = 3√2. */
   readonly label: Expr;
-  /** Replaces `label` where that does not fit. */
-  readonly shortLabel?: Expr;
+  /** A narrower label that still gives the value: r ≈ 4.24, or an angle without its symbol. */
+  readonly compactLabel?: Expr;
+  /** The symbol alone, for where no value fits. */
+  readonly minimalLabel?: Expr;
   /** Whether the figure makes room for its label. Not so for one that comes and goes with focus. */
   readonly reservesSpace: boolean;
 }
@@ -50,7 +60,12 @@ export function planSketch(request: SketchRequest): SketchPlan {
   const sketch = getSketch(solverId);
   const scene = sketch.buildScene(figure ?? {});
   const givenKeys = figure ? Object.keys(figure).filter((key) => figure[key]?.isGiven) : knownKeys;
-  const keys = new Set([...sketch.mainKeys, ...givenKeys, ...(activeKey ? [activeKey] : [])]);
+  // Labels are placed in this order. While the user types, the main ones must stay where they are.
+  const keys = new Set(
+    figure
+      ? [...givenKeys, ...sketch.mainKeys]
+      : [...sketch.mainKeys, ...(activeKey ? [activeKey] : []), ...givenKeys]
+  );
   const annotations = [...keys]
     .filter((key) => key in scene.marks)
     .map((key): Annotation => {
@@ -64,8 +79,7 @@ export function planSketch(request: SketchRequest): SketchPlan {
         key,
         mark,
         emphasis: key === activeKey ? 'active' : emphasis,
-        label: value ? createRelation(symbol, '=', value) : symbol,
-        shortLabel: value && (mark.kind === 'angle' ? value : symbol),
+        ...createLabels(symbol, value, mark),
         reservesSpace: figure !== undefined || sketch.mainKeys.includes(key),
       };
     });
@@ -75,6 +89,22 @@ export function planSketch(request: SketchRequest): SketchPlan {
     annotations: [...annotations, ...annotateFixedAngles(sketch, scene)],
     isNotToScale: figure !== undefined && !isToScale(sketch, scene, figure),
   };
+}
+
+function createLabels(
+  symbol: Expr,
+  value: Expr | undefined,
+  mark: Mark
+): Pick<Annotation, 'label' | 'compactLabel' | 'minimalLabel'> {
+  if (value === undefined) return { label: symbol };
+  const label = createRelation(symbol, '=', value);
+  const compactLabel = mark.kind === 'angle' ? createBareValue(value) : createDecimalForm(label);
+  return { label, compactLabel, minimalLabel: symbol };
+}
+
+/** A chain of one link starts with ≈ if it is rounded. */
+function createBareValue(value: Expr): Expr {
+  return value.kind === 'number' && value.value.exact === null ? createChain([value]) : value;
 }
 
 function annotateFixedAngles({ fixedAngles = {} }: Sketch, scene: Scene): Annotation[] {

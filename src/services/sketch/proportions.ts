@@ -12,7 +12,7 @@ export interface ReadableRange {
 export const MIN_ANGLE = 8;
 
 /** The largest readable ratio between two dimensions of a plane figure. */
-export const MAX_RATIO = 8;
+const MAX_RATIO = 8;
 export const MIN_RATIO = 1 / MAX_RATIO;
 
 /** NaN if the quantity is unknown, so that any proportion computed from it is unknown too. */
@@ -34,12 +34,7 @@ export function easeRatio(ratio: number, typical: number): number {
   return easeValue(ratio, { typical, min: MIN_RATIO, max: MAX_RATIO });
 }
 
-/** Eases an angle that lies between 0 and `limit` degrees. */
-export function easeAngle(angle: number, typical: number, limit: number): number {
-  return easeValue(angle, { typical, min: MIN_ANGLE, max: limit - MIN_ANGLE });
-}
-
-/** Eases the angle at the center of a circle or a sphere. A full turn stays one. */
+/** Eases the angle at the center of a circle or a sphere. */
 export function easeCentralAngle(angle: number, typical: number): number {
-  return angle === 360 ? angle : easeAngle(angle, typical, 360);
+  return easeValue(angle, { typical, min: MIN_ANGLE, max: 360 - MIN_ANGLE });
 }

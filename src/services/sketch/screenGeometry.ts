@@ -37,7 +37,7 @@ export function getScreenAngle(mark: AngleMark, viewport: Viewport): ScreenAngle
   const [vertex, from, to] = convertLineToScreen(mark.corner, viewport);
   const start = getPolarAngle(vertex, from);
   // On screen, y points down, so a counterclockwise angle is negative.
-  const sweep = mark.degrees === 360 ? -360 : -normalizeAngle(start - getPolarAngle(vertex, to));
+  const sweep = -normalizeAngle(start - getPolarAngle(vertex, to));
   const radius = isRightAngle(mark) ? RIGHT_ANGLE_SIZE * Math.SQRT2 : getAngleRadius(sweep);
   return { vertex, start, sweep, radius: limitMarkerSize(radius, [vertex, from, to]) };
 }

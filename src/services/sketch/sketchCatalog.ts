@@ -8,6 +8,7 @@ import { ROUND_SOLID_SKETCHES } from './families/roundSolids';
 import { SPHERE_SLICE_SKETCHES } from './families/sphereSlices';
 import { SPHERE_WEDGE_SKETCHES } from './families/sphereWedges';
 import { THEOREM_SKETCHES } from './families/theorems';
+import { TRAPEZOID_SKETCHES } from './families/trapezoids';
 import { TRIANGLE_SKETCHES } from './families/triangles';
 import type { Sketch } from './scene';
 
@@ -17,6 +18,7 @@ type SketchTable = Partial<Record<SolverId, Sketch>>;
 const FAMILY_LOADERS: readonly (() => SketchTable)[] = [
   () => TRIANGLE_SKETCHES,
   () => QUADRILATERAL_SKETCHES,
+  () => TRAPEZOID_SKETCHES,
   () => REGULAR_POLYGON_SKETCHES,
   () => CIRCLE_SKETCHES,
   () => ROUND_SOLID_SKETCHES,

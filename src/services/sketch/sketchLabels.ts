@@ -1,7 +1,9 @@
 import type { Box, Size } from '@/services/drawing/box';
 import {
   createAnchorsAlong,
-  createAngleAnchors,
+  createAnchorsAround,
+  createAnchorsInsideAngle,
+  createAnchorsOutsideAngle,
   createCenteredAnchor,
   type LabelAnchor,
 } from '@/services/drawing/labelAnchors';
@@ -15,13 +17,15 @@ import {
 import { getCentroid, getDirection, type Point } from '@/services/drawing/plane';
 import type { LabelText } from '@/services/drawing/shapes';
 import { convertToScreen, type Viewport } from '@/services/drawing/viewport';
+import type { Expr } from '@/services/math';
 import type { Annotation, Emphasis } from './planSketch';
 import type { Mark, Scene } from './scene';
 import { convertLineToScreen, getScreenAngle } from './screenGeometry';
 
 export interface TypesetAnnotation extends Annotation {
-  /** The label, then its short form if it has one. */
-  readonly texts: readonly LabelText[];
+  readonly text: LabelText;
+  readonly compactText?: LabelText;
+  readonly minimalText?: LabelText;
 }
 
 const FONT_SIZE = 15;
@@ -45,62 +49,80 @@ export function typesetAnnotations(
   settings: LabelSettings
 ): TypesetAnnotation[] {
   const labelSettings = limitDecimals(settings, MAX_LABEL_DECIMALS);
-  return annotations.map((annotation) => {
-    const { label, shortLabel } = annotation;
-    const fontSize = label.kind === 'symbol' ? SYMBOL_FONT_SIZE : FONT_SIZE;
-    const wordings = shortLabel ? [label, shortLabel] : [label];
-    const texts = wordings.map((expr) => createLabelText(expr, fontSize, labelSettings));
-    return { ...annotation, texts };
-  });
+  const typesetExpr = (expr: Expr): LabelText =>
+    createLabelText(expr, expr.kind === 'symbol' ? SYMBOL_FONT_SIZE : FONT_SIZE, labelSettings);
+  return annotations.map((annotation) => ({
+    ...annotation,
+    text: typesetExpr(annotation.label),
+    compactText: annotation.compactLabel && typesetExpr(annotation.compactLabel),
+    minimalText: annotation.minimalLabel && typesetExpr(annotation.minimalLabel),
+  }));
 }
 
+/** A value beside its mark is best, then one farther off, and last the symbol alone. */
 export function createLabelRequest(
-  { mark, texts, emphasis }: TypesetAnnotation,
+  { mark, emphasis, text: fullText, compactText, minimalText }: TypesetAnnotation,
   scene: Scene,
   viewport: Viewport,
   frame: Box
 ): LabelRequest {
   const interior = convertToScreen(getCentroid(scene.faces[0]), viewport);
-  const variants = texts.flatMap((text): LabelVariant[] => {
-    const anchors = getMarkAnchors(mark, text, viewport, interior);
-    const lastResort =
-      mark.kind === 'region'
-        ? { text, anchors: createCornerAnchors(text, frame) }
-        : { text, anchors: anchors.slice(0, 1), maxLeaderLength: Infinity };
+  const createVariants = (texts: readonly (LabelText | undefined)[]): LabelVariant[] => {
+    const adjacent = texts
+      .filter((text) => text !== undefined)
+      .map((text) => ({ text, anchors: getAdjacentAnchors(mark, text, viewport, interior) }));
+    const maxLeaderLength = mark.kind === 'region' ? 0 : Infinity;
     return [
-      { text, anchors },
-      { text, anchors, interruptsLines: true },
-      { text, anchors: getEndAnchors(mark, viewport), interruptsLines: true },
-      lastResort,
+      ...adjacent.flatMap((variant) => [variant, { ...variant, interruptsLines: true }]),
+      ...adjacent.map(({ text }) => ({
+        text,
+        anchors: getOuterAnchors(mark, text, viewport, frame),
+        interruptsLines: true,
+      })),
+      ...adjacent.map(({ text, anchors }) => ({
+        text,
+        anchors: anchors.slice(0, 1),
+        maxLeaderLength,
+        interruptsLines: true,
+      })),
     ];
-  });
+  };
+  const variants = [...createVariants([fullText, compactText]), ...createVariants([minimalText])];
   return { variants, ...LABEL_COLORS[emphasis] };
 }
 
-function getMarkAnchors(
+function getAdjacentAnchors(
   mark: Mark,
   size: Size,
   viewport: Viewport,
   interior: Point
 ): LabelAnchor[] {
   switch (mark.kind) {
-    case 'length':
-      return createAnchorsAlong(
-        convertLineToScreen(mark.line, viewport),
-        LABEL_POSITION_OFFSETS.map((offset) => (mark.labelPosition ?? 0.5) + offset),
-        interior
+    case 'length': {
+      const fractions = LABEL_POSITION_OFFSETS.map(
+        (offset) => (mark.labelPosition ?? 0.5) + offset
       );
+      return createAnchorsAlong(convertLineToScreen(mark.line, viewport), fractions, interior);
+    }
     case 'angle':
-      return createAngleAnchors(getScreenAngle(mark, viewport), size);
+      return createAnchorsInsideAngle(getScreenAngle(mark, viewport), size);
     case 'region':
       return convertLineToScreen(mark.labelPoints ?? [], viewport).map(createCenteredAnchor);
   }
 }
 
-function getEndAnchors(mark: Mark, viewport: Viewport): LabelAnchor[] {
-  if (mark.kind !== 'length' || !mark.allowsLabelAtEnd) return [];
-  const [from, to] = convertLineToScreen(mark.line, viewport);
-  return [{ point: to, direction: getDirection(from, to) }];
+function getOuterAnchors(mark: Mark, size: Size, viewport: Viewport, frame: Box): LabelAnchor[] {
+  switch (mark.kind) {
+    case 'length': {
+      if (!mark.allowsLabelAtEnd) return [];
+      const [from, to] = convertLineToScreen(mark.line, viewport);
+      return [{ point: to, direction: getDirection(from, to) }, ...createAnchorsAround(to, 0)];
+    }
+    case 'angle':
+      return createAnchorsOutsideAngle(getScreenAngle(mark, viewport));
+    case 'region':
+      return createCornerAnchors(size, frame);
+  }
 }
 
 /** Rows down from the top left corner of `frame`, then down from the top right one. */

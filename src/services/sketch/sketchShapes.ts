@@ -31,7 +31,7 @@ const MARK_STROKES: Readonly<Record<Emphasis, StrokeStyle>> = {
 
 const MARK_FILL_OPACITIES: Readonly<Record<Emphasis, number>> = {
   plain: 0,
-  given: 0.1,
+  given: 0.13,
   active: 0.22,
 };
 

@@ -3,6 +3,7 @@ import type { GraphObject, GraphSpec } from '@/services/solver/core';
 import { expandBox, isPointInBox, type Box } from '../box';
 import { getPreferredBox, placeLabels, type LabelRequest, type LabelVariant } from '../labelPlacer';
 import {
+  createDecimalForm,
   createLabelText,
   limitDecimals,
   MAX_LABEL_DECIMALS,
@@ -74,7 +75,7 @@ function getUsefulDecimals({ xDomain, yDomain }: GraphSpec): number {
   return MAX_LABEL_DECIMALS + Math.max(0, -Math.floor(Math.log10(span)));
 }
 
-/** Tries the full label, then the name alone, each first where it displaces no tick label. */
+/** Tries the full label, its decimal form and the name, each first where it displaces no tick. */
 function createLabelRequest(
   { object, drawing }: DrawnObject,
   frame: Box,
@@ -90,11 +91,13 @@ function createLabelRequest(
       { text, anchors, maxLeaderLength },
     ];
   };
+  const fullLabel = object.caption && getFullLabel(object);
   // The equation of a curve is also in the problem or the answers, so it is not worth a leader.
   const captionLeaderLength = isCurve(object) ? 0 : MAX_CAPTION_LEADER_LENGTH;
   return {
     variants: [
-      ...createVariants(object.caption && getFullLabel(object), captionLeaderLength),
+      ...createVariants(fullLabel, captionLeaderLength),
+      ...createVariants(fullLabel && createDecimalForm(fullLabel), captionLeaderLength),
       ...createVariants(object.name, Infinity),
     ],
     color: ROLE_STROKES[object.role].color,

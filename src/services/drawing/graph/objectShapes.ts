@@ -3,7 +3,7 @@ import { clipPolyline, getBoxCenter, isPointInBox, type Size } from '../box';
 import {
   createAnchorsAlong,
   createAnchorsAround,
-  createAngleAnchors,
+  createAnchorsInsideAngle,
   type LabelAnchor,
 } from '../labelAnchors';
 import { createArrowhead, createRightAngleMarker, getAngleRadius } from '../markers';
@@ -146,7 +146,7 @@ function drawAngle({ params, role }: ObjectOfType<'angle'>, view: GraphView): Ob
       ...fillPolygons([[vertex, ...marker]], { color, opacity: 0.14 }),
       ...strokeLines([marker], { color, width: 1.25 }),
     ],
-    getAnchors: (size) => createAngleAnchors({ vertex, start, sweep, radius }, size),
+    getAnchors: (size) => createAnchorsInsideAngle({ vertex, start, sweep, radius }, size),
   };
 }
 

@@ -64,7 +64,7 @@ function buildAnnulus(figure: FigureQuantities): Scene {
   const innerRadius = easeValue(getRatio(figure, 'r', 'R'), INNER_RADIUS_RANGE);
   const borders = [createCircle(ORIGIN, 1), createCircle(ORIGIN, innerRadius).reverse()];
   return createPlaneFigure(borders, [[0, -(1 + innerRadius) / 2]], {
-    R: markRadius(ORIGIN, 1, 0),
+    R: { ...markRadius(ORIGIN, 1, 0), labelPosition: 0.75 },
     r: markRadius(ORIGIN, innerRadius, 135),
     w: { ...markLength([-innerRadius, 0], [-1, 0]), allowsLabelAtEnd: true },
   });
@@ -105,8 +105,6 @@ function markArc(radius: number, start: number, sweep: number): LengthMark {
   };
 }
 
-/** Takes `sweep` as its size, because the arms of a full turn coincide. */
 function markCentralAngle(start: number, sweep: number): AngleMark {
-  const mark = markAngle(ORIGIN, getPolarPoint(start), getPolarPoint(start + sweep));
-  return { ...mark, degrees: sweep };
+  return markAngle(ORIGIN, getPolarPoint(start), getPolarPoint(start + sweep));
 }

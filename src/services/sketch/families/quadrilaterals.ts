@@ -13,20 +13,7 @@ import { easeRatio, easeValue, getRatio, getSize, MIN_RATIO } from '../proportio
 import type { Marks, Scene, Sketch } from '../scene';
 import { markAngle, markGuideCircle, markHeight, markLength } from '../shapes/marks';
 import { createPolygonFigure, getSides } from '../shapes/planeFigure';
-
-type Quadrilateral = readonly [
-  bottomLeft: Point,
-  bottomRight: Point,
-  topRight: Point,
-  topLeft: Point,
-];
-
-/** In units of the longer base. */
-interface TrapezoidDimensions {
-  readonly bottom: number;
-  readonly top: number;
-  readonly height: number;
-}
+import { markQuadrilateral, markVerticalHeight, type Quadrilateral } from '../shapes/quadrilateral';
 
 const SLANT_ANGLE_RANGE = { typical: 58, min: 15, max: 165 };
 
@@ -35,9 +22,6 @@ export const QUADRILATERAL_SKETCHES = {
   rectangle: { mainKeys: ['a', 'b', 'd'], buildScene: buildRectangle },
   rhombus: { mainKeys: ['a', 'e', 'f', 'alpha'], buildScene: buildRhombus },
   parallelogram: { mainKeys: ['a', 'b', 'ha', 'alpha'], buildScene: buildParallelogram },
-  trapezoid: { mainKeys: ['a', 'b', 'c', 'd', 'h'], buildScene: buildTrapezoid },
-  'right-trapezoid': { mainKeys: ['a', 'b', 'c', 'h', 'alpha'], buildScene: buildRightTrapezoid },
-  'isosceles-trapezoid': { mainKeys: ['a', 'b', 'c', 'h'], buildScene: buildIsoscelesTrapezoid },
   kite: { mainKeys: ['a', 'b', 'e', 'f'], buildScene: buildKite },
 } satisfies Record<string, Sketch>;
 
@@ -99,51 +83,15 @@ function buildParallelogram(figure: FigureQuantities): Scene {
   const range = { typical: 0.62, min: minRatio, max: 1 / minRatio };
   const vertices = createParallelogramVertices(easeValue(getRatio(figure, 'b', 'a'), range), alpha);
   const [bottomLeft, bottomRight, topRight, topLeft] = vertices;
-  // Both heights start at the obtuse top vertex, from where they run inside the figure.
-  const isAcute = alpha <= 90;
   return createPolygonFigure(vertices, {
     ...markQuadrilateral(vertices),
     b: markLength(bottomLeft, topLeft),
-    ha: markHeight(isAcute ? topLeft : topRight, bottomLeft, bottomRight),
-    hb: isAcute
-      ? markHeight(topLeft, bottomRight, topRight)
-      : markHeight(topRight, bottomLeft, topLeft),
+    ha: markVerticalHeight(vertices),
+    hb:
+      alpha <= 90
+        ? markHeight(topLeft, bottomRight, topRight)
+        : markHeight(topRight, bottomLeft, topLeft),
   });
-}
-
-function buildTrapezoid(figure: FigureQuantities): Scene {
-  const dimensions = easeTrapezoid(figure);
-  const longerBase = Math.max(getSize(figure, 'a'), getSize(figure, 'b'));
-  const [legRun] = getPolarPoint(getSize(figure, 'alpha'), getSize(figure, 'c') / longerBase);
-  const typical = 0.65 * (dimensions.bottom - dimensions.top);
-  const topOffset = easeValue(legRun, { typical, min: -2, max: 2 });
-  const vertices = createTrapezoidVertices(dimensions, topOffset);
-  return createPolygonFigure(vertices, markTrapezoid(vertices));
-}
-
-function buildRightTrapezoid(figure: FigureQuantities): Scene {
-  const dimensions = easeTrapezoid(figure);
-  const vertices = createTrapezoidVertices(dimensions, dimensions.bottom - dimensions.top);
-  const [bottomLeft, bottomRight, topRight, topLeft] = vertices;
-  const marks = markTrapezoid(vertices);
-  return {
-    ...createPolygonFigure(vertices, { ...marks, h: marks.d }),
-    rightAngles: [
-      [bottomRight, topRight, bottomLeft],
-      [topRight, topLeft, bottomRight],
-    ],
-  };
-}
-
-function buildIsoscelesTrapezoid(figure: FigureQuantities): Scene {
-  const dimensions = easeTrapezoid(figure);
-  const vertices = createTrapezoidVertices(dimensions, (dimensions.bottom - dimensions.top) / 2);
-  const marks = markTrapezoid(vertices);
-  const [, rightLeg, , leftLeg] = getSides(vertices);
-  return {
-    ...createPolygonFigure(vertices, { ...marks, d: marks.f }),
-    equalSides: [[leftLeg, rightLeg]],
-  };
 }
 
 /** The axis e is horizontal, with the sides a on the left. */
@@ -193,49 +141,4 @@ function createKiteVertices(
 
 function shiftVertices([first, second, third, fourth]: Quadrilateral): Quadrilateral {
   return [second, third, fourth, first];
-}
-
-function createTrapezoidVertices(
-  { bottom, top, height }: TrapezoidDimensions,
-  topOffset: number
-): Quadrilateral {
-  return [ORIGIN, [bottom, 0], [topOffset + top, height], [topOffset, height]];
-}
-
-function easeTrapezoid(figure: FigureQuantities): TrapezoidDimensions {
-  const isTopLonger = getRatio(figure, 'b', 'a') > 1;
-  const [longKey, shortKey] = isTopLonger ? ['b', 'a'] : ['a', 'b'];
-  const baseRange = { typical: 0.55, min: 0.08, max: 0.96 };
-  const shortBase = easeValue(getRatio(figure, shortKey, longKey), baseRange);
-  return {
-    bottom: isTopLonger ? shortBase : 1,
-    top: isTopLonger ? 1 : shortBase,
-    height: easeValue(getRatio(figure, 'h', longKey), { typical: 0.48, min: MIN_RATIO, max: 3 }),
-  };
-}
-
-/** alpha and the diagonal e are at the first vertex, beta and the diagonal f at the second. */
-function markQuadrilateral([first, second, third, fourth]: Quadrilateral): Marks {
-  return {
-    a: markLength(first, second),
-    e: markLength(first, third),
-    f: markLength(second, fourth),
-    alpha: markAngle(first, second, fourth),
-    beta: markAngle(second, third, first),
-  };
-}
-
-function markTrapezoid(vertices: Quadrilateral): Marks {
-  const [bottomLeft, bottomRight, topRight, topLeft] = vertices;
-  const overhangsLeft = topLeft[0] < bottomLeft[0];
-  return {
-    ...markQuadrilateral(vertices),
-    b: markLength(topLeft, topRight),
-    c: markLength(bottomLeft, topLeft),
-    d: markLength(bottomRight, topRight),
-    h: overhangsLeft
-      ? markHeight(bottomLeft, topLeft, topRight)
-      : markHeight(topLeft, bottomLeft, bottomRight),
-    m: markLength(getCentroid([bottomLeft, topLeft]), getCentroid([bottomRight, topRight])),
-  };
 }

@@ -21,15 +21,15 @@ export const REGULAR_POLYGON_SKETCHES = {
 
 function buildRegularPolygon(figure: FigureQuantities): Scene {
   const sideCount = getSize(figure, 'n');
-  if (Number.isNaN(sideCount)) return createAbridgedScene(9);
+  if (Number.isNaN(sideCount)) return createAbridgedScene(10);
   return sideCount > MAX_DRAWN_SIDE_COUNT ? createAbridgedScene(16) : createPolygonScene(sideCount);
 }
 
 function createPolygonScene(sideCount: number): Scene {
   const vertices = createRegularPolygon(sideCount);
   const getVertex = (index: number): Point => vertices[(index + sideCount) % sideCount];
-  const radiusEnd = getVertex(Math.ceil(sideCount / 4));
-  const angleIndex = -Math.ceil(sideCount / 8);
+  const radiusEnd = getVertex(Math.floor(sideCount / 4) + 1);
+  const angleIndex = -Math.max(1, Math.floor(sideCount / 4));
   return createPolygonFigure(vertices, {
     n: { kind: 'region' },
     a: markLength(vertices[0], vertices[1]),
@@ -44,7 +44,7 @@ function createPolygonScene(sideCount: number): Scene {
 function createAbridgedScene(sideCount: number): Scene {
   const scene = createPolygonScene(sideCount);
   const vertices = createRegularPolygon(sideCount);
-  const sidesPerHalf = Math.floor(sideCount / 4);
+  const sidesPerHalf = Math.floor(sideCount / 4) + 1;
   const chain = [...vertices.slice(-sidesPerHalf), ...vertices.slice(0, sidesPerHalf + 2)];
   const start = getPolarAngle(ORIGIN, chain[chain.length - 1]);
   const arc = createArc(ORIGIN, getCircumradius(sideCount), start, 180 - 2 * start);

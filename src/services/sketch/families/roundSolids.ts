@@ -62,16 +62,22 @@ function buildTruncatedCone(figure: FigureQuantities): Scene {
   });
 }
 
-/** Adds the height `h`, and the slant height `l` along the silhouette, to `marks`. */
+/** Adds the height `h` and the slant height `l` to `marks`. */
 function createFrustum(topRadius: number, height: number, marks: Marks): Scene {
   const slope = (topRadius - 1) / height;
   const bottom = { radius: 1, z: 0, slope };
   const top = { radius: topRadius, z: height, slope };
+  // A steep side is marked on its silhouette, which it would nearly double. That of a flat side is
+  // too foreshortened.
+  const slantHeight =
+    slope >= -1
+      ? markSpaceLength(getContourPoints(bottom)[0], getContourPoints(top)[0])
+      : markSpaceLength(BASE_RIM, [topRadius, 0, height]);
   return createRoundSolid(
     { bottom, top },
     {
       h: markSpaceHeight(BASE_CENTER, getAxisPoint(height), BASE_RIM),
-      l: markSpaceLength(getContourPoints(bottom)[0], getContourPoints(top)[0]),
+      l: slantHeight,
       ...marks,
     }
   );

@@ -10,7 +10,7 @@ import {
   type Polyline,
 } from '@/services/drawing/plane';
 import type { FigureQuantities } from '@/services/solver/core';
-import { easeAngle, getSize } from '../proportions';
+import { easeCentralAngle, getSize } from '../proportions';
 import type { Marks, Scene, Sketch } from '../scene';
 import {
   ELEVATION_COSINE,
@@ -38,7 +38,7 @@ export const SPHERE_WEDGE_SKETCHES = {
 
 /** The missing part of the sphere faces the viewer, so the axis and a flat face are visible. */
 function buildWedge(figure: FigureQuantities): Scene {
-  const sweep = easeAngle(getSize(figure, 'alpha'), 100, 360);
+  const sweep = easeCentralAngle(getSize(figure, 'alpha'), 100);
   const start = FRONT_LONGITUDE + Math.min(40, (360 - sweep) / 2);
   const end = start + sweep;
   const startFace = projectMeridian(start, -90, 90);
@@ -66,7 +66,7 @@ function buildWedge(figure: FigureQuantities): Scene {
 
 /** The lune covers the longitude that faces the viewer, so it hides whatever lies behind it. */
 function buildLune(figure: FigureQuantities): Scene {
-  const sweep = easeAngle(getSize(figure, 'alpha'), 64, 360);
+  const sweep = easeCentralAngle(getSize(figure, 'alpha'), 64);
   const start = FRONT_LONGITUDE - sweep / 4;
   const equator = splitRing(getSphereRing(0));
   const meridians = [start, start + sweep].map(splitMeridian);

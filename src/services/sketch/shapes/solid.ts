@@ -4,6 +4,7 @@ import {
   closePolyline,
   getCentroid,
   getOrientation,
+  getPolarAngle,
   interpolatePoints,
   RADIANS_PER_DEGREE,
   type Point,
@@ -36,6 +37,9 @@ interface RoundSolid {
   /** The projected silhouette of the surface between the rings, if its profile is curved. */
   readonly contour?: readonly Point[];
 }
+
+/** In degrees, in the projection. */
+const MIN_SHADED_EDGE_ANGLE = 10;
 
 /** The arcs of `ring` on the side of its surface that faces the viewer, and on the far side. */
 export function splitRing(ring: Ring): { visible: Polyline; hidden: Polyline } {
@@ -91,13 +95,10 @@ export function createPolyhedron(
     (isFaceVisible(face) ? edges : hiddenEdges).push([face[0], face[1]]);
     (isFaceVisible(face) || isFaceVisible(nextFace) ? edges : hiddenEdges).push([face[1], face[2]]);
   });
-  const facesFromRight = sideFaces
-    .filter(isFaceVisible)
-    .sort((left, right) => getCentroid(right)[0] - getCentroid(left)[0]);
   const outline = getConvexHull([...bottomFace, ...topFace]);
   return {
     faces: [outline],
-    shadedFaces: facesFromRight.slice(0, 1),
+    shadedFaces: sideFaces.filter((face) => isFaceVisible(face) && isFaceShaded(face)),
     edges,
     hiddenEdges,
     marks: { ...markSolidRegions(outline, bottomFace, topFace), ...marks },
@@ -114,10 +115,20 @@ function isFaceVisible(face: Polyline): boolean {
   return getOrientation(face[0], face[1], face[2]) > 0;
 }
 
+/** The light comes from the left, so a face is shaded if its bottom edge recedes to the right. */
+function isFaceShaded(face: Polyline): boolean {
+  return getPolarAngle(face[0], face[1]) > MIN_SHADED_EDGE_ANGLE;
+}
+
 function markSolidRegions(outline: Polyline, bottomFace: Polyline, topFace: Polyline): Marks {
   const topHole = [...topFace].reverse();
   return {
-    base: { kind: 'region', faces: [bottomFace], labelPoints: getLabelPoints(bottomFace) },
+    base: {
+      kind: 'region',
+      faces: [bottomFace],
+      borders: [closePolyline(bottomFace)],
+      labelPoints: getLabelPoints(bottomFace),
+    },
     lateral: { kind: 'region', faces: [outline, topHole] },
     surface: { kind: 'region', faces: [outline], borders: [outline] },
     volume: { kind: 'region', faces: [outline] },
