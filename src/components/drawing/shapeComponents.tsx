@@ -11,8 +11,8 @@ import { usePalette } from '@/theme';
 
 const DASH_PATTERN = [4, 4];
 const DOT_BORDER_WIDTH = 1.75;
-const BADGE_PADDING = 4;
-const BADGE_RADIUS = 6;
+const BADGE_PADDING = 3.25;
+const BADGE_RADIUS = 5;
 
 export function StrokeShape({ shape }: { shape: Stroke }): ReactNode {
   const palette = usePalette();

@@ -31,7 +31,10 @@ export interface ScreenAngle {
   readonly radius: number;
 }
 
-const LABEL_GAP = 5;
+const LABEL_GAP = 6;
+
+/** Between the label of an angle and its arms. */
+const ARM_GAP = 4;
 
 /** From this slope of its direction on, a label touches its anchor with a corner. */
 const CORNER_ALIGNMENT_FACTOR = 2.5;
@@ -94,11 +97,15 @@ export function createAnchorsAlong(
   return [...outerAnchors, ...innerAnchors];
 }
 
-/** Anchors near the arc and between the arms, for a label of `size`. */
+/** Anchors near the arc, for a label of `size`. The last are for an angle that a line bisects. */
 export function createAnchorsInsideAngle(angle: ScreenAngle, size: Size): LabelAnchor[] {
-  const bisector = getPolarPoint(angle.start + angle.sweep / 2);
-  const arcMidpoint = movePoint(angle.vertex, bisector, angle.radius - 1);
-  return [{ point: arcMidpoint, direction: bisector }, ...createInscribedAnchors(angle, size)];
+  const sweep = angle.sweep / 2;
+  const halves = [angle.start, angle.start + sweep].map((start) => ({ ...angle, start, sweep }));
+  const bisector = getPolarPoint(angle.start + sweep);
+  return [
+    { point: movePoint(angle.vertex, bisector, angle.radius), direction: bisector },
+    ...[angle, ...halves].flatMap((part) => createInscribedAnchors(part, size)),
+  ];
 }
 
 /** Anchors behind the vertex, and beside the ends of the arc. */
@@ -127,7 +134,7 @@ function createInscribedAnchors(
   if (Math.abs(sweep) > 120 || sine === 0) return [];
   const [firstArm, secondArm] = [getPolarPoint(start), getPolarPoint(start + sweep)];
   const getOffset = (otherArm: Point): number =>
-    (getHalfExtent(size, getPerpendicular(otherArm)) + LABEL_GAP - 1) / sine;
+    (getHalfExtent(size, getPerpendicular(otherArm)) + ARM_GAP) / sine;
   const nearestCenter = movePoint(
     movePoint(vertex, firstArm, getOffset(secondArm)),
     secondArm,
@@ -139,7 +146,7 @@ function createInscribedAnchors(
     getHalfExtent(size, bisector) -
     radius;
   return [0, 5, 10, 15, 20]
-    .filter((shift) => arcDistance + shift <= MAX_ANGLE_LABEL_DISTANCE)
+    .filter((shift) => arcDistance + shift >= 0 && arcDistance + shift <= MAX_ANGLE_LABEL_DISTANCE)
     .map((shift) => createCenteredAnchor(movePoint(nearestCenter, bisector, shift)));
 }
 

@@ -38,7 +38,7 @@ export interface Annotation {
   readonly compactLabel?: Expr;
   /** The symbol alone, for where no value fits. */
   readonly minimalLabel?: Expr;
-  /** Whether the figure makes room for its label. Not so for one that comes and goes with focus. */
+  /** Whether the figure makes room for its label. If not, it keeps its size as the focus moves. */
   readonly reservesSpace: boolean;
 }
 
@@ -72,6 +72,7 @@ export function planSketch(request: SketchRequest): SketchPlan {
       const isGiven = givenKeys.includes(key);
       const emphasis = isGiven ? 'given' : 'plain';
       const mark = scene.marks[key];
+      const isDimensionLine = mark.kind === 'length' && mark.isDimensionLine === true;
       const labelFormula = sketch.labelFormulas?.[key];
       const symbol = labelFormula ? parseFormula(labelFormula) : getQuantitySymbol(key);
       const value = isGiven || !hidesFound ? figure?.[key]?.display : undefined;
@@ -80,7 +81,7 @@ export function planSketch(request: SketchRequest): SketchPlan {
         mark,
         emphasis: key === activeKey ? 'active' : emphasis,
         ...createLabels(symbol, value, mark),
-        reservesSpace: figure !== undefined || sketch.mainKeys.includes(key),
+        reservesSpace: figure !== undefined || sketch.mainKeys.includes(key) || isDimensionLine,
       };
     });
   return {

@@ -82,7 +82,7 @@ function drawPoint({ params, role }: ObjectOfType<'point'>, view: GraphView): Ob
   return {
     shapes: drawDots([center], style),
     getAnchors: () =>
-      [0, 5, 10].flatMap((gap) => createAnchorsAround(center, style.radius - 1 + gap)),
+      [0, 5, 10].flatMap((gap) => createAnchorsAround(center, style.radius / 2 + gap)),
   };
 }
 

@@ -26,7 +26,7 @@ export const CIRCLE_SKETCHES = {
 } satisfies Record<string, Sketch>;
 
 function buildCircle(): Scene {
-  return createPlaneFigure([createCircle(ORIGIN, 1)], [[0, -0.5]], {
+  return createPlaneFigure([createCircle(ORIGIN, 1)], [[0, -0.58]], {
     r: markRadius(ORIGIN, 1, 40),
     d: markLength([1, 0], [-1, 0]),
   });

@@ -118,6 +118,7 @@ function buildUnitCircle(): Scene {
       cot: { ...markLength([0, 1], cotangentEnd), guides: [[point, cotangentEnd]] },
     }),
     surfaceLines: [createArc(ORIGIN, 1, -10, 110), ...createAxes(-0.2)],
+    rightAngles: [[foot, point, ORIGIN]],
     dots: [point],
   };
 }
