@@ -25,6 +25,9 @@ function createPlatformProject(displayName, { watchPlugins, ...preset }) {
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       ...PATH_ALIASES,
+      // Metro resolves this entry to its source. The worklets plugin cannot convert the build.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
   };
 }

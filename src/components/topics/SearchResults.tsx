@@ -5,7 +5,9 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { SectionHeading } from '@/components/shared/SectionHeading';
+import { SketchThumbnail } from '@/components/sketch/SketchThumbnail';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { hasSketch } from '@/services/sketch/sketchCatalog';
 import { getHomeSection, type SolverId } from '@/services/solver/catalog/sections';
 import { SPACING } from '@/theme';
 import { SectionBadge } from './SectionBadge';
@@ -62,12 +64,19 @@ export function SearchResults({ solverIds, onClearQuery }: SearchResultsProps): 
 
 const ResultRow = memo(function ResultRow(props: SolverRowProps): ReactNode {
   const { t } = useTranslation();
-  const sectionId = getHomeSection(props.solverId).id;
+  const { solverId } = props;
+  const sectionId = getHomeSection(solverId).id;
   return (
     <SolverRow
       {...props}
       subtitle={t(`section.${sectionId}`)}
-      leading={<SectionBadge sectionId={sectionId} />}
+      leading={
+        hasSketch(solverId) ? (
+          <SketchThumbnail solverId={solverId} />
+        ) : (
+          <SectionBadge sectionId={sectionId} />
+        )
+      }
     />
   );
 });

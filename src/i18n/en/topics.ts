@@ -3,6 +3,7 @@ export const topics = {
   'topics.favorite': 'Favorite: {{name}}',
   'topics.solverCount_one': '{{count}} solver',
   'topics.solverCount_other': '{{count}} solvers',
+  // A placeholder cannot wrap, and 27 characters fit at 320 dp.
   'search.label': 'Search, or type an equation',
   'search.resultCount_one': '{{count}} result',
   'search.resultCount_other': '{{count}} results',
