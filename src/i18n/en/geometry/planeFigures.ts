@@ -33,6 +33,8 @@ export const planeFigures = {
   'geometry.why.cosine': 'In a right triangle, the cosine is the adjacent leg over the hypotenuse.',
   'geometry.why.tangent':
     'In a right triangle, the tangent is the opposite leg over the adjacent leg.',
+  'geometry.why.cotangent':
+    'In a right triangle, the cotangent is the adjacent leg over the opposite leg.',
   'geometry.why.rightTriangleArea': 'A right triangle is half of the rectangle on its legs.',
   'geometry.why.rightTriangleInradius':
     'The two legs together exceed the hypotenuse by the diameter of the inscribed circle.',
@@ -152,6 +154,8 @@ export const planeFigures = {
   'geometry.why.ringPerimeter': 'The outer and the inner circle both bound the ring.',
   'geometry.why.ringSectorArea':
     'The sector is the same share of the ring as its angle is of a full turn.',
+  'geometry.why.similarArcs':
+    'Both arcs have the same angle, so they are in the ratio of their radii.',
   'geometry.why.ringSectorPerimeter': 'Two arcs and two straight edges enclose the figure.',
   'geometry.why.ringSectorAreaByArcs':
     'As in a trapezoid, the area is the mean of the two arcs times the width.',

@@ -52,6 +52,9 @@ export const solids = {
   'geometry.why.prismLateral':
     'The side faces unfold into one rectangle, as long as the perimeter of the base and as tall as the prism.',
   'geometry.why.boxVolume': 'The volume is length times width times height.',
+  'geometry.why.cuboidSurface': 'A cuboid has three pairs of equal rectangular faces.',
+  'geometry.why.cuboidDiagonal':
+    'Use the Pythagorean theorem twice: first across the base, then up the height.',
   'geometry.why.cubeSurface': 'A cube has six equal square faces.',
   'geometry.why.cubeInsphere':
     'The inscribed sphere touches opposite faces, so its diameter is one edge.',

@@ -19,7 +19,7 @@ import {
 import { catchMathError } from './catchMathError';
 import type { Comparison, Model, Quantity, Relation, Rule } from './model';
 import { estimateExpr } from './numeric/estimateExpr';
-import { createScope, displayValue, getKnown, type State } from './state';
+import { createScope, displayValue, getKnown, type Known, type State } from './state';
 
 /** In descending order of how well the message names the cause. */
 export const VIOLATION_KINDS = [
@@ -115,7 +115,8 @@ function isKnownInDomain(state: State, quantity: Quantity): boolean {
 function describeDomain(state: State, symbol: string): Message {
   const { model } = state;
   const { domain, maxDegrees, failureKey } = model.quantities[symbol];
-  const { value, error, move } = getKnown(state, symbol);
+  const known = getKnown(state, symbol);
+  const { value, move } = known;
   if (move && failureKey) return createMessage(failureKey);
   const result = createAssignment(state, symbol, value);
   if (maxDegrees !== undefined) {
@@ -129,11 +130,14 @@ function describeDomain(state: State, symbol: string): Message {
   if (!move) {
     return createMessage(domain === 'count' ? 'planner.error.count' : 'planner.error.positive');
   }
-  // A zero from cancellation has an error bound; one without it comes from underflow.
-  const hasUnderflow = value.exact === null && value.double === 0 && error === 0;
-  return hasUnderflow
+  return hasUnderflow(known)
     ? createMessage('planner.error.underflow')
     : createMessage('planner.error.derivedPositive', { result });
+}
+
+/** An inexact zero from cancellation has an error bound; one without it comes from underflow. */
+function hasUnderflow({ value, error }: Known): boolean {
+  return value.exact === null && value.double === 0 && error === 0;
 }
 
 function compareSides(state: State, comparison: Comparison): Sign {
@@ -159,9 +163,9 @@ function isSatisfied(state: State, comparison: Comparison): boolean {
 function isRuleBroken(state: State, rule: Rule): boolean {
   const sign = catchMathError(() => compareSides(state, rule));
   if (sign instanceof MathError || isSatisfyingSign(sign, rule)) return false;
-  const hasRoundedOperand = rule.symbols
-    .map((symbol) => getKnown(state, symbol))
-    .some(({ value, move }) => move !== null && value.exact === null);
+  const operands = rule.symbols.map((symbol) => getKnown(state, symbol));
+  if (operands.some(hasUnderflow)) return false;
+  const hasRoundedOperand = operands.some(({ value, move }) => move && value.exact === null);
   return sign !== 0 || rule.expr.operators[0] === '≠' || !hasRoundedOperand;
 }
 
@@ -174,8 +178,8 @@ function isRelationBroken(state: State, relation: Relation): boolean {
   const tolerance =
     RELATION_TOLERANCE * Math.abs(left.double) + ERROR_MARGIN * (left.error + right.error);
   // A side that overflows or underflows in doubles proves nothing.
-  const hasUnderflow = left.error === 0 || right.error === 0;
-  return !hasUnderflow && Math.abs(left.double - right.double) > tolerance;
+  const isDecisive = left.error > 0 && right.error > 0;
+  return isDecisive && Math.abs(left.double - right.double) > tolerance;
 }
 
 function createContradiction(kind: Violation['kind'], { expr, symbols }: Comparison): Violation {

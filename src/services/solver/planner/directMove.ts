@@ -81,6 +81,7 @@ function findOnlyUnknown({ knowns }: State, { symbols }: Relation): string | nul
 function solveRelation(state: State, relation: Relation): Candidate | MathError | null {
   const symbol = findOnlyUnknown(state, relation);
   if (symbol === null || !isActive(state, relation)) return null;
+  if (relation.compute && symbol !== relation.symbols[0]) return null;
   const { model } = state;
   const scope = createScope(state, relation);
   const formulas = isolateSymbol(relation.expr, { symbol, model, values: scope.values });

@@ -92,16 +92,25 @@ export function describeRearrangement(
 function createValueStep(state: State, candidate: Candidate, root: Root): Step {
   const { relation, symbol, scope, principalFormula, roots } = candidate;
   const { explanation } = relation;
+  const { value } = root;
   const subject = createSymbol(symbol);
   const formula = createRelation(subject, '=', root.expr);
   if (relation.compute) {
-    const { value } = root;
     return { explanation, formula, substituted: createChain([subject, value]), value };
   }
   const signKey =
     root.expr === principalFormula ? 'planner.step.positiveRoot' : 'planner.step.negativeRoot';
+  const step = computeStep(
+    explanation,
+    formula,
+    scope.substitutions,
+    getComputeOptions(state, symbol)
+  );
+  // A count from logarithms is confirmed to be exact, so the rounded arithmetic is left out.
+  const isConfirmed = step.value.exact === null && value.exact !== null;
+  const confirmedLinks = [subject, substituteSymbols(root.expr, scope.substitutions), value];
   return {
-    ...computeStep(explanation, formula, scope.substitutions, getComputeOptions(state, symbol)),
+    ...(isConfirmed ? { ...step, substituted: createChain(confirmedLinks), value } : step),
     ...describeRearrangement(relation, subject, roots.length > 1 ? signKey : undefined),
   };
 }

@@ -1,4 +1,5 @@
 import {
+  areValuesEqual,
   computeRoot,
   createChain,
   createInexactValue,
@@ -12,6 +13,7 @@ import {
   getSign,
   isZero,
   negateValue,
+  ONE,
   type Expr,
   type Message,
   type RelationExpr,
@@ -49,11 +51,18 @@ export function solveQuadraticForm(
   };
 
   if (isZero(a)) {
-    const value = divideValues(negateValue(c), b);
+    const constant = negateValue(c);
+    const value = divideValues(constant, b);
     const key = isSquared ? 'planner.step.squareAndIsolate' : 'planner.step.isolate';
     const explanation = createMessage(key, { symbol: power });
-    const steps = [createStep(explanation, null, createChain([power, value], unit))];
-    return { steps, roots: takeRoot(value, []) };
+    const step = areValuesEqual(b, ONE)
+      ? createStep(explanation, null, createChain([power, value], unit))
+      : createStep(
+          explanation,
+          formula`${b} ${power} = ${constant}`,
+          createChain([power, formula`${constant} / ${b}`, value], unit)
+        );
+    return { steps: [step], roots: takeRoot(value, []) };
   }
 
   const polynomial = createLinearCombination([

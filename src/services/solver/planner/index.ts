@@ -1,3 +1,4 @@
+export { catchMathError } from './catchMathError';
 export { createAssignment } from './constraints';
 export type * from './declaration';
 export { findDerivableSymbols } from './derivableSymbols';
@@ -7,5 +8,5 @@ export { createFields, createKnownsMode } from './modes';
 export { isPiUsed } from './piUsage';
 export { describeFigure } from './presentSolutions';
 export { getQuantitySymbol, getSymbolName } from './quantitySymbol';
-export { ANY_MODE_ID, getUnitSymbol, solveSystem } from './solveSystem';
+export { ANY_MODE_ID, getUnitSymbol, solveSystem, type SystemResult } from './solveSystem';
 export { getKnown, getUnitLabel, type State } from './state';

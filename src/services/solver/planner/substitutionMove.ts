@@ -1,8 +1,8 @@
 import {
-  createChain,
   createMessage,
   createRelation,
   createSymbol,
+  isZero,
   MathError,
   substituteSymbols,
   type Expr,
@@ -58,11 +58,11 @@ export function findSubstitutionMove(state: State): Move | null {
   let overflow: MathError | null = null;
   for (const plan of plans.slice(0, MAX_ATTEMPT_COUNT)) {
     const isLonger = best !== null && getPlanCost(plan) > getPlanCost(best.plan);
-    if (best && isLonger && getDegree(best) < Infinity) break;
+    if (best && isLonger && getDifficulty(best) < Infinity) break;
     const equations = catchMathError(() => listEquations(state, plan));
     if (equations instanceof MathError) {
       if (equations.reason === 'overflow') overflow = equations;
-    } else if (best === null || getDegree({ plan, equations }) < getDegree(best)) {
+    } else if (best === null || getDifficulty({ plan, equations }) < getDifficulty(best)) {
       best = { plan, equations };
     }
   }
@@ -80,8 +80,13 @@ function listRelations({ links, closing }: SubstitutionPlan): Relation[] {
 }
 
 /** Infinite if an equation needs the numeric method. */
-function getDegree({ equations }: Attempt): number {
-  return Math.max(...equations.map(({ form }) => form?.degree ?? Infinity));
+function getDifficulty({ equations }: Attempt): number {
+  return Math.max(...equations.map(({ form }) => (form ? rateForm(form) : Infinity)));
+}
+
+/** A linear equation is easier than a quadratic one, and that is easier than a biquadratic one. */
+function rateForm({ coefficients: [a], exponent }: QuadraticForm): number {
+  return isZero(a) ? 0 : exponent;
 }
 
 function listEquations(state: State, { parameter, links, closing }: SubstitutionPlan): Equation[] {
@@ -112,10 +117,14 @@ function extendChain(state: State, chain: Chain, link: Link, parameter: string):
   return isolateSymbol(relation.expr, { symbol, model: state.model, values: {} }).map((expr) => {
     const expression = substituteChain(state, chain, relation, expr, parameter);
     const isUnchanged = relation.symbols.every((name) => name === symbol || name === parameter);
-    const working =
-      isUnchanged || !isReadable(expression) ? null : createChain([subject, expression]);
+    const sides = isUnchanged || !isReadable(expression) ? [expr] : [expr, expression];
+    const formula: Expr = {
+      kind: 'relation',
+      operands: [subject, ...sides],
+      operators: sides.map(() => '='),
+    };
     const step: Step = {
-      ...createStep(relation.explanation, createRelation(subject, '=', expr), working),
+      ...createStep(relation.explanation, formula),
       ...describeRearrangement(relation, subject),
     };
     return {

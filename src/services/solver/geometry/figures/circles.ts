@@ -43,7 +43,7 @@ const CIRCLE_SECTOR: Figure = {
     ['A = l r / 2', 'geometry.why.sectorAreaByArc'],
     ['P = 2 r + l', 'geometry.why.sectorPerimeter'],
     ['c = 2 r sin(alpha / 2)', 'geometry.why.chord'],
-    ['A_s = A - r^2 sin alpha / 2', 'geometry.why.segmentArea'],
+    ['A_s = A - 1 / 2 r^2 sin alpha', 'geometry.why.segmentArea'],
   ],
   rules: [
     ['l < 2 pi r', 'geometry.rule.arcOverCircle'],
@@ -118,9 +118,9 @@ const ANNULUS: Figure = {
   quantities: { ...RING_RADII, w: defineLength('width'), ...PERIMETER_AND_AREA },
   mainKeys: ['R', 'r', 'area', 'perimeter', 'w'],
   relations: [
-    ['A = pi (R^2 - r^2)', 'geometry.why.ringArea'],
-    ['P = 2 pi (R + r)', 'geometry.why.ringPerimeter'],
     RING_WIDTH,
+    ['P = 2 pi (R + r)', 'geometry.why.ringPerimeter'],
+    ['A = pi (R^2 - r^2)', 'geometry.why.ringArea'],
   ],
   rules: RING_RULES,
   modes: [
@@ -148,6 +148,7 @@ const ANNULUS_SECTOR: Figure = {
     ['l = alpha / 360° * 2 pi r', 'geometry.why.arc'],
     RING_WIDTH,
     ['P = L + l + 2 w', 'geometry.why.ringSectorPerimeter'],
+    ['L / l = R / r', 'geometry.why.similarArcs', { isFallback: true }],
     ['A = (L + l) w / 2', 'geometry.why.ringSectorAreaByArcs', { isFallback: true }],
     ['A = (P / 2 - w) w', 'geometry.why.ringSectorAreaByArcs', { isFallback: true }],
   ],

@@ -100,12 +100,15 @@ const CUBOID: Figure = {
   mainKeys: ['a', 'b', 'h', 'volume', 'surface', 'diagonal'],
   relations: [
     ['V = a b h', 'geometry.why.boxVolume'],
+    ['S = 2 (a b + a h + b h)', 'geometry.why.cuboidSurface'],
+    ['D^2 = a^2 + b^2 + h^2', 'geometry.why.cuboidDiagonal'],
     ['B = a b', 'geometry.why.rectangleArea'],
     ...listPrismRelations('2 (a + b)'),
     ['d^2 = a^2 + b^2', 'geometry.why.rectangleDiagonal'],
     SPACE_DIAGONAL,
   ],
   rules: [
+    ['D^2 > a^2 + b^2', 'geometry.rule.spaceDiagonal'],
     ['d > a', 'geometry.rule.diagonalOverSide'],
     ['d > b', 'geometry.rule.diagonalOverSide'],
     ...BOX_RULES,

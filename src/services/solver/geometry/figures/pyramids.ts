@@ -10,6 +10,7 @@ import {
 } from '../figure';
 import {
   EQUILATERAL_TRIANGLE_SHAPE,
+  halveCount,
   HEXAGON_SHAPE,
   SQUARE_SHAPE,
   type RegularShape,
@@ -57,13 +58,13 @@ function defineRegularPyramid(
       r: AUXILIARY_LENGTH,
       R: AUXILIARY_LENGTH,
     },
-    mainKeys: ['a', 'h', 'volume', 'surface'],
+    mainKeys: ['a', 'h', 'volume', 'surface', 'l'],
     relations: [
       baseArea,
       ['V = B h / 3', 'geometry.why.pyramidVolume'],
       ...baseRadii,
       ['l^2 = h^2 + r^2', 'geometry.why.pyramidFaceHeight'],
-      [`L = ${shape.sideCount} * a l / 2`, 'geometry.why.pyramidLateral'],
+      [`L = ${halveCount(shape.sideCount)} a l`, 'geometry.why.pyramidLateral'],
       ['S = B + L', 'geometry.why.surfaceWithOneBase'],
       ['e^2 = h^2 + R^2', 'geometry.why.pyramidEdge'],
       ['e^2 = l^2 + (a / 2)^2', 'geometry.why.pyramidFace'],

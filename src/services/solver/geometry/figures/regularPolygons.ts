@@ -33,7 +33,6 @@ function definePolygon(
       [`P = ${sideCount} a`, 'geometry.why.equalSidesPerimeter'],
       ...specificRelations,
       ...listRelations('A'),
-      [`A = ${sideCount} R^2 sin(360° / ${sideCount}) / 2`, 'geometry.why.polygonArea'],
       [`alpha = (${sideCount} - 2) 180° / ${sideCount}`, 'geometry.why.interiorAngle'],
       [`r = R cos(180° / ${sideCount})`, 'geometry.why.polygonRadii', { isFallback: true }],
       ['A = P r / 2', 'geometry.why.polygonArea', { isFallback: true }],

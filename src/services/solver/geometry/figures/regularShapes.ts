@@ -4,8 +4,13 @@ import type { RelationDeclaration } from '../../planner';
 export interface RegularShape {
   /** A number, or the symbol n. */
   readonly sideCount: number | 'n';
-  /** The relations for the area, named `areaSymbol`, the inradius r and the circumradius R. */
+  /** The area, named `areaSymbol`, by the side; then the inradius r and the circumradius R. */
   readonly listRelations: (areaSymbol: string) => RelationDeclaration[];
+}
+
+/** Half of `sideCount` as the source of a coefficient. */
+export function halveCount(sideCount: number | 'n'): string {
+  return sideCount !== 'n' && sideCount % 2 === 0 ? `${sideCount / 2}` : `${sideCount} / 2`;
 }
 
 /** The relations that hold for any number of sides. */
@@ -17,6 +22,10 @@ export function createRegularShape(sideCount: number | 'n'): RegularShape {
       [`${areaSymbol} = ${sideCount} a^2 / (4 tan${halfAngle})`, 'geometry.why.polygonArea'],
       [`r = a / (2 tan${halfAngle})`, 'geometry.why.polygonRadii'],
       [`R = a / (2 sin${halfAngle})`, 'geometry.why.polygonRadii'],
+      [
+        `${areaSymbol} = ${halveCount(sideCount)} R^2 sin(360° / ${sideCount})`,
+        'geometry.why.polygonArea',
+      ],
     ],
   };
 }

@@ -25,13 +25,14 @@ export const ANGLE_RELATIONS: readonly RelationDeclaration[] = [
   ]),
 ];
 
+/** For the pairs of sides ab, ac and bc, in that order. */
 export const LAW_OF_SINES: readonly RelationDeclaration[] = mapRotations(
   ({ b, c, beta, gamma }) => [
     `${b} / sin ${beta} = ${c} / sin ${gamma}`,
     'geometry.why.lawOfSines',
     { noSolutionKey: 'geometry.rule.oppositeSideTooShort' },
   ]
-);
+).reverse();
 
 export const LAW_OF_COSINES: readonly RelationDeclaration[] = mapRotations(({ a, b, c, alpha }) => [
   `${a}^2 = ${b}^2 + ${c}^2 - 2 ${b} ${c} cos ${alpha}`,

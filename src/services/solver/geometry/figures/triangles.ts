@@ -58,7 +58,7 @@ const TRIANGLE: Figure = {
     ['s = P / 2', 'geometry.why.semiperimeter'],
     [`A = ${HERON_FORMULA}`, 'geometry.why.heron'],
     ...mapRotations(({ b, c, alpha }) => [
-      `A = ${b} ${c} sin ${alpha} / 2`,
+      `A = 1 / 2 ${b} ${c} sin ${alpha}`,
       'geometry.why.triangleAreaBySine',
     ]),
     ...mapRotations(({ a }) => [`A = ${a} h_${a} / 2`, 'geometry.why.triangleArea']),

@@ -18,6 +18,9 @@ export function foldConstants(expr: Expr, unknown: string, angleUnit: AngleUnit)
   const foldNode = (node: Expr): Expr => {
     if (!containsSymbol(node, unknown)) return evaluateConstant(node, angleUnit);
     const folded = mapChildren(node, foldNode);
+    if (folded.kind === 'product' || folded.kind === 'quotient') {
+      return mapChildren(folded, removeDegreeSign);
+    }
     if (folded.kind !== 'sum') return folded;
     const terms = folded.terms.flatMap(listSignedTerms);
     const variableTerms = terms.filter((term) => containsSymbol(term, unknown));
@@ -31,6 +34,11 @@ export function foldConstants(expr: Expr, unknown: string, angleUnit: AngleUnit)
     );
   };
   return tidyExpr(foldNode(expr));
+}
+
+/** A factor in degrees merges with the other coefficients. */
+function removeDegreeSign(expr: Expr): Expr {
+  return expr.kind === 'number' ? createNumber(expr.value) : expr;
 }
 
 function listSignedTerms(expr: Expr): Expr[] {

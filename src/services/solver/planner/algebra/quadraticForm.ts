@@ -3,6 +3,7 @@ import {
   createRationalValue,
   divideValues,
   getRational,
+  getSign,
   multiplyValues,
   ONE,
   type Expr,
@@ -23,7 +24,6 @@ import { getLiteralInteger } from './tidyExpr';
 export interface QuadraticForm {
   readonly coefficients: readonly Value[];
   readonly exponent: number;
-  readonly degree: number;
   readonly isSquared: boolean;
 }
 
@@ -53,16 +53,20 @@ export function findQuadraticForm(equation: RelationExpr): QuadraticForm | null 
   const degree = degrees[0] - minDegree;
   const exponent = degrees[degrees.length - 2] - minDegree;
   if (degree !== exponent && degree !== 2 * exponent) return null;
-  const monic = [2, 1, 0].map((multiple) =>
-    divideValues(
-      getCoefficient(polynomial, LETTER.repeat(minDegree + multiple * exponent)),
-      polynomial[0].coefficient
-    )
+  const positive = getSign(polynomial[0].coefficient) < 0 ? negateTerms(polynomial) : polynomial;
+  const coefficients = [2, 1, 0].map((multiple) =>
+    getCoefficient(positive, LETTER.repeat(minDegree + multiple * exponent))
   );
-  return { coefficients: clearFractions(monic), exponent, degree, isSquared: unsquared === null };
+  return {
+    coefficients: degree === exponent ? coefficients : reduceCoefficients(coefficients),
+    exponent,
+    isSquared: unsquared === null,
+  };
 }
 
-function clearFractions(coefficients: readonly Value[]): readonly Value[] {
+/** Divides by the leading coefficient, and then clears small denominators. */
+function reduceCoefficients(unreduced: readonly Value[]): readonly Value[] {
+  const coefficients = unreduced.map((coefficient) => divideValues(coefficient, unreduced[0]));
   if (coefficients.some(({ style }) => style === 'decimal')) return coefficients;
   const scale = createRationalValue(
     coefficients.reduce(

@@ -74,9 +74,7 @@ function tidyMonomial(expr: Expr): Expr {
   const monomial: Monomial = { isNegative: false, numerator: ONE, denominator: ONE, factors: [] };
   collectFactors(expr, 1, monomial);
   const [numerator, denominator] = reduceCoefficient(monomial);
-  const factors = monomial.factors.sort(
-    (left, right) => getFactorRank(left.base) - getFactorRank(right.base)
-  );
+  const factors = monomial.factors.sort(compareFactors);
   const dividends = listFactors(numerator, factors, 1);
   const divisors = listFactors(denominator, factors, -1);
   const magnitude =
@@ -127,6 +125,18 @@ function reduceCoefficient({ numerator, denominator }: Monomial): [Value, Value]
   if (quotient.exact === null || rational?.d === 1n) return [quotient, ONE];
   if (rational === null || quotient.style === 'decimal') return [numerator, denominator];
   return [createValue(rational.n), createValue(rational.d)];
+}
+
+/** Among letters, higher powers come first and then the alphabet decides: r²h, bc. */
+function compareFactors(left: Factor, right: Factor): number {
+  const rankDifference = getFactorRank(left.base) - getFactorRank(right.base);
+  if (rankDifference !== 0 || left.base.kind !== 'symbol' || right.base.kind !== 'symbol') {
+    return rankDifference;
+  }
+  return (
+    Math.abs(right.exponent) - Math.abs(left.exponent) ||
+    (left.base.name < right.base.name ? -1 : 1)
+  );
 }
 
 /** The order of 360° · 2πrα(a + b)√3 sin β. */

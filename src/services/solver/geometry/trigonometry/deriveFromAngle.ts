@@ -1,0 +1,120 @@
+import {
+  compareValues,
+  compute,
+  computeCosine,
+  computeSine,
+  convertFromDegrees,
+  createAngle,
+  createMessage,
+  createNegation,
+  createRelation,
+  createSymbol,
+  createValue,
+  evaluateExpr,
+  formula,
+  getAbsoluteValue,
+  getInteger,
+  getSign,
+  isZero,
+  normalizeDegrees,
+  setNumberStyle,
+  substituteSymbols,
+  type AngleUnit,
+  type Expr,
+  type Message,
+  type Value,
+} from '@/services/math';
+import { computeStep, type Derivation, type Step } from '../../core';
+import {
+  computeQuotientStep,
+  createRatio,
+  displayDegrees,
+  QUADRANTS,
+  type AngleValues,
+} from './ratios';
+
+/** Removes whole turns to get θ, finds the reference angle φ, and reads the unit circle. */
+export function deriveFromAngle(degrees: Value, angleUnit: AngleUnit): Derivation<AngleValues> {
+  const alpha = convertFromDegrees(degrees, angleUnit);
+  const steps: Step[] = [];
+  const angles: Record<string, Expr> = { alpha: createAngle(alpha, angleUnit) };
+  let reduced = createSymbol('alpha');
+  const reduceAngle = (explanation: Message, name: string, expr: Expr): void => {
+    reduced = createSymbol(name);
+    const step = computeStep(explanation, createRelation(reduced, '=', expr), angles, {
+      angleUnit,
+      isAngle: true,
+    });
+    angles[name] = createAngle(step.value, angleUnit);
+    steps.push(step);
+  };
+
+  const coterminal = normalizeDegrees(degrees);
+  const turnCount = compute`(${degrees} - ${coterminal}) / 360`;
+  if (!isZero(turnCount)) {
+    const turns = createTurns(getAbsoluteValue(turnCount), angleUnit);
+    const expr = getSign(turnCount) > 0 ? formula`alpha - ${turns}` : formula`alpha + ${turns}`;
+    reduceAngle(createMessage('trigonometry.why.wholeTurns'), 'theta', expr);
+  }
+
+  const isOnAxis = isZero(computeSine(coterminal)) || isZero(computeCosine(coterminal));
+  const quadrantIndex = [90, 180, 270].filter(
+    (bound) => compareValues(coterminal, createValue(bound)) > 0
+  ).length;
+  const { numeral, signs, axisDegrees } = QUADRANTS[isOnAxis ? 0 : quadrantIndex];
+  if (axisDegrees > 0) {
+    const axis = displayDegrees(axisDegrees, angleUnit);
+    const expr = signs.tan > 0 ? formula`${reduced} - ${axis}` : formula`${axis} - ${reduced}`;
+    reduceAngle(createMessage('trigonometry.why.referenceAngle', { numeral }), 'phi', expr);
+  }
+  steps.push(...listCompoundAngleSteps(compute`abs(${coterminal} - ${axisDegrees})`, angleUnit));
+
+  const [sinStep, cosStep] = (['sin', 'cos'] as const).map((name) => {
+    const ratio = createRatio(name, reduced);
+    const subject = createRatio(name);
+    const expr = signs[name] < 0 ? createNegation(ratio) : ratio;
+    const withValues = substituteSymbols(expr, angles);
+    // Tables of exact values write sin 30° as 1/2.
+    const value = setNumberStyle(evaluateExpr(withValues, {}, angleUnit), 'fraction');
+    return {
+      explanation: createMessage(`trigonometry.why.${name}`),
+      formula: reduced.name === 'alpha' ? null : createRelation(subject, '=', expr),
+      substituted: createChain([subject, withValues, value]),
+      value,
+    };
+  });
+  const values = { sin: sinStep.value, cos: cosStep.value };
+  const tanStep = computeQuotientStep('tan', values);
+  const cotStep = computeQuotientStep('cot', values);
+  return {
+    result: { alpha, ...values, tan: tanStep.value, cot: cotStep.value },
+    steps: [...steps, sinStep, cosStep, tanStep, cotStep],
+  };
+}
+
+function createTurns(count: Value, angleUnit: AngleUnit): Expr {
+  const fullTurn = displayDegrees(360, angleUnit);
+  return count.double === 1 ? fullTurn : formula`${count} * ${fullTurn}`;
+}
+
+/** Shows where the exact values at 15° and 75° come from. Other angles need no such steps. */
+function listCompoundAngleSteps(referenceDegrees: Value, angleUnit: AngleUnit): Step[] {
+  const degrees = Number(getInteger(referenceDegrees));
+  if (degrees !== 15 && degrees !== 75) return [];
+  const [angle, first, second] = [degrees, 45, 30].map((size) => displayDegrees(size, angleUnit));
+  const applySign = (term: Expr, isAdded: boolean): Expr => (isAdded ? term : createNegation(term));
+  const isSum = degrees === 75;
+  const split = formula`${angle} = ${first} + ${applySign(second, isSum)}`;
+  return [
+    formula`sin ${angle} = sin ${first} cos ${second} + ${applySign(formula`cos ${first} sin ${second}`, isSum)}`,
+    formula`cos ${angle} = cos ${first} cos ${second} + ${applySign(formula`sin ${first} sin ${second}`, !isSum)}`,
+  ].map((expr) => ({
+    ...computeStep(
+      createMessage('trigonometry.why.compoundAngle', { split }),
+      expr,
+      {},
+      { angleUnit }
+    ),
+    formula: null,
+  }));
+}
