@@ -64,6 +64,7 @@ interface FreeSpace {
 }
 
 const LINE_CLEARANCE = 2.25;
+const DOT_CLEARANCE = 1.5;
 const LABEL_CLEARANCE = 4;
 
 const LEADER_WIDTH = 0.75;
@@ -95,7 +96,7 @@ export function placeLabels(
       ),
     dotBoxes: shapes
       .filter((shape) => shape.kind === 'dot')
-      .map((dot) => expandBox(getBoundingBox([dot.center]), dot.radius)),
+      .map((dot) => expandBox(getBoundingBox([dot.center]), dot.radius + DOT_CLEARANCE)),
     labelBoxes: [...reservedBoxes],
   };
   const leaders: Shape[] = [];

@@ -1,10 +1,17 @@
 import type { GraphAxes } from '@/services/solver/core';
 import { clampPoint, doesLineCrossBox, isPointInBox, type Box } from '../box';
-import type { LabelAnchor } from '../labelAnchors';
 import type { LabelRequest } from '../labelPlacer';
 import type { LabelSettings } from '../labelText';
 import { createArrowhead, createCrossTick } from '../markers';
-import { getDirection, getPolarPoint, ORIGIN, type Segment } from '../plane';
+import {
+  getDirection,
+  getPerpendicular,
+  getPolarPoint,
+  movePoint,
+  ORIGIN,
+  type Point,
+  type Segment,
+} from '../plane';
 import { fillPolygons, strokeLines, type LabelText, type Shape } from '../shapes';
 import { convertToScreen } from '../viewport';
 import type { GraphView } from './graphView';
@@ -19,6 +26,25 @@ interface AxesDrawing {
 
 const TICK_HALF_LENGTH = 4.5;
 const ARROWHEAD_LENGTH = 8;
+
+/** The dp at each end of a number line that are kept free for arrowheads. */
+const END_MARGIN = 18;
+
+/** Directions on screen, in degrees. */
+const RIGHT = 0;
+const BELOW = 90;
+const BELOW_LEFT = 135;
+const LEFT = 180;
+
+/** In dp along the axis and away from it, in order of preference. */
+const LABEL_SHIFTS = [
+  [0, 0],
+  [0, 2],
+  [5, 1],
+  [-5, 1],
+  [9, 0],
+  [-9, 0],
+];
 
 export function drawAxes(axes: GraphAxes, view: GraphView, settings: LabelSettings): AxesDrawing {
   const { xTicks, yTicks } = getTicks(view, axes === 'equal', settings);
@@ -38,22 +64,22 @@ export function drawAxes(axes: GraphAxes, view: GraphView, settings: LabelSettin
 }
 
 function drawNumberLine(
-  ticks: readonly Tick[],
+  allTicks: readonly Tick[],
   { viewport, canvas }: GraphView,
   settings: LabelSettings
 ): AxesDrawing {
   const [, axisY] = convertToScreen(ORIGIN, viewport);
-  const tickMarks = ticks.map((tick) =>
-    createCrossTick([tick.position, axisY], [1, 0], TICK_HALF_LENGTH)
+  const ticks = allTicks.filter(
+    ({ position }) => position > canvas.minX + END_MARGIN && position < canvas.maxX - END_MARGIN
+  );
+  const tickMarks = ticks.map(({ position }) =>
+    createCrossTick([position, axisY], [1, 0], TICK_HALF_LENGTH)
   );
   return {
     grid: [],
     shapes: drawAxisLines([createHorizontalLine(axisY, canvas)], tickMarks),
     labels: ticks.map(({ value, position }) =>
-      createTickLabel(typesetTick(value, settings), {
-        point: [position, axisY + TICK_HALF_LENGTH + 2],
-        direction: [0, 1],
-      })
+      createTickLabel(typesetTick(value, settings), [position, axisY + TICK_HALF_LENGTH], BELOW)
     ),
   };
 }
@@ -83,10 +109,8 @@ function createTickLabels(
     if (position < frame.minX || position > frame.maxX) continue;
     const text = typesetTick(value, settings);
     const hasRoomBelow = frame.maxY - labelY > 2 * text.height;
-    const angle = value === 0 && isOriginVisible ? 135 : hasRoomBelow ? 90 : -90;
-    labels.push(
-      createTickLabel(text, { point: [position, labelY], direction: getPolarPoint(angle) })
-    );
+    const side = value === 0 && isOriginVisible ? BELOW_LEFT : BELOW;
+    labels.push(createTickLabel(text, [position, labelY], hasRoomBelow ? side : -side));
   }
   const yLabels = yTicks
     .filter(({ position }) => position >= frame.minY && position <= frame.maxY)
@@ -94,15 +118,19 @@ function createTickLabels(
     .map(({ value, position }) => ({ text: typesetTick(value, settings), position }));
   const hasRoomLeft = yLabels.every(({ text }) => labelX - frame.minX > text.width + text.height);
   for (const { text, position } of yLabels) {
-    labels.push(
-      createTickLabel(text, { point: [labelX, position], direction: [hasRoomLeft ? -1 : 1, 0] })
-    );
+    labels.push(createTickLabel(text, [labelX, position], hasRoomLeft ? LEFT : RIGHT));
   }
   return labels;
 }
 
-function createTickLabel(text: LabelText, anchor: LabelAnchor): LabelRequest {
-  return { variants: [{ text, anchors: [anchor] }], color: 'muted' };
+/** Where a curve crosses the axis at `point`, the label shifts along the axis to clear it. */
+function createTickLabel(text: LabelText, point: Point, side: number): LabelRequest {
+  const direction = getPolarPoint(side);
+  const anchors = LABEL_SHIFTS.map(([along, away]) => ({
+    point: movePoint(movePoint(point, getPerpendicular(direction), along), direction, away),
+    direction,
+  }));
+  return { variants: [{ text, anchors }], color: 'muted' };
 }
 
 /** From left to right. */

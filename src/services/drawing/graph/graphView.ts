@@ -18,6 +18,10 @@ const NEAR_AXIS_RATIO = 0.8;
 /** The room for tick labels beyond an axis, as a fraction of the objects' extent. */
 const AXIS_MARGIN_RATIO = 0.14;
 
+/** In model units. */
+const MIN_WIDENED_SPAN = 0.4;
+const WHOLE_TICKS_SPAN = 5.6;
+
 const NUMBER_LINE_HEIGHT = 92;
 const MIN_HEIGHT = 216;
 const MAX_HEIGHT = 320;
@@ -38,13 +42,25 @@ export function getGraphHeight(graph: GraphSpec, width: number): number {
   return Math.round(clampNumber(width * Math.min(aspectRatio, 0.95), MIN_HEIGHT, MAX_HEIGHT));
 }
 
-function getGraphBounds({ axes, xDomain, yDomain }: GraphSpec): Box {
+function getGraphBounds(graph: GraphSpec): Box {
+  const { axes } = graph;
+  const [xDomain, yDomain] = widenToWholeTicks(graph);
   const [xSpan, ySpan] = [xDomain, yDomain].map(([min, max]) => max - min);
   const largerSpan = Math.max(xSpan, ySpan);
   const [minX, maxX] = includeNearAxis(xDomain, axes === 'equal' ? largerSpan : xSpan);
   if (axes === 'numberLine') return { minX, maxX, minY: -1, maxY: 1.3 };
   const [minY, maxY] = includeNearAxis(yDomain, axes === 'equal' ? largerSpan : ySpan);
   return { minX, minY, maxX, maxY };
+}
+
+/** A textbook draws a problem in numbers near 1 on a grid of whole numbers, not of tenths. */
+function widenToWholeTicks({ axes, objects, xDomain, yDomain }: GraphSpec): Domain[] {
+  const domains = [xDomain, yDomain];
+  const span = Math.max(...domains.map(([min, max]) => max - min));
+  const fillsView = axes === 'free' || objects.some(({ type }) => type === 'circle');
+  if (fillsView || span < MIN_WIDENED_SPAN || span >= WHOLE_TICKS_SPAN) return domains;
+  const margin = (WHOLE_TICKS_SPAN - span) / 2;
+  return domains.map(([min, max]) => [min - margin, max + margin]);
 }
 
 function includeNearAxis([min, max]: Domain, span: number): Domain {

@@ -1,4 +1,4 @@
-import type { GraphObject } from '@/services/solver/core';
+import type { GraphAxes, GraphObject } from '@/services/solver/core';
 import { clipPolyline, getBoxCenter, isPointInBox, type Size } from '../box';
 import {
   createAnchorsAlong,
@@ -34,6 +34,12 @@ type ObjectOfType<Type extends GraphObject['type']> = GraphObject & { readonly t
 const CURVE_LABEL_FRACTIONS = [0.88, 0.12, 0.8, 0.2, 0.95, 0.05, 0.7, 0.3, 0.6, 0.4, 0.5];
 const SEGMENT_LABEL_FRACTIONS = [0.5, 0.62, 0.38, 0.75, 0.25];
 
+/** Arrows often share their tail, so they are labeled toward the tip. */
+const ARROW_LABEL_FRACTIONS = [0.7, 0.6, 0.8, 0.5, 0.9, 0.4];
+
+const UP: Point = [0, -1];
+
+const POINT_LABEL_DISTANCES = [3.5, 8, 13];
 const ARROWHEAD_LENGTH = 11;
 const RIGHT_ANGLE_SIZE = 11;
 const INTERVAL_WIDTH = 5;
@@ -42,11 +48,11 @@ const INTERVAL_ARROWHEAD_LENGTH = 16;
 
 const NOT_IN_VIEW: ObjectDrawing = { shapes: [], getAnchors: () => [] };
 
-export function drawObject(object: GraphObject, view: GraphView): ObjectDrawing {
+export function drawObject(object: GraphObject, axes: GraphAxes, view: GraphView): ObjectDrawing {
   const { viewport, canvas, frame } = view;
   switch (object.type) {
     case 'point':
-      return drawPoint(object, view);
+      return drawPoint(object, axes, view);
     case 'line':
       return drawCurve(
         object,
@@ -75,14 +81,21 @@ export function drawObject(object: GraphObject, view: GraphView): ObjectDrawing 
   }
 }
 
-function drawPoint({ params, role }: ObjectOfType<'point'>, view: GraphView): ObjectDrawing {
+function drawPoint(
+  { params, role }: ObjectOfType<'point'>,
+  axes: GraphAxes,
+  view: GraphView
+): ObjectDrawing {
   const center = convertToScreen(params, view.viewport);
   if (!isPointInBox(center, view.canvas)) return NOT_IN_VIEW;
   const style = ROLE_DOTS[role];
+  const above: LabelAnchor = { point: movePoint(center, UP, style.radius), direction: UP };
   return {
     shapes: drawDots([center], style),
-    getAnchors: () =>
-      [0, 5, 10].flatMap((gap) => createAnchorsAround(center, style.radius / 2 + gap)),
+    getAnchors: () => [
+      ...(axes === 'numberLine' ? [above] : []),
+      ...POINT_LABEL_DISTANCES.flatMap((distance) => createAnchorsAround(center, distance)),
+    ],
   };
 }
 
@@ -110,6 +123,7 @@ function drawSegment(
   const to = convertToScreen([params[2], params[3]], viewport);
   const direction = getDirection(from, to);
   const style = ROLE_STROKES[role];
+  const labelFractions = type === 'arrow' ? ARROW_LABEL_FRACTIONS : SEGMENT_LABEL_FRACTIONS;
   const hasArrowhead = type === 'arrow' && isPointInBox(to, canvas);
   const headLength = Math.min(ARROWHEAD_LENGTH + style.width, getDistance(from, to));
   const arrowheads = hasArrowhead ? [createArrowhead(to, direction, headLength)] : [];
@@ -122,7 +136,7 @@ function drawSegment(
     ],
     getAnchors: () => [
       ...clipPolyline([from, to], frame).flatMap((run) =>
-        createAnchorsAlong(run, SEGMENT_LABEL_FRACTIONS, getBoxCenter(frame))
+        createAnchorsAlong(run, labelFractions, getBoxCenter(frame))
       ),
       ...(hasArrowhead ? createAnchorsAround(to, 2) : []),
     ],
