@@ -5,6 +5,7 @@ import {
   computeSine,
   convertFromDegrees,
   createAngle,
+  createChain,
   createMessage,
   createNegation,
   createRelation,
