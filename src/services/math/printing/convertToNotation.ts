@@ -54,12 +54,10 @@ function convertExpr(expr: Expr, context: Context): Notation {
     case 'symbol':
       return convertSymbol(expr.name);
     case 'sum':
-      return joinTerms(expr.terms.map(convertChild));
+      return joinTerms(expr.terms.map((term) => convertTerm(term, context)));
     case 'negation':
-    case 'plusMinus': {
-      const sign = createOperator(expr.kind === 'negation' ? '−' : '±', 'prefix');
-      return createRow([sign, encloseOperand(convertChild(expr.operand))]);
-    }
+    case 'plusMinus':
+      return joinTerms([convertTerm(expr, context)]);
     case 'product':
       return joinFactors(expr.factors.map(convertChild), expr.hasDots === true);
     case 'quotient':
@@ -121,6 +119,12 @@ function convertExpr(expr: Expr, context: Context): Notation {
       );
     }
   }
+}
+
+function convertTerm(term: Expr, context: Context): Notation {
+  if (term.kind !== 'negation' && term.kind !== 'plusMinus') return convertExpr(term, context);
+  const sign = createOperator(term.kind === 'negation' ? '−' : '±', 'prefix');
+  return createRow([sign, encloseOperand(convertExpr(term.operand, context))]);
 }
 
 /** The power of a function is written on its name: sin²α. */

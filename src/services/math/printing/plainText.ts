@@ -63,8 +63,8 @@ function printRow(items: readonly Notation[]): string {
 
 /** Keeps a fraction apart from its neighbors: 2 1/2, (1/2)x and a + (−9/2). */
 function separateFraction(text: string, previous?: Notation, next?: Notation): string {
-  if (previous?.kind === 'digits') return ` ${text}`;
   const isBeforeFactor = next !== undefined && !['operator', 'words', 'unit'].includes(next.kind);
+  if (previous?.kind === 'digits') return isBeforeFactor ? ` ${text} ` : ` ${text}`;
   const isOperand =
     previous?.kind === 'operator' && !['relation', 'separator'].includes(previous.role);
   return isBeforeFactor || (isOperand && text.startsWith('−')) ? `(${text})` : text;

@@ -41,7 +41,7 @@ export function encloseArgument(argument: Notation): Notation {
 
 /** The sign of a term becomes the operator before it. A tinted negative keeps it, in brackets. */
 export function joinTerms(terms: readonly Notation[]): Notation {
-  const items: Notation[] = [terms[0]];
+  const items: Notation[] = [removeSignOfZero(terms[0])];
   for (const term of terms.slice(1)) {
     const [first, ...rest] = term.kind === 'row' ? term.items : [term];
     if (first.kind === 'operator') items.push(createOperator(first.text, 'additive'), ...rest);
@@ -70,11 +70,20 @@ export function joinFactors(factors: readonly Notation[], hasDots: boolean): Not
   return createRow(items);
 }
 
+/** −b at b = 0 is written 0, never −0. The same holds for a product or a power that starts so. */
+function removeSignOfZero(term: Notation): Notation {
+  if (term.kind !== 'row' || term.items[0].kind !== 'operator') return term;
+  const magnitude = createRow(term.items.slice(1));
+  const [first] = getTopLevelItems(getLeadingItem(magnitude));
+  return first.kind === 'digits' && first.text === '0' ? magnitude : term;
+}
+
 function needsDot(left: Notation, right: Notation): boolean {
   const leftItems = getTopLevelItems(left);
   const lastKind = leftItems[leftItems.length - 1].kind;
   const first = getLeadingItem(right);
   if (first.kind === 'digits' || first.kind === 'fraction' || first.kind === 'tint') return true;
+  if (first.kind === 'fence' && left.kind === 'tint') return true;
   if (first.kind === 'root' && lastKind === 'root') return true;
   return leftItems.some((item) => item.kind === 'function') && first.kind !== 'function';
 }

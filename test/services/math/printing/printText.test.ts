@@ -64,6 +64,14 @@ test.each([
   expect(printExpr(createLinearCombination(terms))).toBe(expected);
 });
 
+test.each([
+  [formula`-x + 2`, '0 + 2'],
+  [formula`-x^2`, '0²'],
+  [formula`2 - x`, '2 − 0'],
+])('never writes −0: %#', (expr, expected) => {
+  expect(printExpr(substituteSymbols(expr, { x: readValue('0') }))).toBe(expected);
+});
+
 test('separates coordinates with a semicolon where the decimal mark is a comma', () => {
   expect(printExpr(createList('point', [1.5, 2]), { decimalMark: ',' })).toBe('(1,5; 2)');
 });
