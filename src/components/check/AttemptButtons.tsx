@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '@/components/shared/ActionButton';
+import { usePrintOptions } from '@/hooks/usePrintOptions';
+import { listPresetAttempts } from '@/services/answerCheck/answerFormats';
+import type { Attempt } from '@/services/answerCheck/checkAnswer';
+import type { SolverId } from '@/services/solver/catalog/sections';
+import type { AnswerData } from '@/services/solver/core';
+import { SPACING } from '@/theme';
+
+interface AttemptButtonsProps {
+  solverId: SolverId;
+  data: AnswerData | undefined;
+  onSubmit: (attempt: Attempt) => void;
+}
+
+/** The answers that are tapped instead of typed. */
+export function AttemptButtons({ solverId, data, onSubmit }: AttemptButtonsProps): ReactNode {
+  const { translate } = usePrintOptions();
+  const isChoice = data?.kind === 'choice';
+  return (
+    <View style={isChoice ? styles.column : styles.row}>
+      {listPresetAttempts(solverId, data).map(({ label, attempt }) => (
+        <ActionButton
+          key={label.key}
+          variant={isChoice ? 'tonal' : 'plain'}
+          label={translate(label)}
+          onPress={() => onSubmit(attempt)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: SPACING.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.md,
+    marginHorizontal: -SPACING.sm,
+  },
+});
