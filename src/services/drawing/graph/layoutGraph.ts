@@ -48,7 +48,7 @@ export function layoutGraph(graph: GraphSpec, view: GraphView, options: GraphOpt
   const axes = drawAxes(graph.axes, view, settings);
   const drawings = getVisibleObjects(graph, options.hidesFound ?? false).map((object) => ({
     object,
-    drawing: drawObject(object, view),
+    drawing: drawObject(object, graph.axes, view),
   }));
   const objectShapes = drawings.flatMap(({ drawing }) => drawing.shapes);
   // Larger dots come last, so that the hollow end of an interval covers a point at that end.
