@@ -6,7 +6,6 @@ export const analytic = {
   'analytic.mode.text': 'Typed equation',
   'analytic.mode.slope': 'Slope and intercept',
   'analytic.mode.points': 'Two points',
-  'analytic.mode.coefficients': 'Coefficients',
 
   'analytic.label.line': 'Line',
   'analytic.label.circle': 'Circle',
@@ -14,7 +13,6 @@ export const analytic = {
   'analytic.label.secondCircle': 'Second circle',
   'analytic.label.center': 'Center',
   'analytic.label.radius': 'Radius',
-  'analytic.label.coefficient': 'Coefficient',
   'analytic.label.vertex': 'Vertex',
   'analytic.label.symmetryCenter': 'Center of symmetry',
   'analytic.label.image': 'Image',
@@ -40,7 +38,7 @@ export const analytic = {
   'analytic.error.pointAtCenter': 'This point is the same as the center, so the radius would be 0.',
   'analytic.error.zeroCoefficients': 'A and B cannot both be 0, because a line needs x or y.',
   'analytic.error.notLinear':
-    'This is not a line. Its equation has no powers or products of x and y.',
+    'This is not a line, because it has a power or a product of the unknowns.',
   'analytic.error.noUnknown': 'This is not a line, because neither x nor y is left in it.',
   'analytic.error.radiusNotPositive': 'The radius must be greater than zero.',
   'analytic.error.noSquares':
@@ -163,6 +161,9 @@ export const analytic = {
   'analytic.step.generalForm': 'Move every term to one side to get the general form of {{line}}.',
   'analytic.step.scaledGeneralForm':
     'Multiply both sides by {{factor}}, then move every term to one side to get the general form of {{line}}.',
+  'analytic.step.divideLine': 'Divide both sides by {{divisor}} to get the simplest general form.',
+  'analytic.step.multiplyLine':
+    'Multiply both sides by {{factor}} to get the simplest general form.',
   'analytic.step.readCoefficients': 'Read off the coefficients of the general form of {{line}}.',
   'analytic.step.vertical':
     'On the vertical line {{line}}, every point has the x-coordinate of {{point}}.',
@@ -212,15 +213,17 @@ export const analytic = {
     'On the bisector {{line}}, both expressions have the same sign. Drop the bars and clear the denominators.',
   'analytic.step.oppositeSigns':
     'On the bisector {{line}}, the expressions have opposite signs. Drop the bars, put a minus on one side and clear the denominators.',
-  'analytic.step.collectTerms': 'Bring every term to the left side and combine like terms.',
-  'analytic.step.straightAngle':
-    'The bisector {{line}} splits a straight angle into two right angles.',
+  'analytic.step.collectTerms':
+    'Multiply out any brackets, bring every term to the left and combine like terms.',
   'analytic.step.bisectorDirection':
-    'Scale both arms to the same length and add them. The sum is the diagonal of a rhombus, so it halves the angle.',
+    'Add the two unit vectors. Their sum is the diagonal of a rhombus, so it halves the angle.',
   'analytic.step.directionSlope':
-    'The bisector runs along {{vector}}, so its slope is the rise of that vector divided by the run.',
-  'analytic.step.verticalDirection':
-    'The x-component of {{vector}} is zero, so the bisector is vertical.',
+    'The bisector runs along this vector, so its slope is the rise of the vector divided by the run.',
+  'analytic.step.bisectorNormal':
+    'Subtract the two unit vectors. They are equally long, so their difference is perpendicular to the bisector.',
+  'analytic.step.normalSlope':
+    'Turn this vector by a right angle to get the rise and the run of the bisector.',
+  'analytic.step.verticalBisector': 'This component is zero, so the bisector is vertical.',
 
   'analytic.step.readCircle':
     'Read the center and the radius from the standard form. The center makes both squares zero, and the right side is the radius squared.',
@@ -231,7 +234,7 @@ export const analytic = {
   'analytic.step.circleGeneralForm':
     'Collect the numbers on the left side to get the general form.',
   'analytic.step.divideCircle':
-    'Bring every term to the left and divide by {{divisor}}, so that x² and y² stand alone.',
+    'Divide both sides by {{divisor}}, so that x² and y² have no number before them.',
   'analytic.step.groupTerms':
     'Group the x terms and the y terms on the left, with the number on the right.',
   'analytic.step.completeSquares':
@@ -265,10 +268,19 @@ export const analytic = {
     'The circles would touch from outside if their centers were this far apart.',
   'analytic.step.radiusDifference':
     'The circles would touch from inside if their centers were this far apart.',
+  'analytic.step.steepLine': 'The line is very steep, so solve its equation for x instead.',
   'analytic.step.substituteLine':
-    'A common point satisfies both equations, so put {{equation}} into the equation of the circle.',
+    'A common point satisfies both equations, so put {{equation}} into the equation of the circle around {{center}}.',
+  'analytic.step.combineInBracket': 'Combine the numbers inside the bracket.',
+  'analytic.step.isolateSquare':
+    'Only one square has an unknown. Subtract the other from both sides.',
+  'analytic.step.zeroSquare': 'A square is zero only if the number that is squared is zero.',
+  'analytic.step.squareRoot':
+    'Take the square root. A number and its opposite have the same square.',
+  'analytic.step.pairCoordinates':
+    'This gives {{unknown}}, and the equation of {{line}} gives the other coordinate.',
   'analytic.step.otherCoordinate':
-    'For {{root}}, the equation of {{line}} gives the other coordinate.',
+    'Put {{root}} into the equation of {{line}} to get the other coordinate.',
   'analytic.step.circleSystem':
     'A common point satisfies the equations of both circles. Write them in general form.',
   'analytic.step.subtractCircles':

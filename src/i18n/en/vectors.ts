@@ -6,11 +6,9 @@ export const vectors = {
   'vectors.label.startPoint': 'Start point',
   'vectors.label.endPoint': 'End point',
   'vectors.label.vector': 'Vector',
-  'vectors.label.firstFactor': 'First multiple',
-  'vectors.label.secondFactor': 'Second multiple',
+  'vectors.label.firstFactor': 'Multiple of u',
+  'vectors.label.secondFactor': 'Multiple of v',
   'vectors.label.length': 'Length',
-  'vectors.label.firstLength': 'Length of u',
-  'vectors.label.secondLength': 'Length of v',
   'vectors.label.unitVector': 'Unit vector',
   'vectors.label.direction': 'Direction',
   'vectors.label.sum': 'Sum',
@@ -29,7 +27,7 @@ export const vectors = {
   'vectors.step.length':
     'The components of {{vector}} are at right angles, so the Pythagorean theorem gives its length.',
   'vectors.step.unitVector':
-    'Divide each component by the length. This keeps the direction and gives a unit vector.',
+    'Divide each component of {{vector}} by its length. This keeps the direction and gives a unit vector.',
   'vectors.step.alongX':
     'The vector lies along the x-axis. Its direction is measured counterclockwise from the positive x-axis.',
   'vectors.step.alongY':

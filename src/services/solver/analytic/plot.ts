@@ -3,13 +3,7 @@ import type { Coordinates, GraphObject, GraphRole } from '../core';
 import { createLineObject } from '../equations/shared/graphObjects';
 import { plotAngleMark, plotPoint, plotSegment } from '../vectors/plot';
 import type { Quantity } from '../vectors/quantity';
-import {
-  arePointsEqual,
-  createTuple,
-  getDisplacement,
-  namePoint,
-  type Tuple,
-} from '../vectors/tuple';
+import { arePointsEqual, getDisplacement, type Tuple } from '../vectors/tuple';
 import { createStandardForm, type Circle } from './constructions/circleForms';
 import type { Line } from './constructions/lineForms';
 import { projectOnLine } from './constructions/lines';
@@ -56,7 +50,7 @@ export function plotCircle(
 export function plotRadius({ center, radius }: Circle, role: GraphRole): GraphObject {
   const [x, y] = center.values;
   const end = [compute`${x} + 0.8 ${radius.value}`, compute`${y} - 0.6 ${radius.value}`];
-  return plotSegment(center, createTuple(namePoint('P'), end), role, radius);
+  return plotSegment(center, { values: end }, role, radius);
 }
 
 export function getDirection({ coefficients: [a, b] }: Line): Coordinates {

@@ -18,7 +18,7 @@ import { createStep, type Derivation } from '../core';
 import { createSquaredLength, deriveDotProduct, deriveLength } from './arithmetic';
 import { createQuantity, deriveQuantity, evaluateFormula, type Quantity } from './quantity';
 import type { Tuple } from './tuple';
-import { prependSteps } from './working';
+import { prependDerivations } from './working';
 
 /** Two vectors with the measures that their angle and their projection are worked from. */
 export interface VectorPair {
@@ -44,7 +44,7 @@ export function deriveAngleBetween(pair: VectorPair, angleUnit: AngleUnit): Deri
   const { firstLength, secondLength, dotProduct } = pair;
   if (isZero(dotProduct.result.value)) {
     const explanation = createMessage('vectors.step.perpendicular');
-    return prependSteps([dotProduct], deriveRightAngle(explanation, angleUnit));
+    return prependDerivations([dotProduct], deriveRightAngle(explanation, angleUnit));
   }
   const cosine = deriveQuantity(
     createMessage('vectors.step.cosine'),
@@ -56,7 +56,7 @@ export function deriveAngleBetween(pair: VectorPair, angleUnit: AngleUnit): Deri
     computeDegreesBetween(pair),
     angleUnit
   );
-  return prependSteps([dotProduct, firstLength, secondLength, cosine], angle);
+  return prependDerivations([dotProduct, firstLength, secondLength, cosine], angle);
 }
 
 /** The step φ = 90°. */

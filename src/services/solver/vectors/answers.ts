@@ -1,7 +1,13 @@
 import { createMessage, formula, type AngleUnit, type MessageKey } from '@/services/math';
 import { createStep, createUndefinedAnswer, type AnswerHeading, type Derivation } from '../core';
 import { deriveAngleBetween, deriveDirection, type VectorPair } from './angles';
-import { createSquaredLength, deriveDifference, deriveMultiple, deriveSum } from './arithmetic';
+import {
+  createSquaredLength,
+  deriveDifference,
+  deriveMultiple,
+  deriveSum,
+  deriveUnitVector,
+} from './arithmetic';
 import { deriveCrossProduct } from './crossProduct';
 import {
   labelAngleMark,
@@ -13,10 +19,10 @@ import {
   plotVector,
 } from './plot';
 import { deriveQuantity, type Quantity } from './quantity';
-import { deriveTuple, isZeroVector, nameVector, stateTuple, type Tuple } from './tuple';
+import { isZeroVector, stateTuple, type Tuple } from './tuple';
 import {
   createHeading,
-  prependSteps,
+  prependDerivations,
   presentAngle,
   presentTuple,
   type PlottedAnswer,
@@ -25,13 +31,9 @@ import {
 export function answerUnitVector(vector: Tuple, length: Derivation<Quantity>): PlottedAnswer {
   const heading = createHeading('unit', 'vectors.label.unitVector');
   if (isZeroVector(vector)) return answerUndefined(heading, 'vectors.step.noUnitVector', vector);
-  const unitVector = deriveTuple(
-    createMessage('vectors.step.unitVector'),
-    nameVector('e'),
-    vector.components.map((component) => formula`${component} / ${length.result}`)
-  );
+  const unitVector = deriveUnitVector(vector, length, 'e');
   return {
-    ...presentTuple(heading, prependSteps([length], unitVector)),
+    ...presentTuple(heading, unitVector),
     objects: [{ ...plotVector(unitVector.result, 'found'), caption: undefined }],
   };
 }
@@ -83,9 +85,9 @@ export function answerProjection({ first, second, dotProduct }: VectorPair): Plo
     formula`c = ${dot} / abs(${second.symbol})^2 = ${dot} / ${createSquaredLength(second)}`
   );
   const explanation = createMessage('vectors.step.projection', params);
-  const projection = deriveMultiple(explanation, nameVector('p'), factor.result, second);
+  const projection = deriveMultiple(explanation, 'p', factor.result, second);
   return {
-    ...presentTuple(heading, prependSteps([dotProduct, factor], projection)),
+    ...presentTuple(heading, prependDerivations([dotProduct, factor], projection)),
     objects: [
       plotSegment(first, projection.result, 'construction'),
       plotVector(projection.result, 'found'),

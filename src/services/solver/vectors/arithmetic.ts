@@ -1,13 +1,8 @@
 import { createMessage, createSum, formula, type Expr, type Message } from '@/services/math';
 import type { Derivation } from '../core';
 import { deriveQuantity, type Quantity } from './quantity';
-import {
-  deriveTuple,
-  nameVectorExpression,
-  zipComponents,
-  type Tuple,
-  type TupleNotation,
-} from './tuple';
+import { deriveTuple, nameVector, nameVectorExpression, zipComponents, type Tuple } from './tuple';
+import { prependDerivations } from './working';
 
 export function deriveSum(first: Tuple, second: Tuple): Derivation<Tuple> {
   return deriveTuple(
@@ -27,24 +22,36 @@ export function deriveDifference(first: Tuple, second: Tuple): Derivation<Tuple>
 
 export function deriveMultiple(
   explanation: Message,
-  notation: TupleNotation,
-  factor: Expr,
+  name: string,
+  factor: Quantity,
   vector: Tuple
 ): Derivation<Tuple> {
   const products = vector.components.map((component) => formula`${factor} ${component}`);
-  return deriveTuple(explanation, notation, products);
+  return deriveTuple(explanation, nameVector(name, formula`${factor} ${vector.symbol}`), products);
 }
 
-export function deriveVectorBetween(
-  start: Tuple,
-  end: Tuple,
-  notation: TupleNotation
-): Derivation<Tuple> {
+/** Without a `name`, the vector is called by its two points. */
+export function deriveVectorBetween(start: Tuple, end: Tuple, name?: string): Derivation<Tuple> {
+  const symbol = formula`vec(${start.symbol} ${end.symbol})`;
   return deriveTuple(
     createMessage('vectors.step.between', { start: start.symbol, end: end.symbol }),
-    notation,
+    name === undefined ? nameVectorExpression(symbol) : nameVector(name, symbol),
     zipComponents(start, end, (from, to) => formula`${to} - ${from}`)
   );
+}
+
+/** `length` is that of `vector`, and is not zero. */
+export function deriveUnitVector(
+  vector: Tuple,
+  length: Derivation<Quantity>,
+  name: string
+): Derivation<Tuple> {
+  const unitVector = deriveTuple(
+    createMessage('vectors.step.unitVector', { vector: vector.symbol }),
+    nameVector(name, formula`${vector.symbol} / ${length.result}`),
+    vector.components.map((component) => formula`${component} / ${length.result}`)
+  );
+  return prependDerivations([length], unitVector);
 }
 
 export function createSquaredLength({ components }: Tuple): Expr {

@@ -6,7 +6,6 @@ import {
   getSign,
   ZERO,
   type AngleUnit,
-  type Expr,
 } from '@/services/math';
 import {
   createGraph,
@@ -15,22 +14,24 @@ import {
   type GraphRole,
   type GraphSpec,
 } from '../core';
+import { createPointObject } from '../equations/shared/graphObjects';
 import type { Quantity } from './quantity';
 import { isZeroVector, type Tuple } from './tuple';
+
+/** A point that needs no name. */
+type Position = Pick<Tuple, 'values'>;
 
 export const ORIGIN: Coordinates = [ZERO, ZERO];
 
 const DEGREES_PER_RADIAN = 180 / Math.PI;
 
-export function plotPoint({ symbol, style, values }: Tuple, role: GraphRole): GraphObject {
-  const [x, y] = values;
-  const caption = createList(style, values);
-  return { type: 'point', params: [x.double, y.double], role, name: symbol, caption };
+export function plotPoint({ symbol, values }: Tuple, role: GraphRole): GraphObject {
+  return createPointObject(values, role, symbol);
 }
 
 export function plotSegment(
-  start: Tuple,
-  end: Tuple,
+  start: Position,
+  end: Position,
   role: GraphRole,
   length?: Quantity
 ): GraphObject {
@@ -39,7 +40,12 @@ export function plotSegment(
   return { type: 'segment', params, role, name: length, caption };
 }
 
-export function plotArrow(start: Tuple, end: Tuple, role: GraphRole, vector?: Tuple): GraphObject {
+export function plotArrow(
+  start: Position,
+  end: Position,
+  role: GraphRole,
+  vector?: Tuple
+): GraphObject {
   const params = getEndpointParams(start.values, end.values);
   const caption = vector && createList('vector', vector.values);
   return { type: 'arrow', params, role, name: vector?.symbol, caption };
@@ -47,9 +53,8 @@ export function plotArrow(start: Tuple, end: Tuple, role: GraphRole, vector?: Tu
 
 /** An arrow from the origin. The zero vector is a point. */
 export function plotVector(vector: Tuple, role: GraphRole): GraphObject {
-  const tip = plotPoint(vector, role);
-  if (isZeroVector(vector)) return tip;
-  return { ...tip, type: 'arrow', params: getEndpointParams(ORIGIN, vector.values) };
+  if (isZeroVector(vector)) return plotPoint(vector, role);
+  return plotArrow({ values: ORIGIN }, vector, role, vector);
 }
 
 /** The legs of the right triangle whose hypotenuse is `vector`, drawn from the origin. */

@@ -38,20 +38,13 @@ import {
   plotVector,
 } from './plot';
 import { createQuantity, deriveQuantity } from './quantity';
-import {
-  createTuple,
-  nameVector,
-  nameVectorExpression,
-  readPoint,
-  readVector,
-  type Tuple,
-} from './tuple';
+import { createTuple, nameVector, readPoint, readVector, type Tuple } from './tuple';
 import {
   assemblePlottedWorking,
   assembleWorking,
   collectSteps,
   createHeading,
-  prependSteps,
+  prependDerivations,
   presentQuantity,
   presentTuple,
   type PlottedAnswer,
@@ -68,8 +61,8 @@ export function solveVectorOperations(problem: Problem): Working {
   const [u, v] = readVectorPair(problem);
   const pair = measureVectorPair(u, v);
   const answers: PlottedAnswer[] = [
-    presentQuantity(createHeading('uLength', 'vectors.label.firstLength'), pair.firstLength),
-    presentQuantity(createHeading('vLength', 'vectors.label.secondLength'), pair.secondLength),
+    presentQuantity(createHeading('uLength', 'vectors.label.length'), pair.firstLength),
+    presentQuantity(createHeading('vLength', 'vectors.label.length'), pair.secondLength),
     answerSum(u, v, createHeading('sum', 'vectors.label.sum')),
     answerDifference(u, v),
     presentQuantity(createHeading('dot', 'solver.dot-product'), pair.dotProduct),
@@ -129,8 +122,8 @@ export function solveCrossProduct(problem: Problem): Working {
 export function solveVectorFromPoints(problem: Problem): Working {
   const start = readPoint(problem, 'A');
   const end = readPoint(problem, 'B');
-  const vector = deriveVectorBetween(start, end, nameVectorExpression(formula`vec(A B)`));
-  const length = prependSteps([vector], deriveLength(vector.result));
+  const vector = deriveVectorBetween(start, end);
+  const length = prependDerivations([vector], deriveLength(vector.result));
   const objects = [
     plotArrow(start, end, 'found', vector.result),
     plotPoint(start, 'given'),
@@ -188,7 +181,7 @@ function deriveSummand(
   if (areValuesEqual(factorValue, ONE)) return { result: vector, steps: [], term, objects: [] };
   const factor = createQuantity(factorKey, factorValue);
   const explanation = createMessage('vectors.step.multiple', { vector: vector.symbol, factor });
-  const multiple = deriveMultiple(explanation, nameVector(multipleName), factor, vector);
+  const multiple = deriveMultiple(explanation, multipleName, factor, vector);
   const arrow = { ...plotVector(multiple.result, 'construction'), name: term, caption: undefined };
   return { ...multiple, term, objects: [arrow] };
 }

@@ -27,6 +27,8 @@ export interface TupleNotation {
   readonly symbol: Expr;
   readonly style: 'point' | 'vector';
   readonly componentNames: readonly string[];
+  /** What the symbol stands for, such as 3u. The step that derives the tuple shows it. */
+  readonly definition?: Expr;
 }
 
 /** A named point or vector in two or three dimensions. */
@@ -44,9 +46,14 @@ export function namePoint(name: string): TupleNotation {
 }
 
 /** The vector u has the components u_x, u_y and u_z. */
-export function nameVector(name: string): TupleNotation {
+export function nameVector(name: string, definition?: Expr): TupleNotation {
   const componentNames = AXIS_NAMES.map((axis) => `${name}_${axis}`);
-  return { symbol: formula`vec ${createSymbol(name)}`, style: 'vector', componentNames };
+  return {
+    symbol: formula`vec ${createSymbol(name)}`,
+    style: 'vector',
+    componentNames,
+    definition,
+  };
 }
 
 /** A vector without a letter of its own, such as u + v, has the components x, y and z. */
@@ -77,16 +84,19 @@ export function deriveTuple(
   notation: TupleNotation,
   componentFormulas: readonly Expr[]
 ): Derivation<Tuple> {
-  const { symbol, style } = notation;
+  const { symbol, style, definition } = notation;
   const withValues = componentFormulas.map(substituteValues);
   const values = withValues.map((component) => evaluateExpr(component));
   const partlyWorked = withValues.map(
     (component, index) => traceArithmetic(component)[0] ?? values[index]
   );
   const links = [withValues, partlyWorked, values].map((items) => createList(style, items));
+  const inSymbols = createList(style, componentFormulas);
   const step = createStep(
     explanation,
-    createRelation(symbol, '=', createList(style, componentFormulas)),
+    definition
+      ? formula`${symbol} = ${definition} = ${inSymbols}`
+      : formula`${symbol} = ${inSymbols}`,
     createChain([symbol, ...links])
   );
   return { result: createTuple(notation, values), steps: [step] };

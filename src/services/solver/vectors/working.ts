@@ -29,7 +29,7 @@ export function collectSteps(...derivations: readonly HasSteps[]): Step[] {
 }
 
 /** `derivation` with the steps of `prerequisites` before its own. */
-export function prependSteps<Result>(
+export function prependDerivations<Result>(
   prerequisites: readonly HasSteps[],
   derivation: Derivation<Result>
 ): Derivation<Result> {

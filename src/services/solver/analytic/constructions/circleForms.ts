@@ -11,8 +11,8 @@ import {
   type Value,
   type WeightedTerm,
 } from '@/services/math';
-import { createStep, type Coordinates, type Derivation, type Step } from '../../core';
-import { createQuantity, substituteValues, type Quantity } from '../../vectors/quantity';
+import { createStep, type Coordinates, type Step } from '../../core';
+import { substituteValues, type Quantity } from '../../vectors/quantity';
 import type { Tuple, TupleNotation } from '../../vectors/tuple';
 
 export interface Circle {
@@ -24,12 +24,6 @@ export interface Circle {
 
 /** D, E and F of x² + y² + Dx + Ey + F = 0. */
 export type CircleCoefficients = readonly [d: Value, e: Value, f: Value];
-
-/** (x − a)² + (y − b)² = `rightSide`, which is a circle only if `rightSide` is positive. */
-export interface CompletedSquares {
-  readonly center: Coordinates;
-  readonly rightSide: Value;
-}
 
 /** The center S = (a, b). `suffix` is a digit or a prime that tells two circles apart. */
 export function nameCenter(letter: string = 'S', suffix: string = ''): TupleNotation {
@@ -47,7 +41,7 @@ export function getCircleCoefficients({ center, radiusSquared }: Circle): Circle
 }
 
 export function createStandardForm({ center, radiusSquared }: Circle): Expr {
-  return createSumOfSquares({ center: center.values, rightSide: radiusSquared });
+  return createSumOfSquares(center.values, radiusSquared);
 }
 
 export function createCircleGeneralForm(
@@ -89,47 +83,20 @@ export function createExpansionSteps(circle: Circle): Step[] {
   return [expandStep, collectStep];
 }
 
-export function completeSquares([d, e, f]: CircleCoefficients): Derivation<CompletedSquares> {
-  const center = [compute`-${d} / 2`, compute`-${e} / 2`];
-  const [xAddend, yAddend] = center.map((coordinate) => compute`${coordinate}^2`);
-  const result = { center, rightSide: compute`${xAddend} + ${yAddend} - ${f}` };
-  const groupedTerms = createLinearCombination([
-    [ONE, formula`x^2`],
-    [d, formula`x`],
-    [ONE, formula`y^2`],
-    [e, formula`y`],
-  ]);
-  const groupStep = createStep(
-    createMessage('analytic.step.groupTerms'),
-    formula`${groupedTerms} = ${negateValue(f)}`
-  );
-  if (center.every(isZero)) return { result, steps: [groupStep] };
-
-  const addends = createLinearCombination([[negateValue(f)], [xAddend], [yAddend]]);
-  const completeStep = createStep(
-    createMessage('analytic.step.completeSquares'),
-    formula`${createExpandedSquares(center)} = ${addends}`
-  );
-  const factorStep = createStep(
-    createMessage('analytic.step.factorSquares'),
-    createSumOfSquares(result)
-  );
-  return { result, steps: [groupStep, completeStep, factorStep] };
+/** The square of `term` − `offset`, such as (x + 2)² or x². */
+export function createShiftedSquare(term: WeightedTerm, offset: Value): Expr {
+  return formula`${createLinearCombination([term, [negateValue(offset)]])}^2`;
 }
 
-/** The square of `terms` − `offset`, such as (x + 2)² or x². */
-export function createShiftedSquare(terms: readonly WeightedTerm[], offset: Value): Expr {
-  return formula`${createLinearCombination([...terms, [negateValue(offset)]])}^2`;
-}
-
-function createSumOfSquares({ center: [a, b], rightSide }: CompletedSquares): Expr {
-  const xSquare = createShiftedSquare([[ONE, formula`x`]], a);
-  const ySquare = createShiftedSquare([[ONE, formula`y`]], b);
+/** (x − a)² + (y − b)² = `rightSide`. */
+export function createSumOfSquares([a, b]: Coordinates, rightSide: Value): Expr {
+  const xSquare = createShiftedSquare([ONE, formula`x`], a);
+  const ySquare = createShiftedSquare([ONE, formula`y`], b);
   return formula`${xSquare} + ${ySquare} = ${rightSide}`;
 }
 
 /** x² − 2ax + a² + y² − 2by + b², in numbers. */
-function createExpandedSquares(center: Coordinates): Expr {
+export function createExpandedSquares(center: Coordinates): Expr {
   const terms = [formula`x`, formula`y`].flatMap((unknown, index): WeightedTerm[] => [
     [ONE, formula`${unknown}^2`],
     [compute`-2 ${center[index]}`, unknown],

@@ -1,77 +1,89 @@
 import {
+  addValues,
+  compute,
+  computeRoot,
   createLinearCombination,
   createList,
   createMessage,
   createRelation,
+  createSum,
   createSymbol,
   formula,
+  isZero,
+  negateValue,
   ONE,
+  substituteSymbols,
   subtractValues,
-  ZERO,
   type Expr,
+  type Value,
 } from '@/services/math';
 import { createStep, type Derivation } from '../../core';
-import { createGeneralForm, createSlopeForm, getSlope } from '../../equations/line/lineForms';
+import { createGeneralForm, createSlopeForm } from '../../equations/line/lineForms';
 import { solveQuadratic } from '../../equations/quadratic/discriminantMethod';
+import { createRootSymbol } from '../../equations/shared/roots';
 import { createQuantity } from '../../vectors/quantity';
-import { deriveTuple, namePoint, type Tuple } from '../../vectors/tuple';
-import { collectSteps, prependSteps } from '../../vectors/working';
+import {
+  createTuple,
+  deriveTuple,
+  namePoint,
+  stateTuple,
+  type Tuple,
+  type TupleNotation,
+} from '../../vectors/tuple';
+import { collectSteps, prependDerivations } from '../../vectors/working';
 import {
   createCircleGeneralForm,
   createShiftedSquare,
+  createStandardForm,
   getCircleCoefficients,
   type Circle,
 } from './circleForms';
-import { deriveSlopeForm, getIntercept, isVertical, type Line } from './lineForms';
+import { deriveSlopeForm, isVertical, type Line } from './lineForms';
 import { nameIndexedPoint } from './points';
 
-/** Puts `slopeForm` into the equation of `circle`. The points are named with `letter`. */
+/** A circle, and a line as `isolated = slope · unknown + intercept`. */
+interface Substitution {
+  readonly circle: Circle;
+  readonly line: Line;
+  readonly unknown: 'x' | 'y';
+  readonly slope: Value;
+  readonly intercept: Value;
+}
+
+/** In y = mx + b, a steeper slope would multiply the rounding error of an inexact x too much. */
+const MAX_SUBSTITUTED_SLOPE = 20;
+
+/** The common points of `circle` and a tangent or a secant, named with `letter`. */
 export function deriveCircleLinePoints(
   circle: Circle,
   slopeForm: Derivation<Line>,
   letter: string
 ): Derivation<Tuple[]> {
   const line = slopeForm.result;
-  // A vertical line is x = 0·y + intercept, so x and y exchange their roles.
-  const orderAxes = <Item>(first: Item, second: Item): Item[] =>
-    isVertical(line) ? [second, first] : [first, second];
-  const [unknownName] = orderAxes('x', 'y');
-  const unknown = createSymbol(unknownName);
-  const [unknownCenter, isolatedCenter] = orderAxes(circle.center.x.value, circle.center.y.value);
-  const slope = getSlope(line.coefficients) ?? ZERO;
-  const intercept = getIntercept(line);
+  const [a, b, c] = line.coefficients;
+  const isSteep = Math.abs(a.double) > MAX_SUBSTITUTED_SLOPE * Math.abs(b.double);
+  const [unknown, isolated] = isSteep ? (['y', 'x'] as const) : (['x', 'y'] as const);
+  const [unknownCoefficient, divisor] = swapIfUnknownIsY(unknown, a, b);
+  const lineEquation = createSlopeForm([unknownCoefficient, divisor, c], [unknown, isolated]);
 
-  const [xSquare, ySquare] = orderAxes(
-    createShiftedSquare([[ONE, unknown]], unknownCenter),
-    createShiftedSquare([[slope, unknown]], subtractValues(isolatedCenter, intercept))
-  );
-  const equation = createRelation(formula`${xSquare} + ${ySquare}`, '=', circle.radiusSquared);
-  const explanation = createMessage('analytic.step.substituteLine', {
-    equation: createSlopeForm(line.coefficients),
+  const steps = [...slopeForm.steps];
+  if (isSteep && !isVertical(line)) {
+    steps.push(createStep(createMessage('analytic.step.steepLine'), lineEquation));
+  }
+  const params = { equation: lineEquation, center: circle.center.symbol };
+  const circleEquation = substituteSymbols(createStandardForm(circle), {
+    [isolated]: lineEquation.operands[1],
   });
-  const roots = solveQuadratic(equation, unknownName);
+  steps.push(createStep(createMessage('analytic.step.substituteLine', params), circleEquation));
 
-  const hasOneRoot = roots.result.length === 1;
-  const points = roots.result.map((value, index) => {
-    const notation = hasOneRoot ? namePoint(letter) : nameIndexedPoint(letter, index + 1);
-    const root = createQuantity(hasOneRoot ? unknownName : `${unknownName}${index + 1}`, value);
-    return deriveTuple(
-      createMessage('analytic.step.otherCoordinate', { root, line: line.symbol }),
-      notation,
-      orderAxes<Expr>(root, createLinearCombination([[slope, root], [intercept]]))
-    );
-  });
-  return {
-    result: points.map((point) => point.result),
-    steps: [
-      ...slopeForm.steps,
-      createStep(explanation, equation),
-      ...collectSteps(roots, ...points),
-    ],
-  };
+  const slope = compute`-${unknownCoefficient} / ${divisor}`;
+  const intercept = compute`-${c} / ${divisor}`;
+  const solveEquation = isZero(slope) ? solveBySquareRoot : solveByQuadraticFormula;
+  const points = solveEquation({ circle, line, unknown, slope, intercept }, letter);
+  return prependDerivations([{ steps }], points);
 }
 
-/** The common points of two circles with different centers, named with `letter`. */
+/** The common points of two circles that touch or cross, named with `letter`. */
 export function deriveCircleCirclePoints(
   first: Circle,
   second: Circle,
@@ -88,5 +100,89 @@ export function deriveCircleCirclePoints(
       createGeneralForm(line.coefficients)
     ),
   ];
-  return prependSteps([{ steps }], deriveCircleLinePoints(first, deriveSlopeForm(line), letter));
+  return prependDerivations(
+    [{ steps }],
+    deriveCircleLinePoints(first, deriveSlopeForm(line), letter)
+  );
+}
+
+function solveByQuadraticFormula(
+  { circle, line, unknown, slope, intercept }: Substitution,
+  letter: string
+): Derivation<Tuple[]> {
+  const symbol = createSymbol(unknown);
+  const [unknownCenter, isolatedCenter] = swapIfUnknownIsY(
+    unknown,
+    circle.center.x,
+    circle.center.y
+  );
+  const squares = swapIfUnknownIsY(
+    unknown,
+    createShiftedSquare([ONE, symbol], unknownCenter.value),
+    createShiftedSquare([slope, symbol], subtractValues(isolatedCenter.value, intercept))
+  );
+  const equation = createRelation(createSum(squares), '=', circle.radiusSquared);
+  const hasTwoConstants = !isZero(intercept) && !isZero(isolatedCenter.value);
+  const steps = hasTwoConstants
+    ? [createStep(createMessage('analytic.step.combineInBracket'), equation)]
+    : [];
+
+  const roots = solveQuadratic(equation, unknown);
+  const rootCount = roots.result.length;
+  const points = roots.result.map((value, index) => {
+    const root = createQuantity(createRootSymbol(unknown, index, rootCount), value);
+    return deriveTuple(
+      createMessage('analytic.step.otherCoordinate', { root, line: line.symbol }),
+      nameCommonPoint(letter, index, rootCount),
+      swapIfUnknownIsY<Expr>(unknown, root, createLinearCombination([[slope, root], [intercept]]))
+    );
+  });
+  return {
+    result: points.map((point) => point.result),
+    steps: [...steps, ...collectSteps(roots, ...points)],
+  };
+}
+
+/** For a line that is parallel to an axis, so that only one square contains the unknown. */
+function solveBySquareRoot(
+  { circle, line, unknown, intercept }: Substitution,
+  letter: string
+): Derivation<Tuple[]> {
+  const symbol = createSymbol(unknown);
+  const [unknownCenter, isolatedCenter] = swapIfUnknownIsY(
+    unknown,
+    circle.center.x,
+    circle.center.y
+  );
+  const remainder = compute`${circle.radiusSquared} - (${intercept} - ${isolatedCenter.value})^2`;
+  const offset = computeRoot(remainder);
+  const offsets = isZero(offset) ? [offset] : [negateValue(offset), offset];
+  const points = offsets.map((signedOffset, index) =>
+    createTuple(
+      nameCommonPoint(letter, index, offsets.length),
+      swapIfUnknownIsY(unknown, addValues(unknownCenter.value, signedOffset), intercept)
+    )
+  );
+
+  const bracket = createLinearCombination([[ONE, symbol], [negateValue(unknownCenter.value)]]);
+  const steps = [
+    createStep(createMessage('analytic.step.isolateSquare'), formula`${bracket}^2 = ${remainder}`),
+    isZero(offset)
+      ? createStep(createMessage('analytic.step.zeroSquare'), formula`${bracket} = 0`)
+      : createStep(createMessage('analytic.step.squareRoot'), formula`${bracket} = ±${offset}`),
+    createStep(
+      createMessage('analytic.step.pairCoordinates', { unknown: symbol, line: line.symbol }),
+      createList('plain', points.map(stateTuple))
+    ),
+  ];
+  return { result: points, steps };
+}
+
+/** Converts between the orders (x, y) and (unknown, isolated). */
+function swapIfUnknownIsY<Item>(unknown: string, first: Item, second: Item): Item[] {
+  return unknown === 'y' ? [second, first] : [first, second];
+}
+
+function nameCommonPoint(letter: string, index: number, count: number): TupleNotation {
+  return count === 1 ? namePoint(letter) : nameIndexedPoint(letter, index + 1);
 }

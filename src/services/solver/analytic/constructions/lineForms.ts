@@ -15,11 +15,18 @@ import {
   type Value,
 } from '@/services/math';
 import { createStep, type Derivation, type LineCoefficients } from '../../core';
-import { createGeneralForm, createSlopeForm, normalizeLine } from '../../equations/line/lineForms';
+import {
+  createGeneralForm,
+  createSlopeForm,
+  isCoordinateAxis,
+  normalizeLine,
+} from '../../equations/line/lineForms';
 
 export interface Line {
   readonly symbol: SymbolExpr;
   readonly coefficients: LineCoefficients;
+  /** True if the working last wrote the line as y = mx + b or as x = c. */
+  readonly isInSlopeForm?: boolean;
 }
 
 export function isVertical({ coefficients: [, b] }: Line): boolean {
@@ -51,21 +58,19 @@ export function getIntercept(line: Line): Value {
 /** Takes the equation of `line` from general form to y = mx + b, or to x = c if it is vertical. */
 export function deriveSlopeForm(line: Line): Derivation<Line> {
   const divisor = getIsolatedCoefficient(line);
-  const result = mapCoefficients(line, (coefficient) => compute`${coefficient} / ${divisor}`);
   const key = isVertical(line) ? 'analytic.step.solveForX' : 'analytic.step.solveForY';
   const explanation = createMessage(key, { line: line.symbol });
   const slopeForm = createSlopeForm(line.coefficients);
   const step = areValuesEqual(getAbsoluteValue(divisor), ONE)
     ? createStep(explanation, slopeForm)
     : createStep(explanation, createIsolatedForm(line), slopeForm);
-  return { result, steps: [step] };
+  return { result: { ...line, isInSlopeForm: true }, steps: [step] };
 }
 
 /** Takes the equation of `line` from slope form to general form, with the smallest coefficients. */
 export function deriveGeneralForm(line: Line): Derivation<Line> {
   const result = { symbol: line.symbol, coefficients: normalizeLine(line.coefficients) };
-  const isAxis = result.coefficients.filter(isZero).length === 2;
-  if (isAxis) return { result, steps: [] };
+  if (isCoordinateAxis(result.coefficients)) return { result, steps: [] };
   const factor = getAbsoluteValue(getIsolatedCoefficient(result));
   const params = { line: line.symbol, factor: createNumber(factor) };
   const generalForm = createGeneralForm(result.coefficients);
@@ -84,6 +89,20 @@ export function deriveCollectedForm(line: Line): Derivation<Line> {
   const [a, b] = line.coefficients;
   const result = getSign(isZero(a) ? b : a) < 0 ? mapCoefficients(line, negateValue) : line;
   const explanation = createMessage('analytic.step.generalForm', { line: line.symbol });
+  return { result, steps: [createStep(explanation, createGeneralForm(result.coefficients))] };
+}
+
+/** Scales a general form to its smallest coefficients. It has no step if they are already so. */
+export function deriveReducedForm(line: Line): Derivation<Line> {
+  const result = { symbol: line.symbol, coefficients: normalizeLine(line.coefficients) };
+  const divisor = compute`${getIsolatedCoefficient(line)} / ${getIsolatedCoefficient(result)}`;
+  if (areValuesEqual(divisor, ONE)) return { result, steps: [] };
+  const explanation =
+    Math.abs(divisor.double) > 1
+      ? createMessage('analytic.step.divideLine', { divisor: createNumber(divisor) })
+      : createMessage('analytic.step.multiplyLine', {
+          factor: createNumber(compute`1 / ${divisor}`),
+        });
   return { result, steps: [createStep(explanation, createGeneralForm(result.coefficients))] };
 }
 

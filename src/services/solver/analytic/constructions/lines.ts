@@ -23,7 +23,7 @@ import {
   type Quantity,
 } from '../../vectors/quantity';
 import { createTuple, namePoint, type Tuple } from '../../vectors/tuple';
-import { prependSteps } from '../../vectors/working';
+import { prependDerivations } from '../../vectors/working';
 import type { Line } from './lineForms';
 import { deriveMidpoint, nameSegment } from './points';
 
@@ -74,7 +74,7 @@ export function deriveLineWithSlope(
   const [x, y] = point.values;
   const params = { line: symbol, point: point.symbol };
   const stateLine = (key: MessageKey, coefficients: LineCoefficients): Derivation<Line> => ({
-    result: { symbol, coefficients },
+    result: { symbol, coefficients, isInSlopeForm: true },
     steps: [...slope.steps, createStep(createMessage(key, params), createSlopeForm(coefficients))],
   });
   if (slope.result === null)
@@ -97,7 +97,7 @@ export function deriveLineWithSlope(
     createSlopeForm(coefficients)
   );
   return {
-    result: { symbol, coefficients },
+    result: { symbol, coefficients, isInSlopeForm: true },
     steps: [...slope.steps, pointSlopeStep, slopeFormStep],
   };
 }
@@ -115,7 +115,7 @@ export function deriveParallelLine(
           createMessage('analytic.step.parallelSlope'),
           formula`m = ${base.slope.result}`
         );
-  return deriveLineWithSlope(symbol, point, prependSteps([base.slope], slope));
+  return deriveLineWithSlope(symbol, point, prependDerivations([base.slope], slope));
 }
 
 export function derivePerpendicularLine(
@@ -124,7 +124,7 @@ export function derivePerpendicularLine(
   base: Directed
 ): Derivation<Line> {
   const slope = derivePerpendicularSlope(symbol, base);
-  return deriveLineWithSlope(symbol, point, prependSteps([base.slope], slope));
+  return deriveLineWithSlope(symbol, point, prependDerivations([base.slope], slope));
 }
 
 /** `start` and `end` are different points. */
@@ -136,7 +136,7 @@ export function derivePerpendicularBisector(
 ): PerpendicularBisector {
   const midpoint = deriveMidpoint(start, end, namePoint(midpointName));
   const bisector = derivePerpendicularLine(symbol, midpoint.result, createSegment(start, end));
-  return { ...prependSteps([midpoint], bisector), midpoint };
+  return { ...prependDerivations([midpoint], bisector), midpoint };
 }
 
 /** The segment AB, with the slope m_AB. */

@@ -4,27 +4,19 @@ import {
   createSymbol,
   formula,
   substituteSymbols,
-  type MessageKey,
 } from '@/services/math';
 import { createStep, type Derivation } from '../../core';
 import { createGeneralForm, createSlopeForm } from '../../equations/line/lineForms';
-import { solveLinePair } from '../../equations/system/solveLinePair';
 import {
   createQuantity,
   deriveQuantity,
   stateQuantity,
   type Quantity,
 } from '../../vectors/quantity';
-import {
-  createTuple,
-  namePoint,
-  stateTuple,
-  type Tuple,
-  type TupleNotation,
-} from '../../vectors/tuple';
-import { collectSteps, prependSteps } from '../../vectors/working';
+import { createTuple, namePoint, stateTuple, type Tuple } from '../../vectors/tuple';
+import { prependDerivations } from '../../vectors/working';
 import type { GivenLine } from '../inputs/givenLine';
-import { deriveGeneralForm, isHorizontal, isVertical, type Line } from './lineForms';
+import { deriveIntersection } from './lineIntersection';
 import { derivePerpendicularLine, isPointOnLine } from './lines';
 
 /** A, B and C of the general form. `suffix` tells the coefficients of two lines apart. */
@@ -48,26 +40,7 @@ export function deriveDistanceToLine(point: Tuple, line: GivenLine): Derivation<
     createMessage('analytic.step.distanceToLine', { point: point.symbol, line: line.symbol }),
     formula`d = abs(${a} ${point.x} + ${b} ${point.y} + ${c}) / sqrt(${a}^2 + ${b}^2)`
   );
-  return prependSteps([coefficients], distance);
-}
-
-/** The common point of two lines that are not parallel. */
-export function deriveIntersection(
-  first: Derivation<Line>,
-  second: Derivation<Line>,
-  notation: TupleNotation,
-  conclusionKey: MessageKey
-): Derivation<Tuple> {
-  const lines = [first.result, second.result];
-  const system = solveLinePair(first.result.coefficients, second.result.coefficients);
-  if (system.result.kind !== 'unique')
-    throw new Error(`Lines have no single common point: kind=${system.result.kind}`);
-  const point = createTuple(notation, system.result.point);
-  const params = { first: lines[0].symbol, second: lines[1].symbol, point: point.symbol };
-  const conclusion = createStep(createMessage(conclusionKey, params), stateTuple(point));
-  const isSolvedAlready = lines.some(isVertical) && lines.some(isHorizontal);
-  const systemSteps = isSolvedAlready ? [] : system.steps;
-  return { result: point, steps: [...collectSteps(first, second), ...systemSteps, conclusion] };
+  return prependDerivations([coefficients], distance);
 }
 
 /** The foot H of the perpendicular from `point` to `line`. */
@@ -84,6 +57,5 @@ export function deriveFoot(point: Tuple, line: GivenLine): Derivation<Tuple> {
     return { result: foot, steps: [...line.slopeForm.steps, step] };
   }
   const perpendicular = derivePerpendicularLine(createSymbol('l'), point, line);
-  const generalForm = prependSteps([perpendicular], deriveGeneralForm(perpendicular.result));
-  return deriveIntersection(generalForm, line.systemRow, notation, 'analytic.step.foot');
+  return deriveIntersection(perpendicular, line.slopeForm, notation, 'analytic.step.foot');
 }

@@ -2,14 +2,8 @@ import { createMessage, createSymbol, formula, type Expr, type Value } from '@/s
 import type { Derivation } from '../../core';
 import { deriveVectorBetween } from '../../vectors/arithmetic';
 import { deriveQuantity, evaluateFormula, type Quantity } from '../../vectors/quantity';
-import {
-  deriveTuple,
-  nameVector,
-  zipComponents,
-  type Tuple,
-  type TupleNotation,
-} from '../../vectors/tuple';
-import { prependSteps } from '../../vectors/working';
+import { deriveTuple, zipComponents, type Tuple, type TupleNotation } from '../../vectors/tuple';
+import { prependDerivations } from '../../vectors/working';
 
 /** The image P′ = (x′, y′) of the point `name`. */
 export function nameImage(name: string): TupleNotation {
@@ -94,14 +88,11 @@ export function deriveAreaDeterminant(
   second: Tuple,
   third: Tuple
 ): Derivation<Quantity> {
-  const sides = [
-    deriveVectorBetween(first, second, nameVector('u')),
-    deriveVectorBetween(first, third, nameVector('v')),
-  ];
+  const sides = [deriveVectorBetween(first, second, 'u'), deriveVectorBetween(first, third, 'v')];
   const [u, v] = sides.map((side) => side.result);
   const determinant = deriveQuantity(
     createMessage('analytic.step.areaDeterminant'),
     formula`W = ${u.x} ${v.y} - ${u.y} ${v.x}`
   );
-  return prependSteps(sides, determinant);
+  return prependDerivations(sides, determinant);
 }

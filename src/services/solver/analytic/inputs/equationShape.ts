@@ -1,21 +1,48 @@
-import { getChildren, isZero, type Expr, type Value } from '@/services/math';
+import { collectSymbolNames, getChildren, isZero, type Expr } from '@/services/math';
 
-/** True if `equation` is a collected sum equal to 0, whose terms have the given `coefficients`. */
-export function isInGeneralForm(equation: Expr, coefficients: readonly Value[]): boolean {
-  const [left, right] = getChildren(equation);
-  return (
-    right.kind === 'number' && isZero(right.value) && isCollected(left, countNonZero(coefficients))
-  );
+// These predicates look at how an equation was typed, so that no step rewrites it to the form it has.
+
+/** y = mx + b, or x = c. */
+export function isInSlopeForm(equation: Expr): boolean {
+  const [left] = getChildren(equation);
+  const hasSlopeFormTerms = /^(y=(x|x#|#x|#)|x=#)$/.test(getTermPattern(equation));
+  return left.kind === 'symbol' && hasSlopeFormTerms && !hasBracket(equation);
 }
 
-/** True if `side` has no bracket to multiply out and at most `termCount` terms. */
-export function isCollected(side: Expr, termCount: number): boolean {
-  if (side.kind !== 'sum') return !containsSum(side);
-  return side.terms.length <= termCount && !side.terms.some(containsSum);
+/** Ax + By + C = 0, with the terms in this order. */
+export function isInGeneralForm(equation: Expr): boolean {
+  const [, right] = getChildren(equation);
+  const equalsZero = right.kind === 'number' && isZero(right.value);
+  return equalsZero && /^x?y?#?=/.test(getTermPattern(equation)) && !hasBracket(equation);
 }
 
-export function countNonZero(values: readonly Value[]): number {
-  return values.filter((value) => !isZero(value)).length;
+/** (x − a)² + (y − b)² = r², in either order. */
+export function isInStandardForm(equation: Expr): boolean {
+  const [left] = getChildren(equation);
+  const areSquares = getTerms(left).every((term) => term.kind === 'power');
+  return areSquares && /^(xy|yx)=#$/.test(getTermPattern(equation));
+}
+
+/** x² + Dx + y² + Ey = −F. */
+export function isInGroupedForm(equation: Expr): boolean {
+  return /^xx?yy?=#$/.test(getTermPattern(equation)) && !hasBracket(equation);
+}
+
+/** True if a term of `equation` contains a sum, which has to be multiplied out. */
+export function hasBracket(equation: Expr): boolean {
+  return getChildren(equation).flatMap(getTerms).some(containsSum);
+}
+
+/** The letters of each term, with # for a number: 2x − y = 5 gives "xy=#". */
+function getTermPattern(equation: Expr): string {
+  const getLetters = (term: Expr): string => collectSymbolNames(term).join('').toLowerCase() || '#';
+  return getChildren(equation)
+    .map((side) => getTerms(side).map(getLetters).join(''))
+    .join('=');
+}
+
+function getTerms(side: Expr): readonly Expr[] {
+  return side.kind === 'sum' ? side.terms : [side];
 }
 
 function containsSum(expr: Expr): boolean {

@@ -1,6 +1,5 @@
 import {
   areValuesEqual,
-  collectSymbolNames,
   computeRoot,
   createChain,
   createList,
@@ -8,7 +7,6 @@ import {
   createNumber,
   divideValues,
   formula,
-  getChildren,
   getSign,
   isZero,
   ONE,
@@ -29,17 +27,20 @@ import {
 import { expandPlaneEquation } from '../../equations/input/planeEquation';
 import { createQuantity, stateQuantity, type Quantity } from '../../vectors/quantity';
 import { createTuple, stateTuple } from '../../vectors/tuple';
-import { prependSteps } from '../../vectors/working';
 import {
-  completeSquares,
   createCircle,
   createCircleGeneralForm,
   createStandardForm,
   nameCenter,
   type Circle,
-  type CompletedSquares,
 } from '../constructions/circleForms';
-import { countNonZero, isCollected } from './equationShape';
+import {
+  completeSquares,
+  createGroupedForm,
+  createGroupingStep,
+  type CompletedSquares,
+} from '../constructions/completingSquares';
+import { hasBracket, isInGroupedForm, isInStandardForm } from './equationShape';
 import { createFieldError, validateRadius } from './validation';
 
 /** A circle input, with the working that gives its center and its radius. */
@@ -102,23 +103,22 @@ export function readCircleEquation(problem: Problem, key: string): Derivation<Co
     divideValues(f, leading),
   ] as const;
   const squares = completeSquares(coefficients);
-  const [left, right] = getChildren(getEquationInput(problem, key));
+  const equation = getEquationInput(problem, key);
   const isMonic = areValuesEqual(leading, ONE);
-  const hasConstantRightSide = collectSymbolNames(right).length === 0;
-  if (isMonic && hasConstantRightSide && isSumOfTwoSquares(left)) return { ...squares, steps: [] };
+  if (isMonic && isInStandardForm(equation)) return { result: squares.result, steps: [] };
 
   const steps: Step[] = [];
-  if (!hasConstantRightSide || !isCollected(left, countNonZero([leading, ySquared, d, e, f]))) {
-    const collected = createCircleGeneralForm([d, e, f], leading);
-    steps.push(createStep(createMessage('analytic.step.collectTerms'), collected));
+  if (hasBracket(equation)) {
+    const expanded = createCircleGeneralForm([d, e, f], leading);
+    steps.push(createStep(createMessage('analytic.step.collectTerms'), expanded));
   }
+  if (!isInGroupedForm(equation)) steps.push(createGroupingStep([d, e, f], leading));
   if (!isMonic) {
-    const explanation = createMessage('analytic.step.divideCircle', {
-      divisor: createNumber(leading),
-    });
-    steps.push(createStep(explanation, createCircleGeneralForm(coefficients)));
+    const params = { divisor: createNumber(leading) };
+    const explanation = createMessage('analytic.step.divideCircle', params);
+    steps.push(createStep(explanation, createGroupedForm(coefficients)));
   }
-  return prependSteps([{ steps }], squares);
+  return { result: squares.result, steps: [...steps, ...squares.steps] };
 }
 
 /** The key of the sentence that says why `squares` is no circle, or null if it is one. */
@@ -141,12 +141,4 @@ export function readOffCircle(
     createChain([radius, formula`sqrt(${radiusSquared})`, radius.value])
   );
   return { result: { center, radius, radiusSquared }, steps: [...squares.steps, step] };
-}
-
-function isSumOfTwoSquares(side: Expr): boolean {
-  return (
-    side.kind === 'sum' &&
-    side.terms.length === 2 &&
-    side.terms.every((term) => term.kind === 'power' && collectSymbolNames(term).length === 1)
-  );
 }

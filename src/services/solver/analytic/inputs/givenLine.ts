@@ -1,10 +1,8 @@
 import {
-  collectSymbolNames,
   createList,
   createMessage,
   createRelation,
   createSymbol,
-  getChildren,
   isZero,
   negateValue,
   ONE,
@@ -25,17 +23,16 @@ import { expandPlaneEquation } from '../../equations/input/planeEquation';
 import { createGeneralForm, createSlopeForm, getSlope } from '../../equations/line/lineForms';
 import { createQuantity, stateQuantity } from '../../vectors/quantity';
 import { createTuple, stateTuple, type Tuple } from '../../vectors/tuple';
-import { prependSteps } from '../../vectors/working';
+import { prependDerivations } from '../../vectors/working';
 import {
   deriveCollectedForm,
   deriveGeneralForm,
   deriveSlopeForm,
-  isVertical,
   type Line,
 } from '../constructions/lineForms';
 import { deriveLineWithSlope, deriveSlopeBetween, type Slope } from '../constructions/lines';
 import { nameIndexedPoint } from '../constructions/points';
-import { countNonZero, isCollected, isInGeneralForm } from './equationShape';
+import { isInGeneralForm, isInSlopeForm } from './equationShape';
 import { createFieldError, validateDistinctPoints } from './validation';
 
 /**
@@ -46,13 +43,11 @@ export interface GivenLine extends Line {
   readonly statement: Expr;
   /** The two points that the line was entered as, or none. */
   readonly points: readonly Tuple[];
-  /** True if the slope form takes fewer steps than the general form. */
-  readonly prefersSlopeForm: boolean;
+  /** The first equation of the line. Only a line that was entered as points has steps here. */
+  readonly enteredForm: Derivation<Line>;
   readonly slope: Derivation<Slope>;
   readonly slopeForm: Derivation<Line>;
   readonly generalForm: Derivation<Line>;
-  /** The equation that enters a system. A system rearranges a typed equation by itself. */
-  readonly systemRow: Derivation<Line>;
 }
 
 /** The field's `key` is also the name of the line. Throws InputError if the input is no line. */
@@ -81,47 +76,36 @@ function readTypedLine(problem: Problem, key: string): GivenLine {
   const line: Line = { symbol: createSymbol(key), coefficients: [a, b, c] };
 
   const equation = getEquationInput(problem, key);
-  if (isInSlopeForm(equation, line)) return createLineFromSlopeForm(line, equation);
+  if (isInSlopeForm(equation)) return createLineFromSlopeForm(line, equation);
   const givenLine = createLineFromGeneralForm(line, equation);
-  if (isInGeneralForm(equation, line.coefficients)) return givenLine;
+  if (isInGeneralForm(equation)) return givenLine;
   return { ...givenLine, generalForm: deriveCollectedForm(line) };
 }
 
-function isInSlopeForm(equation: Expr, line: Line): boolean {
-  const [left, right] = getChildren(equation);
-  const isolatedName = isVertical(line) ? 'x' : 'y';
-  if (left.kind !== 'symbol' || left.name.toLowerCase() !== isolatedName) return false;
-  return (
-    !collectSymbolNames(right).includes(left.name) &&
-    isCollected(right, countNonZero(line.coefficients) - 1)
-  );
-}
-
 function createLineFromGeneralForm(line: Line, equation: Expr): GivenLine {
+  const enteredForm = { result: line, steps: [] };
   const slopeForm = deriveSlopeForm(line);
   return {
     ...line,
     statement: createRelation(line.symbol, ':', equation),
     points: [],
-    prefersSlopeForm: false,
-    slope: prependSteps([slopeForm], readOffSlope(line)),
+    enteredForm,
+    slope: prependDerivations([slopeForm], readOffSlope(line)),
     slopeForm,
-    generalForm: { result: line, steps: [] },
-    systemRow: { result: line, steps: [] },
+    generalForm: enteredForm,
   };
 }
 
 function createLineFromSlopeForm(line: Line, equation: Expr): GivenLine {
-  const generalForm = deriveGeneralForm(line);
+  const enteredForm = { result: { ...line, isInSlopeForm: true }, steps: [] };
   return {
-    ...line,
+    ...enteredForm.result,
     statement: createRelation(line.symbol, ':', equation),
     points: [],
-    prefersSlopeForm: true,
+    enteredForm,
     slope: readOffSlope(line),
-    slopeForm: { result: line, steps: [] },
-    generalForm,
-    systemRow: generalForm,
+    slopeForm: enteredForm,
+    generalForm: deriveGeneralForm(line),
   };
 }
 
@@ -131,17 +115,15 @@ function createLineFromPoints(key: string, [x1, y1, x2, y2]: readonly Value[]): 
   validateDistinctPoints(start, end, key, 'analytic.error.samePointsOfLine');
   const symbol = createSymbol(key);
   const slope = deriveSlopeBetween(start, end, `m_${key}`);
-  const slopeForm = deriveLineWithSlope(symbol, start, slope);
-  const generalForm = prependSteps([slopeForm], deriveGeneralForm(slopeForm.result));
+  const enteredForm = deriveLineWithSlope(symbol, start, slope);
   return {
-    ...slopeForm.result,
+    ...enteredForm.result,
     statement: createRelation(symbol, ':', createList('plain', [start, end].map(stateTuple))),
     points: [start, end],
-    prefersSlopeForm: true,
+    enteredForm,
     slope,
-    slopeForm,
-    generalForm,
-    systemRow: generalForm,
+    slopeForm: enteredForm,
+    generalForm: prependDerivations([enteredForm], deriveGeneralForm(enteredForm.result)),
   };
 }
 

@@ -6,7 +6,8 @@ import {
   type Expr,
   type MessageKey,
 } from '@/services/math';
-import type { Field, Inputs, InputValue, Mode, NumberField, TupleField } from '../../core';
+import type { Field, Inputs, InputValue, Mode, TupleField } from '../../core';
+import { createNumberField } from '../../equations/input/fields';
 
 /** How the lines of a problem are entered. It is also the id of the mode. */
 export type LineFormat = 'general' | 'text' | 'slope' | 'points';
@@ -35,12 +36,7 @@ const LINE_TUPLE_SHAPES = {
 
 export const CIRCLE_TEMPLATE: Expr = formula`(x - a)^2 + (y - b)^2 = r^2`;
 
-export const RADIUS_FIELD: NumberField = createNumberField('r', 'analytic.label.radius');
-
-/** `key` is also the symbol. */
-export function createNumberField(key: string, labelKey: MessageKey): NumberField {
-  return { kind: 'number', key, label: createMessage(labelKey), symbol: createSymbol(key) };
-}
+export const RADIUS_FIELD: Field = createNumberField('r', 'analytic.label.radius');
 
 export function createCircleField(
   key: string = 'circle',

@@ -17,7 +17,12 @@ import {
 } from '../../core';
 import { createPointField } from '../../vectors/fields';
 import { createPlaneGraph, plotSegment } from '../../vectors/plot';
-import { deriveQuantity, substituteValues, type Quantity } from '../../vectors/quantity';
+import {
+  createQuantity,
+  deriveQuantity,
+  substituteValues,
+  type Quantity,
+} from '../../vectors/quantity';
 import {
   deriveTuple,
   namePoint,
@@ -57,7 +62,7 @@ export const CHORD_CIRCLE_SOLVER: Solver = {
     createCoordinatesMode(
       CIRCLE_TEMPLATE,
       [createPointField('A'), createPointField('B'), RADIUS_FIELD],
-      { A: [-2, 1], B: [6, 5], r: 5 }
+      { A: [-1, 2], B: [6, 1], r: 5 }
     ),
   ],
   solveProblem: solveChordCircles,
@@ -109,9 +114,10 @@ function solveChordCircles(problem: Problem): Working {
 function deriveTwoCenters(start: Tuple, end: Tuple, chord: Quantity, radius: Quantity): Centers {
   const midpoint = deriveMidpoint(start, end, namePoint('M'));
   const params = { chord: nameSegment(start, end), midpoint: midpoint.result.symbol };
+  const chordSquared = createQuantity(formula`${chord}^2`, computeSquaredDistance(start, end));
   const height = deriveQuantity(
     createMessage('analytic.step.centerHeight', params),
-    formula`h = sqrt(${radius}^2 - (${chord} / 2)^2)`
+    formula`h = sqrt(${radius}^2 - ${chordSquared} / 4)`
   );
   const normal = deriveTuple(createMessage('analytic.step.chordNormal', params), nameVector('n'), [
     formula`${start.y} - ${end.y}`,

@@ -2,31 +2,38 @@ import { createMessage, formula, type Expr } from '@/services/math';
 import {
   createStep,
   getEquationInput,
-  getNumberInput,
   type Derivation,
   type Problem,
   type Solver,
   type Working,
 } from '../../core';
+import {
+  createCoefficientFields,
+  createCoefficientsMode,
+  createTextMode,
+  isTextMode,
+  listNumberInputs,
+  TEXT_KEY,
+} from '../../equations/input/fields';
 import { createPlaneGraph } from '../../vectors/plot';
 import { assembleWorking } from '../../vectors/working';
 import { presentCenter, presentGeneralForm, presentRadius, presentStandardForm } from '../answers';
+import { createCircleGeneralForm } from '../constructions/circleForms';
 import {
   completeSquares,
-  createCircleGeneralForm,
+  createGroupingStep,
   type CompletedSquares,
-} from '../constructions/circleForms';
+} from '../constructions/completingSquares';
 import {
   findDegenerateCircleKey,
   readCircle,
   readCircleEquation,
   readOffCircle,
 } from '../inputs/givenCircle';
-import { createCircleField, createCoordinatesMode, createNumberField } from '../inputs/modes';
+import { createCircleField, createCoordinatesMode } from '../inputs/modes';
 import { plotCircle, plotRadius } from '../plot';
 
 const GENERAL_TEMPLATE = formula`x^2 + y^2 + D x + E y + F = 0`;
-const COEFFICIENT_KEYS = ['D', 'E', 'F'];
 
 export const CIRCLE_EQUATION_SOLVERS: readonly Solver[] = [
   {
@@ -37,19 +44,12 @@ export const CIRCLE_EQUATION_SOLVERS: readonly Solver[] = [
   {
     id: 'circle-general-form',
     modes: [
-      {
-        id: 'coefficients',
-        label: createMessage('analytic.mode.coefficients'),
-        template: GENERAL_TEMPLATE,
-        fields: COEFFICIENT_KEYS.map((key) => createNumberField(key, 'analytic.label.coefficient')),
-        example: { D: -4, E: 6, F: -3 },
-      },
-      {
-        id: 'text',
-        label: createMessage('analytic.mode.text'),
-        fields: [{ kind: 'equation', key: 'text', label: createMessage('analytic.label.circle') }],
-        example: { text: '2x^2+2y^2-8x+12y=6' },
-      },
+      createCoefficientsMode(GENERAL_TEMPLATE, createCoefficientFields(['D', 'E', 'F']), {
+        D: -4,
+        E: 6,
+        F: -3,
+      }),
+      createTextMode('analytic.label.circle', '2x^2+2y^2-8x+12y=6'),
     ],
     solveProblem: solveGeneralForm,
   },
@@ -102,9 +102,14 @@ function solveGeneralForm(problem: Problem): Working {
 }
 
 function readGeneralForm(problem: Problem): Derivation<CompletedSquares> & { statement: Expr } {
-  if (problem.mode.id === 'text') {
-    return { ...readCircleEquation(problem, 'text'), statement: getEquationInput(problem, 'text') };
+  if (isTextMode(problem)) {
+    return {
+      ...readCircleEquation(problem, TEXT_KEY),
+      statement: getEquationInput(problem, TEXT_KEY),
+    };
   }
-  const [d, e, f] = COEFFICIENT_KEYS.map((key) => getNumberInput(problem, key));
-  return { ...completeSquares([d, e, f]), statement: createCircleGeneralForm([d, e, f]) };
+  const [d, e, f] = listNumberInputs(problem);
+  const squares = completeSquares([d, e, f]);
+  const steps = [createGroupingStep([d, e, f]), ...squares.steps];
+  return { result: squares.result, steps, statement: createCircleGeneralForm([d, e, f]) };
 }

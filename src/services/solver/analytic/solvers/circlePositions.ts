@@ -6,7 +6,7 @@ import { readPoint, stateTuple } from '../../vectors/tuple';
 import {
   assemblePlottedWorking,
   createHeading,
-  prependSteps,
+  prependDerivations,
   presentQuantity,
 } from '../../vectors/working';
 import { presentCommonPoints } from '../answers';
@@ -44,7 +44,7 @@ function solveCirclePointPosition(problem: Problem): Working {
   const circle = readCircle(problem, 'circle');
   const point = readPoint(problem, 'P');
   const { center } = circle.result;
-  const distance = prependSteps([circle], deriveDistance(center, point, formula`d`));
+  const distance = prependDerivations([circle], deriveDistance(center, point, formula`d`));
   const answers = [
     presentPosition(distance.steps, concludeCirclePoint(circle.result, point, distance.result)),
     presentQuantity(createHeading('distance', 'analytic.label.distanceFromCenter'), distance),
@@ -62,7 +62,7 @@ function solveCircleLinePosition(problem: Problem): Working {
   const line = readLine(problem, 'k');
   const circle = readCircle(problem, 'circle');
   const { center, radius, radiusSquared } = circle.result;
-  const distance = prependSteps([circle], deriveDistanceToLine(center, line));
+  const distance = prependDerivations([circle], deriveDistanceToLine(center, line));
   const distanceSquared = computeSquaredDistance(center, projectOnLine(center, line));
   const sign = compareValues(distanceSquared, radiusSquared);
   const positions = ['circleLine.secant', 'circleLine.tangent', 'circleLine.disjoint'] as const;
@@ -71,7 +71,7 @@ function solveCircleLinePosition(problem: Problem): Working {
   const points =
     sign > 0
       ? { result: [], steps: position.steps }
-      : prependSteps([circle], deriveCircleLinePoints(circle.result, line.slopeForm, 'P'));
+      : prependDerivations([circle], deriveCircleLinePoints(circle.result, line.slopeForm, 'P'));
   const answers = [
     position,
     presentQuantity(createHeading('distance', 'analytic.label.distanceFromCenter'), distance),

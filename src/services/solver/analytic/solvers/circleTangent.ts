@@ -1,15 +1,31 @@
-import { createMessage, createSymbol, formula, subtractValues } from '@/services/math';
+import {
+  compareValues,
+  createMessage,
+  createSymbol,
+  formula,
+  subtractValues,
+} from '@/services/math';
 import { createStep, type Derivation, type Problem, type Solver, type Working } from '../../core';
 import { createPointField } from '../../vectors/fields';
 import { createPlaneGraph, plotPoint } from '../../vectors/plot';
-import { deriveQuantity, type Quantity } from '../../vectors/quantity';
+import { createQuantity, deriveQuantity } from '../../vectors/quantity';
 import { readPoint, stateTuple, type Tuple } from '../../vectors/tuple';
-import { assembleBranches, createHeading, prependSteps, presentTuple } from '../../vectors/working';
+import {
+  assembleBranches,
+  createHeading,
+  prependDerivations,
+  presentTuple,
+} from '../../vectors/working';
 import { presentLine } from '../answers';
 import { createStandardForm, type Circle } from '../constructions/circleForms';
 import { deriveCircleCirclePoints } from '../constructions/commonPoints';
 import type { Line } from '../constructions/lineForms';
-import { createSegment, derivePerpendicularLine } from '../constructions/lines';
+import {
+  createSegment,
+  deriveLineWithSlope,
+  derivePerpendicularLine,
+  deriveSlopeBetween,
+} from '../constructions/lines';
 import { computeSquaredDistance, deriveDistance } from '../constructions/points';
 import { readCircle } from '../inputs/givenCircle';
 import { joinStatements } from '../inputs/givens';
@@ -33,7 +49,10 @@ function solveCircleTangent(problem: Problem): Working {
   const givenCircle = readCircle(problem, 'circle');
   const circle = givenCircle.result;
   const point = readPoint(problem, 'P');
-  const distance = prependSteps([givenCircle], deriveDistance(circle.center, point, formula`d`));
+  const distance = prependDerivations(
+    [givenCircle],
+    deriveDistance(circle.center, point, formula`d`)
+  );
   const { position, step } = concludeCirclePoint(circle, point, distance.result);
   const steps = [...distance.steps, step];
   const statement = joinStatements(givenCircle.statement, stateTuple(point));
@@ -45,9 +64,7 @@ function solveCircleTangent(problem: Problem): Working {
   }
 
   const isOutside = position === 'circlePoint.outside';
-  const contacts = isOutside
-    ? deriveContactPoints(circle, point, distance.result)
-    : { result: [point], steps: [] };
+  const contacts = isOutside ? deriveContactPoints(circle, point) : { result: [point], steps: [] };
   const tangents = contacts.result.map((contact, index) =>
     deriveTangent(isOutside ? `t${index + 1}` : 't', circle, contact, point)
   );
@@ -69,35 +86,35 @@ function solveCircleTangent(problem: Problem): Working {
 }
 
 /** Intersects `circle` with the circle around `point` whose radius is the length of a tangent. */
-function deriveContactPoints(
-  circle: Circle,
-  point: Tuple,
-  distance: Quantity
-): Derivation<Tuple[]> {
+function deriveContactPoints(circle: Circle, point: Tuple): Derivation<Tuple[]> {
   const params = { point: point.symbol, contact: formula`T` };
+  const distanceSquared = createQuantity(
+    formula`d^2`,
+    computeSquaredDistance(circle.center, point)
+  );
   const tangentLength = deriveQuantity(
     createMessage('analytic.step.tangentLength', params),
-    formula`abs(P T) = sqrt(${distance}^2 - ${circle.radius}^2)`
+    formula`abs(P T) = sqrt(${distanceSquared} - ${circle.radius}^2)`
   );
   const auxiliaryCircle: Circle = {
     center: point,
     radius: tangentLength.result,
-    radiusSquared: subtractValues(
-      computeSquaredDistance(circle.center, point),
-      circle.radiusSquared
-    ),
+    radiusSquared: subtractValues(distanceSquared.value, circle.radiusSquared),
   };
   const circleStep = createStep(
     createMessage('analytic.step.contactCircle', params),
     createStandardForm(auxiliaryCircle)
   );
-  return prependSteps(
+  return prependDerivations(
     [tangentLength, { steps: [circleStep] }],
     deriveCircleCirclePoints(circle, auxiliaryCircle, 'T')
   );
 }
 
-/** The line through `point` that touches `circle` at `contact`. */
+/**
+ * The line through `point` that touches `circle` at `contact`. Its slope comes from the longer of
+ * the tangent segment and the radius, where the rounding error of `contact` matters less.
+ */
 function deriveTangent(
   name: string,
   circle: Circle,
@@ -105,10 +122,13 @@ function deriveTangent(
   point: Tuple
 ): Derivation<Line> {
   const symbol = createSymbol(name);
+  if (compareValues(computeSquaredDistance(point, contact), circle.radiusSquared) >= 0) {
+    return deriveLineWithSlope(symbol, point, deriveSlopeBetween(point, contact, 'm'));
+  }
   const radius = createSegment(circle.center, contact);
   const step = createStep(
     createMessage('analytic.step.tangentAndRadius', { line: symbol, contact: contact.symbol }),
     formula`${symbol} ⊥ ${radius.symbol}`
   );
-  return prependSteps([{ steps: [step] }], derivePerpendicularLine(symbol, point, radius));
+  return prependDerivations([{ steps: [step] }], derivePerpendicularLine(symbol, point, radius));
 }

@@ -10,12 +10,11 @@ import {
 import { createPointField } from '../../vectors/fields';
 import { createPlaneGraph, plotPoint, plotSegment } from '../../vectors/plot';
 import { createTuple, readPoint, type Tuple } from '../../vectors/tuple';
-import { assembleWorking, prependSteps } from '../../vectors/working';
+import { assembleWorking, prependDerivations } from '../../vectors/working';
 import { presentCenter, presentCircleEquations, presentRadius } from '../answers';
 import { createCircle, nameCenter, type Circle } from '../constructions/circleForms';
-import { deriveGeneralForm } from '../constructions/lineForms';
+import { deriveIntersection } from '../constructions/lineIntersection';
 import { derivePerpendicularBisector } from '../constructions/lines';
-import { deriveIntersection } from '../constructions/pointAndLine';
 import {
   computeSquaredDistance,
   deriveAreaDeterminant,
@@ -104,12 +103,10 @@ function solveThreePoints(problem: Problem): Working {
     createMessage('analytic.step.centerOnBisectors'),
     formula`abs(S A) = abs(S B) = abs(S C)`
   );
-  const [k, l] = [
-    derivePerpendicularBisector(createSymbol('k'), a, b, 'M'),
-    derivePerpendicularBisector(createSymbol('l'), a, c, 'N'),
-  ].map((bisector) => prependSteps([bisector], deriveGeneralForm(bisector.result)));
+  const k = derivePerpendicularBisector(createSymbol('k'), a, b, 'M');
+  const l = derivePerpendicularBisector(createSymbol('l'), a, c, 'N');
   const center = deriveIntersection(k, l, nameCenter(), 'analytic.step.centerAtIntersection');
-  const circle = prependSteps(
+  const circle = prependDerivations(
     [{ steps: [planStep] }, center],
     deriveCircleThroughPoint(center.result, a)
   );

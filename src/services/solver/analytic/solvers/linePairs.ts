@@ -7,7 +7,6 @@ import {
   ZERO,
 } from '@/services/math';
 import { createStep, type Problem, type Solver, type Working } from '../../core';
-import { solveLinePair } from '../../equations/system/solveLinePair';
 import { createPlaneGraph, plotPoint } from '../../vectors/plot';
 import { createQuantity } from '../../vectors/quantity';
 import { createTuple, namePoint, stateTuple } from '../../vectors/tuple';
@@ -15,7 +14,7 @@ import {
   assemblePlottedWorking,
   collectSteps,
   createHeading,
-  prependSteps,
+  prependDerivations,
   presentQuantity,
   presentTuple,
   type PlottedAnswer,
@@ -26,7 +25,8 @@ import {
   getIntercept,
   isVertical,
 } from '../constructions/lineForms';
-import { deriveDistanceToLine, deriveIntersection } from '../constructions/pointAndLine';
+import { deriveIntersection, solveLineSystem } from '../constructions/lineIntersection';
+import { deriveDistanceToLine } from '../constructions/pointAndLine';
 import type { GivenLine } from '../inputs/givenLine';
 import { readLinePair } from '../inputs/givens';
 import { createLineModes } from '../inputs/modes';
@@ -43,7 +43,7 @@ function solveIntersection(problem: Problem): Working {
   if (!areParallel(k, l)) {
     return { ...assemblePlottedWorking(objects, [answerIntersection(k, l)]), statement };
   }
-  const system = solveLinePair(k.systemRow.result.coefficients, l.systemRow.result.coefficients);
+  const system = solveLineSystem(k.enteredForm, l.enteredForm);
   const isIdentical = system.result.kind === 'infinite';
   return {
     status: isIdentical ? 'infinite' : 'noSolution',
@@ -51,7 +51,7 @@ function solveIntersection(problem: Problem): Working {
       isIdentical ? 'analytic.message.identicalLines' : 'analytic.message.parallelLines'
     ),
     statement,
-    steps: collectSteps(k.systemRow, l.systemRow, system),
+    steps: system.steps,
     branches: [],
     graph: createPlaneGraph(objects),
   };
@@ -104,8 +104,8 @@ function answerParallelLines(k: GivenLine, l: GivenLine): PlottedAnswer[] {
 
 function answerIntersection(k: GivenLine, l: GivenLine): PlottedAnswer {
   const point = deriveIntersection(
-    k.systemRow,
-    l.systemRow,
+    k.enteredForm,
+    l.enteredForm,
     namePoint('P'),
     'analytic.step.intersection'
   );
@@ -126,7 +126,7 @@ function answerDistance(k: GivenLine, l: GivenLine): PlottedAnswer {
     createMessage('analytic.step.pointOfParallel', { line: l.symbol }),
     stateTuple(point)
   );
-  const distance = prependSteps(
+  const distance = prependDerivations(
     [l.slopeForm, { steps: [pointStep] }],
     deriveDistanceToLine(point, k)
   );

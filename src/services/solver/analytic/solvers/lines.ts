@@ -20,7 +20,7 @@ import {
   isPointOnLine,
 } from '../constructions/lines';
 import { deriveDistanceToLine, deriveFoot } from '../constructions/pointAndLine';
-import { readLineAndPoint, readLinePair } from '../inputs/givens';
+import { readLineAndPoint } from '../inputs/givens';
 import { createCoordinatesMode, createLineModes } from '../inputs/modes';
 import { validateDistinctPoints } from '../inputs/validation';
 import { plotGivenPoints, plotLine, plotPerpendicular, plotRightAngle } from '../plot';

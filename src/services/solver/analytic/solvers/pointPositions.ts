@@ -22,12 +22,12 @@ import {
   stateQuantity,
   type Quantity,
 } from '../../vectors/quantity';
-import { createTuple, namePoint, readPoint, type Tuple } from '../../vectors/tuple';
+import { readPoint, type Tuple } from '../../vectors/tuple';
 import {
   assembleWorking,
   collectSteps,
   createHeading,
-  prependSteps,
+  prependDerivations,
   presentQuantity,
 } from '../../vectors/working';
 import { getIntercept } from '../constructions/lineForms';
@@ -71,7 +71,7 @@ function solvePointLinePosition(problem: Problem): Working {
   const slope = line.slope.result;
   const { answer, reference } =
     slope === null ? compareHorizontally(point, line) : compareVertically(point, line, slope);
-  const offsetSegment = plotSegment(point, createTuple(namePoint('Q'), reference), 'construction');
+  const offsetSegment = plotSegment(point, { values: reference }, 'construction');
   return {
     ...assembleWorking([answer]),
     statement,
@@ -126,7 +126,7 @@ function solveThreePointsPosition(problem: Problem): Working {
       presentPosition(determinant.steps, concludeCollinearity(determinant.result)),
       presentQuantity(
         createHeading('area', 'analytic.label.area'),
-        prependSteps([determinant], area)
+        prependDerivations([determinant], area)
       ),
     ]),
     graph: createPlaneGraph(plotTriangle(a, b, c)),

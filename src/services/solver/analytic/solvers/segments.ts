@@ -2,7 +2,7 @@ import { createList, createMessage, formula } from '@/services/math';
 import type { Problem, Solver, Working } from '../../core';
 import { createPointField } from '../../vectors/fields';
 import { createPlaneGraph, plotPoint, plotSegment } from '../../vectors/plot';
-import { createTuple, namePoint, readPoint } from '../../vectors/tuple';
+import { namePoint, readPoint } from '../../vectors/tuple';
 import {
   assembleWorking,
   createHeading,
@@ -55,7 +55,7 @@ function solveSegmentLength(problem: Problem): Working {
   const start = readPoint(problem, 'A');
   const end = readPoint(problem, 'B');
   const length = deriveDistance(start, end);
-  const corner = createTuple(namePoint('C'), [end.x.value, start.y.value]);
+  const corner = { values: [end.x.value, start.y.value] };
   return {
     ...assembleWorking([presentQuantity(createHeading('length', 'vectors.label.length'), length)]),
     graph: createPlaneGraph([

@@ -17,7 +17,12 @@ import {
   type TupleNotation,
 } from '../../vectors/tuple';
 import { stateQuantity } from '../../vectors/quantity';
-import { assembleWorking, createHeading, prependSteps, presentTuple } from '../../vectors/working';
+import {
+  assembleWorking,
+  createHeading,
+  prependDerivations,
+  presentTuple,
+} from '../../vectors/working';
 import { presentCenter, presentCircleEquations, presentRadius } from '../answers';
 import { nameCenter } from '../constructions/circleForms';
 import { deriveFoot } from '../constructions/pointAndLine';
@@ -148,7 +153,7 @@ function reflectOverLine(
 ): TransformedPoint {
   const axis = readLine(problem, 'k');
   const foot = deriveFoot(point, axis);
-  const image = prependSteps([foot], derivePointReflection(point, foot.result, notation));
+  const image = prependDerivations([foot], derivePointReflection(point, foot.result, notation));
   const objects = [
     plotRightAngle(point, axis),
     plotSegment(point, image.result, 'construction'),

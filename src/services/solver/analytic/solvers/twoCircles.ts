@@ -21,7 +21,7 @@ import {
   assemblePlottedWorking,
   collectSteps,
   createHeading,
-  prependSteps,
+  prependDerivations,
   presentQuantity,
   type PlottedAnswer,
 } from '../../vectors/working';
@@ -60,7 +60,7 @@ function solveTwoCirclesPosition(problem: Problem): Working {
   const first = readCircle(problem, 'first', { suffix: '1' });
   const second = readCircle(problem, 'second', { suffix: '2' });
   const centers: [Tuple, Tuple] = [first.result.center, second.result.center];
-  const distance = prependSteps([first, second], deriveDistance(...centers, formula`d`));
+  const distance = prependDerivations([first, second], deriveDistance(...centers, formula`d`));
   const conclusion = arePointsEqual(...centers)
     ? compareConcentricCircles(first.result, second.result)
     : compareEccentricCircles(first.result, second.result, distance.result);

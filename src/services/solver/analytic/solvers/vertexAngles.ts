@@ -1,4 +1,11 @@
-import { createMessage, createSymbol, formula, getSign, isZero } from '@/services/math';
+import {
+  createMessage,
+  createSymbol,
+  formula,
+  isZero,
+  type Expr,
+  type MessageKey,
+} from '@/services/math';
 import {
   createStep,
   type Answer,
@@ -9,38 +16,34 @@ import {
   type Working,
 } from '../../core';
 import { deriveAngleBetween, measureVectorPair, type VectorPair } from '../../vectors/angles';
-import { deriveVectorBetween } from '../../vectors/arithmetic';
+import { deriveDotProduct, deriveUnitVector, deriveVectorBetween } from '../../vectors/arithmetic';
 import { createPointField } from '../../vectors/fields';
 import { createPlaneGraph, labelAngleMark, plotAngleMark, plotSegment } from '../../vectors/plot';
-import { deriveQuantity, evaluateFormula } from '../../vectors/quantity';
+import { deriveQuantity, stateQuantity, type Quantity } from '../../vectors/quantity';
 import { deriveTuple, nameVector, readPoint, zipComponents, type Tuple } from '../../vectors/tuple';
 import {
   assembleWorking,
   collectSteps,
   createHeading,
-  prependSteps,
+  prependDerivations,
   presentAngle,
 } from '../../vectors/working';
 import { presentLine } from '../answers';
-import type { Line } from '../constructions/lineForms';
-import {
-  createSegment,
-  deriveLineWithSlope,
-  derivePerpendicularLine,
-  type Slope,
-} from '../constructions/lines';
+import { deriveLineWithSlope, type Slope } from '../constructions/lines';
 import { createCoordinatesMode } from '../inputs/modes';
 import { validateDistinctPoints } from '../inputs/validation';
 import { plotGivenPoints, plotLine } from '../plot';
 
 /** The angle ABC. */
 interface VertexAngle {
-  readonly firstEnd: Tuple;
   readonly vertex: Tuple;
   readonly arms: Derivation<VectorPair>;
   readonly answer: Derivation<Answer>;
   readonly objects: readonly GraphObject[];
 }
+
+/** Below this cosine, the sum of the unit vectors is so short that its direction loses accuracy. */
+const NEARLY_STRAIGHT_COSINE = -0.99;
 
 const ANGLE_FIELDS = [
   createPointField('A'),
@@ -64,7 +67,7 @@ export const VERTEX_ANGLE_SOLVERS: readonly Solver[] = [
     id: 'angle-bisector',
     modes: [
       createCoordinatesMode(formula`phi = angle A B C`, ANGLE_FIELDS, {
-        A: [5, -1],
+        A: [7, 2],
         B: [1, 2],
         C: [4, 6],
       }),
@@ -80,7 +83,8 @@ function solveVertexAngle(problem: Problem): Working {
 
 function solveAngleBisector(problem: Problem): Working {
   const angle = readVertexAngle(problem);
-  const bisector = prependSteps([angle.arms], deriveBisector(angle));
+  const slope = prependDerivations([angle.arms], deriveBisectorSlope(angle.arms.result));
+  const bisector = deriveLineWithSlope(createSymbol('k'), angle.vertex, slope);
   return {
     ...assembleWorking([angle.answer, presentLine('solver.angle-bisector', bisector)]),
     graph: createPlaneGraph([plotLine(bisector.result, 'found'), ...angle.objects]),
@@ -92,13 +96,12 @@ function readVertexAngle(problem: Problem): VertexAngle {
   const [firstEnd, vertex, secondEnd] = ['A', 'B', 'C'].map((key) => readPoint(problem, key));
   validateDistinctPoints(firstEnd, vertex, 'A', 'analytic.error.pointAtVertex');
   validateDistinctPoints(secondEnd, vertex, 'C', 'analytic.error.pointAtVertex');
-  const u = deriveVectorBetween(vertex, firstEnd, nameVector('u'));
-  const v = deriveVectorBetween(vertex, secondEnd, nameVector('v'));
+  const u = deriveVectorBetween(vertex, firstEnd, 'u');
+  const v = deriveVectorBetween(vertex, secondEnd, 'v');
   const arms = { result: measureVectorPair(u.result, v.result), steps: collectSteps(u, v) };
-  const angle = prependSteps([arms], deriveAngleBetween(arms.result, angleUnit));
+  const angle = prependDerivations([arms], deriveAngleBetween(arms.result, angleUnit));
   const mark = plotAngleMark(vertex.values, u.result.values, v.result.values);
   return {
-    firstEnd,
     vertex,
     arms,
     answer: presentAngle(createHeading('angle', 'vectors.label.angle'), angle, angleUnit),
@@ -111,40 +114,44 @@ function readVertexAngle(problem: Problem): VertexAngle {
   };
 }
 
-function deriveBisector({ firstEnd, vertex, arms }: VertexAngle): Derivation<Line> {
-  const symbol = createSymbol('k');
-  const { first: u, second: v, firstLength, secondLength, dotProduct } = arms.result;
-  const areCollinear = isZero(evaluateFormula(formula`${u.x} ${v.y} - ${u.y} ${v.x}`));
-  if (areCollinear && getSign(dotProduct.result.value) < 0) {
-    const arm = createSegment(vertex, firstEnd);
-    const step = createStep(
-      createMessage('analytic.step.straightAngle', { line: symbol }),
-      formula`${symbol} ⊥ ${arm.symbol}`
-    );
-    return prependSteps([{ steps: [step] }], derivePerpendicularLine(symbol, vertex, arm));
-  }
-  const direction = deriveTuple(
-    createMessage('analytic.step.bisectorDirection'),
-    nameVector('w'),
-    zipComponents(
-      u,
-      v,
-      (first, second) =>
-        formula`${first} / ${firstLength.result} + ${second} / ${secondLength.result}`
-    )
-  );
-  const slope = prependSteps([firstLength, secondLength, direction], deriveSlope(direction.result));
-  return deriveLineWithSlope(symbol, vertex, slope);
+function deriveBisectorSlope(arms: VectorPair): Derivation<Slope> {
+  const e = deriveUnitVector(arms.first, arms.firstLength, 'e');
+  const f = deriveUnitVector(arms.second, arms.secondLength, 'f');
+  const cosine = deriveDotProduct(e.result, f.result).result.value;
+  const deriveSlope = cosine.double < NEARLY_STRAIGHT_COSINE ? deriveFromDifference : deriveFromSum;
+  return prependDerivations([e, f], deriveSlope(e.result, f.result));
 }
 
-function deriveSlope({ symbol, x, y }: Tuple): Derivation<Slope> {
-  const params = { vector: symbol };
-  if (isZero(x.value)) {
-    const explanation = createMessage('analytic.step.verticalDirection', params);
-    return { result: null, steps: [createStep(explanation)] };
-  }
-  return deriveQuantity(
-    createMessage('analytic.step.directionSlope', params),
-    formula`m = ${y} / ${x}`
+/** The sum of the unit vectors of the arms runs along the bisector. */
+function deriveFromSum(e: Tuple, f: Tuple): Derivation<Slope> {
+  const sum = deriveTuple(
+    createMessage('analytic.step.bisectorDirection'),
+    nameVector('w', formula`vec e + vec f`),
+    zipComponents(e, f, (first, second) => formula`${first} + ${second}`)
   );
+  const { x, y } = sum.result;
+  return prependDerivations([sum], deriveRatio('analytic.step.directionSlope', y, x));
+}
+
+/** The difference of the unit vectors of the arms is perpendicular to the bisector. */
+function deriveFromDifference(e: Tuple, f: Tuple): Derivation<Slope> {
+  const difference = deriveTuple(
+    createMessage('analytic.step.bisectorNormal'),
+    nameVector('n', formula`vec e - vec f`),
+    zipComponents(e, f, (first, second) => formula`${first} - ${second}`)
+  );
+  const { x, y } = difference.result;
+  return prependDerivations(
+    [difference],
+    deriveRatio('analytic.step.normalSlope', formula`-${x}`, y)
+  );
+}
+
+/** The slope `rise` / `run`, or a step which says that there is none. */
+function deriveRatio(explanationKey: MessageKey, rise: Expr, run: Quantity): Derivation<Slope> {
+  if (isZero(run.value)) {
+    const step = createStep(createMessage('analytic.step.verticalBisector'), stateQuantity(run));
+    return { result: null, steps: [step] };
+  }
+  return deriveQuantity(createMessage(explanationKey), formula`m = ${rise} / ${run}`);
 }
