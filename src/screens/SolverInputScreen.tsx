@@ -1,6 +1,19 @@
 import type { ReactNode } from 'react';
-import { ScreenFrame } from '@/components/shared/ScreenFrame';
+import { FormStoreContext } from '@/components/input/formStore';
+import { SolverForm } from '@/components/input/SolverForm';
+import { useStoredForm } from '@/hooks/useStoredForm';
+import type { StackScreenProps } from '@/navigation/types';
 
-export function SolverInputScreen(): ReactNode {
-  return <ScreenFrame title="SolverInput" variant="tab" />;
+export function SolverInputScreen(props: StackScreenProps<'SolverInput'>): ReactNode {
+  // Navigating to this route while it is open can change its solver, which needs a new form.
+  return <StoredSolverForm key={props.route.params.solverId} {...props} />;
+}
+
+function StoredSolverForm(props: StackScreenProps<'SolverInput'>): ReactNode {
+  const formStore = useStoredForm(props);
+  return (
+    <FormStoreContext value={formStore}>
+      <SolverForm solverId={props.route.params.solverId} />
+    </FormStoreContext>
+  );
 }

@@ -1,9 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Sentence } from '@/components/formula/Sentence';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { ThemedText } from '@/components/shared/ThemedText';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
+import { speakMessage } from '@/services/math/printing/speech';
 import type { ReadIssue } from '@/services/math/reader/readError';
 import type { TextRange } from '@/services/math/reader/token';
 import { createStylesHook, SIZE, SPACING, usePalette } from '@/theme';
@@ -30,19 +33,15 @@ export function IssueNotice({
   const styles = useStyles();
   const palette = usePalette();
   const { message, range, interpretations } = issue;
-  const sentence = usePrintOptions().translate(message);
-
-  useEffect(() => AccessibilityInfo.announceForAccessibility(sentence), [sentence]);
+  useAnnouncement(speakMessage(message, usePrintOptions()));
 
   const hasExcerpt = range && !interpretations && range.end - range.start < text.trim().length;
   return (
     <View style={styles.notice}>
-      <View role="alert" accessible style={styles.row}>
+      <View role="alert" aria-live="polite" accessible style={styles.row}>
         <CircleAlert size={SIZE.smallIcon} color={palette.error} />
         <View style={styles.fill}>
-          <ThemedText size="sm" color="error">
-            {sentence}
-          </ThemedText>
+          <Sentence message={message} size="sm" color="error" />
           {hasExcerpt && <Excerpt text={text} range={range} />}
         </View>
       </View>

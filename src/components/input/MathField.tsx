@@ -13,6 +13,8 @@ interface MathFieldProps extends MathInputProps {
   prefix?: ReactNode;
   /** A unit shown after the text. */
   suffix?: string;
+  /** A button or an icon at the end of the frame. */
+  accessory?: ReactNode;
   hasError?: boolean;
   style?: StyleProp<ViewStyle>;
   /** Shown under the text, such as its typeset preview. */
@@ -24,6 +26,7 @@ export function MathField({
   label,
   prefix,
   suffix,
+  accessory,
   hasError = false,
   style,
   children,
@@ -58,6 +61,7 @@ export function MathField({
             {suffix}
           </ThemedText>
         )}
+        {accessory}
       </View>
       {children}
     </Pressable>

@@ -46,11 +46,12 @@ export function MathInput({
     () =>
       keypad.registerInput(inputId, {
         ...commands,
+        layout,
         regionRef,
         focus: () => inputRef.current?.focus(),
         blur: () => inputRef.current?.blur(),
       }),
-    [keypad, inputId, commands, regionRef]
+    [keypad, inputId, layout, commands, regionRef]
   );
 
   // A key that is pressed with a mouse takes the focus, which hides the caret.
@@ -64,7 +65,7 @@ export function MathInput({
       ref={inputRef}
       accessibilityLabel={accessibilityLabel}
       placeholder={placeholder}
-      onFocus={() => keypad.store.setState({ activeId: inputId, layout })}
+      onFocus={() => keypad.activateInput(inputId)}
       onSubmitEditing={onSubmit}
       blurOnSubmit={false}
       inputMode="none"

@@ -1,5 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Formula } from '@/components/formula/Formula';
 import { ThemedText } from '@/components/shared/ThemedText';
 import { TouchTarget } from '@/components/shared/TouchTarget';
 import { createStylesHook, RADIUS, SIZE, usePalette } from '@/theme';
@@ -54,15 +56,23 @@ interface FaceProps {
 function Face({ face, color, isSmall }: FaceProps): ReactNode {
   const palette = usePalette();
   if ('icon' in face) return <face.icon size={SIZE.icon} color={palette[color]} />;
+  const size = isSmall ? 'md' : 'lg';
+  if ('expr' in face) {
+    return (
+      <View aria-hidden>
+        <Formula expr={face.expr} size={size} color={color} />
+      </View>
+    );
+  }
   return (
     <ThemedText
-      size={isSmall ? 'md' : 'lg'}
+      size={size}
       weight="medium"
       color={color}
       selectable={false}
       maxFontSizeMultiplier={MAX_KEY_FONT_SCALE}
     >
-      {'formula' in face ? face.formula : face.text}
+      {face.text}
     </ThemedText>
   );
 }

@@ -1,22 +1,19 @@
-import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
-import {
-  ScrollView,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { ContentWidthContext, useContentWidth } from '@/components/formula/contentWidth';
 import { useActiveInputScroll } from '@/hooks/useActiveInputScroll';
 import { useCloseKeypadOnBack } from '@/hooks/useCloseKeypadOnBack';
+import { useIsKeypadBeside } from '@/hooks/useIsKeypadBeside';
 import { createStylesHook, RADIUS, SPACING } from '@/theme';
 import { Keypad } from './Keypad';
 import { KeypadContext, type KeypadController } from './keypadController';
 
-/** In a landscape window lower than this, the keypad stands beside the content. */
-const MIN_STACKED_HEIGHT = 560;
 const SIDE_KEYPAD_WIDTH = 320;
+
+/** The content's margins and a Card's padding. */
+const CARD_INSET = 4 * SPACING.md;
 
 interface KeypadAreaProps {
   keypad: KeypadController;
@@ -50,10 +47,11 @@ export function KeypadArea({
 }: KeypadAreaProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const isBeside = useIsKeypadBeside();
   const isOpen = useStore(keypad.store, (state) => state.activeId !== null);
   const layout = useStore(keypad.store, (state) => state.layout);
   const { scrollProps, contentRef } = useActiveInputScroll(keypad);
+  const [cardContentWidth, setCardContentWidth] = useState(useContentWidth());
   useCloseKeypadOnBack(keypad, isOpen);
 
   // `onSubmit` usually closes over the typed text. Behind a ref, it does not re-render every key.
@@ -64,15 +62,22 @@ export function KeypadArea({
   const handleSubmit = useCallback(() => onSubmitRef.current(), []);
   const context = useMemo(() => ({ keypad, onSubmit: handleSubmit }), [keypad, handleSubmit]);
 
-  const isBeside = width > height && height < MIN_STACKED_HEIGHT;
+  // A keypad at the side narrows the column. A screen that is covered by another measures 0.
+  function recordColumnWidth(columnWidth: number): void {
+    if (columnWidth > 0) setCardContentWidth(columnWidth - CARD_INSET);
+  }
+
   const bottomInset = { paddingBottom: isAboveTabBar ? 0 : insets.bottom };
   return (
     <KeypadContext value={context}>
       <View style={[styles.fill, isBeside && styles.sideBySide]}>
-        <View style={[styles.fill, (isBeside || !isOpen) && bottomInset]}>
+        <View
+          onLayout={({ nativeEvent }) => recordColumnWidth(nativeEvent.layout.width)}
+          style={[styles.fill, (isBeside || !isOpen) && bottomInset]}
+        >
           <ScrollView {...scrollProps} keyboardShouldPersistTaps="always">
             <View ref={contentRef} collapsable={false} style={[styles.content, contentStyle]}>
-              {children}
+              <ContentWidthContext value={cardContentWidth}>{children}</ContentWidthContext>
             </View>
           </ScrollView>
           {banner}

@@ -5,7 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Delete from 'lucide-react-native/icons/delete';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import type { EditCommand } from '@/services/input/textEditing';
-import type { MessageKey } from '@/services/math';
+import { createSymbol, formula, type Expr, type MessageKey } from '@/services/math';
 
 export type KeypadPage = 'digits' | 'symbols' | 'letters';
 
@@ -14,9 +14,9 @@ type KeyAction =
   | { readonly kind: 'showPage'; readonly page: KeypadPage }
   | { readonly kind: 'focusNext' | 'close' };
 
-/** A `formula` is source for `parseFormula`. It serves letters and glyphs that Lexend lacks. */
+/** An `expr` is typeset, which tells the letter x from the times sign. */
 export type KeyFace =
-  { readonly text: string } | { readonly icon: LucideIcon } | { readonly formula: string };
+  { readonly text: string } | { readonly icon: LucideIcon } | { readonly expr: Expr };
 
 export interface Key {
   readonly face: KeyFace;
@@ -37,8 +37,8 @@ export const KEYS = {
   decimalComma: createSignKey(',', 'keypad.decimalComma'),
   root: createSignKey('√', 'keypad.squareRoot'),
   cubeRoot: createSignKey('∛', 'keypad.cubeRoot', { text: '³√' }),
-  power: createSignKey('^', 'keypad.power', { formula: 'a^n' }),
-  powerOfTen: createSignKey('·10^', 'keypad.powerOfTen', { formula: '10^n' }),
+  power: createSignKey('^', 'keypad.power', { expr: formula`a^n` }),
+  powerOfTen: createSignKey('·10^', 'keypad.powerOfTen', { expr: formula`a * 10^n` }),
   pi: createSignKey('π', 'keypad.pi'),
   degree: createSignKey('°', 'keypad.degree'),
   openRound: createSignKey('(', 'keypad.openRound'),
@@ -56,7 +56,7 @@ export const KEYS = {
   infinity: createSignKey('∞', 'keypad.infinity'),
   union: createSignKey('∪', 'keypad.union'),
   emptySet: createSignKey('∅', 'keypad.emptySet'),
-  square: createEditKey({ kind: 'insertSquare' }, 'keypad.square', { formula: 'x^2' }),
+  square: createEditKey({ kind: 'insertSquare' }, 'keypad.square', { expr: formula`x^2` }),
   mixedNumber: createEditKey({ kind: 'insertMixedNumber' }, 'keypad.mixedNumber', { text: '1½' }),
   backspace: createRepeatingKey({ kind: 'deleteBackward' }, 'keypad.backspace', Delete),
   left: createRepeatingKey({ kind: 'moveLeft' }, 'keypad.moveLeft', ChevronLeft),
@@ -75,7 +75,7 @@ export const KEYS = {
 /** The key of a digit or a letter. */
 export function createCharacterKey(character: string): Key {
   return {
-    face: /\d/.test(character) ? { text: character } : { formula: character },
+    face: /\d/.test(character) ? { text: character } : { expr: createSymbol(character) },
     action: { kind: 'edit', command: { kind: 'insert', text: character } },
     character,
   };

@@ -5,7 +5,8 @@ import type { EditCommand } from '@/services/input/textEditing';
 import type { KeypadLayout } from './keyLayouts';
 
 /** What a mounted MathInput lets the keypad do. */
-export interface InputHandle {
+interface InputHandle {
+  readonly layout: KeypadLayout;
   readonly applyCommand: (command: EditCommand) => void;
   readonly focus: () => void;
   readonly blur: () => void;
@@ -32,7 +33,7 @@ export class KeypadController {
   /** Returns the function that unregisters the input. */
   registerInput(inputId: string, handle: InputHandle): () => void {
     this.handles.set(inputId, handle);
-    if (this.getActiveId() === inputId) handle.focus();
+    if (this.getActiveId() === inputId) this.focusInput(inputId);
     return () => this.handles.delete(inputId);
   }
 
@@ -47,8 +48,16 @@ export class KeypadController {
 
   /** Opens the keypad on an input. One that is not mounted yet takes the focus when it mounts. */
   focusInput(inputId: string): void {
-    this.store.setState({ activeId: inputId });
+    this.activateInput(inputId);
     this.getActiveHandle()?.focus();
+  }
+
+  /** Opens the keypad on an input that already has the focus. */
+  activateInput(inputId: string): void {
+    const state = this.store.getState();
+    const layout = this.handles.get(inputId)?.layout ?? state.layout;
+    if (state.activeId === inputId && state.layout === layout) return;
+    this.store.setState({ activeId: inputId, layout });
   }
 
   closeKeypad(): void {

@@ -7,7 +7,12 @@ import {
 } from '@/services/math';
 import type { DecimalMark } from '@/services/math/reader/numberSpelling';
 import type { ReadIssue } from '@/services/math/reader/readError';
-import { getReadIssue, readEquation, readNumber } from '@/services/math/reader/readText';
+import {
+  canonicalizeText,
+  getReadIssue,
+  readEquation,
+  readNumber,
+} from '@/services/math/reader/readText';
 import { DEGREE_SIGN_PATTERN } from './angleText';
 import type { CellSyntax } from './drafts';
 
@@ -35,6 +40,17 @@ export function readCellText(
     return { preview: PLAIN_NUMBER_PATTERN.test(text) ? null : expr, issue: null };
   } catch (error) {
     return { preview: null, issue: getReadIssue(error) };
+  }
+}
+
+/** The question about a number such as "3,000", even if the text around it is unfinished. */
+export function findAmbiguity(text: string, decimalMark: DecimalMark): ReadIssue | null {
+  try {
+    canonicalizeText(text, decimalMark);
+    return null;
+  } catch (error) {
+    const issue = getReadIssue(error);
+    return issue.interpretations ? issue : null;
   }
 }
 

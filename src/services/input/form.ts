@@ -1,7 +1,16 @@
+import type { ComparisonOperator } from '@/services/math';
 import type { Field, Mode, Solver, SolveRequest } from '@/services/solver/core';
 import type { TextConventions } from './cellReading';
 import { applyInputsToDrafts, convertDraftsToInputs } from './draftConversion';
-import { EMPTY_DRAFTS, getText, listCells, setText, type Drafts } from './drafts';
+import {
+  EMPTY_DRAFTS,
+  getChoiceId,
+  getText,
+  hasText,
+  listCells,
+  setText,
+  type Drafts,
+} from './drafts';
 import { isBulkInsertion, splitValues, spreadPastedValues } from './pastedValues';
 
 /** A problem as it is being entered. */
@@ -15,7 +24,9 @@ export interface Form {
 }
 
 /** A stored or linked problem. An absent or unknown mode or method selects the default. */
-export type FormContent = Partial<Pick<SolveRequest, 'mode' | 'method' | 'inputs'>>;
+type FormContent = Partial<Pick<SolveRequest, 'mode' | 'method' | 'inputs'>>;
+
+const INEQUALITY_OPERATORS: readonly ComparisonOperator[] = ['<', '≤', '>', '≥'];
 
 export function createForm(
   solver: Solver,
@@ -31,6 +42,22 @@ export function createForm(
 export function createRequest({ solver, mode, method, drafts, conventions }: Form): SolveRequest {
   const inputs = convertDraftsToInputs(mode.fields, drafts, conventions);
   return { solverId: solver.id, mode: mode.id, method, inputs };
+}
+
+/** A form that already holds `content` is kept as typed, with the drafts of its other modes. */
+export function loadContent(form: Form, content: FormContent): Form {
+  const loadedForm = createForm(form.solver, content, form.conventions);
+  const isSameProblem =
+    JSON.stringify(createRequest(loadedForm)) === JSON.stringify(createRequest(form));
+  return isSameProblem ? form : loadedForm;
+}
+
+/** Rewrites the texts so that they keep their meaning under `conventions`. */
+export function setConventions(form: Form, conventions: TextConventions): Form {
+  const { decimalMark, angleUnit } = form.conventions;
+  const isUnchanged =
+    conventions.decimalMark === decimalMark && conventions.angleUnit === angleUnit;
+  return isUnchanged ? form : createForm(form.solver, createRequest(form), conventions);
 }
 
 export function selectMode(form: Form, modeId: string): Form {
@@ -62,6 +89,29 @@ export function clearForm(form: Form): Form {
   const unitField = findUnitField(form.mode);
   const texts = unitField ? { [unitField.key]: getText(form.drafts, unitField.key) } : {};
   return { ...form, drafts: { ...form.drafts, texts, itemCounts: {} } };
+}
+
+/** The keys of the fields that have text in them. */
+export function listFilledKeys({ mode, drafts }: Form): string[] {
+  return mode.fields
+    .filter((field) => listCells(field, drafts).some((cell) => hasText(drafts, cell.id)))
+    .map((field) => field.key);
+}
+
+/** The keys of the required fields, and of the optional ones that have text in them. */
+export function listKnownKeys(form: Form): string[] {
+  const filledKeys = listFilledKeys(form);
+  return form.mode.fields
+    .filter((field) => !field.isOptional || filledKeys.includes(field.key))
+    .map((field) => field.key);
+}
+
+/** The sign that the field `relation` of an inequality puts into the mode's template. */
+export function findChosenRelation({ mode, drafts }: Form): ComparisonOperator | undefined {
+  const field = mode.fields.find(({ key }) => key === 'relation');
+  if (field?.kind !== 'choice') return undefined;
+  const option = field.options.find(({ id }) => id === getChoiceId(field, drafts));
+  return INEQUALITY_OPERATORS.find((operator) => operator === option?.symbol);
 }
 
 export function findUnitField(mode: Mode): Field | undefined {

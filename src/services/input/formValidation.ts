@@ -10,6 +10,8 @@ import { splitValues } from './pastedValues';
 export interface FormIssue extends ReadIssue {
   /** The cells at fault. Empty if the inputs are wrong only together. */
   readonly cellIds: readonly string[];
+  /** The typed text that `range` refers to. */
+  readonly text?: string;
   /** A `reader` issue concerns one text. A `solver` issue may depend on every input. */
   readonly source: 'reader' | 'solver';
   /** The same problem in the solver that the message names. */
@@ -47,7 +49,8 @@ function findReaderIssues(field: Field, form: Form): FormIssue[] {
   if (field.isOptional && !cells.some((cell) => hasText(form.drafts, cell.id))) return [];
   return cells.flatMap((cell) => {
     const issue = findCellIssue(field, cell, form);
-    return issue ? [{ ...issue, cellIds: [cell.id], source: 'reader' }] : [];
+    const text = getText(form.drafts, cell.id);
+    return issue ? [{ ...issue, text, cellIds: [cell.id], source: 'reader' }] : [];
   });
 }
 

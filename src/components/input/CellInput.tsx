@@ -1,0 +1,66 @@
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePrintOptions } from '@/hooks/usePrintOptions';
+import { DEGREE_SIGN_PATTERN } from '@/services/input/angleText';
+import { readCellText } from '@/services/input/cellReading';
+import { getText, type Cell } from '@/services/input/drafts';
+import { enterText } from '@/services/input/form';
+import type { Message } from '@/services/math';
+import { speakMessage } from '@/services/math/printing/speech';
+import type { Field } from '@/services/solver/core';
+import { useFormSelector } from './formStore';
+import { useFormWidth } from './gridMetrics';
+import { MathField } from './MathField';
+import { TypesetPreview } from './TypesetPreview';
+
+interface CellInputProps {
+  field: Field;
+  cell: Cell;
+  /** The accessible name. */
+  name: Message;
+  width: number;
+  label?: ReactNode;
+  prefix?: ReactNode;
+  accessory?: ReactNode;
+  placeholder?: string;
+}
+
+/** One text input of the form, with its preview. */
+export function CellInput({ field, cell, name, width, ...frameProps }: CellInputProps): ReactNode {
+  const { t } = useTranslation();
+  const printOptions = usePrintOptions();
+  const formWidth = useFormWidth();
+  const { text, conventions, hasError, editForm } = useFormSelector((state) => ({
+    text: getText(state.form.drafts, cell.id),
+    conventions: state.form.conventions,
+    hasError: state.issues.some((issue) => issue.cellIds.includes(cell.id)),
+    editForm: state.editForm,
+  }));
+  const reading = useMemo(
+    () => (text.trim() === '' ? null : readCellText(text, cell.syntax, conventions)),
+    [text, cell.syntax, conventions]
+  );
+
+  const isAngle = cell.syntax === 'angle';
+  const spokenName = speakMessage(name, printOptions);
+  const angleSuffix = conventions.angleUnit === 'deg' ? '°' : 'rad';
+  return (
+    <MathField
+      {...frameProps}
+      inputId={cell.id}
+      layout={cell.syntax}
+      value={text}
+      onChangeText={(nextText) => editForm((form) => enterText(form, field, cell.id, nextText))}
+      accessibilityLabel={
+        isAngle ? t(`input.angleName.${conventions.angleUnit}`, { name: spokenName }) : spokenName
+      }
+      suffix={isAngle && !DEGREE_SIGN_PATTERN.test(text) ? angleSuffix : undefined}
+      hasError={hasError}
+      style={{ width }}
+    >
+      {reading && !(hasError && reading.issue) && (
+        <TypesetPreview reading={reading} inset={formWidth - width} />
+      )}
+    </MathField>
+  );
+}

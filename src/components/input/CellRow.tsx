@@ -1,0 +1,60 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { convertInputToText } from '@/services/input/cellConversion';
+import { EMPTY_DRAFTS, listAllCells } from '@/services/input/drafts';
+import type { Field } from '@/services/solver/core';
+import { SIZE, usePalette } from '@/theme';
+import { CellGroup } from './CellGroup';
+import { CellInput } from './CellInput';
+import { FieldLabel, getFieldName } from './FieldLabel';
+import { useFormSelector } from './formStore';
+import { getCellWidth, useFormWidth } from './gridMetrics';
+import { useKnownsAnalysis } from './KnownsProvider';
+
+interface CellRowProps {
+  /** Each has one cell. */
+  fields: readonly Field[];
+  columnCount: number;
+}
+
+export function CellRow({ fields, columnCount }: CellRowProps): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const width = getCellWidth(useFormWidth(), columnCount);
+  const derivedKeys = useKnownsAnalysis()?.derivedKeys ?? [];
+  const { mode, conventions } = useFormSelector(({ form }) => ({
+    mode: form.mode,
+    conventions: form.conventions,
+  }));
+  const cells = listAllCells(fields, EMPTY_DRAFTS);
+
+  function getPlaceholder(field: Field): string | undefined {
+    if (derivedKeys.includes(field.key)) return t('input.follows');
+    if (field.isOptional && mode.id !== 'any') return t('input.optional');
+    if (field.kind !== 'equation') return undefined;
+    const example = convertInputToText(String(mode.example[field.key]), 'equation', conventions);
+    return t('input.forExample', { example });
+  }
+
+  return (
+    <CellGroup cells={cells}>
+      {fields.map((field, index) => (
+        <CellInput
+          key={field.key}
+          field={field}
+          cell={cells[index]}
+          name={getFieldName(field)}
+          width={width}
+          label={<FieldLabel field={field} variant="caption" />}
+          placeholder={getPlaceholder(field)}
+          accessory={
+            derivedKeys.includes(field.key) && (
+              <Check size={SIZE.smallIcon} color={palette.success} />
+            )
+          }
+        />
+      ))}
+    </CellGroup>
+  );
+}

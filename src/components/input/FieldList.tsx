@@ -1,0 +1,30 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { arrangeFieldRows, type FieldRow } from '@/services/input/fieldRows';
+import { CellRow } from './CellRow';
+import { ChoiceInput } from './ChoiceInput';
+import { useFormSelector } from './formStore';
+import { CELL_GAP, useMaxColumnCount } from './gridMetrics';
+import { ListInput } from './ListInput';
+import { TupleInput } from './TupleInput';
+
+export const FieldList = memo(function FieldList(): ReactNode {
+  const mode = useFormSelector(({ form }) => form.mode);
+  const rows = arrangeFieldRows(mode.fields, useMaxColumnCount());
+  return <View style={styles.list}>{rows.map(renderRow)}</View>;
+});
+
+function renderRow(row: FieldRow): ReactNode {
+  switch (row.kind) {
+    case 'cells':
+      return <CellRow key={row.key} fields={row.fields} columnCount={row.columnCount} />;
+    case 'tuple':
+      return <TupleInput key={row.key} field={row} />;
+    case 'list':
+      return <ListInput key={row.key} field={row} />;
+    case 'choice':
+      return <ChoiceInput key={row.key} field={row} />;
+  }
+}
+
+const styles = StyleSheet.create({ list: { gap: CELL_GAP } });

@@ -1,0 +1,29 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SegmentedControl } from '@/components/shared/SegmentedControl';
+import { usePrintOptions } from '@/hooks/usePrintOptions';
+import { selectMode } from '@/services/input/form';
+import { ChipSection } from './ChipSection';
+import { useFormSelector } from './formStore';
+
+/** Two modes, such as 2D and 3D, are a toggle. More are a row of chips. */
+export const ModeSelector = memo(function ModeSelector(): ReactNode {
+  const { t } = useTranslation();
+  const { translate } = usePrintOptions();
+  const { modes, selectedId, editForm } = useFormSelector((state) => ({
+    modes: state.form.solver.modes,
+    selectedId: state.form.mode.id,
+    editForm: state.editForm,
+  }));
+  if (modes.length === 1) return null;
+
+  const Control = modes.length === 2 ? SegmentedControl : ChipSection;
+  return (
+    <Control
+      accessibilityLabel={t('input.modeHeading')}
+      options={modes.map(({ id, label }) => ({ id, label: translate(label) }))}
+      selectedId={selectedId}
+      onSelect={(modeId) => editForm((form) => selectMode(form, modeId))}
+    />
+  );
+});

@@ -1,0 +1,65 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { KeypadArea } from '@/components/keypad/KeypadArea';
+import { ActionButton } from '@/components/shared/ActionButton';
+import { ScreenFrame } from '@/components/shared/ScreenFrame';
+import { FavoriteStar } from '@/components/topics/FavoriteStar';
+import { useFormFocus } from '@/hooks/useFormFocus';
+import { useFormSubmission } from '@/hooks/useFormSubmission';
+import { useIsKeypadBeside } from '@/hooks/useIsKeypadBeside';
+import { useKeypad } from '@/hooks/useKeypad';
+import { hasSketch } from '@/services/sketch/sketchCatalog';
+import type { SolverId } from '@/services/solver/catalog/sections';
+import { SIZE, SPACING } from '@/theme';
+import { FieldList } from './FieldList';
+import { FormActions } from './FormActions';
+import { FormBanner } from './FormBanner';
+import { InputSketch } from './InputSketch';
+import { KnownsProvider } from './KnownsProvider';
+import { MethodSelector } from './MethodSelector';
+import { ModeSelector } from './ModeSelector';
+import { TemplateCard } from './TemplateCard';
+import { TutorButtons } from './TutorButtons';
+
+export const SolverForm = memo(function SolverForm({
+  solverId,
+}: {
+  solverId: SolverId;
+}): ReactNode {
+  const { t } = useTranslation();
+  const keypad = useKeypad();
+  const submitForm = useFormSubmission(keypad);
+  const focusNextCell = useFormFocus(keypad);
+  const solveForm = (): void => submitForm('Solution');
+  return (
+    <ScreenFrame
+      title={t(`solver.${solverId}`)}
+      variant="stack"
+      actions={<FavoriteStar solverId={solverId} />}
+      maxWidth={useIsKeypadBeside() ? SIZE.twoColumnWidth : SIZE.readableWidth}
+    >
+      <KnownsProvider>
+        <KeypadArea
+          keypad={keypad}
+          submitLabel={t('input.solve')}
+          onSubmit={solveForm}
+          onFocusNext={focusNextCell}
+          banner={<FormBanner />}
+          footer={<ActionButton label={t('input.solve')} onPress={solveForm} />}
+          contentStyle={styles.content}
+        >
+          {hasSketch(solverId) && <InputSketch />}
+          <ModeSelector />
+          {!hasSketch(solverId) && <TemplateCard />}
+          <FieldList />
+          <MethodSelector />
+          <FormActions />
+          <TutorButtons onSubmit={submitForm} />
+        </KeypadArea>
+      </KnownsProvider>
+    </ScreenFrame>
+  );
+});
+
+const styles = StyleSheet.create({ content: { gap: SPACING.sm } });

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useFormStore } from '@/components/input/formStore';
+import type { KeypadController } from '@/components/keypad/keypadController';
+import { createRequest } from '@/services/input/form';
+import { validateForm } from '@/services/input/formValidation';
+import { useStoreSelector } from '@/store/StoreProvider';
+import { useSettings } from './useSettings';
+
+export type SubmitForm = (destination: 'Solution' | 'WalkThrough' | 'CheckAnswer') => void;
+
+/** A valid problem opens `destination` and enters history. An invalid one shows its issues. */
+export function useFormSubmission(keypad: KeypadController): SubmitForm {
+  const navigation = useNavigation();
+  const formStore = useFormStore();
+  const settings = useSettings();
+  const recordSolve = useStoreSelector((state) => state.recordSolve);
+
+  return useCallback(
+    (destination) => {
+      const { form } = formStore.getState();
+      const issues = validateForm(form, settings);
+      formStore.setState({ issues });
+      if (issues.length > 0) {
+        const [faultyCellId] = issues[0].cellIds;
+        if (faultyCellId !== undefined) keypad.focusInput(faultyCellId);
+        return;
+      }
+      const request = createRequest(form);
+      keypad.getActiveHandle()?.blur();
+      navigation.navigate(destination, request);
+      // A timer that starts in an animation frame fires after that frame is painted.
+      requestAnimationFrame(() => setTimeout(() => void recordSolve(request)));
+    },
+    [formStore, settings, keypad, navigation, recordSolve]
+  );
+}

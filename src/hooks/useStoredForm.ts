@@ -1,0 +1,49 @@
+import { useEffect, useMemo, useState } from 'react';
+import { createFormStore, type FormStore } from '@/components/input/formStore';
+import type { StackScreenProps } from '@/navigation/types';
+import { createForm, createRequest, loadContent, setConventions } from '@/services/input/form';
+import { validateForm } from '@/services/input/formValidation';
+import { getSolver } from '@/services/solver/catalog/registry';
+import { useStoreSelector } from '@/store/StoreProvider';
+import { usePrintOptions } from './usePrintOptions';
+import { useSettings } from './useSettings';
+
+/** The form of the route's solver. It starts from the route's inputs or the last ones stored. */
+export function useStoredForm({ route, navigation }: StackScreenProps<'SolverInput'>): FormStore {
+  const { solverId, mode, method, inputs } = route.params;
+  const { decimalMark } = usePrintOptions();
+  const settings = useSettings();
+  const { angleUnit } = settings;
+  const lastRequest = useStoreSelector((state) => state.lastInputs[solverId]);
+  const rememberInputs = useStoreSelector((state) => state.rememberInputs);
+  const routeContent = useMemo(
+    () => (inputs ? { mode, method, inputs } : undefined),
+    [mode, method, inputs]
+  );
+
+  const [formStore] = useState(() => {
+    const content = routeContent ?? lastRequest ?? { mode, method };
+    const initialForm = createForm(getSolver(solverId), content, { decimalMark, angleUnit });
+    return createFormStore(initialForm, (form) => rememberInputs(createRequest(form)));
+  });
+
+  // The stored settings can arrive after the screen has opened.
+  useEffect(() => {
+    formStore.setState(({ form }) => ({ form: setConventions(form, { decimalMark, angleUnit }) }));
+  }, [formStore, decimalMark, angleUnit]);
+
+  // The route's inputs become the last inputs and leave the route, so a reload keeps later edits.
+  useEffect(() => {
+    if (!routeContent) return;
+    formStore.getState().editForm((form) => loadContent(form, routeContent));
+    formStore.setState(({ form }) => ({ issues: validateForm(form, settings) }));
+    navigation.replaceParams({ solverId });
+  }, [formStore, routeContent, settings, navigation, solverId]);
+
+  useEffect(() => {
+    if (!lastRequest || formStore.getState().isEdited) return;
+    formStore.setState(({ form }) => ({ form: loadContent(form, lastRequest), issues: [] }));
+  }, [formStore, lastRequest]);
+
+  return formStore;
+}
