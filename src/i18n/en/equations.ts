@@ -4,6 +4,8 @@ export const equations = {
     'An unknown under a root, or with a fractional exponent, is beyond this solver.',
   'polynomial.unknownInExponent': 'An unknown in an exponent is beyond this solver.',
   'polynomial.zeroExponent': 'The exponent of an unknown must be a positive whole number.',
+  'polynomial.tooManyTerms':
+    'Multiplied out, this has too many terms. The limit is {{limit}} on each side.',
   'polynomial.degreeTooHigh':
     'A power of the unknown is too high. Chalkstep solves first and second degree problems.',
 
@@ -354,6 +356,8 @@ export const equations = {
     'One equation has no unknown and is false, so no pair of numbers can satisfy it.',
   'equations.system.trueEquation':
     'An equation that has no unknown and is true holds for every pair of numbers, so it rules nothing out.',
+  'equations.system.unstable':
+    'With these numbers, the chosen method loses too many digits to rounding. Determinants do not.',
   'equations.system.checkFirst':
     'Check: put both values into the first equation. Both sides come out equal.',
   'equations.system.checkSecond': 'Check the second equation in the same way.',

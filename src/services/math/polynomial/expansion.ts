@@ -1,5 +1,5 @@
 import type { Expr } from '../expression/types';
-import { convertExprToTerms } from './conversion';
+import { convertExprToTerms } from './exprToTerms';
 import {
   collectTerms,
   createTerm,
@@ -11,10 +11,7 @@ import {
   type Term,
 } from './terms';
 
-/**
- * Throws like `convertExprToTerms`. The caller bounds the number of letters, because the term count
- * grows exponentially with it.
- */
+/** Throws like `convertExprToTerms`. */
 export function expandExpr(expr: Expr): Polynomial {
   return expandTerms(convertExprToTerms(expr));
 }

@@ -1,4 +1,5 @@
-export * from './conversion';
 export * from './expansion';
+export * from './exprToTerms';
 export * from './terms';
+export * from './termsToExpr';
 export * from './wholeNumberScale';

@@ -75,11 +75,10 @@ export function getDegree(terms: Sum, letter?: string): number {
 }
 
 export function getTermDegree({ letters, brackets }: Term, letter?: string): number {
-  const letterCount = letter === undefined ? letters.length : letters.split(letter).length - 1;
-  return brackets.reduce(
-    (degree, { terms, exponent }) => degree + exponent * getDegree(terms, letter),
-    letterCount
-  );
+  // `letters` is sorted, so the occurrences of one letter are adjacent.
+  let degree = letter === undefined ? letters.length : countAdjacentOccurrences(letters, letter);
+  for (const { terms, exponent } of brackets) degree += exponent * getDegree(terms, letter);
+  return degree;
 }
 
 /** The coefficient of the term with `letters`: 'xx' for x², or '' for the constant. */
@@ -142,4 +141,8 @@ function compareTerms(left: Term, right: Term): number {
   const degreeDifference = getTermDegree(right) - getTermDegree(left);
   if (degreeDifference !== 0 || left.letters === right.letters) return degreeDifference;
   return left.letters < right.letters ? -1 : 1;
+}
+
+function countAdjacentOccurrences(letters: string, letter: string): number {
+  return letters.includes(letter) ? letters.lastIndexOf(letter) - letters.indexOf(letter) + 1 : 0;
 }

@@ -40,10 +40,11 @@ export function isInequality({ operators }: RelationExpr): boolean {
   return operators.length <= 2 && !operators.includes('=');
 }
 
-/** The highest degree that is left when neighbouring sides are subtracted. */
+/** The highest degree that is left when neighboring sides are subtracted, but at least 1. */
 export function getRelationDegree(sides: readonly Sum[]): number {
+  if (sides.every((side) => getDegree(side) <= 1)) return 1;
   const differences = sides.slice(1).map((side, index) => expandDifference(sides[index], side));
-  return Math.max(...differences.map((difference) => getDegree(difference)));
+  return Math.max(1, ...differences.map((difference) => getDegree(difference)));
 }
 
 /** True if `polynomial` = 0 can be written as y = ax² + bx + c. */

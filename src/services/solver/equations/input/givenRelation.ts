@@ -63,7 +63,7 @@ export function readTypedRelation(
         : createLettersMessage('equations.refusal.severalUnknowns', letters);
     throw createMismatchError(problem, reason);
   }
-  const actualDegree = Math.max(getRelationDegree(rewriting.result.sides), 1);
+  const actualDegree = getRelationDegree(rewriting.result.sides);
   if (actualDegree > 1 && statement.operators.length > 1) {
     throw createMismatchError(problem, createMessage('equations.refusal.doubleNotLinear'));
   }

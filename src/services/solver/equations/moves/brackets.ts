@@ -7,12 +7,16 @@ import {
   type Sum,
   type Term,
 } from '@/services/math/polynomial';
-import { combineInsideBrackets } from './likeTerms';
+import { combineInsideBrackets, combineLikeTerms } from './likeTerms';
 import { appendMove, mapSides, type Rewriting } from './rewriting';
+
+/** A longer side is shortened first, instead of being copied into every step. */
+const MAX_CARRIED_TERM_COUNT = 6;
 
 /** Multiplies out from the innermost brackets outward, powers first. */
 export function removeBrackets(rewriting: Rewriting): Rewriting {
-  let current = rewriting;
+  const isLong = rewriting.result.sides.some((side) => side.length > MAX_CARRIED_TERM_COUNT);
+  let current = isLong ? combineLikeTerms(rewriting) : rewriting;
   while (current.result.sides.some((side) => side.some(hasBrackets))) {
     current = expandInnermostBrackets(combineInsideBrackets(current));
   }
@@ -51,6 +55,7 @@ function findInnermostTerms(terms: Sum): Term[] {
 
 function replaceInnermostTerms(terms: Sum, expandTerm: (term: Term) => Sum): Sum {
   return terms.flatMap((term) => {
+    if (!hasBrackets(term)) return term;
     if (isInnermost(term)) return expandTerm(term);
     const brackets = term.brackets.map((bracket) => ({
       terms: replaceInnermostTerms(bracket.terms, expandTerm),

@@ -2,6 +2,7 @@ import { createMessage } from '@/services/math';
 import {
   collectTerms,
   createTerm,
+  hasBrackets,
   isConstantTerm,
   mergeLikeTerms,
   type Sum,
@@ -32,25 +33,26 @@ export function sortByPower(rewriting: Rewriting): Rewriting {
 }
 
 export function hasFewerTerms(relation: Relation, other: Relation): boolean {
-  return countWrittenTerms(relation.sides) < countWrittenTerms(other.sides);
+  return relation.sides.some(
+    (side, index) => countWrittenTerms(side) < countWrittenTerms(other.sides[index])
+  );
 }
 
-function mergeInsideBrackets({ coefficient, letters, brackets }: Term): Term {
-  const mergedBrackets = brackets.map(({ terms, exponent }) => ({
+function mergeInsideBrackets(term: Term): Term {
+  if (!hasBrackets(term)) return term;
+  const mergedBrackets = term.brackets.map(({ terms, exponent }) => ({
     terms: mergeLikeTerms(terms.map(mergeInsideBrackets)),
     exponent,
   }));
-  return createTerm(coefficient, letters, mergedBrackets);
+  return createTerm(term.coefficient, term.letters, mergedBrackets);
 }
 
 /** The constant 1 + √2 counts as two, so that merging 1 and √2 is not shown as a step. */
-function countWrittenTerms(sums: readonly Sum[]): number {
+function countWrittenTerms(terms: Sum): number {
   let count = 0;
-  for (const sum of sums) {
-    for (const term of sum) {
-      count += isConstantTerm(term) ? (term.coefficient.exact?.length ?? 1) : 1;
-      count += countWrittenTerms(term.brackets.map((bracket) => bracket.terms));
-    }
+  for (const term of terms) {
+    count += isConstantTerm(term) ? (term.coefficient.exact?.length ?? 1) : 1;
+    for (const bracket of term.brackets) count += countWrittenTerms(bracket.terms);
   }
   return count;
 }

@@ -39,7 +39,7 @@ function serializeNumerals(expr: Expr): string {
 }
 
 function appendNumerals(numerals: number[], { exact, double, style }: Value): void {
-  if (exact === null || exact.length === 0) numerals.push(double);
+  if (exact === null || exact.length === 0) numerals.push(Math.abs(double), Math.sign(double));
   for (const { coefficient, radicand } of exact ?? []) {
     const [numerator, denominator] = [Number(coefficient.n), Number(coefficient.d)];
     if (coefficient.s < 0n) numerals.push(MINUS_SIGN);

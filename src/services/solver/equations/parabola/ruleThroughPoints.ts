@@ -26,7 +26,8 @@ export function deriveRuleThroughPoints(points: readonly Point[]): Derivation<Po
     equations: differences.map(createRewriting),
     axes: ['a', 'b'],
   });
-  if (result.kind !== 'unique') throw new MathError('divisionByZero');
+  // Distinct x values give one solution, unless their magnitudes exceed the precision of a double.
+  if (result.kind !== 'unique') throw new MathError('overflow');
 
   const [a, b] = result.point;
   const [x, y] = points[0];

@@ -44,13 +44,13 @@ import { appendAddition } from '../moves/transposition';
 import { createMembership } from '../shared/sets';
 import { createAlternativesLine, solveAlternatives } from './alternatives';
 import type { GivenQuadratic } from './givenQuadratic';
-import { findSquareBase } from './quadratic';
+import { findSquareBase, type Quadratic } from './quadratic';
 import { swapSquareToLeft } from './standardForm';
 
 export function solveByCompletingSquare(given: GivenQuadratic): Derivation<Value[]> {
   const { result, steps } =
     isolateGivenSquare(given) ?? rewritePerfectSquare(given) ?? completeSquare(given);
-  return prependSteps(steps, takeSquareRoots(result, given.unknown));
+  return prependSteps(steps, takeSquareRoots(result, given.quadratic));
 }
 
 /** For an equation whose only term with the unknown is already a square, as in 3(x − 4)² = 15. */
@@ -100,8 +100,8 @@ function appendSquare(
   return appendMove(rewriting, createMessage(explanationKey), equation);
 }
 
-/** `equation` is x² = k or (mx + n)² = k. */
-function takeSquareRoots(equation: Relation, unknown: string): Derivation<Value[]> {
+/** `equation` is x² = k or (mx + n)² = k, and has the roots of the quadratic. */
+function takeSquareRoots(equation: Relation, { a, c, unknown }: Quadratic): Derivation<Value[]> {
   const square = getRightConstant(equation);
   if (getSign(square) < 0) {
     const explanation = createMessage('equations.square.negative');
@@ -122,8 +122,7 @@ function takeSquareRoots(equation: Relation, unknown: string): Derivation<Value[
         formula`${convertTermsToExpr(base)} = ± sqrt(${square})`,
         line
       );
-  const [slope, offset] = listCoefficients(base, unknown);
-  const rootProduct = compute`(${offset}^2 - ${square}) / ${slope}^2`;
+  const rootProduct = divideValues(c, a);
   return prependSteps(
     [step],
     solveAlternatives(alternatives, unknown, (roots) => restoreSmallerRoot(roots, rootProduct))

@@ -1,17 +1,8 @@
-import {
-  createList,
-  createMessage,
-  createRelation,
-  createSymbol,
-  formula,
-  isZero,
-  negateValue,
-} from '@/services/math';
+import { createList, createMessage, createRelation, createSymbol, formula } from '@/services/math';
 import {
   createGraph,
   createNumberAnswer,
   type Answer,
-  type Derivation,
   type GraphObject,
   type GraphSpec,
   type LineCoefficients,
@@ -27,7 +18,6 @@ import {
   TEXT_KEY,
 } from '../input/fields';
 import { convertEquationToLine, createSlopeFormAnswer } from '../line/lineForms';
-import { prependSteps } from '../moves/rewriting';
 import type { Axes, Point } from '../shared/axes';
 import { createCheckStep } from '../shared/checkStep';
 import {
@@ -36,18 +26,10 @@ import {
   removeCoincidentPoints,
 } from '../shared/graphObjects';
 import { createSetExpr } from '../shared/sets';
-import { solveByDeterminants } from './determinantMethod';
-import { solveByElimination } from './eliminationMethod';
 import { readGivenSystem, type GivenSystem } from './givenSystem';
-import { listPlotPoints, solveByGraph } from './graphMethod';
-import { solveBySubstitution } from './substitutionMethod';
-import {
-  createConclusion,
-  CROSSING_SYMBOL,
-  deriveRows,
-  type System,
-  type SystemOutcome,
-} from './system';
+import { listPlotPoints } from './graphMethod';
+import { hasUnknown, solveSystem } from './methodSelection';
+import { CROSSING_SYMBOL, type SystemOutcome } from './system';
 
 export const LINEAR_SYSTEM: Solver = {
   id: 'linear-system',
@@ -81,8 +63,7 @@ function solveLinearSystem(problem: Problem): Working {
   const { axes } = system;
   const rows = system.equations.map(({ result }) => convertEquationToLine(result, axes));
   const lines = rows.filter(hasUnknown);
-  const { result: outcome, steps } =
-    lines.length === 2 ? applyMethod(problem.method, system) : solveDegenerateSystem(system, rows);
+  const { result: outcome, steps } = solveSystem(system, rows, problem.method);
   const working = {
     statement: createList('system', system.statements),
     graph: createSystemGraph(lines, outcome, axes, problem.method === 'graph'),
@@ -115,33 +96,6 @@ function solveLinearSystem(problem: Problem): Working {
           .map((line) => ({ answers: [createSolutionLineAnswer(line, axes)] })),
       };
   }
-}
-
-function hasUnknown([a, b]: LineCoefficients): boolean {
-  return !isZero(a) || !isZero(b);
-}
-
-function applyMethod(method: string | null, system: System): Derivation<SystemOutcome> {
-  if (method === 'elimination') return solveByElimination(system);
-  if (method === 'graph') return solveByGraph(system);
-  if (method === 'determinants') return solveByDeterminants(system);
-  return solveBySubstitution(system);
-}
-
-/** An equation without unknowns decides the system before any method starts. */
-function solveDegenerateSystem(
-  system: System,
-  rows: readonly LineCoefficients[]
-): Derivation<SystemOutcome> {
-  const falseRow = rows.find((row) => !hasUnknown(row) && !isZero(row[2]));
-  const conclusion = falseRow
-    ? createConclusion(
-        'none',
-        'equations.system.falseEquation',
-        formula`0 != ${negateValue(falseRow[2])}`
-      )
-    : createConclusion('infinite', 'equations.system.trueEquation', formula`0 = 0`);
-  return prependSteps(deriveRows(system).steps, conclusion);
 }
 
 function checkSolution({ statements, axes: [x, y] }: GivenSystem, point: Point): Step[] {

@@ -1,17 +1,8 @@
-import {
-  createNegation,
-  createNumber,
-  createPower,
-  createProduct,
-  createSum,
-  createSymbol,
-  createWeightedTerm,
-} from '../expression/builders';
 import { evaluateExpr } from '../expression/evaluate';
 import { collectSymbolNames } from '../expression/traversal';
 import type { Expr } from '../expression/types';
 import { createMessage, type MessageKey } from '../message';
-import { addValues, divideValues, negateValue, raiseValue } from '../number/arithmetic';
+import { addValues, divideValues, raiseValue } from '../number/arithmetic';
 import { getSign } from '../number/comparison';
 import { getInteger, PI, ZERO, type Value } from '../number/value';
 import { ReadError } from '../reader/readError';
@@ -20,29 +11,34 @@ import {
   createLetterTerm,
   createTerm,
   getTermDegree,
-  hasBrackets,
   isConstantTerm,
   multiplyTerms,
   negateTerms,
   removeZeroTerms,
-  type Bracket,
   type Sum,
   type Term,
 } from './terms';
 
-/** Bounds the work of expanding. It is above 2 because high powers can cancel: (x + 1)³ = x³. */
+/** Above 2, because high powers can cancel: (x + 1)³ = x³. */
 const MAX_DEGREE = 6;
+
+/** Bounds the work of expanding. Terms are counted before like ones are combined. */
+const MAX_EXPANDED_TERM_COUNT = 300;
 
 /**
  * The terms of `expr` as written, with the arithmetic within each term worked out. Symbols must be
  * single letters. Throws ReadError if `expr` is not a polynomial, and MathError if it has no value.
  */
 export function convertExprToTerms(expr: Expr): Sum {
-  return removeZeroTerms((expr.kind === 'sum' ? expr.terms : [expr]).map(convertExprToTerm));
+  const terms = convertSumToTerms(expr);
+  if (countExpandedTerms(terms) <= MAX_EXPANDED_TERM_COUNT) return terms;
+  throw new ReadError({
+    message: createMessage('polynomial.tooManyTerms', { limit: MAX_EXPANDED_TERM_COUNT }),
+  });
 }
 
-export function convertTermsToExpr(terms: Sum): Expr {
-  return createSum(terms.map(convertTermToExpr));
+function convertSumToTerms(expr: Expr): Sum {
+  return removeZeroTerms((expr.kind === 'sum' ? expr.terms : [expr]).map(convertExprToTerm));
 }
 
 function convertExprToTerm(expr: Expr): Term {
@@ -54,7 +50,7 @@ function convertExprToTerm(expr: Expr): Term {
     case 'group':
       return convertExprToTerm(expr.operand);
     case 'sum':
-      return encloseTerms(convertExprToTerms(expr));
+      return encloseTerms(convertSumToTerms(expr));
     case 'negation':
       return negateTerms([convertExprToTerm(expr.operand)])[0];
     case 'product': {
@@ -104,51 +100,20 @@ function evaluateConstant(expr: Expr, refusalKey: MessageKey): Value {
   return evaluateExpr(expr);
 }
 
+function countExpandedTerms(terms: Sum): number {
+  const counts = terms.map(({ brackets }) =>
+    brackets.reduce(
+      (count, bracket) => count * countExpandedTerms(bracket.terms) ** bracket.exponent,
+      1
+    )
+  );
+  return counts.reduce((total, count) => total + count, 0);
+}
+
 function validateDegree(degree: number): void {
   if (degree > MAX_DEGREE) throw createRefusal('polynomial.degreeTooHigh');
 }
 
 function createRefusal(key: MessageKey): ReadError {
   return new ReadError({ message: createMessage(key) });
-}
-
-function convertTermToExpr(term: Term, index: number): Expr {
-  if (isConstantTerm(term))
-    return index === 0 ? createNumber(term.coefficient) : convertAddend(term.coefficient);
-  const powers = convertLettersToPowers(term.letters);
-  const brackets = term.brackets.map(convertBracketToExpr);
-  const factors = areBracketsFirst(term) ? brackets.concat(powers) : powers.concat(brackets);
-  return createWeightedTerm([term.coefficient, createProduct(factors)]);
-}
-
-/** Gives x − (5 − √17)/2 instead of x + (−5 + √17)/2. */
-function convertAddend(value: Value): Expr {
-  const terms = value.exact ?? [];
-  const isFractionOfSum = terms.length > 1 && terms.some((term) => term.coefficient.d > 1n);
-  return isFractionOfSum && terms[0].coefficient.s < 0n
-    ? createNegation(negateValue(value))
-    : createNumber(value);
-}
-
-/** Factors follow the alphabet, which gives (m − 2)x as well as m(x − 2) and x(x − 2). */
-function areBracketsFirst({ letters, brackets }: Term): boolean {
-  return brackets.every(({ terms }) => terms.every((term) => term.letters.slice(-1) < letters[0]));
-}
-
-function convertLettersToPowers(letters: string): Expr[] {
-  if (letters === '') return [];
-  const exponent = letters.lastIndexOf(letters[0]) + 1;
-  return [
-    applyExponent(createSymbol(letters[0]), exponent),
-    ...convertLettersToPowers(letters.slice(exponent)),
-  ];
-}
-
-function convertBracketToExpr({ terms, exponent }: Bracket): Expr {
-  const operand = convertTermsToExpr(terms);
-  return applyExponent({ kind: 'group', operand, isSquare: terms.some(hasBrackets) }, exponent);
-}
-
-function applyExponent(base: Expr, exponent: number): Expr {
-  return exponent === 1 ? base : createPower(base, exponent);
 }
