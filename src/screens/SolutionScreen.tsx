@@ -67,7 +67,7 @@ export function SolutionScreen({ route, navigation }: StackScreenProps<'Solution
               request={request}
               onSelect={(method) => navigation.setParams({ method })}
             />
-            {selection && <StepFilterNotice {...selection} />}
+            {selection && <StepFilterNotice {...selection} stepCount={solution.steps.length} />}
             <StepList
               steps={solution.steps}
               stepIndexes={selectedAnswer?.stepIndexes}

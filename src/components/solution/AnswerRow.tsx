@@ -37,7 +37,10 @@ export function AnswerRow({ answer, isSelected, onPress }: AnswerRowProps): Reac
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <TouchTarget
-      accessibilityHint={isSelected ? t('solution.showAllSteps') : t('solution.filteredSteps')}
+      accessibilityHint={isSelected ? t('solution.showAllSteps') : t('solution.showAnswerSteps')}
+      // Phones have no pressed state, and the web allows no selected state on a button.
+      aria-pressed={isSelected}
+      accessibilityState={{ selected: isSelected }}
       onPress={onPress}
       style={[styles.row, isSelected && styles.selectedRow]}
     >
@@ -60,5 +63,5 @@ const useStyles = createStylesHook((palette) => ({
   },
   selectedRow: { backgroundColor: palette.tint },
   label: { flexShrink: 1 },
-  lines: { gap: SPACING.sm, maxWidth: '100%', marginLeft: 'auto' },
+  lines: { gap: SPACING.sm, maxWidth: '100%' },
 }));

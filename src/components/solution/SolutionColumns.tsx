@@ -36,7 +36,7 @@ export function SolutionColumns({
 
   useImperativeHandle(ref, () => ({
     scrollTo(target) {
-      const y = target === 'overview' || hasTwoColumns ? 0 : overviewHeightRef.current;
+      const y = target === 'overview' || hasTwoColumns ? 0 : overviewHeightRef.current + CARD_GAP;
       if (target === 'stepsEnd') scrollRef.current?.scrollToEnd({ animated });
       else scrollRef.current?.scrollTo({ y, animated });
     },

@@ -57,7 +57,7 @@ function BranchedResults({ request, solution, selection }: SolutionResultsProps)
     <>
       <Notes notes={message ? [message, ...notes] : notes} />
       {branches.map(({ answers }, index) => {
-        const heading = t('solve.branchHeading', { number: index + 1 });
+        const heading = t('solution.branchTitle', { number: index + 1, total: branches.length });
         return (
           <Fragment key={index}>
             <SectionHeading style={styles.branchHeading}>{heading}</SectionHeading>

@@ -6,14 +6,23 @@ import { ActionButton } from '@/components/shared/ActionButton';
 import { ThemedText } from '@/components/shared/ThemedText';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { AnswerSelection } from '@/hooks/useAnswerSelection';
+import { createMessage } from '@/services/math';
 import { createStylesHook, RADIUS, SPACING } from '@/theme';
 
+interface StepFilterNoticeProps extends AnswerSelection {
+  stepCount: number;
+}
+
 /** Names the answer whose steps are shown and offers all steps, or says how to pick an answer. */
-export function StepFilterNotice({ selectedAnswer, toggleAnswer }: AnswerSelection): ReactNode {
+export function StepFilterNotice({
+  selectedAnswer,
+  toggleAnswer,
+  stepCount,
+}: StepFilterNoticeProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const needsNoStep = selectedAnswer?.stepIndexes?.length === 0;
-  const status = needsNoStep ? t('solution.noStepsNeeded') : t('solution.filteredSteps');
+  const shownCount = selectedAnswer?.stepIndexes?.length ?? stepCount;
+  const status = t('solution.shownStepCount', { shown: shownCount, total: stepCount });
   useAnnouncement(selectedAnswer ? status : null);
 
   if (!selectedAnswer) {
@@ -25,10 +34,13 @@ export function StepFilterNotice({ selectedAnswer, toggleAnswer }: AnswerSelecti
       </View>
     );
   }
+
+  const { label, symbol } = selectedAnswer;
+  const answerName = symbol ? createMessage('solution.answerName', { label, symbol }) : label;
   return (
     <View aria-live="polite" style={styles.notice}>
       <View style={styles.texts}>
-        <Sentence message={selectedAnswer.label} size="sm" weight="semiBold" />
+        <Sentence message={answerName} size="sm" weight="semiBold" />
         <ThemedText size="xs" color="muted">
           {status}
         </ThemedText>

@@ -24,7 +24,7 @@ const SUBSCRIPT = { drop: 150, stackedDrop: 247 };
 const MIN_SCRIPT_GAP = 160;
 const SPACE_AFTER_SCRIPT = 50;
 
-const ROOT = { displayClearance: 130, textClearance: 70, barOverlap: 40, barOverhang: 50 };
+const ROOT = { displayClearance: 130, textClearance: 70, barOverlap: 40, margin: 50 };
 const ROOT_DEGREE = { overlap: 556, heightShare: 0.6 };
 
 /** The arrow glyph is drawn at the height of an accent on a lowercase letter. */
@@ -85,13 +85,13 @@ export function layoutRoot(radicand: Box, degree: Box | undefined, style: MathSt
 
   const degreeOverlap = ROOT_DEGREE.overlap * scale;
   const signX = Math.max(0, (degree?.width ?? 0) - degreeOverlap);
-  const radicandX = signX + sign.width;
-  const barWidth = radicand.width + (ROOT.barOverlap + ROOT.barOverhang) * scale;
+  const signRight = signX + sign.width;
+  const barWidth = radicand.width + (ROOT.barOverlap + 2 * ROOT.margin) * scale;
   const bar = createRule(barWidth, RULE_THICKNESS);
   const children: PlacedBox[] = [
     { box: sign, x: signX, y: signTop + sign.ascent },
-    { box: bar, x: radicandX - ROOT.barOverlap * scale, y: -barRise },
-    { box: radicand, x: radicandX, y: 0 },
+    { box: bar, x: signRight - ROOT.barOverlap * scale, y: -barRise },
+    { box: radicand, x: signRight + ROOT.margin * scale, y: 0 },
   ];
   if (degree) {
     const bottom = signTop + (1 - ROOT_DEGREE.heightShare) * getHeight(sign);

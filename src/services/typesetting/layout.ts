@@ -1,5 +1,5 @@
 import type { Notation } from '@/services/math/printing/notation';
-import { joinBoxes, stackBoxes, type Box } from './box';
+import { joinBoxes, stackBoxes, UNITS_PER_EM, type Box } from './box';
 import { layoutCharacters, layoutWord } from './characters';
 import { addArrow, attachScripts, layoutFraction, layoutRoot } from './constructs';
 import { layoutDelimiter } from './delimiters';
@@ -29,9 +29,12 @@ type FenceNotation = Extract<Notation, { kind: 'fence' }>;
 /** A number with more characters is set in groups of three digits, between which it can wrap. */
 const MAX_UNGROUPED_LENGTH = 16;
 
-/** The width that the brace of a system takes from its rows. */
-const BRACE_WIDTH = 1050;
+/** The width that brackets, or the brace of a system, take from their body. */
+const FENCE_WIDTH = 1050;
 const SPACE_AFTER_BRACE: Box = { width: 150, ascent: 0, descent: 0 };
+
+/** The width that stays free beside a wrapped operand, for a start such as "A = √". */
+const OPERAND_MARGIN = 3200;
 
 const SPECIAL_OPERATOR_ROLES: Readonly<Record<string, AtomRole | undefined>> = {
   '⇒': 'connective',
@@ -42,7 +45,18 @@ const UNIT_POWERS = { 1: '', 2: '²', 3: '³' };
 
 /** Sets `notation` in lines of at most `style.maxWidth`, on the baseline of the first. */
 export function layoutParagraph(notation: Notation, style: MathStyle, align: Alignment): Box {
-  const lines = breakLines(layoutRow(notation, style), style.maxWidth);
+  return wrapAtoms(layoutRow(notation, style), style.maxWidth, align);
+}
+
+/** A radicand or a part of a fraction. It wraps only if it would fill a line by itself. */
+function layoutOperand(notation: Notation, style: MathStyle, align: Alignment): Box {
+  const atoms = layoutRow(notation, style);
+  if (measureAtoms(atoms) <= style.maxWidth - UNITS_PER_EM) return joinAtoms(atoms);
+  return wrapAtoms(atoms, style.maxWidth - OPERAND_MARGIN, align);
+}
+
+function wrapAtoms(atoms: readonly SpacedAtom[], maxWidth: number, align: Alignment): Box {
+  const lines = breakLines(atoms, maxWidth);
   if (align === 'left') return stackBoxes(lines.map((line) => joinAtoms(line.atoms, line.indent)));
   const width = Math.max(...lines.map((line) => measureAtoms(line.atoms)));
   const leftShare = align === 'center' ? 0.5 : 1;
@@ -86,12 +100,12 @@ function layoutAtoms(notation: Notation, style: MathStyle): Atom[] {
         .map((word) => createAtom(layoutWord(word, style.scale), 'word'));
     case 'fraction': {
       const partStyle = getFractionPartStyle(style);
-      const numerator = layoutBox(notation.numerator, partStyle);
-      const denominator = layoutBox(notation.denominator, getCrampedStyle(partStyle));
+      const numerator = layoutOperand(notation.numerator, partStyle, 'center');
+      const denominator = layoutOperand(notation.denominator, getCrampedStyle(partStyle), 'center');
       return [createAtom(layoutFraction(numerator, denominator, style))];
     }
     case 'root': {
-      const radicand = layoutBox(notation.radicand, getCrampedStyle(style));
+      const radicand = layoutOperand(notation.radicand, getCrampedStyle(style), 'right');
       const degree = notation.degree && layoutBox(notation.degree, createStyle('scriptScript'));
       return [createAtom(layoutRoot(radicand, degree, style))];
     }
@@ -142,7 +156,7 @@ function layoutScripts({ kind, base, script }: ScriptNotation, style: MathStyle)
 }
 
 function layoutFence({ role, open, close, body }: FenceNotation, style: MathStyle): Atom[] {
-  const atoms = layoutAtoms(body, { ...style, maxWidth: style.maxWidth - BRACE_WIDTH });
+  const atoms = layoutAtoms(body, { ...style, maxWidth: style.maxWidth - FENCE_WIDTH });
   const bodyBox = joinBoxes(atoms.map((atom) => atom.box));
   const opening = layoutDelimiter(open, bodyBox, style.scale);
   if (role === 'system') return [createAtom(joinBoxes([opening, SPACE_AFTER_BRACE, bodyBox]))];

@@ -1,5 +1,5 @@
 import { UNITS_PER_EM } from './box';
-import { BREAK_RANK, measureAtoms, type SpacedAtom } from './spacing';
+import { BREAK_RANK, measureAtoms, prependDot, type SpacedAtom } from './spacing';
 
 /** Consecutive atoms that stay on one line if a line can hold them. */
 type Run = readonly SpacedAtom[];
@@ -31,8 +31,9 @@ export function breakLines(atoms: Run, maxWidth: number): Line[] {
     if (line.indent + measureAtoms([...line.atoms, ...run]) <= maxWidth) {
       line.atoms.push(...run);
     } else if (line.atoms.length > 0) {
+      const isBetweenBrackets = line.atoms.at(-1)?.role === 'close' && run[0].role === 'open';
       lines.push({ indent, atoms: [] });
-      addRun(run, indent);
+      addRun(isBetweenBrackets ? prependDot(run) : run, indent);
     } else if (findLowestRank(run) < Infinity) {
       const split = splitRun(run, line.indent, maxWidth);
       split.parts.forEach((part) => addRun(part, split.indent));

@@ -1,5 +1,6 @@
 import type { OperatorRole } from '@/services/math/printing/notation';
 import { groupBoxes, type Box, type PlacedBox } from './box';
+import { layoutCharacters } from './characters';
 import { isScriptStyle, type MathStyle } from './style';
 
 /** A `connective` joins two statements, as ⇒ does. A `colon` follows a name, as in k: y = x. */
@@ -48,6 +49,15 @@ export function spaceAtoms(atoms: readonly Atom[], style: MathStyle): SpacedAtom
     const breakRank = getBreakRank(previousRole, role) + depth * RANKS_PER_DEPTH;
     return { box, role, depth, spaceBefore, breakRank };
   });
+}
+
+/** Puts a dot before `atoms`, a factor that a line break has parted from the previous factor. */
+export function prependDot([first, ...rest]: readonly SpacedAtom[]): SpacedAtom[] {
+  return [
+    { ...first, box: layoutCharacters('·', 'upright', 1), role: 'multiplicative' },
+    { ...first, spaceBefore: SPACE.medium, breakRank: Infinity },
+    ...rest,
+  ];
 }
 
 /** The width of `atoms` at the start of a line. */

@@ -6,7 +6,7 @@ export interface MathStyle {
   readonly scale: number;
   /** Under a bar, where superscripts are set lower. */
   readonly isCramped: boolean;
-  /** The width at which the rows of a table wrap. */
+  /** The width of a line. The rows of a table and very long operands wrap within it. */
   readonly maxWidth: number;
 }
 
@@ -32,7 +32,7 @@ export function getScriptStyle(style: MathStyle): MathStyle {
 
 /** The style of the numerator and the denominator of a fraction that is set in `style`. */
 export function getFractionPartStyle(style: MathStyle): MathStyle {
-  return style.level === 'display' ? createStyle('text') : getScriptStyle(style);
+  return style.level === 'display' ? createStyle('text', style.maxWidth) : getScriptStyle(style);
 }
 
 export function getCrampedStyle(style: MathStyle): MathStyle {

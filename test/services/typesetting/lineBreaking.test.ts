@@ -51,6 +51,7 @@ test.each([
   ['keeps its last two sides together', 'y = 1 + 2 = 3 = 3', 7, ['y=1+2', '=3=3']],
   ['breaks a long side at + and −', 'y = 111 + 222 - 333 + 444', 7.5, ['y=111+222', '−333+444']],
   ['breaks a long product at a dot', 'n = 1111 * 2222 * 3333', 7, ['n=1111·2222', '·3333']],
+  ['adds a dot where brackets part', '(x + 1111) (x + 2222)', 7, ['(x+1111)', '·(x+2222)']],
   ['keeps a bracket whole', '1111 + 2 (x + 3333)', 8, ['1111', '+2(x+3333)']],
   ['breaks inside a bracket that is too long', '2 (1111 + 2222 + x)', 7, ['2(1111+2222', '+x)']],
 ])('a formula %s', (_, source, emCount, expectedLines) => {
@@ -93,8 +94,15 @@ test('a centered formula centers each line', () => {
   expect(glyphs.find((glyph) => glyph.character === '2').x).toBe((8 * 500 + 278 - 4 * 500) / 2);
 });
 
+test.each([
+  ['radicand wraps under its root', 'sqrt(1111 + 2222 + 3333 + 4444)', []],
+  ['numerator wraps over its bar', '(1111 + 2222 + 3333 + 4444)/x', ['x']],
+])('a very long %s', (_, source, linesBelow) => {
+  expect(readLines(parseFormula(source), 11)).toEqual(['1111+2222', '+3333+4444', ...linesBelow]);
+});
+
 test('a fraction that cannot break keeps its width', () => {
-  const fraction = formula`(1111 + 2222 + 3333)/2`;
+  const fraction = formula`111122223333/x`;
   expect(typesetFormula(fraction, ENGLISH, 4000)).toEqual(typesetFormula(fraction, ENGLISH));
 });
 

@@ -133,6 +133,8 @@ function speakNode(notation: Notation, options: PrintOptions): string {
 
 function speakRow(items: readonly Notation[], options: PrintOptions): string {
   const phrases = items.map((item, index) => {
+    const impliedKey = index > 0 ? findImpliedOperator(items[index - 1], item) : undefined;
+    if (impliedKey) return ` ${options.translate({ key: impliedKey })} ${speakNode(item, options)}`;
     if (item.kind !== 'operator') return ` ${speakNode(item, options)}`;
     if (item.role === 'separator' || item.text === ':') return item.text;
     if (item.text !== '°') return ` ${speakNode(item, options)}`;
@@ -141,6 +143,16 @@ function speakRow(items: readonly Notation[], options: PrintOptions): string {
     return ` ${options.translate({ key: 'speech.degrees', params: { count } })}`;
   });
   return phrases.join('').trim();
+}
+
+/** The word that is said, though not written, in 2√3, 2(x + 1) and the mixed number 2½. */
+function findImpliedOperator(left: Notation, right: Notation): MessageKey | undefined {
+  if (left.kind === 'digits' && right.kind === 'fraction') return 'math.and';
+  // A letter before a bracket may name a function or a point, as in f(x).
+  const isLeftFactor = ['digits', 'fraction', 'root', 'fence'].includes(left.kind);
+  const isRightFactor =
+    right.kind === 'root' || (right.kind === 'fence' && right.role === 'bracket');
+  return isLeftFactor && isRightFactor ? 'speech.times' : undefined;
 }
 
 function speakInterval({ open, close, body }: FenceNotation, options: PrintOptions): string {

@@ -24,7 +24,8 @@ test.each([
   ['sqrt(2) + 1', 'the square root of 2 plus 1'],
   ['sqrt(2 + x)', 'the square root of 2 plus x, end of root'],
   ['cbrt(V)', 'the cube root of V'],
-  ['3 (x - 1)', '3 open bracket x minus 1 close bracket'],
+  ['3 (x - 1)', '3 times open bracket x minus 1 close bracket'],
+  ['2 sqrt(3)', '2 times the square root of 3'],
   ['abs(x - 1)', 'the absolute value of x minus 1, end of absolute value'],
   ['x1 * x_A', 'x sub 1 times x sub A'],
   ['sin(alpha)^2', 'sine squared alpha'],
@@ -41,6 +42,7 @@ const SQUARE_ROWS = [
 ];
 
 test.each([
+  ['2 and 1 over 3', { kind: 'mixedNumber', whole: formula`2`, fraction: formula`1/3` }],
   ['1 degree', createAngle(createValue(1), 'deg')],
   ['30 degrees', createAngle(createValue(30), 'deg')],
   ['5 square cm', createChain([5], { symbol: 'cm', power: 2 })],
