@@ -1,37 +1,30 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStylesHook, RADIUS, SIZE, SPACING } from '@/theme';
+import { useSolutionLayout } from '@/hooks/useSolutionLayout';
+import { createStylesHook, SIZE, SPACING } from '@/theme';
 
 /** A row of buttons at the bottom of a screen, clear of the home indicator. */
 export function BottomBar({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
-  const paddingBottom = SPACING.sm + useSafeAreaInsets().bottom;
-  const isInset = useWindowDimensions().width > SIZE.readableWidth;
+  const paddingBottom = useSafeAreaInsets().bottom;
+  const spansWindow = useSolutionLayout().frameWidth === useWindowDimensions().width;
   return (
-    <View style={[styles.bar, isInset ? styles.insetBar : styles.fullBar, { paddingBottom }]}>
-      {children}
+    <View style={[styles.bar, spansWindow && styles.filledBar, { paddingBottom }]}>
+      <View style={styles.buttons}>{children}</View>
     </View>
   );
 }
 
 const useStyles = createStylesHook((palette) => ({
-  bar: {
+  bar: { alignItems: 'center', borderTopWidth: 1, borderTopColor: palette.divider },
+  filledBar: { backgroundColor: palette.surface },
+  buttons: {
     flexDirection: 'row',
-    alignSelf: 'center',
     gap: SPACING.sm,
     width: '100%',
     maxWidth: SIZE.readableWidth,
-    paddingTop: SPACING.sm,
-    borderColor: palette.divider,
-    backgroundColor: palette.surface,
-  },
-  fullBar: { paddingHorizontal: SPACING.md, borderTopWidth: 1 },
-  insetBar: {
-    paddingHorizontal: SPACING.sm,
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    borderTopLeftRadius: RADIUS.xl,
-    borderTopRightRadius: RADIUS.xl,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
   },
 }));

@@ -34,12 +34,12 @@ const useStyles = createStylesHook((palette) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: SPACING.md,
     paddingHorizontal: SPACING.md,
     paddingBottom: SPACING.sm,
   },
-  label: { flexShrink: 1 },
-  track: { width: '55%', borderRadius: RADIUS.pill, backgroundColor: palette.tint },
+  // The minimum width keeps the track still while the number changes.
+  label: { minWidth: 104, maxWidth: '70%' },
+  track: { flex: 1, borderRadius: RADIUS.pill, backgroundColor: palette.tint },
   fill: { height: SPACING.sm, borderRadius: RADIUS.pill, backgroundColor: palette.primary },
 }));

@@ -71,7 +71,7 @@ export function joinBoxes(boxes: readonly Box[]): Box {
 }
 
 const MIN_BASELINE_DISTANCE = 1450;
-const MIN_LINE_GAP = 450;
+const MIN_LINE_GAP = 550;
 
 /** Places `lines` under each other. The result has the baseline of the first. */
 export function stackBoxes(lines: readonly Box[]): Box {

@@ -22,8 +22,8 @@ const TABLE_FORMATS = {
   lines: { margin: 0, columnGap: 900, getAlignment: () => 0 },
 } satisfies Record<string, TableFormat>;
 
-/** Gives every row the height of a bracket, whatever its cells hold. */
-const STRUT: PlacedBox = { box: { width: 0, ascent: 750, descent: 250 }, x: 0, y: 0 };
+/** Gives rows of digits and letters the same height, whatever their ascenders and descenders. */
+const STRUT: PlacedBox = { box: { width: 0, ascent: 720, descent: 200 }, x: 0, y: 0 };
 
 /** Aligns the cells of `rows` in columns, and centers the table on the axis. */
 export function layoutTable(
