@@ -70,7 +70,7 @@ export function TabNavigator(): ReactNode {
         tabBarLabelPosition: isCompact ? 'beside-icon' : 'below-icon',
         tabBarStyle: { height: (isCompact ? COMPACT_BAR_HEIGHT : BAR_HEIGHT) + insets.bottom },
         tabBarItemStyle: styles.item,
-        tabBarIconStyle: styles.icon,
+        tabBarIconStyle: [styles.icon, isCompact && styles.iconBesideLabel],
       }}
     >
       <Tabs.Screen
@@ -107,6 +107,7 @@ const useStyles = createStylesHook((palette) => ({
     borderRadius: RADIUS.lg,
   },
   activeIndicator: { backgroundColor: palette.tint },
+  iconBesideLabel: { marginVertical: SPACING.xs },
   labelBelowIcon: { marginTop: SPACING.xs },
   labelBesideIcon: { marginStart: SPACING.xs },
 }));

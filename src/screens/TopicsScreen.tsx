@@ -1,6 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { IssueNotice } from '@/components/input/IssueNotice';
 import { ScreenFrame } from '@/components/shared/ScreenFrame';
 import { SearchField } from '@/components/shared/SearchField';
 import { EquationOffer } from '@/components/topics/EquationOffer';
@@ -11,8 +12,7 @@ import { SPACING } from '@/theme';
 
 export function TopicsScreen(): ReactNode {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
-  const { result, solveEquation } = useTopicsSearch(query);
+  const { query, setQuery, result, issue, solveEquation } = useTopicsSearch();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <ScreenFrame title={t('common.appName')} variant="tab">
@@ -23,9 +23,14 @@ export function TopicsScreen(): ReactNode {
           onSubmitEditing={solveEquation}
           style={styles.searchField}
         />
+        {issue && (
+          <View style={styles.issue}>
+            <IssueNotice issue={issue} text={query} onChangeText={setQuery} />
+          </View>
+        )}
         {result.kind === 'blank' && <TopicsOverview />}
         {result.kind === 'solvers' && (
-          <SearchResults solverIds={result.solverIds} onClearQuery={() => setQuery('')} />
+          <SearchResults solverIds={result.solverIds} onChangeQuery={setQuery} />
         )}
         {result.kind === 'equation' && (
           <EquationOffer request={result.request} onSolve={solveEquation} />
@@ -37,5 +42,6 @@ export function TopicsScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  issue: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
   searchField: { marginHorizontal: SPACING.md, marginBottom: SPACING.xs },
 });

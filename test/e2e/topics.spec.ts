@@ -1,5 +1,5 @@
 import { catalog } from '@/i18n/en/catalog';
-import { listSolverIds, SECTIONS } from '@/services/solver/catalog/sections';
+import { getHomeSection, listSolverIds, SECTIONS } from '@/services/solver/catalog/sections';
 import { expect, expectNoAxeViolations, test } from './support/fixtures';
 
 async function expectSolverScreen(page, solverId) {
@@ -33,7 +33,8 @@ for (const section of SECTIONS) {
     for (const solverId of listSolverIds(section)) {
       const name = catalog[`solver.${solverId}`];
       await page.getByRole('searchbox').fill(name);
-      await page.getByRole('button', { name }).first().click();
+      const homeSectionName = catalog[`section.${getHomeSection(solverId).id}`];
+      await page.getByRole('button', { name: `${name} ${homeSectionName}`, exact: true }).click();
       await expectSolverScreen(page, solverId);
       await pressBack(page);
     }

@@ -80,3 +80,21 @@ test('solving a typed equation adds it to the history', async () => {
     { solverId: 'linear-equation', inputs: { text: '2x+3=7' }, saved: false },
   ]);
 });
+
+test('an unreadable equation is explained only once it is submitted', async () => {
+  await renderSearch('2(x + 3 = 7');
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+
+  fireEvent(screen.getByRole('searchbox'), 'submitEditing');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/is not closed/);
+});
+
+test('choosing the meaning of an ambiguous number rewrites the query', async () => {
+  const { user } = await renderSearch('2x = 3,000');
+  fireEvent(screen.getByRole('searchbox'), 'submitEditing');
+
+  await user.press(screen.getByRole('button', { name: '3000' }));
+
+  expect(screen.getByRole('searchbox')).toHaveDisplayValue('2x = 3000');
+});

@@ -18,10 +18,13 @@ const INITIAL_ROW_COUNT = 6;
 
 interface SearchResultsProps {
   solverIds: readonly SolverId[];
-  onClearQuery: () => void;
+  onChangeQuery: (query: string) => void;
 }
 
-export function SearchResults({ solverIds, onClearQuery }: SearchResultsProps): ReactNode {
+export const SearchResults = memo(function SearchResults({
+  solverIds,
+  onChangeQuery,
+}: SearchResultsProps): ReactNode {
   const { t } = useTranslation();
   const listRef = useRef<FlatList<SolverId>>(null);
   const summary = t('search.resultCount', { count: solverIds.length });
@@ -50,7 +53,11 @@ export function SearchResults({ solverIds, onClearQuery }: SearchResultsProps): 
           title={t('search.noResults.title')}
           text={t('search.noResults.text')}
         >
-          <ActionButton variant="tonal" label={t('search.browseTopics')} onPress={onClearQuery} />
+          <ActionButton
+            variant="tonal"
+            label={t('search.browseTopics')}
+            onPress={() => onChangeQuery('')}
+          />
         </EmptyState>
       }
       initialNumToRender={INITIAL_ROW_COUNT}
@@ -60,7 +67,7 @@ export function SearchResults({ solverIds, onClearQuery }: SearchResultsProps): 
       contentContainerStyle={styles.content}
     />
   );
-}
+});
 
 const ResultRow = memo(function ResultRow(props: SolverRowProps): ReactNode {
   const { t } = useTranslation();

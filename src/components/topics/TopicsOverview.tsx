@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { ListCard } from '@/components/shared/ListCard';
@@ -12,7 +12,7 @@ import { FavoriteChips } from './FavoriteChips';
 import { SectionBadge } from './SectionBadge';
 
 /** The favorites and the list of sections. */
-export function TopicsOverview(): ReactNode {
+export const TopicsOverview = memo(function TopicsOverview(): ReactNode {
   const palette = usePalette();
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -35,7 +35,7 @@ export function TopicsOverview(): ReactNode {
       </ListCard>
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
