@@ -268,28 +268,28 @@ export const equations = {
   'equations.inequality.onOrBelow':
     'The left side must be negative or zero, so take the numbers where the parabola is below or on the axis.',
 
-  'equations.parameter.factorOut': 'Factor out x, to see its coefficient.',
-  'equations.parameter.factorOutPowers': 'Factor out each power of x, to see its coefficient.',
+  'equations.parameter.factorOut': 'Factor out {{x}}, to see its coefficient.',
+  'equations.parameter.factorOutPowers': 'Factor out each power of {{x}}, to see its coefficient.',
   'equations.parameter.coefficientZeros':
-    'Dividing by zero is not allowed, so first find the values of {{parameter}} that make the coefficient of x zero.',
+    'Dividing by zero is not allowed, so first find the values of {{parameter}} that make the coefficient of {{x}} zero.',
   'equations.parameter.divide':
-    'For every other {{parameter}}, divide by the coefficient of x. That gives exactly one solution.',
+    'For every other {{parameter}}, divide by the coefficient of {{x}}. That gives exactly one solution.',
   'equations.parameter.neverZero':
-    'No value of {{parameter}} makes the coefficient of x zero, so dividing by it always gives exactly one solution.',
+    'No value of {{parameter}} makes the coefficient of {{x}} zero, so dividing by it always gives exactly one solution.',
   'equations.parameter.alreadySolved':
     'This gives exactly one solution for every value of {{parameter}}.',
   'equations.parameter.withoutX':
-    'The equation does not depend on x. For these values of {{parameter}} it is true for every x, and for all others it is false.',
+    'The equation does not depend on {{x}}. For these values of {{parameter}} it is true for every {{x}}, and for all others it is false.',
   'equations.parameter.linearCase.one':
     'For {{condition}} the equation is linear, and has one solution.',
   'equations.parameter.linearCase.none':
-    'For {{condition}} the equation is false for every x, so it has no solution.',
+    'For {{condition}} the equation is false for every {{x}}, so it has no solution.',
   'equations.parameter.linearCase.infinite':
-    'For {{condition}} the equation is true for every x, so it has infinitely many solutions.',
+    'For {{condition}} the equation is true for every {{x}}, so it has infinitely many solutions.',
   'equations.parameter.leadingZeros':
-    'Where the coefficient of x² is zero, the equation is not quadratic. Find those values of {{parameter}} first.',
+    'Where the coefficient of {{square}} is zero, the equation is not quadratic. Find those values of {{parameter}} first.',
   'equations.parameter.discriminantZeros':
-    'The discriminant can change its sign only where it is zero. Find those values of {{parameter}}. Between them, any one value shows its sign.',
+    'The discriminant can change its sign only where it is zero. Find those values of {{parameter}}. In each interval that they leave, one test value shows its sign.',
   'equations.parameter.twoRoots':
     'Where the equation is quadratic and the discriminant is positive, the quadratic formula gives two solutions.',
   'equations.parameter.doubleRoot':
@@ -310,13 +310,14 @@ export const equations = {
   'equations.parabola.yIntercept':
     'The graph crosses the vertical axis where {{variable}} is zero. There only the constant term of the standard form is left.',
   'equations.parabola.fromVertex':
-    'The coordinates of the vertex are p and q. The point P is on the parabola, so it satisfies the vertex form.',
-  'equations.parabola.solveForA': 'Solve that for a.',
+    'The coordinates of the vertex are {{p}} and {{q}}. The point {{P}} is on the parabola, so it satisfies the vertex form.',
+  'equations.parabola.solveForA': 'Solve that for {{a}}.',
   'equations.parabola.threeConditions':
     'Each point is on the parabola, so put its coordinates into {{pattern}}.',
   'equations.parabola.eliminateConstant':
-    'Subtract the first equation from the other two. That leaves two equations without c.',
-  'equations.parabola.findConstant': 'With a and b known, the equation of point A gives c.',
+    'Subtract the first equation from the other two. That leaves two equations without {{c}}.',
+  'equations.parabola.findConstant':
+    'With {{a}} and {{b}} known, the equation of point {{A}} gives {{c}}.',
   'equations.parabola.writeEquation': 'Write the equation of the parabola with these values.',
   'equations.monotonicity.upward':
     'A parabola that opens upward falls until its vertex, and rises after it.',
@@ -327,9 +328,9 @@ export const equations = {
   'equations.range.downward':
     'The vertex is the highest point, so the function takes every value from there downward.',
   'equations.line.pointSlope':
-    'From P to any other point of the line, the rise is the slope times the run. Put in the point and the slope.',
+    'From {{P}} to any other point of the line, the rise is the slope times the run. Put in the point and the slope.',
   'equations.line.readSlope':
-    'In the slope-intercept form, the coefficient of {{variable}} is the slope m. The constant b is where the line crosses the vertical axis.',
+    'In the slope-intercept form, the coefficient of {{variable}} is the slope {{m}}. The constant {{b}} is where the line crosses the vertical axis.',
   'equations.line.increasing':
     'The slope is positive, so the line rises from left to right: the function is increasing.',
   'equations.line.decreasing':

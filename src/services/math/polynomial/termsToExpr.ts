@@ -22,7 +22,14 @@ function convertTermToExpr(term: Term, index: number): Expr {
   const powers = convertLettersToPowers(term.letters);
   const brackets = term.brackets.map(convertBracketToExpr);
   const factors = areBracketsFirst(term) ? brackets.concat(powers) : powers.concat(brackets);
-  return createWeightedTerm([term.coefficient, createProduct(factors)]);
+  return hasMixedSigns(term.coefficient)
+    ? createProduct([term.coefficient, ...factors])
+    : createWeightedTerm([term.coefficient, createProduct(factors)]);
+}
+
+/** Such a coefficient is kept whole: (1 − √3)x, not −(−1 + √3)x. */
+function hasMixedSigns({ exact }: Value): boolean {
+  return exact !== null && exact.some((term) => term.coefficient.s !== exact[0].coefficient.s);
 }
 
 /** Gives x − (5 − √17)/2 instead of x + (−5 + √17)/2. */

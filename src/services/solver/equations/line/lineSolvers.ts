@@ -23,6 +23,7 @@ import { createEquation, prependSteps, substituteInRelation } from '../moves/rew
 import { startRewriting } from '../moves/termArithmetic';
 import { DEFAULT_AXES } from '../shared/axes';
 import { createPointObject } from '../shared/graphObjects';
+import { createSymbolMessage } from '../shared/symbolMessage';
 import { createStandardEquation } from './lineForms';
 import { studyLine } from './lineStudy';
 
@@ -102,7 +103,11 @@ function solvePointSlope(problem: Problem): Working {
     y_P: point[1],
     m: getNumberInput(problem, 'm'),
   });
-  const step = createStep(createMessage('equations.line.pointSlope'), POINT_SLOPE_FORM, equation);
+  const step = createStep(
+    createSymbolMessage('equations.line.pointSlope', ['P']),
+    POINT_SLOPE_FORM,
+    equation
+  );
   return studyLine(prependSteps([step], startRewriting(equation)), DEFAULT_AXES, [
     createPointObject(point, 'given', createSymbol('P')),
   ]);

@@ -27,6 +27,7 @@ import {
   createLineObject,
   createPointObject,
   removeCoincidentPoints,
+  selectLineAxes,
 } from '../shared/graphObjects';
 import { deriveBothForms } from './formConversion';
 import {
@@ -79,7 +80,7 @@ export function studyLine(
   return {
     steps: [...given.steps, ...standardForm.steps, ...describeLine(line, axes)],
     branches: [{ answers }],
-    graph: createGraph([lineObject, ...points]),
+    graph: createGraph([lineObject, ...points], selectLineAxes([line])),
   };
 }
 
@@ -95,7 +96,7 @@ function describeLine(line: LineCoefficients, axes: Axes): Step[] {
   }
   const steps = [
     createStep(
-      createMessage('equations.line.readSlope', { variable: x }),
+      createMessage('equations.line.readSlope', { variable: x, m: formula`m`, b: formula`b` }),
       createList('plain', [formula`m = ${slope}`, formula`b = ${yIntercept}`])
     ),
     createStep(createMessage(`equations.line.${getMonotonicityId(slope)}`)),

@@ -14,6 +14,7 @@ import { createPointField } from '../input/fields';
 import { appendMove, createEquation } from '../moves/rewriting';
 import { DEFAULT_AXES, type Point } from '../shared/axes';
 import { createPointObject } from '../shared/graphObjects';
+import { createSymbolMessage } from '../shared/symbolMessage';
 import { createVertexForm } from './parabolaForms';
 import { studyParabola } from './parabolaStudy';
 import { deriveRuleThroughPoints } from './ruleThroughPoints';
@@ -93,12 +94,12 @@ function deriveRuleFromVertex(vertex: Point, [x, y]: Point): Derivation<Sum> {
   const [p, q] = vertex;
   const step = {
     ...computeStep(
-      createMessage('equations.parabola.fromVertex'),
+      createSymbolMessage('equations.parabola.fromVertex', ['p', 'q', 'P']),
       formula`a = (y_P - q) / (x_P - p)^2`,
       { x_P: x, y_P: y, p, q }
     ),
     premise: formula`y_P = a (x_P - p)^2 + q`,
-    rearrangement: createMessage('equations.parabola.solveForA'),
+    rearrangement: createSymbolMessage('equations.parabola.solveForA', ['a']),
   };
   return { result: removeZeroTerms(createVertexForm(step.value, vertex, 'x')), steps: [step] };
 }

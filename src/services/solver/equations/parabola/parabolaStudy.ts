@@ -1,4 +1,11 @@
-import { createChain, createMessage, createRelation, createSymbol } from '@/services/math';
+import {
+  createChain,
+  createMessage,
+  createRelation,
+  createSymbol,
+  ZERO,
+  type Value,
+} from '@/services/math';
 import { convertTermsToExpr, type Sum } from '@/services/math/polynomial';
 import {
   createGraph,
@@ -21,12 +28,15 @@ import {
 } from '../quadratic/parabolaParts';
 import { createQuadratic, type Quadratic } from '../quadratic/quadratic';
 import { sortByPower } from '../moves/likeTerms';
-import type { Axes } from '../shared/axes';
+import type { Axes, Point } from '../shared/axes';
 import { createPointObject, removeCoincidentPoints } from '../shared/graphObjects';
 import { createRootsAnswer } from '../shared/roots';
 import { deriveBehavior } from './parabolaBehavior';
 import { createFactoredForm, createVertexForm } from './parabolaForms';
 import { deriveVertex, deriveZeros } from './zerosAndVertex';
+
+/** Marking a y-intercept further from the vertex than this would flatten the graph. */
+const MAX_INTERCEPT_HEIGHT_RATIO = 9;
 
 /** Continues from the equation of a parabola. `givenPoints` are those it was found from, if any. */
 export function studyParabola(
@@ -78,9 +88,15 @@ export function studyParabola(
     ...givenPoints,
     createPointObject(vertex, 'found', VERTEX_SYMBOL),
     ...createRootObjects(x, roots),
+    ...(isInterceptNearVertex(c, vertex) ? [createPointObject([ZERO, c], 'found')] : []),
   ]);
   const parabola = createParabolaObject(quadratic, givenPoints.length > 0 ? 'found' : 'given', y);
   return { steps, branches: [{ answers }], graph: createGraph([parabola, ...points], 'free') };
+}
+
+function isInterceptNearVertex(yIntercept: Value, [, q]: Point): boolean {
+  const vertexHeight = Math.abs(q.double) || 1;
+  return Math.abs(yIntercept.double - q.double) <= MAX_INTERCEPT_HEIGHT_RATIO * vertexHeight;
 }
 
 function createFormAnswer(

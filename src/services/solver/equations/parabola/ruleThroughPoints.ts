@@ -11,6 +11,7 @@ import { createEquation, createRewriting, type Relation } from '../moves/rewriti
 import type { Point } from '../shared/axes';
 import { solveByElimination } from '../system/eliminationMethod';
 import { createSystemExpr } from '../system/system';
+import { createSymbolMessage } from '../shared/symbolMessage';
 
 /** ax² + bx + c through three `points` with different x. For collinear points, a is 0. */
 export function deriveRuleThroughPoints(points: readonly Point[]): Derivation<Polynomial> {
@@ -32,7 +33,7 @@ export function deriveRuleThroughPoints(points: readonly Point[]): Derivation<Po
   const [a, b] = result.point;
   const [x, y] = points[0];
   const constantStep = computeStep(
-    createMessage('equations.parabola.findConstant'),
+    createSymbolMessage('equations.parabola.findConstant', ['a', 'b', 'c', 'A']),
     formula`c = y_A - a x_A^2 - b x_A`,
     { a, b, x_A: x, y_A: y }
   );
@@ -46,7 +47,7 @@ export function deriveRuleThroughPoints(points: readonly Point[]): Derivation<Po
         createSystemExpr(conditions)
       ),
       createStep(
-        createMessage('equations.parabola.eliminateConstant'),
+        createSymbolMessage('equations.parabola.eliminateConstant', ['c']),
         createSystemExpr(differences)
       ),
       ...steps,

@@ -1,4 +1,4 @@
-import { createChain, createMessage, createSymbol, formula, type Expr } from '@/services/math';
+import { createChain, createMessage, formula, type Expr } from '@/services/math';
 import {
   convertTermsToExpr,
   expandDifference,
@@ -23,6 +23,7 @@ import { selectIntervals, sortDistinctValues } from '../shared/signChart';
 import { readParameterEquation } from './givenParameterEquation';
 import {
   createCaseAnswer,
+  createParameterMessage,
   createZerosStep,
   deriveLinearCase,
   sortCaseAnswers,
@@ -84,16 +85,15 @@ function splitByCoefficient(
     createFraction(convertTermsToExpr(right), coefficient),
     solution,
   ]);
-  const params = { parameter: createSymbol(parameter) };
   const onlyCaseKey = isOne(coefficient)
     ? 'equations.parameter.alreadySolved'
     : 'equations.parameter.neverZero';
   const steps: Step[] =
     zeros.length === 0
-      ? [createStep(createMessage(onlyCaseKey, params), division)]
+      ? [createStep(createParameterMessage(onlyCaseKey, parameter), division)]
       : [
           createZerosStep('equations.parameter.coefficientZeros', coefficient, parameter, zeros),
-          createStep(createMessage('equations.parameter.divide', params), division),
+          createStep(createParameterMessage('equations.parameter.divide', parameter), division),
           ...specialCases.map(({ step }) => step),
         ];
   const regularValues = selectIntervals([chart], ([sign]) => sign !== 0);
@@ -122,9 +122,7 @@ function splitByConstant(constant: Polynomial, parameter: string): Derivation<An
   const chart = createSignChart(constant, parameter);
   const zeros = selectIntervals([chart], ([sign]) => sign === 0);
   const others = selectIntervals([chart], ([sign]) => sign !== 0);
-  const explanation = createMessage('equations.parameter.withoutX', {
-    parameter: createSymbol(parameter),
-  });
+  const explanation = createParameterMessage('equations.parameter.withoutX', parameter);
   return {
     result: [
       createCaseAnswer('one', parameter, []),

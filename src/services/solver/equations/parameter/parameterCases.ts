@@ -9,6 +9,7 @@ import {
   isZero,
   negateValue,
   type Expr,
+  type Message,
   type MessageKey,
   type Operand,
   type RelationExpr,
@@ -44,7 +45,10 @@ export function deriveLinearCase(
   const condition = createCondition(parameter, value);
   if (isZero(factor)) {
     const count = isZero(constant) ? 'infinite' : 'none';
-    const explanation = createMessage(`equations.parameter.linearCase.${count}`, { condition });
+    const explanation = createMessage(`equations.parameter.linearCase.${count}`, {
+      condition,
+      x: formula`x`,
+    });
     return {
       value,
       count,
@@ -70,6 +74,14 @@ export function createCaseLine(condition: Expr, root: Operand): RelationExpr {
   return createRelation(condition, '⇒', formula`x = ${root}`);
 }
 
+export function createParameterMessage(key: MessageKey, parameter: string): Message {
+  return createMessage(key, {
+    parameter: createSymbol(parameter),
+    x: formula`x`,
+    square: formula`x^2`,
+  });
+}
+
 /** m = 2. */
 export function createCondition(parameter: string, value: Value): Expr {
   return createRelation(createSymbol(parameter), '=', value);
@@ -86,7 +98,7 @@ export function createZerosStep(
   const solutions =
     zeros.length > 0 ? joinStatements(conditions, 'or') : createMembership(parameter, []);
   return createStep(
-    createMessage(explanationKey, { parameter: createSymbol(parameter) }),
+    createParameterMessage(explanationKey, parameter),
     createRelation(convertTermsToExpr(polynomial), '=', 0),
     isLoneLetter(polynomial, parameter) ? null : solutions
   );

@@ -1,4 +1,3 @@
-import { createMessage } from '@/services/math';
 import {
   createBracketTerm,
   createLetterTerm,
@@ -11,6 +10,7 @@ import {
   type Sum,
 } from '@/services/math/polynomial';
 import { appendMove, createEquation, type Rewriting } from '../moves/rewriting';
+import { createSymbolMessage } from '../shared/symbolMessage';
 
 /** The coefficient of each power of x, from `degree` down to 0, as a polynomial in the parameter. */
 export function splitPowersOfX(terms: Sum, degree: number): Polynomial[] {
@@ -38,8 +38,9 @@ export function factorOutX(rewriting: Rewriting, degree: number): Rewriting {
   const [left, right] = rewriting.result.sides;
   const factored = joinPowersOfX(splitPowersOfX(left, degree));
   if (countTermsWithX(factored) === countTermsWithX(left)) return rewriting;
-  const explanation = createMessage(
-    degree === 1 ? 'equations.parameter.factorOut' : 'equations.parameter.factorOutPowers'
+  const explanation = createSymbolMessage(
+    degree === 1 ? 'equations.parameter.factorOut' : 'equations.parameter.factorOutPowers',
+    ['x']
   );
   return appendMove(rewriting, explanation, createEquation(factored, right));
 }

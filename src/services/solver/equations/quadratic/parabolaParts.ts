@@ -17,6 +17,7 @@ import {
   type GraphRole,
 } from '../../core';
 import type { Point } from '../shared/axes';
+import { createAxisPointObject } from '../shared/graphObjects';
 import { createRootSymbol } from '../shared/roots';
 import { convertQuadraticToTerms, type Quadratic } from './quadratic';
 
@@ -53,9 +54,7 @@ export function createParabolaObject(
 export function createRootObjects(unknown: string, roots: readonly Value[]): GraphObject[] {
   if (roots.length < 2) return [];
   return roots.map((root, index) => ({
-    type: 'point',
-    params: [root.double, 0],
-    role: 'found',
+    ...createAxisPointObject(root),
     name: createRootSymbol(unknown, index, roots.length),
   }));
 }

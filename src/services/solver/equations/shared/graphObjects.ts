@@ -1,7 +1,16 @@
 import { createList, createNumber, type Expr, type Value } from '@/services/math';
-import type { Coordinates, GraphObject, GraphRole, Interval, LineCoefficients } from '../../core';
-import { createSlopeForm } from '../line/lineForms';
+import type {
+  Coordinates,
+  GraphAxes,
+  GraphObject,
+  GraphRole,
+  Interval,
+  LineCoefficients,
+} from '../../core';
+import { createSlopeForm, getSlope } from '../line/lineForms';
 import type { Axes } from './axes';
+
+const MAX_STEEPNESS = 8;
 
 export function createPointObject(point: Coordinates, role: GraphRole, name?: Expr): GraphObject {
   const [x, y] = point;
@@ -38,4 +47,13 @@ export function createAxisPointObject(value: Value): GraphObject {
 export function removeCoincidentPoints(points: readonly GraphObject[]): GraphObject[] {
   const positions = points.map((point) => point.params.join());
   return points.filter((_, index) => positions.indexOf(positions[index]) === index);
+}
+
+/** Equal scales, unless a line would then be hard to tell from an axis. */
+export function selectLineAxes(lines: readonly LineCoefficients[]): GraphAxes {
+  const steepnesses = lines.map((line) => Math.abs(getSlope(line)?.double || 1));
+  const isExtreme = steepnesses.some(
+    (steepness) => Math.max(steepness, 1 / steepness) > MAX_STEEPNESS
+  );
+  return isExtreme ? 'free' : 'equal';
 }

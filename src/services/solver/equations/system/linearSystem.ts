@@ -24,6 +24,7 @@ import {
   createLineObject,
   createPointObject,
   removeCoincidentPoints,
+  selectLineAxes,
 } from '../shared/graphObjects';
 import { createSetExpr } from '../shared/sets';
 import { readGivenSystem, type GivenSystem } from './givenSystem';
@@ -150,8 +151,7 @@ function createSystemGraph(
       role: 'construction',
     })),
   ]);
-  return createGraph([
-    ...lines.map((line) => createLineObject(line, 'given', undefined, axes)),
-    ...points,
-  ]);
+  const distinctLines = outcome.kind === 'infinite' ? lines.slice(0, 1) : lines;
+  const lineObjects = distinctLines.map((line) => createLineObject(line, 'given', undefined, axes));
+  return createGraph([...lineObjects, ...points], selectLineAxes(lines));
 }
