@@ -4,6 +4,7 @@ import { Chip } from 'react-native-paper';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { createStylesHook, RADIUS } from '@/theme';
 import { ChipScroller } from './ChipScroller';
+import { ChoiceLabel, type ChoiceLabelProps } from './ChoiceLabel';
 import type { ChoiceProps } from './choiceTypes';
 import { TouchTarget } from './TouchTarget';
 
@@ -50,7 +51,11 @@ export function ChipRow<Id extends string>({
           onLayout={(event) => recordChipCenter(option.id, event.nativeEvent.layout)}
           style={styles.target}
         >
-          <StaticChip label={option.label} isSelected={option.id === selectedId} />
+          <StaticChip
+            label={option.label}
+            message={option.message}
+            isSelected={option.id === selectedId}
+          />
         </TouchTarget>
       ))}
     </ChipScroller>
@@ -58,22 +63,16 @@ export function ChipRow<Id extends string>({
 }
 
 /** Paper's Chip cannot expose a checked state, so its parent handles the role and the presses. */
-const StaticChip = memo(function StaticChip({
-  label,
-  isSelected,
-}: {
-  label: string;
-  isSelected: boolean;
-}): ReactNode {
+const StaticChip = memo(function StaticChip(labelProps: ChoiceLabelProps): ReactNode {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.inert}>
       <Chip
         accessibilityRole="none"
-        style={[styles.chip, isSelected && styles.selectedChip]}
-        textStyle={[styles.label, isSelected && styles.selectedLabel]}
+        style={[styles.chip, labelProps.isSelected && styles.selectedChip]}
+        textStyle={styles.label}
       >
-        {label}
+        <ChoiceLabel {...labelProps} />
       </Chip>
     </View>
   );
@@ -84,6 +83,6 @@ const useStyles = createStylesHook((palette) => ({
   inert: { pointerEvents: 'none' },
   chip: { borderRadius: RADIUS.md, borderWidth: 0 },
   selectedChip: { backgroundColor: palette.primary },
-  label: { marginVertical: 10 },
-  selectedLabel: { color: palette.onPrimary },
+  // Padding, because a margin would clip the descent of a typeset symbol.
+  label: { marginVertical: 0, paddingVertical: 10 },
 }));

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { createStylesHook, RADIUS, SIZE, SPACING } from '@/theme';
+import { ChoiceLabel } from './ChoiceLabel';
 import type { ChoiceProps } from './choiceTypes';
 import { SPACE_KEY_PROPS } from './spaceKeyProps';
-import { ThemedText } from './ThemedText';
 
 /**
  * A single choice among two or three options. It is built on Paper's TouchableRipple because
@@ -34,14 +34,7 @@ export function SegmentedControl<Id extends string>({
             style={styles.segment}
           >
             <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-              <ThemedText
-                size="sm"
-                weight="medium"
-                color={isSelected ? 'onPrimary' : 'text'}
-                style={styles.label}
-              >
-                {option.label}
-              </ThemedText>
+              <ChoiceLabel label={option.label} message={option.message} isSelected={isSelected} />
             </View>
           </TouchableRipple>
         );
@@ -74,5 +67,4 @@ const useStyles = createStylesHook((palette) => ({
     overflow: 'hidden',
   },
   selectedIndicator: { backgroundColor: palette.primary },
-  label: { textAlign: 'center' },
 }));

@@ -1,8 +1,11 @@
 import type { StyleProp, ViewStyle } from 'react-native';
+import type { Message } from '@/services/math';
 
 export interface ChoiceOption<Id extends string> {
   readonly id: Id;
   readonly label: string;
+  /** Typeset in place of `label`, for symbols that Lexend does not have. */
+  readonly message?: Message;
   /** The spoken name, where `label` is a symbol. */
   readonly accessibilityLabel?: string;
 }
