@@ -1,3 +1,4 @@
+import { normalizeText } from '@/services/search/words';
 import type { SolverId } from '@/services/solver/catalog/sections';
 import type { SolveRecord } from './entrySchemas';
 
@@ -17,13 +18,4 @@ export function searchRecords(
     );
     return words.every((word) => text.includes(word));
   });
-}
-
-/** Removes the differences of case, of accents, and between a hyphen and a minus sign. */
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/−/g, '-')
-    .toLowerCase();
 }
