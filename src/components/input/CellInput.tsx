@@ -50,6 +50,7 @@ export function CellInput({ field, cell, name, width, ...frameProps }: CellInput
       inputId={cell.id}
       layout={cell.syntax}
       value={text}
+      size={text === '' && frameProps.placeholder ? 'md' : 'lg'}
       onChangeText={(nextText) => editForm((form) => enterText(form, field, cell.id, nextText))}
       accessibilityLabel={
         isAngle ? t(`input.angleName.${conventions.angleUnit}`, { name: spokenName }) : spokenName

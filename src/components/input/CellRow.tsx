@@ -7,7 +7,7 @@ import type { Field } from '@/services/solver/core';
 import { SIZE, usePalette } from '@/theme';
 import { CellGroup } from './CellGroup';
 import { CellInput } from './CellInput';
-import { FieldLabel, getFieldName } from './FieldLabel';
+import { FieldLabel, getFieldName, SymbolPrefix } from './FieldLabel';
 import { useFormSelector } from './formStore';
 import { getCellWidth, useFormWidth } from './gridMetrics';
 import { useKnownsAnalysis } from './KnownsProvider';
@@ -28,6 +28,7 @@ export function CellRow({ fields, columnCount }: CellRowProps): ReactNode {
     conventions: form.conventions,
   }));
   const cells = listAllCells(fields, EMPTY_DRAFTS);
+  const showsOnlySymbols = mode.template !== undefined && columnCount === 3;
 
   function getPlaceholder(field: Field): string | undefined {
     if (derivedKeys.includes(field.key)) return t('input.follows');
@@ -46,7 +47,9 @@ export function CellRow({ fields, columnCount }: CellRowProps): ReactNode {
           cell={cells[index]}
           name={getFieldName(field)}
           width={width}
-          label={<FieldLabel field={field} variant="caption" />}
+          {...(showsOnlySymbols && field.symbol
+            ? { prefix: <SymbolPrefix symbol={field.symbol} /> }
+            : { label: <FieldLabel field={field} variant="caption" /> })}
           placeholder={getPlaceholder(field)}
           accessory={
             derivedKeys.includes(field.key) && (

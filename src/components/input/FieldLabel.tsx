@@ -1,7 +1,10 @@
 import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Formula } from '@/components/formula/Formula';
 import { Sentence } from '@/components/formula/Sentence';
-import { createMessage, type Message } from '@/services/math';
+import { createMessage, type Expr, type Message } from '@/services/math';
 import type { Field } from '@/services/solver/core';
+import { SPACING } from '@/theme';
 
 /** A field's label and its symbol: "Radius r". */
 export function getFieldName({ label, symbol }: Field): Message {
@@ -15,6 +18,28 @@ interface FieldLabelProps {
 }
 
 export const FieldLabel = memo(function FieldLabel({ field, variant }: FieldLabelProps): ReactNode {
-  const weight = variant === 'heading' ? 'semiBold' : 'regular';
-  return <Sentence message={getFieldName(field)} size="sm" weight={weight} color="muted" />;
+  const isHeading = variant === 'heading';
+  return (
+    <Sentence
+      message={getFieldName(field)}
+      size="sm"
+      weight={isHeading ? 'semiBold' : 'regular'}
+      color="muted"
+      style={isHeading && styles.heading}
+    />
+  );
+});
+
+/** Names a cell by its symbol alone, where a heading or a template explains the symbol. */
+export function SymbolPrefix({ symbol }: { symbol: Expr }): ReactNode {
+  return (
+    <View aria-hidden style={styles.prefix}>
+      <Formula expr={symbol} color="muted" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginTop: SPACING.xs },
+  prefix: { marginRight: SPACING.xs / 2 },
 });

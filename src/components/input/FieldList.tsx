@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { usePrintOptions } from '@/hooks/usePrintOptions';
 import { arrangeFieldRows, type FieldRow } from '@/services/input/fieldRows';
 import { CellRow } from './CellRow';
 import { ChoiceInput } from './ChoiceInput';
@@ -8,9 +9,19 @@ import { CELL_GAP, useMaxColumnCount } from './gridMetrics';
 import { ListInput } from './ListInput';
 import { TupleInput } from './TupleInput';
 
+/** A longer label wraps in a third of a row. */
+const MAX_SHORT_LABEL_LENGTH = 6;
+
 export const FieldList = memo(function FieldList(): ReactNode {
   const mode = useFormSelector(({ form }) => form.mode);
-  const rows = arrangeFieldRows(mode.fields, useMaxColumnCount());
+  const { translate } = usePrintOptions();
+  const hasLongLabels =
+    mode.template === undefined &&
+    mode.fields.some(
+      (field) =>
+        field.kind !== 'lengthUnit' && translate(field.label).length > MAX_SHORT_LABEL_LENGTH
+    );
+  const rows = arrangeFieldRows(mode.fields, Math.min(useMaxColumnCount(), hasLongLabels ? 2 : 3));
   return <View style={styles.list}>{rows.map(renderRow)}</View>;
 });
 

@@ -40,7 +40,13 @@ export function MathField({
       accessible={false}
       tabIndex={-1}
       onPress={() => keypad.focusInput(inputProps.inputId)}
-      style={[styles.frame, style, isActive && styles.active, hasError && styles.invalid]}
+      style={[
+        styles.frame,
+        style,
+        isActive && styles.active,
+        hasError && styles.invalid,
+        hasError && isActive && styles.activeInvalid,
+      ]}
     >
       {label !== undefined && (
         <View aria-hidden style={styles.label}>
@@ -80,6 +86,7 @@ const useStyles = createStylesHook((palette) => ({
   },
   active: { borderColor: palette.primary },
   invalid: { borderColor: palette.error },
+  activeInvalid: { outlineWidth: 1.5, outlineStyle: 'solid', outlineColor: palette.error },
   // The input is taller than its text, so the label moves into that space.
   label: { paddingTop: SPACING.xs, marginBottom: -SPACING.sm + SPACING.xs / 2 },
   inputRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
 import { selectMode } from '@/services/input/form';
+import { speakMessage } from '@/services/math/printing/speech';
 import { ChipSection } from './ChipSection';
 import { useFormSelector } from './formStore';
 
 /** Two modes, such as 2D and 3D, are a toggle. More are a row of chips. */
 export const ModeSelector = memo(function ModeSelector(): ReactNode {
   const { t } = useTranslation();
-  const { translate } = usePrintOptions();
+  const printOptions = usePrintOptions();
   const { modes, selectedId, editForm } = useFormSelector((state) => ({
     modes: state.form.solver.modes,
     selectedId: state.form.mode.id,
@@ -17,11 +18,17 @@ export const ModeSelector = memo(function ModeSelector(): ReactNode {
   }));
   if (modes.length === 1) return null;
 
+  const options = modes.map(({ id, label: message }) => ({
+    id,
+    message,
+    label: printOptions.translate(message),
+    accessibilityLabel: speakMessage(message, printOptions),
+  }));
   const Control = modes.length === 2 ? SegmentedControl : ChipSection;
   return (
     <Control
       accessibilityLabel={t('input.modeHeading')}
-      options={modes.map(({ id, label }) => ({ id, label: translate(label) }))}
+      options={options}
       selectedId={selectedId}
       onSelect={(modeId) => editForm((form) => selectMode(form, modeId))}
     />

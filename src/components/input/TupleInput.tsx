@@ -1,7 +1,6 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Formula } from '@/components/formula/Formula';
 import { ThemedText } from '@/components/shared/ThemedText';
 import { convertInputToText } from '@/services/input/cellConversion';
 import type { Cell } from '@/services/input/drafts';
@@ -10,7 +9,7 @@ import type { TupleField } from '@/services/solver/core';
 import { SIZE, SPACING } from '@/theme';
 import { CellGroup } from './CellGroup';
 import { CellInput } from './CellInput';
-import { getFieldName } from './FieldLabel';
+import { getFieldName, SymbolPrefix } from './FieldLabel';
 import { useFieldCells, useFormSelector } from './formStore';
 import { getCellWidth, useFormWidth, useMaxColumnCount } from './gridMetrics';
 import { TupleHeading } from './TupleHeading';
@@ -71,11 +70,7 @@ function ComponentCells({
       cell={cells[index]}
       name={createMessage('input.itemName', { name: getFieldName(field), item: component })}
       width={width}
-      prefix={
-        <View aria-hidden style={styles.componentName}>
-          <Formula expr={component} size="sm" color="muted" />
-        </View>
-      }
+      prefix={<SymbolPrefix symbol={component} />}
     />
   ));
   if (!hasBrackets) return inputs;
@@ -104,7 +99,6 @@ function Punctuation({ text }: { text: string }): ReactNode {
 
 const styles = StyleSheet.create({
   coordinates: { flexDirection: 'row' },
-  componentName: { marginRight: SPACING.xs },
   punctuation: {
     width: PUNCTUATION_WIDTH,
     height: SIZE.touchTarget,

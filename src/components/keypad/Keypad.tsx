@@ -5,11 +5,15 @@ import { ThemedText } from '@/components/shared/ThemedText';
 import { TouchTarget } from '@/components/shared/TouchTarget';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
 import { createStylesHook, RADIUS, SPACING } from '@/theme';
-import { KeyButton, MAX_KEY_FONT_SCALE } from './KeyButton';
+import { KeyButton } from './KeyButton';
 import { playKeyHaptic } from './keyHaptics';
 import { getKeyRows, type KeypadLayout } from './keyLayouts';
+import { MAX_KEY_FONT_SCALE } from './KeyLegend';
 import { useKeypadContext } from './keypadController';
 import { KEYS, type Key, type KeypadPage } from './keyTable';
+
+/** Any letter but x, which always has a key on the first page. */
+const OTHER_LETTER_PATTERN = /[a-wyz]/;
 
 interface KeypadProps {
   layout: KeypadLayout;
@@ -27,15 +31,20 @@ export const Keypad = memo(function Keypad({
   const { decimalMark } = usePrintOptions();
   const { keypad, onSubmit } = useKeypadContext();
   const [page, setPage] = useState<KeypadPage>('digits');
-  const rows = useMemo(() => getKeyRows(layout, page, decimalMark), [layout, page, decimalMark]);
+  const [recentLetter, setRecentLetter] = useState('y');
+  const rows = useMemo(
+    () => getKeyRows(layout, page, { decimalMark, recentLetter }),
+    [layout, page, decimalMark, recentLetter]
+  );
 
   const handleKeyPress = useCallback(
-    ({ action, repeatsWhileHeld }: Key) => {
+    ({ action, character = '', repeatsWhileHeld }: Key) => {
       playKeyHaptic();
       switch (action.kind) {
         case 'edit':
           // A letter or a relation is nearly always followed by a key of the first page.
           if (!repeatsWhileHeld) setPage('digits');
+          if (OTHER_LETTER_PATTERN.test(character)) setRecentLetter(character);
           return keypad.getActiveHandle()?.applyCommand(action.command);
         case 'showPage':
           return setPage(action.page);
@@ -59,7 +68,7 @@ export const Keypad = memo(function Keypad({
               <View key={columnIndex} style={[styles.cell, !isLastRow && styles.growingCell]}>
                 <KeyButton
                   keyDefinition={key}
-                  isInToolbar={rowIndex === 0}
+                  isInToolbar={rowIndex === 0 && page !== 'letters'}
                   onPress={handleKeyPress}
                 />
               </View>

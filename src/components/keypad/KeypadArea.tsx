@@ -113,6 +113,7 @@ const useStyles = createStylesHook((palette) => ({
     flexGrow: 0,
     flexShrink: 0,
     backgroundColor: palette.surface,
+    boxShadow: `0 -1px 0 ${palette.divider}`,
     borderTopLeftRadius: RADIUS.xl,
     borderTopRightRadius: RADIUS.xl,
   },

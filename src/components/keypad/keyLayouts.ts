@@ -12,8 +12,15 @@ type CharactersOf<Text> = Text extends `${infer First}${infer Rest}`
 
 type Character = CharactersOf<'0123456789abcdefghijklmnopqrstuvwxyz'>;
 
-/** `decimal` stands for the decimal mark of the language. The main key ends the last row. */
-type Grid = readonly (readonly (KeyName | Character | 'decimal')[])[];
+/** The keys whose character varies. */
+interface VariableKeys {
+  readonly decimalMark: DecimalMark;
+  /** The letter that was last typed, so that an equation in t needs the letter page only once. */
+  readonly recentLetter: string;
+}
+
+/** The main key ends the last row. */
+type Grid = readonly (readonly (KeyName | Character | keyof VariableKeys)[])[];
 
 const DIGIT_GRIDS: Readonly<Record<KeypadLayout, Grid>> = {
   number: [
@@ -21,33 +28,33 @@ const DIGIT_GRIDS: Readonly<Record<KeypadLayout, Grid>> = {
     ['7', '8', '9', 'divide', 'cubeRoot', 'backspace'],
     ['4', '5', '6', 'times', 'root', 'pi'],
     ['1', '2', '3', 'plus', 'openRound', 'closeRound'],
-    ['minus', '0', 'decimal', 'next'],
+    ['minus', '0', 'decimalMark', 'next'],
   ],
   angle: [
     ['power', 'powerOfTen', 'mixedNumber', 'left', 'right', 'close'],
     ['7', '8', '9', 'divide', 'degree', 'backspace'],
     ['4', '5', '6', 'times', 'root', 'pi'],
     ['1', '2', '3', 'plus', 'openRound', 'closeRound'],
-    ['minus', '0', 'decimal', 'next'],
+    ['minus', '0', 'decimalMark', 'next'],
   ],
   equation: [
-    ['letters', 'symbols', 'y', 'left', 'right', 'close'],
+    ['letters', 'symbols', 'recentLetter', 'left', 'right', 'close'],
     ['7', '8', '9', 'divide', 'x', 'backspace'],
     ['4', '5', '6', 'times', 'square', 'equals'],
     ['1', '2', '3', 'plus', 'openRound', 'closeRound'],
-    ['minus', '0', 'decimal', 'next'],
+    ['minus', '0', 'decimalMark', 'next'],
   ],
   answer: [
-    ['symbols', 'x', 'y', 'left', 'right', 'close'],
+    ['symbols', 'x', 'recentLetter', 'left', 'right', 'close'],
     ['7', '8', '9', 'divide', 'separator', 'backspace'],
     ['4', '5', '6', 'times', 'root', 'equals'],
     ['1', '2', '3', 'plus', 'openRound', 'closeRound'],
-    ['minus', '0', 'decimal', 'next'],
+    ['minus', '0', 'decimalMark', 'next'],
   ],
 };
 
 const EQUATION_SYMBOL_GRID: Grid = [
-  ['letters', 'digits', 'y', 'left', 'right', 'close'],
+  ['letters', 'digits', 'recentLetter', 'left', 'right', 'close'],
   ['less', 'greater', 'atMost', 'atLeast', 'backspace'],
   ['openSquare', 'closeSquare', 'openCurly', 'closeCurly', 'equals'],
   ['root', 'cubeRoot', 'pi', 'power', 'powerOfTen'],
@@ -55,7 +62,7 @@ const EQUATION_SYMBOL_GRID: Grid = [
 ];
 
 const ANSWER_SYMBOL_GRID: Grid = [
-  ['digits', 'letters', 'y', 'left', 'right', 'close'],
+  ['digits', 'letters', 'recentLetter', 'left', 'right', 'close'],
   ['less', 'greater', 'atMost', 'atLeast', 'emptySet', 'backspace'],
   ['openSquare', 'closeSquare', 'openCurly', 'closeCurly', 'infinity', 'union'],
   ['plusMinus', 'pi', 'square', 'power', 'cubeRoot', 'powerOfTen'],
@@ -73,9 +80,9 @@ const LETTER_GRID: Grid = [
 export function getKeyRows(
   layout: KeypadLayout,
   page: KeypadPage,
-  decimalMark: DecimalMark
+  variableKeys: VariableKeys
 ): Key[][] {
-  return getGrid(layout, page).map((row) => row.map((name) => getKey(name, decimalMark)));
+  return getGrid(layout, page).map((row) => row.map((name) => getKey(name, variableKeys)));
 }
 
 function getGrid(layout: KeypadLayout, page: KeypadPage): Grid {
@@ -84,8 +91,9 @@ function getGrid(layout: KeypadLayout, page: KeypadPage): Grid {
   return layout === 'answer' ? ANSWER_SYMBOL_GRID : EQUATION_SYMBOL_GRID;
 }
 
-function getKey(name: Grid[number][number], decimalMark: DecimalMark): Key {
-  if (name === 'decimal') return decimalMark === ',' ? KEYS.decimalComma : KEYS.decimalPoint;
+function getKey(name: Grid[number][number], { decimalMark, recentLetter }: VariableKeys): Key {
+  if (name === 'recentLetter') return createCharacterKey(recentLetter);
+  if (name === 'decimalMark') return decimalMark === ',' ? KEYS.decimalComma : KEYS.decimalPoint;
   return isCharacter(name) ? createCharacterKey(name) : KEYS[name];
 }
 

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Delete from 'lucide-react-native/icons/delete';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
+import MoveLeft from 'lucide-react-native/icons/move-left';
+import MoveRight from 'lucide-react-native/icons/move-right';
 import type { EditCommand } from '@/services/input/textEditing';
 import { createSymbol, formula, type Expr, type MessageKey } from '@/services/math';
 
@@ -14,9 +14,12 @@ type KeyAction =
   | { readonly kind: 'showPage'; readonly page: KeypadPage }
   | { readonly kind: 'focusNext' | 'close' };
 
-/** An `expr` is typeset, which tells the letter x from the times sign. */
-export type KeyFace =
-  { readonly text: string } | { readonly icon: LucideIcon } | { readonly expr: Expr };
+export interface KeyFace {
+  readonly icon?: LucideIcon;
+  readonly text?: string;
+  /** Typeset after `text`. Italics tell the letter x from the times sign. */
+  readonly expr?: Expr;
+}
 
 export interface Key {
   readonly face: KeyFace;
@@ -38,7 +41,7 @@ export const KEYS = {
   root: createSignKey('√', 'keypad.squareRoot'),
   cubeRoot: createSignKey('∛', 'keypad.cubeRoot', { text: '³√' }),
   power: createSignKey('^', 'keypad.power', { expr: formula`a^n` }),
-  powerOfTen: createSignKey('·10^', 'keypad.powerOfTen', { expr: formula`a * 10^n` }),
+  powerOfTen: createSignKey('·10^', 'keypad.powerOfTen', { text: '×', expr: formula`10^n` }),
   pi: createSignKey('π', 'keypad.pi'),
   degree: createSignKey('°', 'keypad.degree'),
   openRound: createSignKey('(', 'keypad.openRound'),
@@ -59,8 +62,8 @@ export const KEYS = {
   square: createEditKey({ kind: 'insertSquare' }, 'keypad.square', { expr: formula`x^2` }),
   mixedNumber: createEditKey({ kind: 'insertMixedNumber' }, 'keypad.mixedNumber', { text: '1½' }),
   backspace: createRepeatingKey({ kind: 'deleteBackward' }, 'keypad.backspace', Delete),
-  left: createRepeatingKey({ kind: 'moveLeft' }, 'keypad.moveLeft', ChevronLeft),
-  right: createRepeatingKey({ kind: 'moveRight' }, 'keypad.moveRight', ChevronRight),
+  left: createRepeatingKey({ kind: 'moveLeft' }, 'keypad.moveLeft', MoveLeft),
+  right: createRepeatingKey({ kind: 'moveRight' }, 'keypad.moveRight', MoveRight),
   digits: createPageKey('digits', 'keypad.showDigits', '123'),
   symbols: createPageKey('symbols', 'keypad.showSymbols', '≤ [ ]'),
   letters: createPageKey('letters', 'keypad.showLetters', 'abc'),

@@ -37,6 +37,9 @@ export function arrangeFieldRows(fields: readonly Field[], maxColumnCount: numbe
 function getPreferredColumnCount(fields: readonly Field[]): number {
   const numberFields = fields.filter(({ kind }) => ['number', 'integer', 'angle'].includes(kind));
   if (numberFields.length === 1) return 1;
+  // Pairs such as a1 and a0, which make up one coefficient, stay side by side.
+  const [firstStem, secondStem] = numberFields.map(({ key }) => key.replace(/\d$/, ''));
+  if (firstStem === secondStem) return 2;
   const isAllRequired = numberFields.every((field) => !field.isOptional);
   return isAllRequired && numberFields.length % 3 === 0 ? 3 : 2;
 }
