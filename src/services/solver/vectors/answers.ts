@@ -1,4 +1,10 @@
-import { createMessage, formula, type AngleUnit, type MessageKey } from '@/services/math';
+import {
+  createMessage,
+  formula,
+  type AngleUnit,
+  type Expr,
+  type MessageKey,
+} from '@/services/math';
 import { createStep, createUndefinedAnswer, type AnswerHeading, type Derivation } from '../core';
 import { deriveAngleBetween, deriveDirection, type VectorPair } from './angles';
 import {
@@ -46,10 +52,14 @@ export function answerDirection(vector: Tuple, angleUnit: AngleUnit): PlottedAns
   return { ...presentAngle(heading, direction, angleUnit), objects };
 }
 
-export function answerSum(first: Tuple, second: Tuple, heading: AnswerHeading): PlottedAnswer {
-  const sum = deriveSum(first, second);
-  const objects = [plotArrow(first, sum.result, 'construction'), plotVector(sum.result, 'found')];
-  return { ...presentTuple(heading, sum), objects };
+/** `symbol` replaces `first + second` as the name of the sum in the answer and in the graph. */
+export function answerSum(first: Tuple, second: Tuple, symbol?: Expr): PlottedAnswer {
+  const { result, steps } = deriveSum(first, second);
+  const sum = { ...result, symbol: symbol ?? result.symbol };
+  return {
+    ...presentTuple(createHeading('sum', 'vectors.label.sum'), { result: sum, steps }),
+    objects: [plotArrow(first, sum, 'construction'), plotVector(sum, 'found')],
+  };
 }
 
 export function answerDifference(first: Tuple, second: Tuple): PlottedAnswer {

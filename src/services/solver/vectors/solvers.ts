@@ -63,7 +63,7 @@ export function solveVectorOperations(problem: Problem): Working {
   const answers: PlottedAnswer[] = [
     presentQuantity(createHeading('uLength', 'vectors.label.length'), pair.firstLength),
     presentQuantity(createHeading('vLength', 'vectors.label.length'), pair.secondLength),
-    answerSum(u, v, createHeading('sum', 'vectors.label.sum')),
+    answerSum(u, v),
     answerDifference(u, v),
     presentQuantity(createHeading('dot', 'solver.dot-product'), pair.dotProduct),
     answerAngle(pair, problem.settings.angleUnit),
@@ -89,10 +89,7 @@ export function solveVectorAddition(problem: Problem): Working {
   const [u, v] = readVectorPair(problem);
   const first = deriveSummand(problem, 's', u, 'a');
   const second = deriveSummand(problem, 't', v, 'b');
-  const sum = answerSum(first.result, second.result, {
-    ...createHeading('sum', 'vectors.label.sum'),
-    symbol: createSum([first.term, second.term]),
-  });
+  const sum = answerSum(first.result, second.result, createSum([first.term, second.term]));
   return createWorking(
     problem,
     [...first.objects, ...second.objects, ...plotGivenVectors(u, v)],

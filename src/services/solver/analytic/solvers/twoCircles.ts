@@ -50,7 +50,7 @@ export const TWO_CIRCLES_SOLVER: Solver = {
         createCircleField('first', 'analytic.label.firstCircle'),
         createCircleField('second', 'analytic.label.secondCircle'),
       ],
-      { first: [1, 2, 5], second: [8, 9, 5] }
+      { first: [1, 2, 5], second: [8, 3, 5] }
     ),
   ],
   solveProblem: solveTwoCirclesPosition,
