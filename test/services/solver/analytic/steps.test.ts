@@ -9,7 +9,7 @@ function printFormulas(solution) {
 test('a line through two points goes from the slope to both forms', () => {
   expect(printSteps(solve('line-through-points', null, null, { A: [2, 1], B: [4, 4] }))).toEqual([
     'The slope is the rise divided by the run from A to B. | m = (y_B − y_A)/(x_B − x_A) = (4 − 1)/(4 − 2) = 3/2 = 1.5',
-    'The line k has this slope and passes through A, so use the point-slope form. | y − y_A = m(x − x_A) | y − 1 = (3/2)(x − 2)',
+    'The line k has this slope and passes through A, so use the point-slope form. | y − y_A = m(x − x_A) | y − 1 = 3/2·(x − 2)',
     'Multiply out the bracket and solve for y to get the slope form. | y = (3/2)x − 3 + 1 | y = (3/2)x − 2',
     'Multiply both sides by 2, then move every term to one side to get the general form of k. | 2y = 3x − 4 | 3x − 2y − 4 = 0',
   ]);

@@ -48,6 +48,9 @@ interface Substitution {
   readonly unknown: 'x' | 'y';
   readonly slope: Value;
   readonly intercept: Value;
+  /** The coordinates of the center on the axis of the unknown and on the other axis. */
+  readonly unknownCenter: Value;
+  readonly isolatedCenter: Value;
 }
 
 /** In y = mx + b, a steeper slope would multiply the rounding error of an inexact x too much. */
@@ -78,8 +81,11 @@ export function deriveCircleLinePoints(
 
   const slope = compute`-${unknownCoefficient} / ${divisor}`;
   const intercept = compute`-${c} / ${divisor}`;
+  const [centerX, centerY] = circle.center.values;
+  const [unknownCenter, isolatedCenter] = swapIfUnknownIsY(unknown, centerX, centerY);
+  const substitution = { circle, line, unknown, slope, intercept, unknownCenter, isolatedCenter };
   const solveEquation = isZero(slope) ? solveBySquareRoot : solveByQuadraticFormula;
-  const points = solveEquation({ circle, line, unknown, slope, intercept }, letter);
+  const points = solveEquation(substitution, letter);
   return prependDerivations([{ steps }], points);
 }
 
@@ -107,22 +113,17 @@ export function deriveCircleCirclePoints(
 }
 
 function solveByQuadraticFormula(
-  { circle, line, unknown, slope, intercept }: Substitution,
+  { circle, line, unknown, slope, intercept, unknownCenter, isolatedCenter }: Substitution,
   letter: string
 ): Derivation<Tuple[]> {
   const symbol = createSymbol(unknown);
-  const [unknownCenter, isolatedCenter] = swapIfUnknownIsY(
-    unknown,
-    circle.center.x,
-    circle.center.y
-  );
   const squares = swapIfUnknownIsY(
     unknown,
-    createShiftedSquare([ONE, symbol], unknownCenter.value),
-    createShiftedSquare([slope, symbol], subtractValues(isolatedCenter.value, intercept))
+    createShiftedSquare([ONE, symbol], unknownCenter),
+    createShiftedSquare([slope, symbol], subtractValues(isolatedCenter, intercept))
   );
   const equation = createRelation(createSum(squares), '=', circle.radiusSquared);
-  const hasTwoConstants = !isZero(intercept) && !isZero(isolatedCenter.value);
+  const hasTwoConstants = !isZero(intercept) && !isZero(isolatedCenter);
   const steps = hasTwoConstants
     ? [createStep(createMessage('analytic.step.combineInBracket'), equation)]
     : [];
@@ -145,26 +146,21 @@ function solveByQuadraticFormula(
 
 /** For a line that is parallel to an axis, so that only one square contains the unknown. */
 function solveBySquareRoot(
-  { circle, line, unknown, intercept }: Substitution,
+  { circle, line, unknown, intercept, unknownCenter, isolatedCenter }: Substitution,
   letter: string
 ): Derivation<Tuple[]> {
   const symbol = createSymbol(unknown);
-  const [unknownCenter, isolatedCenter] = swapIfUnknownIsY(
-    unknown,
-    circle.center.x,
-    circle.center.y
-  );
-  const remainder = compute`${circle.radiusSquared} - (${intercept} - ${isolatedCenter.value})^2`;
+  const remainder = compute`${circle.radiusSquared} - (${intercept} - ${isolatedCenter})^2`;
   const offset = computeRoot(remainder);
   const offsets = isZero(offset) ? [offset] : [negateValue(offset), offset];
   const points = offsets.map((signedOffset, index) =>
     createTuple(
       nameCommonPoint(letter, index, offsets.length),
-      swapIfUnknownIsY(unknown, addValues(unknownCenter.value, signedOffset), intercept)
+      swapIfUnknownIsY(unknown, addValues(unknownCenter, signedOffset), intercept)
     )
   );
 
-  const bracket = createLinearCombination([[ONE, symbol], [negateValue(unknownCenter.value)]]);
+  const bracket = createLinearCombination([[ONE, symbol], [negateValue(unknownCenter)]]);
   const steps = [
     createStep(createMessage('analytic.step.isolateSquare'), formula`${bracket}^2 = ${remainder}`),
     isZero(offset)

@@ -31,12 +31,12 @@ import { deriveMidpoint, nameSegment } from './points';
 export type Slope = Quantity | null;
 
 /** A line or a segment, as far as its direction is concerned. */
-export interface Directed {
+interface Directed {
   readonly symbol: Expr;
   readonly slope: Derivation<Slope>;
 }
 
-export interface PerpendicularBisector extends Derivation<Line> {
+interface PerpendicularBisector extends Derivation<Line> {
   readonly midpoint: Derivation<Tuple>;
 }
 

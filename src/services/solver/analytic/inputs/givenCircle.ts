@@ -44,7 +44,7 @@ import { hasBracket, isInGroupedForm, isInStandardForm } from './equationShape';
 import { createFieldError, validateRadius } from './validation';
 
 /** A circle input, with the working that gives its center and its radius. */
-export interface GivenCircle extends Derivation<Circle> {
+interface GivenCircle extends Derivation<Circle> {
   readonly statement: Expr;
 }
 

@@ -10,7 +10,7 @@ import type { Field, Inputs, InputValue, Mode, TupleField } from '../../core';
 import { createNumberField } from '../../equations/input/fields';
 
 /** How the lines of a problem are entered. It is also the id of the mode. */
-export type LineFormat = 'general' | 'text' | 'slope' | 'points';
+type LineFormat = 'general' | 'text' | 'slope' | 'points';
 
 type LineKey = 'k' | 'l';
 
