@@ -11,6 +11,7 @@ test.each([
   ['completing-square', '(x-3)^2=5', 'x − 3 = ±√5 | x − 3 = −√5 or x − 3 = √5'],
   ['completing-square', '4x^2+4x+1=7', '(2x + 1)² = 7'],
   ['factoring', '(x-2)(x+3)=0', 'x − 2 = 0 or x + 3 = 0'],
+  ['factoring', '(x+1)(x+1)=0', 'x + 1 = 0'],
   ['factoring', '2x^2+5x=0', 'x(2x + 5) = 0'],
   ['factoring', '9x^2-4=0', '(3x + 2)(3x − 2) = 0'],
   ['factoring', 'x^2-8x+16=0', '(x − 4)² = 0'],
@@ -63,4 +64,10 @@ test.each([
   ['x^2+1<0', 'x ∈ ∅'],
 ])('%s gives %s', (text, expected) => {
   expect(printAnswer(solveText('quadratic-inequality', text), 'set')).toBe(expected);
+});
+
+test('a product on the right of an inequality is not multiplied out', () => {
+  expect(printFormulas(solveText('quadratic-inequality', '0<(x-1)(x-2)'))[0]).toBe(
+    '(x − 1)(x − 2) > 0'
+  );
 });

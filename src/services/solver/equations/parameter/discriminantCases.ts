@@ -27,7 +27,7 @@ import { createCaseLine, createCondition, createZerosStep } from './parameterCas
 import { createReducedQuotient, createRootFormulas } from './solutionFormulas';
 
 /** What the discriminant shows for the values of the parameter at which a ≠ 0. */
-export interface DiscriminantCases {
+interface DiscriminantCases {
   readonly chart: SignChart;
   readonly twoRootLines: readonly Expr[];
   readonly doubleRootLines: readonly RelationExpr[];

@@ -21,7 +21,7 @@ import { clearFractions, simplifyRelation } from '../moves/simplification';
 import { joinPowersOfX } from './powersOfX';
 
 /** An equation in x and one parameter. In `rewriting`, no bracket contains x. */
-export interface GivenParameterEquation {
+interface GivenParameterEquation {
   readonly statement: RelationExpr;
   readonly parameter: string;
   readonly rewriting: Rewriting;

@@ -16,6 +16,7 @@ import { solveByDiscriminant } from './discriminantMethod';
 import { readGivenQuadratic } from './givenQuadratic';
 import { createParabolaObject, explainOpening } from './parabolaParts';
 import { createQuadratic, createQuadraticChart } from './quadratic';
+import { swapSquareToLeft } from './standardForm';
 import { findProductZeros } from './zeroProduct';
 
 export const QUADRATIC_INEQUALITY: Solver = {
@@ -34,9 +35,10 @@ export const QUADRATIC_INEQUALITY: Solver = {
 function solveQuadraticInequality(problem: Problem): Working {
   const { statement, unknown, rewriting, standardForm } = readGivenQuadratic(problem, 'inequality');
   // A product that is compared with 0 shows its zeros, so it is not multiplied out.
-  const [givenLeft, givenRight] = rewriting.result.sides;
+  const swapped = swapSquareToLeft(rewriting);
+  const [givenLeft, givenRight] = swapped.result.sides;
   const productZeros = givenRight.length === 0 ? findProductZeros(givenLeft, unknown) : null;
-  const { result: inequality, steps } = productZeros ? rewriting : standardForm;
+  const { result: inequality, steps } = productZeros ? swapped : standardForm;
   const [left] = inequality.sides;
   const [operator] = inequality.operators;
   const quadratic = createQuadratic(expandTerms(left), unknown);

@@ -30,9 +30,13 @@ export function findProductZeros(terms: Sum, unknown: string): Derivation<Value[
   if (factors.some((factor) => getDegree(factor) !== 1)) return null;
 
   const equations = factors.map((factor) => createEquation(factor, []));
-  const explanation = createMessage(
-    factors.length === 1 ? 'equations.square.zero' : 'equations.factoring.zeroProduct'
-  );
-  const step = createStep(explanation, createAlternativesLine(equations));
-  return prependSteps([step], solveAlternatives(equations, unknown));
+  const roots = solveAlternatives(equations, unknown);
+  if (roots.result.length === 2) {
+    const explanation = createMessage('equations.factoring.zeroProduct');
+    return prependSteps([createStep(explanation, createAlternativesLine(equations))], roots);
+  }
+  // (x + 1)(x + 1) is a square too.
+  const base = equations.slice(0, 1);
+  const step = createStep(createMessage('equations.square.zero'), createAlternativesLine(base));
+  return prependSteps([step], solveAlternatives(base, unknown));
 }
