@@ -1,13 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Formula } from '@/components/formula/Formula';
-import { Sentence } from '@/components/formula/Sentence';
+import { AnswerField } from '@/components/check/AnswerField';
 import { AnswerPicker } from '@/components/check/AnswerPicker';
 import { AttemptButtons } from '@/components/check/AttemptButtons';
 import { VerdictCard } from '@/components/check/VerdictCard';
-import { InputRegion } from '@/components/input/InputRegion';
-import { IssueNotice } from '@/components/input/IssueNotice';
-import { MathField } from '@/components/input/MathField';
+import { Formula } from '@/components/formula/Formula';
 import { KeypadArea } from '@/components/keypad/KeypadArea';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { Card } from '@/components/shared/Card';
@@ -17,7 +14,6 @@ import { useAnswerCheck } from '@/hooks/useAnswerCheck';
 import { useKeypad } from '@/hooks/useKeypad';
 import { useSolution } from '@/hooks/useSolution';
 import type { StackScreenProps } from '@/navigation/types';
-import { describeAnswerFormat } from '@/services/answerCheck/answerFormats';
 import type { Attempt } from '@/services/answerCheck/checkAnswer';
 
 export function CheckAnswerScreen({
@@ -65,33 +61,26 @@ export function CheckAnswerScreen({
         {answer && (
           <AnswerPicker answers={answers} selectedKey={answer.key} onSelect={selectAnswer} />
         )}
-        <InputRegion>
-          {isTyped && (
-            <>
-              <MathField
-                inputId="answer"
-                layout="answer"
-                label={t('check.yourAnswer')}
-                accessibilityLabel={t('check.yourAnswer')}
-                value={text}
-                onChangeText={changeText}
-                hasError={verdict?.kind === 'unreadable'}
-              />
-              {verdict?.kind === 'unreadable' && <IssueNotice issue={verdict.issue} />}
-              <Sentence size="sm" color="muted" message={describeAnswerFormat(answer?.data)} />
-            </>
-          )}
-          <AttemptButtons
-            solverId={request.solverId}
+        {isTyped && (
+          <AnswerField
             data={answer?.data}
-            onSubmit={handleAttempt}
+            text={text}
+            issue={verdict?.kind === 'unreadable' ? verdict.issue : null}
+            onChangeText={changeText}
           />
-        </InputRegion>
+        )}
         {verdict && verdict.kind !== 'unreadable' && (
           <VerdictCard
             {...verdict}
             onWalkThrough={() => navigation.navigate('WalkThrough', request)}
             onShowSolution={() => navigation.navigate('Solution', request)}
+          />
+        )}
+        {verdict?.kind !== 'correct' && (
+          <AttemptButtons
+            solverId={request.solverId}
+            data={answer?.data}
+            onSubmit={handleAttempt}
           />
         )}
       </KeypadArea>

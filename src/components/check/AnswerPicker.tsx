@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { ChipRow } from '@/components/shared/ChipRow';
-import { SectionHeading } from '@/components/shared/SectionHeading';
+import { ChipSection } from '@/components/input/ChipSection';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
+import { createMessage } from '@/services/math';
+import { speakMessage } from '@/services/math/printing/speech';
 import type { Answer } from '@/services/solver/core';
 
 interface AnswerPickerProps {
@@ -19,16 +19,22 @@ export const AnswerPicker = memo(function AnswerPicker({
   onSelect,
 }: AnswerPickerProps): ReactNode {
   const { t } = useTranslation();
-  const { translate } = usePrintOptions();
+  const printOptions = usePrintOptions();
+  const options = answers.map(({ key, label, symbol }) => {
+    const message = symbol ? createMessage('check.answerName', { label, symbol }) : label;
+    return {
+      id: key,
+      message,
+      label: printOptions.translate(message),
+      accessibilityLabel: speakMessage(message, printOptions),
+    };
+  });
   return (
-    <View>
-      <SectionHeading>{t('check.whichAnswer')}</SectionHeading>
-      <ChipRow
-        accessibilityLabel={t('check.whichAnswer')}
-        options={answers.map(({ key, label }) => ({ id: key, label: translate(label) }))}
-        selectedId={selectedKey}
-        onSelect={onSelect}
-      />
-    </View>
+    <ChipSection
+      accessibilityLabel={t('check.whichAnswer')}
+      options={options}
+      selectedId={selectedKey}
+      onSelect={onSelect}
+    />
   );
 });

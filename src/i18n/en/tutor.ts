@@ -1,6 +1,7 @@
 export const tutor = {
   'check.title': 'Check my answer',
   'check.whichAnswer': 'What did you work out?',
+  'check.answerName': '{{label}} {{symbol}}',
   'check.yourAnswer': 'Your answer',
   'check.submit': 'Check',
   'check.claim.noSolution': 'There is none',
@@ -10,7 +11,7 @@ export const tutor = {
   'check.walkThrough': 'Walk me through it',
   'check.showSolution': 'Show the solution',
   'check.format.number': 'Type the exact value or a rounded decimal.',
-  'check.format.roots': 'Type every solution, in any order, with ; between them.',
+  'check.format.roots': 'Type every solution, in any order, separated by semicolons.',
   'check.format.tuple': 'Type the coordinates as {{example}}.',
   'check.format.points': 'Type each point as {{example}}, in any order.',
   'check.format.equation': 'Type an equation in x and y, in any form.',

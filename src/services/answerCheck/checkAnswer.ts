@@ -38,9 +38,21 @@ export function checkAnswer(question: Question, attempt: Attempt, options: Print
   try {
     return judgeAttempt(question, attempt, options);
   } catch (error) {
-    // The range and the interpretations refer to one item of the text, so only the message is kept.
-    return { kind: 'unreadable', issue: { message: getInputIssue(error).message } };
+    return { kind: 'unreadable', issue: restateIssue(getInputIssue(error), attempt) };
   }
+}
+
+/** The reader saw one item of the text, so its range is dropped and its rewrites are redone. */
+function restateIssue({ message, interpretations }: ReadIssue, attempt: Attempt): ReadIssue {
+  if (interpretations === undefined || attempt.kind !== 'text') return { message };
+  const spelling = String(message.params?.text);
+  return {
+    message,
+    interpretations: interpretations.map(({ label }) => ({
+      label,
+      text: attempt.text.replace(spelling, label),
+    })),
+  };
 }
 
 function judgeAttempt(

@@ -190,6 +190,12 @@ describe('the value of π', () => {
   });
 });
 
+test('an ambiguous number offers the whole text in each meaning', () => {
+  const question = createQuestion('square', 'a', { a: 50 }, 'area');
+  const { issue } = checkAnswer(question, { kind: 'text', text: 'A = 2,500' }, ENGLISH);
+  expect(issue.interpretations.map(({ text }) => text)).toEqual(['A = 2500', 'A = 2.5']);
+});
+
 test('an answer from one of two triangles mentions the other', () => {
   const question = createQuestion('triangle', 'a+b+alpha', { a: 6, b: 8, alpha: 30 }, 'beta');
   expect(getFeedback(question, '138.2')).toBe('rounded otherSolution');

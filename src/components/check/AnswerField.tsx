@@ -1,0 +1,50 @@
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Sentence } from '@/components/formula/Sentence';
+import { InputRegion } from '@/components/input/InputRegion';
+import { IssueNotice } from '@/components/input/IssueNotice';
+import { MathField } from '@/components/input/MathField';
+import { TypesetPreview } from '@/components/input/TypesetPreview';
+import { usePrintOptions } from '@/hooks/usePrintOptions';
+import { describeAnswerFormat } from '@/services/answerCheck/answerFormats';
+import { readCellText } from '@/services/input/cellReading';
+import type { ReadIssue } from '@/services/math/reader/readError';
+import type { AnswerData } from '@/services/solver/core';
+import { SPACING } from '@/theme';
+
+interface AnswerFieldProps {
+  data: AnswerData | undefined;
+  text: string;
+  issue: ReadIssue | null;
+  onChangeText: (text: string) => void;
+}
+
+export function AnswerField({ data, text, issue, onChangeText }: AnswerFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { decimalMark } = usePrintOptions();
+  // A list or an interval is a valid answer that has no preview, so it is not an issue here.
+  const reading = useMemo(
+    () => ({ ...readCellText(text, 'equation', { decimalMark, angleUnit: 'deg' }), issue: null }),
+    [text, decimalMark]
+  );
+  return (
+    <InputRegion style={styles.region}>
+      <MathField
+        inputId="answer"
+        layout="answer"
+        label={t('check.yourAnswer')}
+        accessibilityLabel={t('check.yourAnswer')}
+        value={text}
+        onChangeText={onChangeText}
+        hasError={issue !== null}
+      >
+        <TypesetPreview reading={reading} />
+      </MathField>
+      {issue && <IssueNotice issue={issue} text={text} onChangeText={onChangeText} />}
+      <Sentence size="sm" color="muted" message={describeAnswerFormat(data)} />
+    </InputRegion>
+  );
+}
+
+const styles = StyleSheet.create({ region: { gap: SPACING.sm } });
