@@ -73,6 +73,8 @@ export const planeFigures = {
     'A diagonal cuts the figure into two equal triangles, so the area is two sides times the sine of the angle between them.',
   'geometry.why.diagonalByCosines':
     'The diagonal forms a triangle with two sides, so the law of cosines applies.',
+  'geometry.why.parallelogramRun':
+    'The slanted side, the height and that side’s run along the base form a right triangle.',
   'geometry.why.parallelogramLaw':
     'The squares of the two diagonals add up to the squares of all four sides.',
   'geometry.why.areaByDiagonals':
@@ -100,7 +102,7 @@ export const planeFigures = {
     'Both legs rise to the same height. Subtracting the Pythagorean theorem for one from that for the other leaves only the first leg’s run along the base.',
   'geometry.why.trapezoidLeg':
     'A leg, the height and the leg’s run along the base form a right triangle.',
-  'geometry.why.trapezoidDiagonal':
+  'geometry.why.diagonalByHeight':
     'A diagonal is the hypotenuse of a right triangle with the height and a stretch along the base.',
   'geometry.why.rightTrapezoidLeg':
     'The slanted leg, the height and the difference of the bases form a right triangle.',

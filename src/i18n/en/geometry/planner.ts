@@ -32,12 +32,16 @@ export const planner = {
   'planner.error.angle': 'Enter an angle greater than {{min}} and less than {{max}}.',
   'planner.error.derivedPositive':
     'No such figure exists. These values give {{result}}, but that must be greater than 0.',
+  'planner.error.derivedCount':
+    'No such figure exists. These values give {{result}}, but that must be a whole number.',
   'planner.error.derivedAngle':
     'No such figure exists. These values give {{result}}, but that angle must lie between {{min}} and {{max}}.',
   'planner.error.ratio':
     'These values give {{result}}, but no angle has a sine or cosine above 1 or below −1.',
   'planner.error.noRoot':
-    'No such figure exists, because no possible value of {{symbol}} satisfies {{equation}}.',
+    'No such figure exists. With these values, no possible {{symbol}} satisfies {{formula}}.',
+  'planner.error.tooThin':
+    'These values give {{result}}, so the figure is flat, or too thin to work out.',
   'planner.error.contradiction':
     'These values contradict each other: they do not satisfy {{formula}}.',
   'planner.error.clash': 'This does not agree with the other values, which give {{result}}.',

@@ -28,13 +28,13 @@ export const rules = {
     'The bases of a trapezoid must differ. With equal bases, use Rectangle.',
   'geometry.rule.rightAngleOfRectangle':
     'With a right angle here the bases are equal, so this is a rectangle and not a trapezoid.',
+  'geometry.rule.baseAngleKind':
+    'The angle must be acute at the longer base and obtuse at the shorter one. Try swapping the bases.',
   'geometry.rule.legsTooShort':
     'The legs are too short to bridge the difference between the bases.',
   'geometry.rule.legsTooUnequal':
     'The legs must differ by less than the bases do, or they cannot meet both bases.',
   'geometry.rule.sideCount': 'A polygon has at least 3 sides.',
-  'geometry.rule.wholeSideCount':
-    'No regular polygon has these values: they do not give a whole number of sides.',
   'geometry.rule.arcOverCircle': 'The arc must be shorter than the whole circle.',
   'geometry.rule.chordOverDiameter': 'A chord cannot be longer than the diameter.',
   'geometry.rule.chordUnderDiameter': 'The chord must be shorter than the diameter.',

@@ -24,6 +24,10 @@ export const solids = {
     'With staves curved like a parabola, adding up the circular cross-sections gives this formula.',
   'geometry.why.capTriangle':
     'The sphere’s radius, the cap’s radius and the distance from the center to the cut form a right triangle.',
+  'geometry.why.capOffset':
+    'From the center to the cut is the radius less the height. It counts as negative if the cap holds the center.',
+  'geometry.why.capChords':
+    'The cut divides a diameter into two parts whose product is the square of the cap’s radius.',
   'geometry.why.capSphereRadius':
     'The sphere’s radius is the hypotenuse over the cap’s radius. Multiplying out the Pythagorean theorem gives this.',
   'geometry.why.capVolume':

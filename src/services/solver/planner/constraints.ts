@@ -1,9 +1,10 @@
 import {
+  areValuesEqual,
   compareValues,
   convertFromDegrees,
   createAngle,
+  createChain,
   createMessage,
-  createRelation,
   createSymbol,
   createValue,
   evaluateExpr,
@@ -79,9 +80,12 @@ export function findViolation(state: State, symbol: string): Violation | null {
   return relation ? createContradiction('relation', relation) : null;
 }
 
-/** False while the condition of `relation` is undecided. */
+/** False while the condition of `relation` is undecided. Rounded values decide no equality. */
 export function isActive(state: State, { condition }: Relation): boolean {
-  return condition === null || (areAllKnown(state, condition) && isSatisfied(state, condition));
+  if (condition === null) return true;
+  if (!areAllKnown(state, condition)) return false;
+  if (condition.expr.operators[0] === '=' && hasRoundedOperand(state, condition)) return false;
+  return isSatisfied(state, condition);
 }
 
 /** Whether a derived `value` is possible for `quantity`. */
@@ -96,7 +100,7 @@ export function isInDomain(value: Value, quantity: Quantity, model: Model): bool
 /** `symbol = value`, for a sentence. */
 export function createAssignment({ model }: State, symbol: string, value: Value): Expr {
   const display = displayValue(value, model.quantities[symbol], model);
-  return createRelation(createSymbol(symbol), '=', display);
+  return createChain([createSymbol(symbol), display]);
 }
 
 function areAllKnown({ knowns }: State, { symbols }: Comparison): boolean {
@@ -107,9 +111,17 @@ function convertDegrees(degrees: number, { angleUnit }: Model): Value {
   return convertFromDegrees(createValue(degrees), angleUnit);
 }
 
+/** A rounded angle may tie with its upper bound, for the reason given at `isRuleBroken`. */
 function isKnownInDomain(state: State, quantity: Quantity): boolean {
-  const { value, move } = getKnown(state, quantity.symbol);
-  return isInDomain(value, move ? quantity : { ...quantity, canVanish: false }, state.model);
+  const { model } = state;
+  const known = getKnown(state, quantity.symbol);
+  if (isInDomain(known.value, known.move ? quantity : { ...quantity, canVanish: false }, model))
+    return true;
+  return (
+    quantity.maxDegrees !== undefined &&
+    isRounded(known) &&
+    areValuesEqual(known.value, convertDegrees(quantity.maxDegrees, model))
+  );
 }
 
 function describeDomain(state: State, symbol: string): Message {
@@ -130,8 +142,10 @@ function describeDomain(state: State, symbol: string): Message {
   if (!move) {
     return createMessage(domain === 'count' ? 'planner.error.count' : 'planner.error.positive');
   }
-  return hasUnderflow(known)
-    ? createMessage('planner.error.underflow')
+  if (domain === 'count') return createMessage('planner.error.derivedCount', { result });
+  if (hasUnderflow(known)) return createMessage('planner.error.underflow');
+  return isRounded(known) && value.double === 0
+    ? createMessage('planner.error.tooThin', { result })
     : createMessage('planner.error.derivedPositive', { result });
 }
 
@@ -161,12 +175,21 @@ function isSatisfied(state: State, comparison: Comparison): boolean {
  * because a figure that is really degenerate has a quantity outside its domain.
  */
 function isRuleBroken(state: State, rule: Rule): boolean {
+  const operands = rule.symbols.map((symbol) => getKnown(state, symbol));
+  if (rule.isForGivensOnly && operands.some(({ move }) => move !== null)) return false;
   const sign = catchMathError(() => compareSides(state, rule));
   if (sign instanceof MathError || isSatisfyingSign(sign, rule)) return false;
-  const operands = rule.symbols.map((symbol) => getKnown(state, symbol));
   if (operands.some(hasUnderflow)) return false;
-  const hasRoundedOperand = operands.some(({ value, move }) => move && value.exact === null);
-  return sign !== 0 || rule.expr.operators[0] === '≠' || !hasRoundedOperand;
+  const needsDistinctValues = rule.expr.operators[0] === '≠' && rule.symbols.length > 1;
+  return sign !== 0 || needsDistinctValues || !hasRoundedOperand(state, rule);
+}
+
+function hasRoundedOperand(state: State, { symbols }: Comparison): boolean {
+  return symbols.some((symbol) => isRounded(getKnown(state, symbol)));
+}
+
+function isRounded({ value, move }: Known): boolean {
+  return move !== null && value.exact === null;
 }
 
 function isRelationBroken(state: State, relation: Relation): boolean {
@@ -177,8 +200,10 @@ function isRelationBroken(state: State, relation: Relation): boolean {
   );
   const tolerance =
     RELATION_TOLERANCE * Math.abs(left.double) + ERROR_MARGIN * (left.error + right.error);
-  // A side that overflows or underflows in doubles proves nothing.
-  const isDecisive = left.error > 0 && right.error > 0;
+  // A side without a correct digit, as after an overflow or at a pole, proves nothing.
+  const isDecisive = [left, right].every(
+    ({ double, error }) => ERROR_MARGIN * error < Math.abs(double)
+  );
   return isDecisive && Math.abs(left.double - right.double) > tolerance;
 }
 

@@ -43,6 +43,8 @@ export type RelationDeclaration = readonly [
 ];
 
 export interface RuleOptions {
+  /** For a rule that derived values can break merely because π is approximated. */
+  readonly isForGivensOnly?: boolean;
   /** A violation has the status `noSolution`, with its working, instead of `invalid`. */
   readonly isNoSolution?: boolean;
   /** The solver that the message names. `keys` maps input keys to those of its `any` mode. */

@@ -50,8 +50,10 @@ function selectFormula(state: State, first: Candidate): Candidate {
     .filter((relation) => findOnlyUnknown(state, relation) === symbol)
     .filter((relation) => relation === first.relation || !relation.isFallback)
     .sort((left, right) => getCost(state, left, symbol) - getCost(state, right, symbol));
+  const isRounded = (name: string): boolean => state.knowns.get(name)?.value.exact === null;
   let cheapest: Candidate | null = null;
   for (const relation of relations) {
+    if (cheapest && relation.symbols.some(isRounded)) continue;
     const candidate = relation === first.relation ? first : solveRelation(state, relation);
     if (candidate === null || candidate instanceof MathError) continue;
     if (candidate.roots.length !== 1 || !isAccurate(candidate)) continue;

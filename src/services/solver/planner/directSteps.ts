@@ -7,14 +7,20 @@ import {
   mapChildren,
   substituteSymbols,
   type Expr,
-  type Message,
   type MessageKey,
   type Value,
 } from '@/services/math';
 import { computeStep, type ComputedStep, type ComputeOptions, type Step } from '../core';
 import { containsSymbol, listNodes } from './algebra/searchExpr';
 import { isAngle, type Relation } from './model';
-import { deferCreation, getUnitLabel, type Move, type Scope, type State } from './state';
+import {
+  deferCreation,
+  getUnitLabel,
+  type FailureExplanation,
+  type Move,
+  type Scope,
+  type State,
+} from './state';
 
 export interface Root {
   /** The right side of the rearranged relation. */
@@ -36,7 +42,7 @@ type CallExpr = Extract<Expr, { kind: 'call' }>;
 
 /** An angle takes two steps, as in a textbook: its sine, cosine or tangent, and then the angle. */
 export function createDirectMove(state: State, candidate: Candidate): Move {
-  const { relation, symbol, scope, principalFormula, roots } = candidate;
+  const { relation, symbol, principalFormula, roots } = candidate;
   const inverseCall = isAngle(state.model.quantities[symbol])
     ? listNodes(principalFormula).find(isInverseCall)
     : undefined;
@@ -52,18 +58,16 @@ export function createDirectMove(state: State, candidate: Candidate): Move {
     noSolutionKey: inverseCall && relation.noSolutionKey,
     outcomes: roots.map((root) => ({ ...root, getSteps: deferCreation(() => createSteps(root)) })),
     explainFailure: () => {
-      if (!getRatioStep) {
-        const equation = substituteSymbols(relation.expr, scope.substitutions);
-        return { message: describeMissingRoot(symbol, equation), steps: [] };
-      }
+      if (!getRatioStep) return explainMissingRoot(symbol, relation);
       const result = createRelation(findRatio(candidate), '=', getRatioStep().value);
       return { message: createMessage('planner.error.ratio', { result }), steps: [getRatioStep()] };
     },
   };
 }
 
-export function describeMissingRoot(symbol: string, equation: Expr): Message {
-  return createMessage('planner.error.noRoot', { symbol: createSymbol(symbol), equation });
+export function explainMissingRoot(symbol: string, { expr }: Relation): FailureExplanation {
+  const params = { symbol: createSymbol(symbol), formula: expr };
+  return { message: createMessage('planner.error.noRoot', params), steps: [] };
 }
 
 export function getComputeOptions({ model, unitSymbol }: State, symbol: string): ComputeOptions {

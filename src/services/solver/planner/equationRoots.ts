@@ -37,7 +37,7 @@ export interface EquationRoots {
 export function solveQuadraticForm(
   state: State,
   symbol: string,
-  { coefficients: [a, b, c], exponent, isSquared }: QuadraticForm
+  { coefficients: [a, b, c], exponent, isSquared, isCollected }: QuadraticForm
 ): EquationRoots {
   const unknown = createSymbol(symbol);
   const power = exponent === 1 ? unknown : createPower(unknown, exponent);
@@ -59,7 +59,7 @@ export function solveQuadraticForm(
       ? createStep(explanation, null, createChain([power, value], unit))
       : createStep(
           explanation,
-          formula`${b} ${power} = ${constant}`,
+          isCollected ? null : formula`${b} ${power} = ${constant}`,
           createChain([power, formula`${constant} / ${b}`, value], unit)
         );
     return { steps: [step], roots: takeRoot(value, []) };
@@ -93,14 +93,16 @@ export function solveQuadraticForm(
   };
 }
 
+/** Null if `equation` is an identity. */
 export function solveNumerically(
   state: State,
   symbol: string,
   equation: RelationExpr
-): EquationRoots {
+): EquationRoots | null {
   const { quantities, angleUnit } = state.model;
   const quantity = quantities[symbol];
   const doubles = findRoots(equation, symbol, createSearchGrid(quantity, state), angleUnit);
+  if (doubles === null) return null;
   const roots = doubles.map((double) => {
     const value = confirmExactRoot(createInexactValue(double), equation, quantity, angleUnit);
     const key = value.exact ? 'planner.step.numericExact' : 'planner.step.numeric';

@@ -65,8 +65,8 @@ function explainDrop(state: State, symbol: string, value: Value, leaves: readonl
     .filter((leaf) => leaf.state.knowns.get(symbol)?.value === value)
     .map(({ violation }) => violation);
   if (violations.includes(null)) return createMessage('planner.step.dropSwapped', { result });
-  const reason = violations.find((violation) => violation?.kind === 'rule')?.message;
-  return reason
-    ? createMessage('planner.step.dropByRule', { result, reason })
+  const rule = violations[0]?.rule;
+  return rule && violations.every((violation) => violation?.rule === rule)
+    ? createMessage('planner.step.dropByRule', { result, reason: rule.message })
     : createMessage('planner.step.drop', { result });
 }

@@ -1,8 +1,11 @@
 import {
-  compute,
+  convertToDegrees,
   createAngle,
   createNumber,
+  evaluateExpr,
+  formula,
   PI,
+  substituteSymbols,
   type Expr,
   type Message,
   type MessageKey,
@@ -10,6 +13,7 @@ import {
   type Value,
 } from '@/services/math';
 import type { Step } from '../core';
+import { tidyExpr } from './algebra/tidyExpr';
 import { isAngle, type Model, type Quantity, type Relation } from './model';
 import { createEstimate, type Estimate } from './numeric/estimateExpr';
 
@@ -22,13 +26,18 @@ export interface Outcome {
   readonly getSteps: () => readonly Step[];
 }
 
+/** Why a Move has no outcome, and the working that shows it. */
+export interface FailureExplanation {
+  readonly message: Message;
+  readonly steps: readonly Step[];
+}
+
 /** The derivation of one unknown. Several outcomes fork the search. */
 export interface Move {
   readonly symbol: string;
   readonly relations: readonly Relation[];
   readonly outcomes: readonly Outcome[];
-  /** Why there is no outcome, and the working that shows it. */
-  readonly explainFailure: () => { readonly message: Message; readonly steps: readonly Step[] };
+  readonly explainFailure: () => FailureExplanation;
   readonly noSolutionKey?: MessageKey;
 }
 
@@ -84,14 +93,14 @@ export function createScope(
   for (const symbol of symbols) {
     const known = knowns.get(symbol);
     if (!known) continue;
-    const quantity = model.quantities[symbol];
-    const value =
+    const display =
       hasAngleFactor && hasApproximatedPi(state, symbol)
-        ? compute`${known.value} / pi * ${pi}`
-        : known.value;
+        ? replacePi(known.value, pi)
+        : displayValue(known.value, model.quantities[symbol], model);
+    const value = evaluateExpr(display);
     scope.values[symbol] = value;
     scope.estimates[symbol] = { double: value.double, error: known.error };
-    scope.substitutions[symbol] = displayValue(value, quantity, model);
+    scope.substitutions[symbol] = display;
   }
   return scope;
 }
@@ -100,6 +109,11 @@ export function createScope(
 export function hasApproximatedPi({ model, pi, knowns }: State, symbol: string): boolean {
   if (pi === PI || model.angleUnit === 'deg' || !isAngle(model.quantities[symbol])) return false;
   return knowns.get(symbol)?.value.exact?.every(({ piPower }) => piPower === 1) ?? false;
+}
+
+/** π/3 becomes 3.14/3. */
+function replacePi(radians: Value, pi: Value): Expr {
+  return substituteSymbols(tidyExpr(formula`${convertToDegrees(radians, 'rad')} pi / 180`), { pi });
 }
 
 export function displayValue(value: Value, quantity: Quantity, { angleUnit }: Model): Expr {

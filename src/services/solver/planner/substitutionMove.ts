@@ -14,9 +14,9 @@ import { isolateSymbol } from './algebra/isolateSymbol';
 import { findQuadraticForm, type QuadraticForm } from './algebra/quadraticForm';
 import { listNodes } from './algebra/searchExpr';
 import { catchMathError } from './catchMathError';
-import { describeMissingRoot, describeRearrangement } from './directSteps';
+import { describeRearrangement, explainMissingRoot } from './directSteps';
 import { solveNumerically, solveQuadraticForm } from './equationRoots';
-import type { Relation } from './model';
+import { isAngle, type Relation } from './model';
 import { createEstimate } from './numeric/estimateExpr';
 import { createScope, type Move, type Outcome, type State } from './state';
 import { findPlans, listParameters, type Link, type SubstitutionPlan } from './substitutionPlan';
@@ -42,6 +42,9 @@ interface Attempt {
 /** Bounds the time spent on looking for an equation that can be solved exactly. */
 const MAX_ATTEMPT_COUNT = 8;
 
+/** Above the difficulty of every equation that is solved exactly. */
+const NUMERIC_DIFFICULTY = 100;
+
 /** A larger expression is unreadable on a phone, so only its formula in symbols is shown. */
 const MAX_DISPLAYED_NODE_COUNT = 45;
 
@@ -58,7 +61,8 @@ export function findSubstitutionMove(state: State): Move | null {
   let overflow: MathError | null = null;
   for (const plan of plans.slice(0, MAX_ATTEMPT_COUNT)) {
     const isLonger = best !== null && getPlanCost(plan) > getPlanCost(best.plan);
-    if (best && isLonger && getDifficulty(best) < Infinity) break;
+    if (best && isLonger && getDifficulty(best) < NUMERIC_DIFFICULTY) break;
+    if (best && hasUnknownAngleFunction(state, plan)) continue;
     const equations = catchMathError(() => listEquations(state, plan));
     if (equations instanceof MathError) {
       if (equations.reason === 'overflow') overflow = equations;
@@ -75,13 +79,27 @@ function getPlanCost(plan: SubstitutionPlan): number {
   return listRelations(plan).reduce((cost, { hasFunction }) => cost + (hasFunction ? 1.5 : 1), 0);
 }
 
+/** Such a plan cannot give a polynomial equation. */
+function hasUnknownAngleFunction({ model, knowns }: State, plan: SubstitutionPlan): boolean {
+  const isUnknownAngle = (symbol: string): boolean =>
+    !knowns.has(symbol) && isAngle(model.quantities[symbol]);
+  return listRelations(plan).some(
+    ({ hasFunction, symbols }) => hasFunction && symbols.some(isUnknownAngle)
+  );
+}
+
 function listRelations({ links, closing }: SubstitutionPlan): Relation[] {
   return [...links.map(({ relation }) => relation), closing];
 }
 
-/** Infinite if an equation needs the numeric method. */
+/** Among equations for the numeric method, those with fewer roots and functions are safer. */
 function getDifficulty({ equations }: Attempt): number {
-  return Math.max(...equations.map(({ form }) => (form ? rateForm(form) : Infinity)));
+  const rateNumeric = (expr: Expr): number =>
+    NUMERIC_DIFFICULTY +
+    listNodes(expr).filter(({ kind }) => kind === 'root' || kind === 'call').length;
+  return Math.max(
+    ...equations.map(({ expr, form }) => (form ? rateForm(form) : rateNumeric(expr)))
+  );
 }
 
 /** A linear equation is easier than a quadratic one, and that is easier than a biquadratic one. */
@@ -147,19 +165,21 @@ function substituteChain(
   return foldConstants(substituted, parameter, state.model.angleUnit);
 }
 
-function createMove(state: State, { plan, equations }: Attempt): Move {
+/** Null if these particular values satisfy the equation whatever the parameter is. */
+function createMove(state: State, { plan, equations }: Attempt): Move | null {
   const { parameter } = plan;
   const outcomes: Outcome[] = [];
   for (const equation of equations) {
-    const { steps, roots } = equation.form
+    const solved = equation.form
       ? solveQuadraticForm(state, parameter, equation.form)
       : solveNumerically(state, parameter, equation.expr);
-    for (const { value, steps: rootSteps } of roots) {
+    if (solved === null) return null;
+    for (const { value, steps } of solved.roots) {
       const tolerance = SAME_ROOT_TOLERANCE * Math.abs(value.double);
       if (outcomes.some((other) => Math.abs(other.value.double - value.double) <= tolerance)) {
         continue;
       }
-      const getSteps = (): Step[] => [...equation.steps, ...steps, ...rootSteps];
+      const getSteps = (): Step[] => [...equation.steps, ...solved.steps, ...steps];
       outcomes.push({ value, error: createEstimate(value.double).error, getSteps });
     }
   }
@@ -167,11 +187,7 @@ function createMove(state: State, { plan, equations }: Attempt): Move {
     symbol: parameter,
     relations: listRelations(plan),
     outcomes,
-    explainFailure: () => {
-      const [{ expr }] = equations;
-      const message = describeMissingRoot(parameter, isReadable(expr) ? expr : plan.closing.expr);
-      return { message, steps: [] };
-    },
+    explainFailure: () => explainMissingRoot(parameter, plan.closing),
   };
 }
 

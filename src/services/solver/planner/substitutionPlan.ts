@@ -52,13 +52,16 @@ export function findPlans(
   const { sample } = model;
   if (!sample) return [];
   const dependents = new Map<string, Dependent>([[parameter, { links: [], elasticity: 1 }]]);
-  const isUnknown = (symbol: string): boolean =>
-    !knownSymbols.has(symbol) && !dependents.has(symbol);
-  const relations = model.relations.filter(({ condition, compute }) => !condition && !compute);
+  const entries = model.relations
+    .filter(({ condition, compute }) => !condition && !compute)
+    .map((relation) => ({
+      relation,
+      unknowns: relation.symbols.filter((name) => name !== parameter && !knownSymbols.has(name)),
+    }));
   const linkRelations: Relation[] = [];
 
   for (;;) {
-    const link = findCheapestLink(relations, isUnknown, dependents);
+    const link = findCheapestLink(entries, dependents);
     if (!link) break;
     const { symbol, relation } = link;
     const change = sumChanges(listChanges(model, sample, relation, dependents));
@@ -67,29 +70,34 @@ export function findPlans(
       elasticity: -change / getSensitivities(model, sample, relation)[symbol],
     });
     linkRelations.push(relation);
+    for (const { unknowns } of entries) {
+      if (unknowns.includes(symbol)) unknowns.splice(unknowns.indexOf(symbol), 1);
+    }
   }
-  return relations
-    .filter((relation) => !linkRelations.includes(relation) && !relation.symbols.some(isUnknown))
+  return entries
+    .filter(({ relation, unknowns }) => unknowns.length === 0 && !linkRelations.includes(relation))
+    .map(({ relation }) => relation)
     .filter((relation) => isIndependent(model, sample, relation, dependents))
     .map((closing) => ({ parameter, links: collectLinks(closing, dependents), closing }));
 }
 
 function findCheapestLink(
-  relations: readonly Relation[],
-  isUnknown: (symbol: string) => boolean,
+  entries: readonly { relation: Relation; unknowns: readonly string[] }[],
   dependents: ReadonlyMap<string, Dependent>
 ): Link | null {
   let cheapest: Link | null = null;
   let minCost = Infinity;
-  for (const relation of relations) {
-    const unknowns = relation.symbols.filter(isUnknown);
+  for (const { relation, unknowns } of entries) {
     if (unknowns.length !== 1) continue;
-    const [symbol] = unknowns;
+    const symbol = unknowns[0];
     const cost = relation.symbols.reduce(
       (sum, operand) => sum + (dependents.get(operand)?.links.length ?? 0),
       getIsolationCosts(relation)[symbol]
     );
-    if (cost < minCost) [cheapest, minCost] = [{ symbol, relation }, cost];
+    if (cost < minCost) {
+      cheapest = { symbol, relation };
+      minCost = cost;
+    }
   }
   return cheapest;
 }

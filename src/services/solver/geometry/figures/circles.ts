@@ -43,13 +43,18 @@ const CIRCLE_SECTOR: Figure = {
     ['A = l r / 2', 'geometry.why.sectorAreaByArc'],
     ['P = 2 r + l', 'geometry.why.sectorPerimeter'],
     ['c = 2 r sin(alpha / 2)', 'geometry.why.chord'],
-    ['A_s = A - 1 / 2 r^2 sin alpha', 'geometry.why.segmentArea'],
+    // With π taken as 3.14, a very narrow sector is smaller than its triangle and has no segment.
+    [
+      'A_s = A - 1 / 2 r^2 sin alpha',
+      'geometry.why.segmentArea',
+      { condition: '2 A >= r^2 sin alpha' },
+    ],
   ],
   rules: [
     ['l < 2 pi r', 'geometry.rule.arcOverCircle'],
     ['A < pi r^2', 'geometry.rule.partOverWhole'],
     ['c <= 2 r', 'geometry.rule.chordOverDiameter'],
-    ['c < l', 'geometry.rule.chordOverArc'],
+    ['c < l', 'geometry.rule.chordOverArc', { isForGivensOnly: true }],
     ['P > 2 r', 'geometry.rule.perimeterTooShort'],
     ['P > l', 'geometry.rule.perimeterTooShort'],
   ],

@@ -2,6 +2,7 @@ import type { RuleDeclaration } from '../../planner';
 import {
   ANGLE,
   AUXILIARY_LENGTH,
+  AUXILIARY_OFFSET,
   CIRCLE_RADII,
   defineLength,
   DIAGONAL,
@@ -99,6 +100,7 @@ const RHOMBUS: Figure = {
     ['tan(alpha / 2) = f / e', 'geometry.why.rhombusHalfAngle'],
     ['e = 2 a cos(alpha / 2)', 'geometry.why.rhombusHalfAngle'],
     ['f = 2 a sin(alpha / 2)', 'geometry.why.rhombusHalfAngle'],
+    ['tan(beta / 2) = e / f', 'geometry.why.rhombusHalfAngle', { isFallback: true }],
     ['r = h / 2', 'geometry.why.rhombusInradius'],
     ['1 / h^2 = 1 / e^2 + 1 / f^2', 'geometry.why.inversePythagoras', { isFallback: true }],
   ],
@@ -120,6 +122,7 @@ const RHOMBUS: Figure = {
   anyExample: { e: 16, area: 96 },
 };
 
+/** x is the signed distance along the side a that the side b spans. */
 const PARALLELOGRAM: Figure = {
   id: 'parallelogram',
   quantities: {
@@ -132,6 +135,7 @@ const PARALLELOGRAM: Figure = {
     e: DIAGONAL,
     f: DIAGONAL,
     ...PERIMETER_AND_AREA,
+    x: AUXILIARY_OFFSET,
   },
   mainKeys: ['a', 'b', 'area', 'perimeter', 'alpha'],
   relations: [
@@ -145,6 +149,9 @@ const PARALLELOGRAM: Figure = {
     ['e^2 = a^2 + b^2 - 2 a b cos beta', 'geometry.why.diagonalByCosines'],
     ['f^2 = a^2 + b^2 - 2 a b cos alpha', 'geometry.why.diagonalByCosines'],
     ['e^2 + f^2 = 2 (a^2 + b^2)', 'geometry.why.parallelogramLaw'],
+    ['b^2 = h_a^2 + x^2', 'geometry.why.parallelogramRun', { isFallback: true }],
+    ['e^2 = (a + x)^2 + h_a^2', 'geometry.why.diagonalByHeight', { isFallback: true }],
+    ['f^2 = (a - x)^2 + h_a^2', 'geometry.why.diagonalByHeight', { isFallback: true }],
     ['e^2 = (a - b)^2 + 4 a b sin(beta / 2)^2', 'geometry.why.halfAngleLaw', { isFallback: true }],
     ['f^2 = (a - b)^2 + 4 a b sin(alpha / 2)^2', 'geometry.why.halfAngleLaw', { isFallback: true }],
   ],

@@ -57,7 +57,6 @@ const REGULAR_POLYGON: Figure = {
       labelKey: 'quantity.sideCount',
       domain: 'count',
       dimension: 0,
-      failureKey: 'geometry.rule.wholeSideCount',
     },
     ...POLYGON_QUANTITIES,
   },

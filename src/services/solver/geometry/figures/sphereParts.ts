@@ -18,6 +18,7 @@ const CAP_QUANTITIES = {
   R: SPHERE_RADIUS,
   h: HEIGHT,
   a: { ...defineLength('capRadius'), canVanish: true },
+  x: AUXILIARY_OFFSET,
 };
 const CAP_MAIN_KEYS = ['R', 'h', 'volume', 'surface', 'a'];
 const ZONE_AREA = ['L = 2 pi R h', 'geometry.why.zoneArea'] as const;
@@ -25,9 +26,12 @@ const HEIGHT_RULE = ['h <= 2 R', 'geometry.rule.heightOverSphere'] as const;
 const RADIUS_RULE = ['a <= R', 'geometry.rule.radiusOverSphere'] as const;
 const SURFACE_RULE = ['S >= L', 'geometry.rule.lateralOverSurface'] as const;
 
+/** x is the signed distance from the center of the sphere to the cut. */
 const CAP_RELATIONS: readonly RelationDeclaration[] = [
-  ['R^2 = a^2 + (R - h)^2', 'geometry.why.capTriangle'],
+  ['x = R - h', 'geometry.why.capOffset'],
+  ['R^2 = a^2 + x^2', 'geometry.why.capTriangle'],
   ['R = (a^2 + h^2) / (2 h)', 'geometry.why.capSphereRadius', { isFallback: true }],
+  ['a^2 = h (R + x)', 'geometry.why.capChords', { isFallback: true }],
 ];
 
 const CAP_RULES: readonly RuleDeclaration[] = [

@@ -34,6 +34,7 @@ const SLANTED_LEG_RULES: readonly RuleDeclaration[] = [
     },
   ],
   ['alpha != 90°', 'geometry.rule.rightAngleOfRectangle'],
+  ['(a - b) cos alpha > 0', 'geometry.rule.baseAngleKind'],
   ['h < c', 'geometry.rule.heightOverSlantedSide'],
 ];
 
@@ -67,8 +68,8 @@ const TRAPEZOID: Figure = {
     ['cos beta = y / d', 'geometry.why.trapezoidLeg'],
     ['h = c sin alpha', 'geometry.why.heightBySine'],
     ['h = d sin beta', 'geometry.why.heightBySine'],
-    ['e^2 = (a - y)^2 + h^2', 'geometry.why.trapezoidDiagonal'],
-    ['f^2 = (a - x)^2 + h^2', 'geometry.why.trapezoidDiagonal'],
+    ['e^2 = (a - y)^2 + h^2', 'geometry.why.diagonalByHeight'],
+    ['f^2 = (a - x)^2 + h^2', 'geometry.why.diagonalByHeight'],
     ['P = 2 m + c + d', 'geometry.why.perimeterByMidline', { isFallback: true }],
   ],
   rules: [
@@ -120,8 +121,8 @@ const RIGHT_TRAPEZOID: Figure = {
     ['cos alpha = (a - b) / c', 'geometry.why.rightTrapezoidLeg'],
     ['tan alpha = h / (a - b)', 'geometry.why.rightTrapezoidLeg'],
     ['h = c sin alpha', 'geometry.why.heightBySine'],
-    ['e^2 = a^2 + h^2', 'geometry.why.trapezoidDiagonal'],
-    ['f^2 = b^2 + h^2', 'geometry.why.trapezoidDiagonal'],
+    ['e^2 = a^2 + h^2', 'geometry.why.diagonalByHeight'],
+    ['f^2 = b^2 + h^2', 'geometry.why.diagonalByHeight'],
     ['P = 2 m + c + h', 'geometry.why.perimeterByMidline', { isFallback: true }],
   ],
   rules: [

@@ -185,6 +185,7 @@ const ISOSCELES_TRIANGLE: Figure = {
     ['cos alpha = a / (2 b)', 'geometry.why.isoscelesHeight'],
     ['tan alpha = 2 h / a', 'geometry.why.isoscelesHeight'],
     ['sin alpha = h / b', 'geometry.why.heightBySine'],
+    ['sin(beta / 2) = a / (2 b)', 'geometry.why.isoscelesHeight', { isFallback: true }],
     ['A = P r / 2', 'geometry.why.triangleInradius'],
     ['R = b^2 / (2 h)', 'geometry.why.isoscelesCircumradius'],
     ['a^2 (h - 2 r) = 4 r^2 h', 'geometry.why.isoscelesInradius', { isFallback: true }],

@@ -2,11 +2,15 @@ import {
   createNegation,
   createNumber,
   createSum,
+  createSymbol,
+  createWeightedTerm,
   evaluateExpr,
   getAbsoluteValue,
+  getChildren,
   getSign,
   isZero,
   mapChildren,
+  ONE,
   type AngleUnit,
   type Expr,
 } from '@/services/math';
@@ -18,11 +22,12 @@ export function foldConstants(expr: Expr, unknown: string, angleUnit: AngleUnit)
   const foldNode = (node: Expr): Expr => {
     if (!containsSymbol(node, unknown)) return evaluateConstant(node, angleUnit);
     const folded = mapChildren(node, foldNode);
+    if (!containsSymbol(folded, unknown)) return evaluateConstant(folded, angleUnit);
     if (folded.kind === 'product' || folded.kind === 'quotient') {
       return mapChildren(folded, removeDegreeSign);
     }
     if (folded.kind !== 'sum') return folded;
-    const terms = folded.terms.flatMap(listSignedTerms);
+    const terms = mergeLinearTerms(folded.terms.flatMap(listSignedTerms), unknown);
     const variableTerms = terms.filter((term) => containsSymbol(term, unknown));
     const constant = createSum(terms.filter((term) => !variableTerms.includes(term)));
     if (isZero(evaluateExpr(constant))) return createSum(variableTerms);
@@ -44,6 +49,24 @@ function removeDegreeSign(expr: Expr): Expr {
 function listSignedTerms(expr: Expr): Expr[] {
   if (expr.kind === 'sum') return expr.terms.flatMap(listSignedTerms);
   return expr.kind === 'negation' ? listSignedTerms(expr.operand).map(createNegation) : [expr];
+}
+
+function mergeLinearTerms(terms: readonly Expr[], unknown: string): readonly Expr[] {
+  const linearTerms = terms.filter(isLinearTerm);
+  if (linearTerms.length < 2) return terms;
+  const coefficient = evaluateExpr(createSum(linearTerms), { [unknown]: ONE });
+  const otherTerms = terms.filter((term) => !linearTerms.includes(term));
+  if (isZero(coefficient)) return otherTerms;
+  return [createWeightedTerm([coefficient, createSymbol(unknown)]), ...otherTerms];
+}
+
+/** True for a number times the unknown. */
+function isLinearTerm(expr: Expr): boolean {
+  if (expr.kind === 'quotient')
+    return expr.denominator.kind === 'number' && isLinearTerm(expr.numerator);
+  if (expr.kind !== 'product' && expr.kind !== 'negation') return expr.kind === 'symbol';
+  const operands = getChildren(expr).filter(({ kind }) => kind !== 'number');
+  return operands.length === 1 && isLinearTerm(operands[0]);
 }
 
 function evaluateConstant(expr: Expr, angleUnit: AngleUnit): Expr {

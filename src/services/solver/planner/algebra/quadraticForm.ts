@@ -18,6 +18,7 @@ import {
   negateTerms,
   type Polynomial,
 } from '@/services/math/polynomial';
+import { listNodes } from './searchExpr';
 import { getLiteralInteger } from './tidyExpr';
 
 /** a·u² + b·u + c = 0 with u = x^exponent. `a` is 0 for a linear equation, and `c` is never 0. */
@@ -25,12 +26,16 @@ export interface QuadraticForm {
   readonly coefficients: readonly Value[];
   readonly exponent: number;
   readonly isSquared: boolean;
+  /** True if the equation already reads b·x = −c. */
+  readonly isCollected: boolean;
 }
 
 interface RationalFunction {
   readonly numerator: Polynomial;
   readonly denominator: Polynomial;
 }
+
+const COLLECTED_KINDS: readonly Expr['kind'][] = ['relation', 'product', 'number', 'symbol'];
 
 const LETTER = 'x';
 const POLYNOMIAL_ONE: Polynomial = [createTerm(ONE)];
@@ -61,6 +66,7 @@ export function findQuadraticForm(equation: RelationExpr): QuadraticForm | null 
     coefficients: degree === exponent ? coefficients : reduceCoefficients(coefficients),
     exponent,
     isSquared: unsquared === null,
+    isCollected: listNodes(equation).every(({ kind }) => COLLECTED_KINDS.includes(kind)),
   };
 }
 

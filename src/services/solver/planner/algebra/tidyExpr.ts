@@ -1,5 +1,5 @@
 import {
-  areValuesEqual,
+  areDoublesClose,
   createNegation,
   createNumber,
   createPower,
@@ -25,11 +25,11 @@ interface Factor {
   exponent: number;
 }
 
-/** ±numerator/denominator times the factors. */
+/** ±multipliers/divisors times the factors. */
 interface Monomial {
   isNegative: boolean;
-  numerator: Value;
-  denominator: Value;
+  readonly multipliers: Value[];
+  readonly divisors: Value[];
   readonly factors: Factor[];
 }
 
@@ -71,7 +71,7 @@ function tidySum(nestedTerms: readonly Expr[]): Expr {
 }
 
 function tidyMonomial(expr: Expr): Expr {
-  const monomial: Monomial = { isNegative: false, numerator: ONE, denominator: ONE, factors: [] };
+  const monomial: Monomial = { isNegative: false, multipliers: [], divisors: [], factors: [] };
   collectFactors(expr, 1, monomial);
   const [numerator, denominator] = reduceCoefficient(monomial);
   const factors = monomial.factors.sort(compareFactors);
@@ -96,8 +96,8 @@ function collectFactors(expr: Expr, sign: number, monomial: Monomial): void {
     collectFactors(expr.operand, sign, monomial);
   } else if (expr.kind === 'number' && !expr.hasDegreeSign) {
     if (getSign(expr.value) < 0) monomial.isNegative = !monomial.isNegative;
-    const side = sign > 0 ? 'numerator' : 'denominator';
-    monomial[side] = multiplyValues(monomial[side], getAbsoluteValue(expr.value));
+    const side = sign > 0 ? 'multipliers' : 'divisors';
+    monomial[side].push(getAbsoluteValue(expr.value));
   } else {
     const { base, exponent } = splitPower(expr);
     const likeFactor = monomial.factors.find((factor) => isSameSymbol(factor.base, base));
@@ -118,13 +118,20 @@ function isSameSymbol(left: Expr, right: Expr): boolean {
 }
 
 /** Divides out the coefficient only where the result is shorter than the fraction. */
-function reduceCoefficient({ numerator, denominator }: Monomial): [Value, Value] {
-  if (isZero(denominator)) return [numerator, denominator];
+function reduceCoefficient({ multipliers, divisors }: Monomial): [Value, Value] {
+  const [numerator, denominator] = [multipliers, divisors].map((values) =>
+    values.length === 0 ? ONE : values.reduce(multiplyValues)
+  );
+  if (divisors.length === 0 || isZero(denominator)) return [numerator, denominator];
   const quotient = divideValues(numerator, denominator);
   const rational = getRational(quotient);
   if (quotient.exact === null || rational?.d === 1n) return [quotient, ONE];
-  if (rational === null || quotient.style === 'decimal') return [numerator, denominator];
-  return [createValue(rational.n), createValue(rational.d)];
+  if (rational !== null && quotient.style !== 'decimal') {
+    return [createValue(rational.n), createValue(rational.d)];
+  }
+  const isFraction = ({ exact, style }: Value): boolean =>
+    style !== 'decimal' && exact !== null && exact.some(({ coefficient }) => coefficient.d > 1n);
+  return [numerator, denominator].some(isFraction) ? [quotient, ONE] : [numerator, denominator];
 }
 
 /** Among letters, higher powers come first and then the alphabet decides: r²h, bc. */
@@ -151,7 +158,7 @@ function listFactors(coefficient: Value, factors: readonly Factor[], sign: numbe
   const powers = factors
     .filter(({ exponent }) => exponent * sign > 0)
     .map(({ base, exponent }) => (exponent === sign ? base : createPower(base, exponent * sign)));
-  return areValuesEqual(coefficient, ONE) ? powers : [createNumber(coefficient), ...powers];
+  return areDoublesClose(coefficient.double, 1) ? powers : [createNumber(coefficient), ...powers];
 }
 
 /** A dot separates a number of degrees from the factors after it. */

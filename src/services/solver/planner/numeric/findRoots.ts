@@ -11,7 +11,7 @@ interface Point {
 }
 
 /** A sign change with a larger residual is a pole or a jump. */
-const MAX_CROSSING_RESIDUAL = 1e-6;
+const MAX_ROOT_RESIDUAL = 1e-6;
 
 /** A smaller residual is rounding noise. */
 const NOISE_RESIDUAL = 1e-14;
@@ -19,11 +19,14 @@ const NOISE_RESIDUAL = 1e-14;
 /** The extra samples between two adjacent breakpoints. */
 const SUBDIVISION_COUNT = 12;
 
+/** The relative distances of extra samples from an end of the domain, where roots are steep. */
+const EDGE_DISTANCES = Array.from({ length: 14 }, (_, index) => 0.2 / 3 ** index);
+
 const GOLDEN_SECTION = (3 - Math.sqrt(5)) / 2;
 const MINIMIZATION_ITERATION_COUNT = 45;
 
 /**
- * Every root of `equation` within the ascending `grid`, in ascending order. An identity has none.
+ * Every root of `equation` within the ascending `grid`, in ascending order. Null for an identity.
  * It finds roots at which the sides only touch, and roots in a domain narrower than a grid cell.
  */
 export function findRoots(
@@ -31,7 +34,7 @@ export function findRoots(
   unknown: string,
   grid: readonly number[],
   angleUnit: AngleUnit
-): number[] {
+): number[] | null {
   const compileFunction = (expr: Expr): RealFunction => {
     const evaluate = compileExpr(expr, angleUnit);
     const doubles = { [unknown]: 0 };
@@ -51,16 +54,26 @@ export function findRoots(
     .flatMap((bound) => findCrossings(bound, samplePoints(bound, grid)))
     .map(({ x }) => x);
   const xValues = sortDistinct([...grid, ...subdivideIntervals(sortDistinct(breakpoints))]);
-  const points = addDomainEdges(computeResidual, samplePoints(computeResidual, xValues));
-  if (!points.some(({ y }) => Math.abs(y) > MAX_CROSSING_RESIDUAL)) return [];
+  const samples = samplePoints(computeResidual, xValues);
+  const edges = findDomainEdges(computeResidual, samples);
+  const points = sortPoints([
+    ...samples,
+    ...edges,
+    ...samplePoints(computeResidual, edges.flatMap(listNeighbors)),
+  ]);
+  const residuals = samples.map(({ y }) => Math.abs(y)).filter(Number.isFinite);
+  if (residuals.length > 1 && residuals.every((y) => y <= MAX_ROOT_RESIDUAL)) return null;
 
   const dips = findDips(computeResidual, points);
-  const contacts = dips.filter(({ y }) => Math.abs(y) <= NOISE_RESIDUAL);
-  const signedPoints = [...points, ...dips]
-    .filter(({ y }) => !(Math.abs(y) <= NOISE_RESIDUAL))
-    .sort((left, right) => left.x - right.x);
+  const contacts = [
+    ...edges.filter(({ y }) => Math.abs(y) <= Math.sqrt(NOISE_RESIDUAL)),
+    ...dips.filter(({ y }) => Math.abs(y) <= NOISE_RESIDUAL),
+  ];
+  const signedPoints = sortPoints([...points, ...dips]).filter(
+    ({ y }) => Number.isNaN(y) || Math.abs(y) > NOISE_RESIDUAL
+  );
   const crossings = findCrossings(computeResidual, signedPoints).filter(
-    ({ y }) => Math.abs(y) <= MAX_CROSSING_RESIDUAL
+    ({ y }) => Math.abs(y) <= MAX_ROOT_RESIDUAL
   );
   return sortDistinct([...contacts, ...crossings].map(({ x }) => x));
 }
@@ -78,6 +91,14 @@ function listDomainBounds(equation: Expr, unknown: string): Expr[] {
 
 function sortDistinct(values: readonly number[]): number[] {
   return [...new Set(values)].sort((left, right) => left - right);
+}
+
+function sortPoints(points: Point[]): Point[] {
+  return points.sort((left, right) => left.x - right.x);
+}
+
+function listNeighbors({ x }: Point): number[] {
+  return EDGE_DISTANCES.flatMap((distance) => [x * (1 - distance), x * (1 + distance)]);
 }
 
 function subdivideIntervals(ends: readonly number[]): number[] {
@@ -121,13 +142,13 @@ function findCrossings(compute: RealFunction, points: readonly Point[]): Point[]
   return crossings;
 }
 
-function addDomainEdges(compute: RealFunction, points: readonly Point[]): Point[] {
+function findDomainEdges(compute: RealFunction, points: readonly Point[]): Point[] {
   const isDefined = (y: number): boolean => !Number.isNaN(y);
   return points.flatMap((point, index) => {
     const previous = points[index - 1] ?? point;
-    if (isDefined(previous.y) === isDefined(point.y)) return [point];
+    if (isDefined(previous.y) === isDefined(point.y)) return [];
     const [inside, outside] = isDefined(point.y) ? [point, previous] : [previous, point];
-    return [bisectInterval(compute, inside, outside.x, isDefined), point];
+    return [bisectInterval(compute, inside, outside.x, isDefined)];
   });
 }
 
