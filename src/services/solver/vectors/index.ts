@@ -1,5 +1,6 @@
-import { createMessage, createList, createSymbol, createTable, formula } from '@/services/math';
+import { createList, createMessage, createTable, formula } from '@/services/math';
 import type { Field, Mode, Solver } from '../core';
+import { createNumberField } from '../equations/input/fields';
 import { createPointField, createVectorField, type Dimension } from './fields';
 import {
   solveCrossProduct,
@@ -16,22 +17,10 @@ type ModeContent = Omit<Mode, 'id' | 'label'>;
 
 const DIMENSIONS: readonly Dimension[] = [2, 3];
 
-const FACTOR_FIELDS: readonly Field[] = [
-  {
-    kind: 'number',
-    key: 's',
-    label: createMessage('vectors.label.firstFactor'),
-    symbol: createSymbol('s'),
-    isOptional: true,
-  },
-  {
-    kind: 'number',
-    key: 't',
-    label: createMessage('vectors.label.secondFactor'),
-    symbol: createSymbol('t'),
-    isOptional: true,
-  },
-];
+const MULTIPLIER_FIELDS: readonly Field[] = ['s', 't'].map((key) => ({
+  ...createNumberField(key, 'vectors.label.multiplier'),
+  isOptional: true,
+}));
 
 function createMode(dimension: Dimension, content: ModeContent): Mode {
   return { id: `${dimension}d`, label: createMessage(`vectors.mode.${dimension}d`), ...content };
@@ -49,7 +38,7 @@ function createPairMode(dimension: Dimension, template: Mode['template']): Mode 
 function createAdditionMode(dimension: Dimension): Mode {
   const mode = createPairMode(dimension, formula`s vec u + t vec v`);
   const example = { ...mode.example, s: 2, t: 3 };
-  return { ...mode, fields: [...mode.fields, ...FACTOR_FIELDS], example };
+  return { ...mode, fields: [...mode.fields, ...MULTIPLIER_FIELDS], example };
 }
 
 function createEndpointFields(dimension: Dimension): Field[] {
