@@ -39,9 +39,13 @@ export function useRecordList(segment: RecordSegment, query: string): RecordList
   return { records, hasRecords: segmentRecords.length > 0, status };
 }
 
-/** The store cannot check this, because that would evaluate the solver modules at start-up. */
+/**
+ * Accepts what `solve` accepts, so that no solution which could be saved is hidden. The store
+ * cannot check this, because that would evaluate the solver modules at start-up.
+ */
 function hasKnownModeAndMethod({ solverId, mode, method }: SolveRecord): boolean {
-  const { modes, methods = [] } = getSolver(solverId);
-  const hasKnownMethod = method === null || methods.some(({ id }) => id === method);
-  return hasKnownMethod && modes.some(({ id }) => id === mode);
+  const { modes, methods } = getSolver(solverId);
+  const hasKnownMode = !mode || modes.some(({ id }) => id === mode);
+  const hasKnownMethod = !method || !methods || methods.some(({ id }) => id === method);
+  return hasKnownMode && hasKnownMethod;
 }
