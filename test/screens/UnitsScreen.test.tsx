@@ -40,6 +40,12 @@ test('swap converts the typed amount in the other direction', async () => {
   expect(getButton('Convert to: h, Hours')).toBeOnTheScreen();
 });
 
+test('an amount that is not a plain number is shown as it was read', async () => {
+  await renderUnits('Length');
+  enterAmount('√16');
+  expect(screen.getByRole('img', { name: /root of 16.* equals 400/ })).toBeOnTheScreen();
+});
+
 test('a press on a table row converts to that unit', async () => {
   const user = await renderUnits('Time');
   await user.press(screen.getByRole('radio', { name: 'Seconds: 3600' }));

@@ -69,7 +69,16 @@ export const ConversionTable = memo(function ConversionTable({
 
 const useStyles = createStylesHook((palette) => ({
   heading: { marginTop: SPACING.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.sm },
+  // An amount that does not fit beside the name moves to its own line.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
   divider: { borderTopWidth: 1, borderTopColor: palette.divider },
-  name: { flex: 1, minWidth: '36%' },
+  name: { flexGrow: 1, flexBasis: '48%' },
 }));

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { Formula } from '@/components/formula/Formula';
 import { InputRegion } from '@/components/input/InputRegion';
 import { IssueNotice } from '@/components/input/IssueNotice';
 import { MathInput } from '@/components/input/MathInput';
@@ -12,7 +13,7 @@ import { IconButton } from '@/components/shared/IconButton';
 import { ThemedText } from '@/components/shared/ThemedText';
 import { useAmountSize } from '@/hooks/useAmountSize';
 import type { UnitConverter } from '@/hooks/useUnitConverter';
-import type { MessageKey } from '@/services/math';
+import type { Expr, MessageKey } from '@/services/math';
 import { createStylesHook, SPACING } from '@/theme';
 import { ResultButton } from './ResultButton';
 import { UnitButton } from './UnitButton';
@@ -36,7 +37,7 @@ export function ConverterCard({ converter }: { converter: UnitConverter }): Reac
   const isIssueVisible = issue && !(isTyping && INCOMPLETE_TEXT_KEYS.includes(issue.message.key));
 
   return (
-    <InputRegion style={styles.region}>
+    <InputRegion>
       <Card>
         <View style={styles.row}>
           <MathInput
@@ -50,6 +51,11 @@ export function ConverterCard({ converter }: { converter: UnitConverter }): Reac
           />
           <UnitButton side="from" unit={from} onSelectUnit={selectUnit} />
         </View>
+        {isIssueVisible && (
+          <View style={styles.issue}>
+            <IssueNotice issue={issue} text={text} onChangeText={setText} />
+          </View>
+        )}
         <View style={[styles.row, styles.swapRow]}>
           <View style={styles.rule} />
           <IconButton
@@ -73,14 +79,23 @@ export function ConverterCard({ converter }: { converter: UnitConverter }): Reac
           </View>
           <UnitButton side="to" unit={to} onSelectUnit={selectUnit} />
         </View>
+        {conversion && !isPlainNumber(conversion.amount.expr) && (
+          <View style={styles.preview}>
+            <Formula expr={conversion.equation} />
+          </View>
+        )}
       </Card>
-      {isIssueVisible && <IssueNotice issue={issue} text={text} onChangeText={setText} />}
     </InputRegion>
   );
 }
 
+function isPlainNumber(expr: Expr): boolean {
+  return (expr.kind === 'negation' ? expr.operand : expr).kind === 'number';
+}
+
 const useStyles = createStylesHook((palette) => ({
-  region: { gap: SPACING.sm },
+  issue: { paddingVertical: SPACING.sm },
+  preview: { marginTop: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   swapRow: { zIndex: 1, marginVertical: -SPACING.xs, pointerEvents: 'box-none' },
   swapButton: { backgroundColor: palette.tint },

@@ -9,7 +9,7 @@ export function printAmountParts(
   { digits, exponent, isNegative, isRounded }: RoundedAmount,
   decimalMark: DecimalMark
 ): { base: string; exponent: string } {
-  const number = `${isRounded ? '≈ ' : ''}${isNegative ? '−' : ''}${digits.replace('.', decimalMark)}`;
+  const number = `${isRounded ? '≈\u00a0' : ''}${isNegative ? '−' : ''}${digits.replace('.', decimalMark)}`;
   if (exponent === 0) return { base: number, exponent: '' };
   return { base: `${number} × 10`, exponent: String(exponent).replace('-', '−') };
 }

@@ -28,10 +28,12 @@ export interface Conversion {
   /** The unrounded result. */
   readonly value: Value;
   readonly result: RoundedAmount;
+  /** The amount as it was read, and the result: 1½ m = 150 cm. */
+  readonly equation: Expr;
   readonly step: Step;
 }
 
-export interface TableRow {
+interface TableRow {
   readonly unit: Unit;
   /** Null if the amount overflows in this unit. */
   readonly result: RoundedAmount | null;
@@ -60,7 +62,9 @@ export function convertText(text: string, from: Unit, to: Unit, format: NumberFo
   }
   const value = convertValue(amount.value, from, to);
   const result = roundAmount(value, format.decimals);
-  return { amount, from, to, value, result, step: createWorking(amount, from, to, result) };
+  const equation = equateToAmount(createMeasure(amount.expr, from), result, to);
+  const step = createWorking(amount, from, to, result);
+  return { amount, from, to, value, result, equation, step };
 }
 
 /** `convertText` in the shape of `solve`: it takes canonical input and unit ids, and never throws. */
@@ -74,13 +78,13 @@ export function convertAmount(
     const [from, to] = [findUnit(fromId), findUnit(toId)];
     if (!from || !to) throwReadError(createMessage('units.error.unknownUnit'));
     const format = { decimals, decimalMark: '.' } as const;
-    const { amount, value, result, step } = convertText(String(input), from, to, format);
+    const { amount, value, equation, step } = convertText(String(input), from, to, format);
     const statement = createMeasure(amount.expr, from);
     const answer: Answer = {
       key: 'value',
       label: createMessage(`unit.${to.id}`),
       data: { kind: 'number', value },
-      lines: [equateToAmount(statement, result, to)],
+      lines: [equation],
     };
     return { ...EMPTY_SOLUTION, statement, steps: [step], branches: [{ answers: [answer] }] };
   } catch (error) {

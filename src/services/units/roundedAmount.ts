@@ -45,17 +45,22 @@ export function approximateValue(amount: Value): Rational {
 }
 
 /** An expression that prints as the digits of `amount` under any print options. */
-export function createAmountExpr({ digits, exponent, isNegative }: RoundedAmount): Expr {
-  const value = createRationalValue(parseDecimal(digits));
-  const significand: Expr = { kind: 'number', value, literal: digits };
-  const magnitude = exponent === 0 ? significand : formula`${significand} * 10^${exponent}`;
-  return isNegative ? createNegation(magnitude) : magnitude;
+export function createAmountExpr(amount: RoundedAmount): Expr {
+  const magnitude = createMagnitudeExpr(amount);
+  return amount.isNegative ? createNegation(magnitude) : magnitude;
 }
 
 /** `left = amount unit`, with ≈ if `amount` is rounded. */
 export function equateToAmount(left: Expr, amount: RoundedAmount, unit: Unit): Expr {
   const right = createMeasure(createAmountExpr(amount), unit);
   return createRelation(left, amount.isRounded ? '≈' : '=', right);
+}
+
+function createMagnitudeExpr({ digits, exponent }: DecimalDigits): Expr {
+  const value = createRationalValue(parseDecimal(digits));
+  const significand: Expr = { kind: 'number', value, literal: digits };
+  if (exponent === 0) return significand;
+  return digits === '1' ? formula`10^${exponent}` : formula`${significand} * 10^${exponent}`;
 }
 
 function selectDigits(amount: Value, decimals: number): DecimalDigits {

@@ -23,7 +23,7 @@ import { createMeasure, getUnitSymbol } from './unitSymbol';
 import type { Unit } from './unitTable';
 
 /** A factor with at most this many significant digits is shown in full. */
-const MAX_EXACT_DIGITS = 19;
+const MAX_EXACT_DIGITS = { integer: 19, decimal: 12 };
 const ROUNDED_FACTOR_DIGITS = 10;
 
 /** A factor with a longer numerator or denominator is shown as a decimal. */
@@ -73,8 +73,9 @@ export function createScalingStep(amount: Expr, from: Unit, to: Unit, result: Ro
 function roundFactor(factor: Value): RoundedAmount {
   const approximation = approximateValue(factor);
   const isInexact = getRational(factor) === null;
-  const { isRounded } = roundToScientific(approximation, MAX_EXACT_DIGITS - 1, isInexact);
-  const placeCount = (isRounded ? ROUNDED_FACTOR_DIGITS : MAX_EXACT_DIGITS) - 1;
+  const maxDigitCount = MAX_EXACT_DIGITS[approximation.d === 1n ? 'integer' : 'decimal'];
+  const { isRounded } = roundToScientific(approximation, maxDigitCount - 1, isInexact);
+  const placeCount = (isRounded ? ROUNDED_FACTOR_DIGITS : maxDigitCount) - 1;
   const scientific = roundToScientific(approximation, placeCount, isInexact);
   const { digits: significand, exponent } = scientific;
   const isPositional =

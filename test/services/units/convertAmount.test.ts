@@ -14,6 +14,7 @@ test.each([
   [2800, 'gram', 'kilogram', '1 kg = 1000 g | 2800/1000 = 2.8 kg'],
   [44, 'foot-per-second', 'mile-per-hour', '1 ft/s = 15/22 mph | 44·15/22 = 30 mph'],
   [2, 'psi', 'torr', '1 psi ≈ 51.71493257 Torr | 2·51.71493257 ≈ 103.4299 Torr'],
+  [5, 'meter', 'nanometer', '1 m = 10⁹ nm | 5·10⁹ = 5000000000 nm'],
   [3, 'week', 'day', '1 wk = 7 d | 3·7 = 21 d'],
   [-40, 'celsius', 'fahrenheit', 'T_F = (9/5)T_C + 32 | 9/5·(−40) + 32 = −40 °F'],
   [100, 'fahrenheit', 'celsius', 'T_C = (5/9)(T_F − 32) | (5/9)(100 − 32) ≈ 37.7778 °C'],

@@ -5,7 +5,7 @@ import { roundAmount } from '@/services/units/roundedAmount';
 function printAmount(text, decimals, decimalMark = '.') {
   const amount = roundAmount(readNumber(text).value, decimals);
   const { base, exponent } = printAmountParts(amount, decimalMark);
-  return exponent ? `${base}^${exponent}` : base;
+  return (exponent ? `${base}^${exponent}` : base).replace('\u00a0', ' ');
 }
 
 test.each([
