@@ -10,7 +10,8 @@ export interface ExactTerm {
 /** A sum of unlike terms, ascending by `piPower` and then by `radicand`. Zero has no terms. */
 export type Exact = readonly ExactTerm[];
 
-const MAX_TERM_COUNT = 8;
+/** Enough for two different roots and their product. Longer sums are slow and help no reader. */
+const MAX_TERM_COUNT = 4;
 const MAX_PI_POWER = 8;
 const MAX_RADICAND = 10n ** 24n;
 

@@ -7,14 +7,13 @@ const MAX_EXACT_NUMERATOR = 10n ** 9n;
 const MAX_EXACT_DENOMINATOR = 10n ** 5n;
 const MAX_EXACT_RADICAND = 10n ** 6n;
 const MAX_EXACT_INTEGER = 1e21;
-const MAX_EXACT_TERM_COUNT = 4;
 
 /** Decimal input gives radicands that no textbook would write, as in √841.37 = 0.1√84137. */
 const MAX_DECIMAL_STYLE_RADICAND = 100n;
 
 /** True if `value` is printed exactly, and false if it is printed as a rounded decimal. */
 export function hasShortExactForm(value: Value): boolean {
-  if (value.exact === null || value.exact.length > MAX_EXACT_TERM_COUNT) return false;
+  if (value.exact === null) return false;
   const rational = getRational(value);
   if (rational !== null && (rational.d === 1n || isShortDecimal(rational))) {
     return Math.abs(value.double) < MAX_EXACT_INTEGER;
