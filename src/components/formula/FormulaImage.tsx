@@ -24,7 +24,7 @@ export function FormulaImage({ formula, scale, color, style }: FormulaImageProps
   // A formula in any other color may stand on a fill where primary is unreadable.
   const tintColor = color === 'text' ? palette.primary : palette[color];
   return (
-    <Svg width={width} height={height} viewBox={viewBox.join(' ')} style={style}>
+    <Svg aria-hidden width={width} height={height} viewBox={viewBox.join(' ')} style={style}>
       {formula.path !== '' && <Path d={formula.path} fill={palette[color]} />}
       {formula.tintedPath !== '' && <Path d={formula.tintedPath} fill={tintColor} />}
       {formula.words.map(({ text, ...placement }, index) => (

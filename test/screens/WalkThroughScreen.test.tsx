@@ -1,0 +1,67 @@
+import { screen } from '@testing-library/react-native';
+import { getRequestPath } from '@test/support/paths';
+import { renderApp } from '@test/support/renderApp';
+
+const GCD = { solverId: 'gcd-lcm', mode: 'numbers', inputs: { numbers: [48, 180] } };
+
+async function openWalkThrough(request = GCD) {
+  const { user } = await renderApp({ path: getRequestPath('walk-through', request) });
+  const pressButton = (name) => user.press(screen.getByRole('button', { name }));
+  async function revealAllSteps() {
+    const name = /Show working|Next step/;
+    while (screen.queryByRole('button', { name })) await pressButton(name);
+  }
+  return { pressButton, revealAllSteps };
+}
+
+const queryFirstWorking = () => screen.queryByRole('img', { name: /^48 equals 2/ });
+
+test('starts with the first explanation and without its working', async () => {
+  await openWalkThrough();
+  expect(screen.getByText('Write 48 as a product of primes.')).toBeOnTheScreen();
+  expect(queryFirstWorking()).toBeNull();
+});
+
+test('shows the working on the next tap, and not yet the next step', async () => {
+  const { pressButton } = await openWalkThrough();
+  await pressButton('Show working');
+  expect(queryFirstWorking()).toBeOnTheScreen();
+  expect(screen.queryByText(/Write 180/)).toBeNull();
+});
+
+test('counts the steps', async () => {
+  const { pressButton } = await openWalkThrough();
+  await pressButton('Show working');
+  await pressButton('Next step');
+  expect(screen.getByText('Step 2 of 5')).toBeOnTheScreen();
+});
+
+test('a step without working takes one tap', async () => {
+  await openWalkThrough({ ...GCD, inputs: { numbers: [7, 180] } });
+  expect(screen.getByRole('button', { name: 'Next step' })).toBeOnTheScreen();
+});
+
+test('Previous hides what the last tap revealed', async () => {
+  const { pressButton } = await openWalkThrough();
+  await pressButton('Show working');
+  await pressButton('Previous');
+  expect(queryFirstWorking()).toBeNull();
+});
+
+test('Previous is disabled at the start', async () => {
+  await openWalkThrough();
+  expect(screen.getByRole('button', { name: 'Previous' })).toBeDisabled();
+});
+
+test('hides the answers through the last step', async () => {
+  const { revealAllSteps } = await openWalkThrough();
+  await revealAllSteps();
+  expect(screen.queryByLabelText('Answers')).toBeNull();
+});
+
+test('shows the answers after the last step', async () => {
+  const { pressButton, revealAllSteps } = await openWalkThrough();
+  await revealAllSteps();
+  await pressButton('Show answers');
+  expect(screen.getByRole('img', { name: '720' })).toBeOnTheScreen();
+});
