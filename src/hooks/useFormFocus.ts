@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { Dimensions } from 'react-native';
 import { useFormSelector, useFormStore } from '@/components/input/formStore';
@@ -11,29 +12,32 @@ import {
 } from '@/services/input/focusOrder';
 import { listFilledKeys } from '@/services/input/form';
 import { useStoreSelector } from '@/store/StoreProvider';
+import { useIsKeypadBeside } from './useIsKeypadBeside';
 
 /** In a lower window, an open keypad would push the sketch and the modes out of view. */
 const MIN_AUTO_FOCUS_HEIGHT = 700;
 
 /**
- * Keeps the keypad on a cell that exists, and opens it on an empty form. Returns the handler of
- * the "Next field" key, or undefined if the form has a single cell.
+ * Keeps the keypad on a cell that exists, and opens it where there is room. Returns the handler
+ * of the "Next field" key, or undefined if the form has a single cell.
  */
 export function useFormFocus(keypad: KeypadController): (() => void) | undefined {
   const formStore = useFormStore();
+  const navigation = useNavigation();
+  const isKeypadBeside = useIsKeypadBeside();
   const isHydrated = useStoreSelector((state) => state.isHydrated);
   const hasSeveralCells = useFormSelector(
     ({ form }) => listAllCells(form.mode.fields, form.drafts).length > 1
   );
 
   useEffect(() => {
+    if (!isHydrated || keypad.getActiveId() !== null || !navigation.isFocused()) return;
     const { form } = formStore.getState();
     const { height, fontScale } = Dimensions.get('window');
-    const isUntouched = keypad.getActiveId() === null && listFilledKeys(form).length === 0;
-    if (isHydrated && isUntouched && height >= MIN_AUTO_FOCUS_HEIGHT * fontScale) {
-      keypad.focusInput(getEntryCellId(form));
-    }
-  }, [formStore, keypad, isHydrated]);
+    const fitsBelow = height >= MIN_AUTO_FOCUS_HEIGHT * fontScale;
+    const isEmpty = listFilledKeys(form).length === 0;
+    if (isKeypadBeside || (fitsBelow && isEmpty)) keypad.focusInput(getEntryCellId(form));
+  }, [formStore, keypad, navigation, isHydrated, isKeypadBeside]);
 
   useEffect(
     () =>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useFormStore } from '@/components/input/formStore';
 import type { KeypadController } from '@/components/keypad/keypadController';
-import { createRequest } from '@/services/input/form';
+import { createRequest, spreadTypedValues } from '@/services/input/form';
 import { validateForm } from '@/services/input/formValidation';
 import { useStoreSelector } from '@/store/StoreProvider';
 import { useSettings } from './useSettings';
@@ -18,7 +18,9 @@ export function useFormSubmission(keypad: KeypadController): SubmitForm {
 
   return useCallback(
     (destination) => {
-      const { form } = formStore.getState();
+      const { form: typedForm, editForm } = formStore.getState();
+      const form = spreadTypedValues(typedForm);
+      if (form !== typedForm) editForm(() => form);
       const issues = validateForm(form, settings);
       formStore.setState({ issues });
       if (issues.length > 0) {

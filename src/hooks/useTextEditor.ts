@@ -2,7 +2,8 @@ import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import type { TextInputProps } from 'react-native';
 import {
   applyEditCommand,
-  createCaretState,
+  findInsertedRange,
+  moveCaret,
   type EditCommand,
   type EditorState,
 } from '@/services/input/textEditing';
@@ -16,6 +17,8 @@ interface TextEditor {
   readonly commands: {
     readonly applyCommand: (command: EditCommand) => void;
     readonly selectAll: () => void;
+    /** Shows the caret where the next command will write. */
+    readonly restoreSelection: () => void;
   };
 }
 
@@ -25,13 +28,13 @@ interface TextEditor {
  * caret jump on Android.
  */
 export function useTextEditor(value: string, onChangeText: (text: string) => void): TextEditor {
-  const stateRef = useRef(createCaretState(value));
+  const stateRef = useRef(moveCaret(value, value.length));
   const onChangeTextRef = useRef(onChangeText);
   const [commandResult, setCommandResult] = useState<EditorState | null>(null);
 
   useLayoutEffect(() => {
     onChangeTextRef.current = onChangeText;
-    if (stateRef.current.text !== value) stateRef.current = createCaretState(value);
+    if (stateRef.current.text !== value) stateRef.current = moveCaret(value, value.length);
   });
 
   const commands = useMemo<TextEditor['commands']>(
@@ -42,6 +45,7 @@ export function useTextEditor(value: string, onChangeText: (text: string) => voi
         setCommandResult(stateRef.current);
         if (stateRef.current.text !== previousText) onChangeTextRef.current(stateRef.current.text);
       },
+      restoreSelection: () => setCommandResult(stateRef.current),
       selectAll: () => {
         const { text } = stateRef.current;
         stateRef.current = { text, selection: { start: 0, end: text.length } };
@@ -57,7 +61,8 @@ export function useTextEditor(value: string, onChangeText: (text: string) => voi
       value,
       selection: commandResult?.text === value ? commandResult.selection : undefined,
       onChangeText: (text) => {
-        stateRef.current = { ...stateRef.current, text };
+        // A paste is not always followed by a selection event.
+        stateRef.current = moveCaret(text, findInsertedRange(stateRef.current.text, text).end);
         setCommandResult(null);
         onChangeText(text);
       },

@@ -30,10 +30,11 @@ export function CellInput({ field, cell, name, width, ...frameProps }: CellInput
   const { t } = useTranslation();
   const printOptions = usePrintOptions();
   const formWidth = useFormWidth();
-  const { text, conventions, hasError, editForm } = useFormSelector((state) => ({
+  const { text, conventions, hasError, isInequality, editForm } = useFormSelector((state) => ({
     text: getText(state.form.drafts, cell.id),
     conventions: state.form.conventions,
     hasError: state.issues.some((issue) => issue.cellIds.includes(cell.id)),
+    isInequality: state.form.solver.id.endsWith('-inequality'),
     editForm: state.editForm,
   }));
   const reading = useMemo(
@@ -48,7 +49,7 @@ export function CellInput({ field, cell, name, width, ...frameProps }: CellInput
     <MathField
       {...frameProps}
       inputId={cell.id}
-      layout={cell.syntax}
+      layout={cell.syntax === 'equation' && isInequality ? 'inequality' : cell.syntax}
       value={text}
       size={text === '' && frameProps.placeholder ? 'md' : 'lg'}
       onChangeText={(nextText) => editForm((form) => enterText(form, field, cell.id, nextText))}

@@ -1,7 +1,9 @@
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useKeypadContext } from '@/components/keypad/keypadController';
 import { ActionButton } from '@/components/shared/ActionButton';
+import { getEntryCellId } from '@/services/input/focusOrder';
 import {
   clearForm,
   fillExample,
@@ -33,6 +35,7 @@ interface UndoableButtonProps {
 /** After it has replaced typed text, the button reads Undo until the next edit. */
 function UndoableButton({ label, replaceForm }: UndoableButtonProps): ReactNode {
   const { t } = useTranslation();
+  const { keypad } = useKeypadContext();
   const formStore = useFormStore();
   const [change, setChange] = useState<{ before: Form; after: Form } | null>(null);
   const undoneForm = useFormSelector(({ form }) => (change?.after === form ? change.before : null));
@@ -44,6 +47,8 @@ function UndoableButton({ label, replaceForm }: UndoableButtonProps): ReactNode 
     setChange(isUndoable ? { before, after } : null);
     editForm(() => after);
     formStore.setState({ issues: [] });
+    const isEmptied = listFilledKeys(after).length === 0;
+    if (isEmptied && keypad.getActiveId() !== null) keypad.focusInput(getEntryCellId(after));
   }
 
   return (

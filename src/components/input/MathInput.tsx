@@ -45,10 +45,15 @@ export function MathInput({
   useEffect(
     () =>
       keypad.registerInput(inputId, {
-        ...commands,
+        applyCommand: commands.applyCommand,
+        selectAll: commands.selectAll,
         layout,
         regionRef,
-        focus: () => inputRef.current?.focus(),
+        focus: () => {
+          if (inputRef.current?.isFocused()) return;
+          commands.restoreSelection();
+          inputRef.current?.focus();
+        },
         blur: () => inputRef.current?.blur(),
       }),
     [keypad, inputId, layout, commands, regionRef]

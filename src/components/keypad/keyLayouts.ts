@@ -2,7 +2,7 @@ import type { DecimalMark } from '@/services/math/reader/numberSpelling';
 import { createCharacterKey, KEYS, type Key, type KeypadPage } from './keyTable';
 
 /** `angle` is `number` with a degree sign. `answer` adds the signs of sets and intervals. */
-export type KeypadLayout = 'number' | 'angle' | 'equation' | 'answer';
+export type KeypadLayout = 'number' | 'angle' | 'equation' | 'inequality' | 'answer';
 
 type KeyName = keyof typeof KEYS;
 
@@ -43,6 +43,13 @@ const DIGIT_GRIDS: Readonly<Record<KeypadLayout, Grid>> = {
     ['4', '5', '6', 'times', 'square', 'equals'],
     ['1', '2', '3', 'plus', 'openRound', 'closeRound'],
     ['minus', '0', 'decimalMark', 'next'],
+  ],
+  inequality: [
+    ['letters', 'symbols', 'recentLetter', 'left', 'right', 'close'],
+    ['7', '8', '9', 'divide', 'x', 'backspace'],
+    ['4', '5', '6', 'times', 'less', 'greater'],
+    ['1', '2', '3', 'plus', 'openRound', 'closeRound'],
+    ['minus', '0', 'decimalMark', 'square'],
   ],
   answer: [
     ['symbols', 'x', 'recentLetter', 'left', 'right', 'close'],

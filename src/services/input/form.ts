@@ -1,6 +1,6 @@
 import type { ComparisonOperator } from '@/services/math';
 import type { Field, Mode, Solver, SolveRequest } from '@/services/solver/core';
-import type { TextConventions } from './cellReading';
+import { readCellText, type TextConventions } from './cellReading';
 import { applyInputsToDrafts, convertDraftsToInputs } from './draftConversion';
 import {
   EMPTY_DRAFTS,
@@ -11,7 +11,8 @@ import {
   setText,
   type Drafts,
 } from './drafts';
-import { isBulkInsertion, splitValues, spreadPastedValues } from './pastedValues';
+import { splitValues, spreadPastedValues } from './pastedValues';
+import { findInsertedRange } from './textEditing';
 
 /** A problem as it is being entered. */
 export interface Form {
@@ -66,15 +67,24 @@ export function selectMode(form: Form, modeId: string): Form {
 
 /** Sets the text of one cell. Several values that are pasted into a tuple or a list are spread. */
 export function enterText(form: Form, field: Field, cellId: string, text: string): Form {
-  const { drafts, conventions } = form;
-  const hasItems = field.kind === 'list' || field.kind === 'tuple';
-  const isItem = hasItems && !drafts.equationKeys.includes(field.key);
-  if (isItem && isBulkInsertion(getText(drafts, cellId), text)) {
-    const itemIndex = listCells(field, drafts).findIndex((cell) => cell.id === cellId);
-    const spread = spreadPastedValues(field, drafts, itemIndex, splitValues(text, conventions));
-    if (spread) return { ...form, drafts: spread };
-  }
-  return { ...form, drafts: setText(drafts, cellId, text) };
+  const { start, end } = findInsertedRange(getText(form.drafts, cellId), text);
+  const isPaste = end - start > 1;
+  const editedForm = { ...form, drafts: setText(form.drafts, cellId, text) };
+  return isPaste ? spreadCellValues(editedForm, field, cellId) : editedForm;
+}
+
+/** Spreads values that were typed key by key into the only filled cell of a tuple or a list. */
+export function spreadTypedValues(form: Form): Form {
+  return form.mode.fields.reduce((result, field) => {
+    const cells = listCells(field, form.drafts).filter((cell) => hasText(form.drafts, cell.id));
+    if (cells.length !== 1) return result;
+    const { issue } = readCellText(
+      getText(form.drafts, cells[0].id),
+      cells[0].syntax,
+      form.conventions
+    );
+    return issue ? spreadCellValues(result, field, cells[0].id) : result;
+  }, form);
 }
 
 /** The length unit stays. */
@@ -120,4 +130,14 @@ export function findUnitField(mode: Mode): Field | undefined {
 
 function getMode(solver: Solver, modeId: string | undefined): Mode {
   return solver.modes.find(({ id }) => id === modeId) ?? solver.modes[0];
+}
+
+function spreadCellValues(form: Form, field: Field, cellId: string): Form {
+  const { drafts, conventions } = form;
+  if (field.kind !== 'list' && field.kind !== 'tuple') return form;
+  if (drafts.equationKeys.includes(field.key)) return form;
+  const itemIndex = listCells(field, drafts).findIndex((cell) => cell.id === cellId);
+  const values = splitValues(getText(drafts, cellId), conventions);
+  const spreadDrafts = spreadPastedValues(field, drafts, itemIndex, values);
+  return spreadDrafts ? { ...form, drafts: spreadDrafts } : form;
 }

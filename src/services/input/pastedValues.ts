@@ -7,6 +7,10 @@ import { getFieldTexts, setFieldTexts, type Drafts } from './drafts';
 /** An optional name, as in "A(1, 2)" or "v = [1; 2]", and brackets around all that follows. */
 const BRACKETED_PATTERN = /^(?:[A-Za-z][\w'′]{0,2} *[=:]? *)?[([{<⟨](.*)[)\]}>⟩]$/;
 
+/** The two points of a line, as in "A(1, 2), B(3, 4)" or "(1, 2) and (3, 4)". */
+const POINT_PAIR_PATTERN =
+  /^[A-Za-z =]*(\([^(),;|]*[,;|][^()]*\))[A-Za-z =,;]*(\([^(),;|]*[,;|][^()]*\))$/;
+
 /** The "…" that continues a progression, and the punctuation that ends a sentence. */
 const TRAILING_PUNCTUATION_PATTERN = /[ ,;.…]+$/;
 
@@ -17,6 +21,8 @@ export function splitValues(text: string, conventions: TextConventions): string[
     TRAILING_PUNCTUATION_PATTERN,
     ''
   );
+  const points = POINT_PAIR_PATTERN.exec(line);
+  if (points) return points.slice(1).flatMap((point) => splitValues(point, conventions));
   const bracketContent = BRACKETED_PATTERN.exec(line)?.[1];
   const isBracketed = bracketContent !== undefined && hasBalancedBrackets(bracketContent);
   const content = isBracketed ? bracketContent.trim() : line;
@@ -42,15 +48,6 @@ export function spreadPastedValues(
     .flatMap((text, index) => (index === itemIndex ? values : [text]))
     .filter((text) => text.trim() !== '');
   return texts.length <= field.maxCount ? setFieldTexts(field, drafts, texts) : null;
-}
-
-/** True if the change inserts several characters at once, as a paste does. */
-export function isBulkInsertion(previousText: string, text: string): boolean {
-  let prefixLength = 0;
-  while (prefixLength < text.length && text[prefixLength] === previousText[prefixLength]) {
-    prefixLength += 1;
-  }
-  return !previousText.slice(prefixLength).endsWith(text.slice(prefixLength + 1));
 }
 
 /** A bare comma or a space separates values only where it cannot be part of one number. */

@@ -40,11 +40,26 @@ export function applyEditCommand(state: EditorState, command: EditCommand): Edit
 }
 
 /** The state with the caret between `prefix` and `suffix`. */
-export function createCaretState(prefix: string, suffix: string = ''): EditorState {
+function createCaretState(prefix: string, suffix: string): EditorState {
   return moveCaret(prefix + suffix, prefix.length);
 }
 
-function moveCaret(text: string, index: number): EditorState {
+/** The part of `text` that an edit of `previousText` inserted. It is empty after a deletion. */
+export function findInsertedRange(previousText: string, text: string): TextRange {
+  const maxSharedLength = Math.min(previousText.length, text.length);
+  let start = 0;
+  while (start < maxSharedLength && text[start] === previousText[start]) start += 1;
+  let suffixLength = 0;
+  while (
+    start + suffixLength < maxSharedLength &&
+    text[text.length - 1 - suffixLength] === previousText[previousText.length - 1 - suffixLength]
+  ) {
+    suffixLength += 1;
+  }
+  return { start, end: text.length - suffixLength };
+}
+
+export function moveCaret(text: string, index: number): EditorState {
   return { text, selection: { start: index, end: index } };
 }
 

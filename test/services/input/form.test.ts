@@ -8,6 +8,7 @@ import {
   loadContent,
   selectMode,
   setConventions,
+  spreadTypedValues,
 } from '@/services/input/form';
 import { getSolver } from '@/services/solver/catalog/registry';
 import {
@@ -89,6 +90,32 @@ describe('enterText', () => {
     const form = createFilledForm('gcd-lcm', 'numbers', { 'numbers.1': '9', 'numbers.0': '4, 6' });
     expect(getTexts(form, 'numbers')).toEqual(['4', '6', '9']);
   });
+});
+
+describe('values that are typed key by key', () => {
+  function typeText(form, cellId, text) {
+    return [...text].reduce(
+      (result, _, index) => fillForm(result, { [cellId]: text.slice(0, index + 1) }),
+      form
+    );
+  }
+
+  it('stay in their cell, so that a mixed number can be typed', () => {
+    const form = typeText(createFilledForm('vector-length', '2d'), 'u.x', '1 1/2');
+    expect(getTexts(form, 'u')).toEqual(['1 1/2', '']);
+  });
+
+  it.each([
+    ['vector-length', 'u', 'u.x', '(1, 2)', ['1', '2']],
+    ['vector-length', 'u', 'u.x', '(1,5)', ['(1,5)', '']],
+    ['gcd-lcm', 'numbers', 'numbers.0', '12, 18, 24', ['12', '18', '24']],
+  ])(
+    'in %s (%s, %s) turn "%s" into %j on submission',
+    (solverId, fieldKey, cellId, text, expected) => {
+      const form = typeText(createFilledForm(solverId), cellId, text);
+      expect(getTexts(spreadTypedValues(form), fieldKey)).toEqual(expected);
+    }
+  );
 });
 
 describe('drafts', () => {

@@ -1,4 +1,4 @@
-import { applyEditCommand } from '@/services/input/textEditing';
+import { applyEditCommand, findInsertedRange } from '@/services/input/textEditing';
 
 /** One | marks the caret, and two mark a selection. */
 function editMarkedText(markedText, command) {
@@ -38,5 +38,17 @@ describe('applyEditCommand', () => {
     ['insertMixedNumber', '2 1|', '2 1/|'],
   ])('%s turns %s into %s', (kind, before, expected) => {
     expect(editMarkedText(before, { kind })).toBe(expected);
+  });
+});
+
+describe('findInsertedRange', () => {
+  it.each([
+    ['', '(1, 2)', { start: 0, end: 6 }],
+    ['14', '1234', { start: 1, end: 3 }],
+    ['123456789', '1, 2', { start: 1, end: 4 }],
+    ['11', '111', { start: 2, end: 3 }],
+    ['123', '13', { start: 1, end: 1 }],
+  ])('from "%s" to "%s" is %j', (previousText, text, expected) => {
+    expect(findInsertedRange(previousText, text)).toEqual(expected);
   });
 });
