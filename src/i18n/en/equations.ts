@@ -225,6 +225,8 @@ export const equations = {
   'equations.square.write': 'The left side is now a perfect square. Write it as one.',
   'equations.square.negative':
     'The square of a real number is never negative, so there are no real roots.',
+  'equations.square.unstable':
+    'With these numbers, completing the square loses too many digits to rounding. Go on with the discriminant.',
   'equations.square.zero': 'A square is zero only when its base is zero.',
   'equations.square.takeRoot':
     'Take the square root of both sides. A number and its opposite have the same square, so both signs count.',

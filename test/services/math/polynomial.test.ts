@@ -2,7 +2,7 @@ import { createNumber, multiplyValues } from '@/services/math';
 import {
   convertExprToTerms,
   convertTermsToExpr,
-  expandExpr,
+  expandTerms,
   findWholeNumberScale,
 } from '@/services/math/polynomial';
 import { readEquation, readNumber } from '@/services/math/reader/readText';
@@ -15,7 +15,9 @@ test.each([
   ['(√2x+1)^2', '2x² + 2√2x + 1'],
   ['0.1x+0.2x-0.3x', '0'],
 ])('%s expands to %s', (text, expected) => {
-  expect(printExpr(convertTermsToExpr(expandExpr(readEquation(text))))).toBe(expected);
+  expect(printExpr(convertTermsToExpr(expandTerms(convertExprToTerms(readEquation(text)))))).toBe(
+    expected
+  );
 });
 
 test.each([
@@ -39,7 +41,7 @@ test.each([
   ['((x^2)^2)^2', 'degreeTooHigh'],
   ['(a+b+c+d+f)^6', 'tooManyTerms'],
 ])('%s is refused as %s', (text, reason) => {
-  expect(() => expandExpr(readEquation(text))).toThrow(`polynomial.${reason}`);
+  expect(() => expandTerms(convertExprToTerms(readEquation(text)))).toThrow(`polynomial.${reason}`);
 });
 
 test.each([

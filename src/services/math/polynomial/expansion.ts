@@ -1,5 +1,3 @@
-import type { Expr } from '../expression/types';
-import { convertExprToTerms } from './exprToTerms';
 import {
   collectTerms,
   createTerm,
@@ -10,11 +8,6 @@ import {
   type Sum,
   type Term,
 } from './terms';
-
-/** Throws like `convertExprToTerms`. */
-export function expandExpr(expr: Expr): Polynomial {
-  return expandTerms(convertExprToTerms(expr));
-}
 
 export function expandTerms(terms: Sum): Polynomial {
   return collectTerms(terms.flatMap(expandTerm));

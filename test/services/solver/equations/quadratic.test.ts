@@ -35,6 +35,10 @@ describe.each(QUADRATIC_METHODS)('by %s', (method) => {
     expect(getRoots(solveCoefficients(a, -1e8, 1, method))[0] * 1e8).toBeCloseTo(1, 12);
   });
 
+  test('two tiny roots stay apart', () => {
+    expect(getRoots(solveCoefficients('1e300', 1, 0, method))).toHaveLength(2);
+  });
+
   test('an equation without real roots still has its vertex', () => {
     expect(printAnswer(solveCoefficients(1, -2, 5, method), 'vertex')).toBe('(1, 4)');
   });

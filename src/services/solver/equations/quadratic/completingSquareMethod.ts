@@ -43,6 +43,7 @@ import { clearFractions } from '../moves/simplification';
 import { appendAddition } from '../moves/transposition';
 import { createMembership } from '../shared/sets';
 import { createAlternativesLine, solveAlternatives } from './alternatives';
+import { fallBackToDiscriminant } from './discriminantMethod';
 import type { GivenQuadratic } from './givenQuadratic';
 import { findSquareBase, type Quadratic } from './quadratic';
 import { swapSquareToLeft } from './standardForm';
@@ -50,7 +51,12 @@ import { swapSquareToLeft } from './standardForm';
 export function solveByCompletingSquare(given: GivenQuadratic): Derivation<Value[]> {
   const { result, steps } =
     isolateGivenSquare(given) ?? rewritePerfectSquare(given) ?? completeSquare(given);
-  return prependSteps(steps, takeSquareRoots(result, given.quadratic));
+  const roots = takeSquareRoots(result, given.quadratic);
+  // The added square can underflow to 0, which merges two roots that the discriminant tells apart.
+  const hasLostRoot = roots.result.length === 1 && !isZero(given.quadratic.discriminant);
+  return hasLostRoot
+    ? fallBackToDiscriminant(given, 'equations.square.unstable')
+    : prependSteps(steps, roots);
 }
 
 /** For an equation whose only term with the unknown is already a square, as in 3(x − 4)² = 15. */

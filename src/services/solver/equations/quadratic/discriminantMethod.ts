@@ -18,6 +18,7 @@ import { prependSteps } from '../moves/rewriting';
 import { simplifyRelation } from '../moves/simplification';
 import { startRewriting } from '../moves/termArithmetic';
 import { createRootSymbol } from '../shared/roots';
+import type { GivenQuadratic } from './givenQuadratic';
 import { createQuadratic, avoidLetter, type Quadratic } from './quadratic';
 import { moveToStandardForm } from './standardForm';
 
@@ -32,6 +33,15 @@ export function solveQuadratic(equation: RelationExpr, unknown: string): Derivat
 
 export function solveByDiscriminant(quadratic: Quadratic): Derivation<Value[]> {
   return prependSteps(deriveDiscriminant(quadratic), deriveRoots(quadratic));
+}
+
+/** For another method that cannot go on. The sentence `reasonKey` says why. */
+export function fallBackToDiscriminant(
+  { standardForm, quadratic }: GivenQuadratic,
+  reasonKey: MessageKey
+): Derivation<Value[]> {
+  const notice = createStep(createMessage(reasonKey));
+  return prependSteps([...standardForm.steps, notice], solveByDiscriminant(quadratic));
 }
 
 export function deriveDiscriminant(quadratic: Quadratic): Step[] {

@@ -26,17 +26,16 @@ import {
 import { createStep, type Derivation } from '../../core';
 import { appendMove, createEquation, prependSteps, type Rewriting } from '../moves/rewriting';
 import { scaleToWholeNumbers } from '../moves/scaling';
-import { solveByDiscriminant } from './discriminantMethod';
+import { fallBackToDiscriminant, solveByDiscriminant } from './discriminantMethod';
 import type { GivenQuadratic } from './givenQuadratic';
 import { solveZeroProduct } from './zeroProduct';
 
 export function solveByFactoring(given: GivenQuadratic): Derivation<Value[]> {
-  const { rewriting, standardForm, quadratic, unknown } = given;
-  const roots =
-    solveZeroProduct(rewriting, unknown) ?? solveZeroProduct(factorStandardForm(given), unknown);
-  if (roots !== null) return roots;
-  const notice = createStep(createMessage('equations.factoring.impossible'));
-  return prependSteps([...standardForm.steps, notice], solveByDiscriminant(quadratic));
+  return (
+    solveZeroProduct(given.rewriting, given.unknown) ??
+    solveZeroProduct(factorStandardForm(given), given.unknown) ??
+    fallBackToDiscriminant(given, 'equations.factoring.impossible')
+  );
 }
 
 /** Returns the standard form unchanged if it has no rational factors. */
