@@ -32,7 +32,7 @@ export function GraphScreen({ route }: StackScreenProps<'Graph'>): ReactNode {
         <EmptyState icon={ChartSpline} text={t('graph.missing')} />
       ) : (
         <GestureHandlerRootView style={[styles.content, { paddingBottom: insets.bottom }]}>
-          <View style={styles.frame} onLayout={handleLayout}>
+          <View testID="graph-frame" style={styles.frame} onLayout={handleLayout}>
             {size && <GraphExplorer graph={graph} size={size} />}
           </View>
           <View style={styles.legend}>

@@ -23,6 +23,8 @@ export const drawing = {
   'graph.object.arrow': 'Arrow {{label}}.',
   'graph.object.angle': 'Angle {{label}}.',
   'graph.object.interval': 'Marked on the axis: {{label}}.',
+  'graph.namedPoint': 'Point {{name}} at {{position}}.',
+  'graph.unlabeled.point': 'A point at {{position}}.',
   'graph.unlabeled.line': 'A straight line.',
   'graph.unlabeled.upwardParabola': 'A parabola that opens upward.',
   'graph.unlabeled.downwardParabola': 'A parabola that opens downward.',

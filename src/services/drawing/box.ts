@@ -68,6 +68,10 @@ export function doBoxesOverlap(first: Box, second: Box): boolean {
   );
 }
 
+export function overlapsAnyBox(box: Box, others: readonly Box[]): boolean {
+  return others.some((other) => doBoxesOverlap(box, other));
+}
+
 export function isPointInBox(point: Point, box: Box): boolean {
   return (
     point[0] >= box.minX && point[0] <= box.maxX && point[1] >= box.minY && point[1] <= box.maxY

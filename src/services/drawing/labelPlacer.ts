@@ -1,25 +1,22 @@
 import {
   clampPoint,
-  doBoxesOverlap,
   doesLineCrossBox,
   erasePolyline,
   expandBox,
-  getBoundingBox,
-  isBoxInBox,
+  overlapsAnyBox,
   type Box,
   type Size,
 } from './box';
-import { getAnchoredBox, type LabelAnchor } from './labelAnchors';
 import {
-  doSegmentsCross,
-  getDistance,
-  getPolarPoint,
-  getSegments,
-  interpolatePoints,
-  type Point,
-  type Polyline,
-  type Segment,
-} from './plane';
+  countCrossedLines,
+  createFreeSpace,
+  isBoxFree,
+  LINE_CLEARANCE,
+  occupySpace,
+  type FreeSpace,
+} from './freeSpace';
+import { getAnchoredBox, type LabelAnchor } from './labelAnchors';
+import { getDistance, getPolarPoint, type Point, type Segment } from './plane';
 import { strokeLines, type DrawingColor, type Label, type LabelText, type Shape } from './shapes';
 
 /** One wording of a label, with its anchors in order of preference. */
@@ -39,6 +36,8 @@ export interface LabelRequest {
   readonly variants: readonly LabelVariant[];
   readonly color: DrawingColor;
   readonly badgeColor?: DrawingColor;
+  /** Replaces the common frame for this label. */
+  readonly frame?: Box;
 }
 
 interface Placement {
@@ -48,24 +47,6 @@ interface Placement {
 }
 
 type Callout = Required<Pick<Placement, 'box' | 'leader'>>;
-
-interface LineObstacle {
-  readonly line: Polyline;
-  readonly bounds: Box;
-  readonly isInterruptible: boolean;
-}
-
-/** What the next label must stay inside of and clear of. */
-interface FreeSpace {
-  readonly frame: Box;
-  readonly lines: LineObstacle[];
-  readonly dotBoxes: readonly Box[];
-  readonly labelBoxes: Box[];
-}
-
-const LINE_CLEARANCE = 2.25;
-const DOT_CLEARANCE = 1.5;
-const LABEL_CLEARANCE = 4;
 
 const LEADER_WIDTH = 0.75;
 const LEADER_LENGTHS = [14, 24, 36, 52, 74, 104];
@@ -87,29 +68,18 @@ export function placeLabels(
   shapes: readonly Shape[],
   reservedBoxes: readonly Box[] = []
 ): Shape[] {
-  const space: FreeSpace = {
-    frame,
-    lines: shapes
-      .filter((shape) => shape.kind === 'stroke')
-      .flatMap((stroke) =>
-        stroke.lines.map((line) => createLineObstacle(line, stroke.isInterruptible))
-      ),
-    dotBoxes: shapes
-      .filter((shape) => shape.kind === 'dot')
-      .map((dot) => expandBox(getBoundingBox([dot.center]), dot.radius + DOT_CLEARANCE)),
-    labelBoxes: [...reservedBoxes],
-  };
+  let space = createFreeSpace(frame, shapes, reservedBoxes);
   const leaders: Shape[] = [];
   const labels: Label[] = [];
-  for (const { variants, color, badgeColor } of requests) {
-    const placement = findPlacement(variants, space);
+  for (const request of requests) {
+    const { variants, color, badgeColor } = request;
+    const placement = findPlacement(variants, { ...space, frame: request.frame ?? frame });
     if (placement === null) continue;
     const { text, box, leader } = placement;
     if (leader) {
-      space.lines.push(createLineObstacle(leader));
       leaders.push(...strokeLines([leader], { color: badgeColor ?? color, width: LEADER_WIDTH }));
     }
-    space.labelBoxes.push(expandBox(box, LABEL_CLEARANCE));
+    space = occupySpace(space, box, leader);
     labels.push({ kind: 'label', text, box, color, badgeColor });
   }
   return [...shapes.map((shape) => interruptStroke(shape, labels)), ...leaders, ...labels];
@@ -118,10 +88,6 @@ export function placeLabels(
 /** Where the label stands if nothing is in its way. The request must have an anchor. */
 export function getPreferredBox({ variants: [{ anchors, text }] }: LabelRequest): Box {
   return getAnchoredBox(anchors[0], text);
-}
-
-function createLineObstacle(line: Polyline, isInterruptible: boolean = false): LineObstacle {
-  return { line, bounds: getBoundingBox(line), isInterruptible };
 }
 
 function interruptStroke(shape: Shape, labels: readonly Label[]): Shape {
@@ -168,34 +134,9 @@ function findCallout(
       if (!isBoxFree(paddedBox, space)) continue;
       const leader: Segment = [target, clampPoint(target, paddedBox)];
       if (space.labelBoxes.some((other) => doesLineCrossBox(leader, other))) continue;
-      const cost = getDistance(...leader) + CROSSING_COST * countCrossedLines(leader, space.lines);
+      const cost = getDistance(...leader) + CROSSING_COST * countCrossedLines(leader, space);
       if (cost < bestCost) [best, bestCost] = [{ box, leader }, cost];
     }
   }
   return best;
-}
-
-function countCrossedLines([target, end]: Segment, lines: readonly LineObstacle[]): number {
-  // The leader starts on the line that it labels, which does not count.
-  const leader: Segment = [interpolatePoints(target, end, 0.1), end];
-  const leaderBounds = getBoundingBox(leader);
-  return lines.filter(
-    ({ line, bounds }) =>
-      doBoxesOverlap(leaderBounds, bounds) &&
-      getSegments(line).some((segment) => doSegmentsCross(leader, segment))
-  ).length;
-}
-
-function overlapsAnyBox(box: Box, others: readonly Box[]): boolean {
-  return others.some((other) => doBoxesOverlap(box, other));
-}
-
-function isBoxFree(box: Box, { frame, lines, dotBoxes, labelBoxes }: FreeSpace): boolean {
-  if (!isBoxInBox(box, frame) || overlapsAnyBox(box, labelBoxes) || overlapsAnyBox(box, dotBoxes)) {
-    return false;
-  }
-  const paddedBox = expandBox(box, LINE_CLEARANCE);
-  return !lines.some(
-    ({ line, bounds }) => doBoxesOverlap(paddedBox, bounds) && doesLineCrossBox(line, paddedBox)
-  );
 }

@@ -106,14 +106,13 @@ function createTickLabels(
   const isOriginVisible = isPointInBox(origin, frame);
   const labels: LabelRequest[] = [];
   for (const { value, position } of xTicks) {
-    if (position < frame.minX || position > frame.maxX) continue;
     const text = typesetTick(value, settings);
     const hasRoomBelow = frame.maxY - labelY > 2 * text.height;
     const side = value === 0 && isOriginVisible ? BELOW_LEFT : BELOW;
     labels.push(createTickLabel(text, [position, labelY], hasRoomBelow ? side : -side));
   }
   const yLabels = yTicks
-    .filter(({ position }) => position >= frame.minY && position <= frame.maxY)
+
     .filter(({ value }) => value !== 0 || !isOriginVisible)
     .map(({ value, position }) => ({ text: typesetTick(value, settings), position }));
   const hasRoomLeft = yLabels.every(({ text }) => labelX - frame.minX > text.width + text.height);

@@ -32,9 +32,16 @@ export function describeGraph(
 
 /** An object without a caption is described by its position. */
 function describeObject(object: GraphObject): Message {
-  const label = getFullLabel({ ...object, caption: object.caption ?? createCaption(object) });
+  const { type, params, name, caption = createCaption(object) } = object;
+  if (type === 'point' && caption?.kind === 'list') {
+    // A plain list, because the sentence already says that it is a point.
+    const position = createList('plain', caption.items);
+    return name
+      ? createMessage('graph.namedPoint', { name, position })
+      : createMessage('graph.unlabeled.point', { position });
+  }
+  const label = getFullLabel({ ...object, caption });
   if (label !== undefined) return createMessage(`graph.object.${object.type}`, { label });
-  const { type, params } = object;
   switch (type) {
     case 'segment':
     case 'arrow':
@@ -79,7 +86,7 @@ function createCaption({ type, params }: GraphObject): Expr | undefined {
 }
 
 function createPoint(x: number, y: number): Expr {
-  return createList('point', [x, y].map(createRoundedNumber));
+  return createList('plain', [x, y].map(createRoundedNumber));
 }
 
 function createRoundedNumber(value: number): NumberExpr {

@@ -1,12 +1,12 @@
 import type { Domain, GraphSpec } from '@/services/solver/core';
-import { createBox, type Box, type Size } from '../box';
+import { createBox, getBoxCenter, type Box, type Size } from '../box';
 import { clampNumber } from '../plane';
 import { fitViewport, type Viewport } from '../viewport';
 
 /** Which part of a graph is drawn, and where. Boxes are in screen coordinates. */
 export interface GraphView {
   readonly viewport: Viewport;
-  /** The visible area, which holds every label. */
+  /** The visible area, which holds the labels of the objects. */
   readonly frame: Box;
   /** The area that is drawn. It may exceed `frame`, so that a pan reveals no blank edge. */
   readonly canvas: Box;
@@ -30,8 +30,14 @@ const FREE_ASPECT_RATIO = 0.72;
 /** The view that a graph opens with: all of its objects, and each axis that is near them. */
 export function frameGraph(graph: GraphSpec, size: Size): GraphView {
   const frame = createBox(size);
-  const scaling = graph.axes === 'equal' ? 'equal' : 'free';
-  return { viewport: fitViewport(getGraphBounds(graph), frame, scaling), frame, canvas: frame };
+  const bounds = getGraphBounds(graph);
+  // Stretched over the whole height of an upright phone, a parabola would be too narrow.
+  const freeSize = { width: size.width, height: Math.min(size.height, size.width) };
+  const viewport =
+    graph.axes === 'equal'
+      ? fitViewport(bounds, frame, 'equal')
+      : fitViewport(bounds, createBox(freeSize, getBoxCenter(frame)), 'free');
+  return { viewport, frame, canvas: frame };
 }
 
 /** The height in dp that suits `graph` in a card, where it is `width` dp wide. */

@@ -1,6 +1,6 @@
 import type { Expr } from '@/services/math';
 import type { GraphObject, GraphSpec } from '@/services/solver/core';
-import { expandBox, isPointInBox, type Box } from '../box';
+import { expandBox, isBoxInBox, isPointInBox, type Box } from '../box';
 import { getPreferredBox, placeLabels, type LabelRequest, type LabelVariant } from '../labelPlacer';
 import {
   createDecimalForm,
@@ -56,13 +56,17 @@ export function layoutGraph(graph: GraphSpec, view: GraphView, options: GraphOpt
     .filter((shape) => shape.kind === 'dot')
     .sort((left, right) => left.radius - right.radius);
   const shapes = [...axes.shapes, ...objectShapes.filter((shape) => shape.kind !== 'dot'), ...dots];
-  const tickBoxes = axes.labels.map(getPreferredBox);
+  const tickFrame = expandBox(view.canvas, -LABEL_MARGIN);
+  const tickLabels = axes.labels
+    .filter((request) => isBoxInBox(getPreferredBox(request), tickFrame))
+    .map((request) => ({ ...request, frame: tickFrame }));
+  const tickBoxes = tickLabels.map(getPreferredBox);
   const objectLabels = LABEL_PRIORITY.flatMap((type) =>
     drawings
       .filter(({ object }) => object.type === type)
       .map((drawn) => createLabelRequest(drawn, view.frame, tickBoxes, settings))
   );
-  const requests = [...objectLabels, ...axes.labels];
+  const requests = [...objectLabels, ...tickLabels];
   return [
     ...axes.grid,
     ...placeLabels(requests, expandBox(view.frame, -LABEL_MARGIN), shapes, options.reservedBoxes),

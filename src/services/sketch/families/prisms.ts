@@ -18,7 +18,7 @@ import { markGuideSphere } from '../shapes/sphere';
 const CUBOID_ROTATION = -24;
 
 /** The shortest readable edge, as a fraction of the longest. */
-const MIN_EDGE_RATIO = 1 / 7;
+const MIN_EDGE_RATIO = 1 / 10;
 
 export const PRISM_SKETCHES = {
   cube: { mainKeys: ['a', 'diagonal'], buildScene: buildCube },

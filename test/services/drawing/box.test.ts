@@ -1,0 +1,32 @@
+import { clipPolyline, clipSegment, erasePolyline } from '@/services/drawing/box';
+import { createPathData } from '@/services/drawing/shapes';
+
+const BOX = { minX: 0, minY: 0, maxX: 10, maxY: 10 };
+
+/** Reads "x y, x y, …". */
+function parseLine(text) {
+  return text.split(', ').map((point) => point.split(' ').map(Number));
+}
+
+test.each([
+  ['inside', '2 2, 8 5', 'M2 2L8 5'],
+  ['through', '-5 5, 15 5', 'M0 5L10 5'],
+  ['vertically through', '5 20, 5 -20', 'M5 10L5 0'],
+  ['out of', '5 5, 15 15', 'M5 5L10 10'],
+  ['out of and back into', '2 5, 2 20, 8 20, 8 5', 'M2 5L2 10M8 10L8 5'],
+])('clipPolyline keeps the inner part of a line that runs %s the box', (_, line, expected) => {
+  expect(createPathData(clipPolyline(parseLine(line), BOX))).toBe(expected);
+});
+
+test('clipSegment rejects a segment that passes a corner', () => {
+  expect(clipSegment([-5, 4], [4, -5], BOX)).toBeNull();
+});
+
+test.each([
+  ['past', '-5 20, 15 20', 'M-5 20L15 20'],
+  ['through', '-5 5, 15 5', 'M-5 5L0 5M10 5L15 5'],
+  ['out of', '5 5, 15 5, 20 9', 'M10 5L15 5L20 9'],
+  ['inside', '2 2, 8 5', ''],
+])('erasePolyline keeps the outer part of a line that runs %s the box', (_, line, expected) => {
+  expect(createPathData(erasePolyline(parseLine(line), BOX))).toBe(expected);
+});
