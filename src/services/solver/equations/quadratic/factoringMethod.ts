@@ -23,8 +23,8 @@ import {
   type Polynomial,
   type Sum,
 } from '@/services/math/polynomial';
-import { createStep, type Derivation } from '../../core';
-import { appendMove, createEquation, prependSteps, type Rewriting } from '../moves/rewriting';
+import type { Derivation } from '../../core';
+import { appendMove, createEquation, type Rewriting } from '../moves/rewriting';
 import { scaleToWholeNumbers } from '../moves/scaling';
 import { fallBackToDiscriminant, solveByDiscriminant } from './discriminantMethod';
 import type { GivenQuadratic } from './givenQuadratic';
