@@ -25,7 +25,7 @@ const MIN_SCRIPT_GAP = 160;
 const SPACE_AFTER_SCRIPT = 50;
 
 const ROOT = { displayClearance: 130, textClearance: 70, barOverlap: 40, margin: 50 };
-const ROOT_DEGREE = { overlap: 556, heightShare: 0.6 };
+const ROOT_DEGREE = { widthShare: 0.55, heightShare: 0.6 };
 
 /** The arrow glyph is drawn at the height of an accent on a lowercase letter. */
 const ARROW = { shaftRise: 595, shaftThickness: 40, shaftOverlap: 100, slantOffset: 70 };
@@ -83,7 +83,7 @@ export function layoutRoot(radicand: Box, degree: Box | undefined, style: MathSt
   const barRise = radicand.ascent + minClearance + (getHeight(sign) - minHeight) / 2;
   const signTop = -barRise - RULE_THICKNESS;
 
-  const degreeOverlap = ROOT_DEGREE.overlap * scale;
+  const degreeOverlap = ROOT_DEGREE.widthShare * sign.width;
   const signX = Math.max(0, (degree?.width ?? 0) - degreeOverlap);
   const signRight = signX + sign.width;
   const barWidth = radicand.width + (ROOT.barOverlap + 2 * ROOT.margin) * scale;

@@ -21,6 +21,9 @@ type SentencePart = string | InlineFormula;
 /** A longer formula becomes several parts, between which the sentence can wrap. */
 const MAX_PART_WIDTH = 7 * UNITS_PER_EM;
 
+/** The space character between two parts already gives this much of the space between them. */
+const SPACE_WIDTH = 222;
+
 /** The interface font has these characters, so such a number stays part of the text. */
 const PLAIN_NUMBER_PATTERN = /^−?\d+([.,]\d+)?°?$/;
 
@@ -50,7 +53,7 @@ export function typesetSentence(message: Message, options: PrintOptions): Senten
 function typesetInline(notation: Notation, speech: string): SentencePart[] {
   const lines = breakLines(layoutRow(notation, createStyle('text')), MAX_PART_WIDTH);
   return lines.flatMap(({ atoms }, index) => {
-    const formula = paintBox(joinAtoms(atoms));
+    const formula = paintBox(joinAtoms(atoms, Math.max(0, atoms[0].spaceBefore - SPACE_WIDTH)));
     return index === 0 ? [{ ...formula, speech }] : [' ', { ...formula, speech: '' }];
   });
 }
