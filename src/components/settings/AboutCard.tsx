@@ -1,16 +1,15 @@
 import Constants from 'expo-constants';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
+import { RowChevron } from '@/components/shared/RowChevron';
 import { ThemedText } from '@/components/shared/ThemedText';
-import { SIZE, SPACING, usePalette } from '@/theme';
+import { SPACING } from '@/theme';
 import { LicensesDialog } from './LicensesDialog';
 
 export function AboutCard(): ReactNode {
-  const palette = usePalette();
   const { t } = useTranslation();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
@@ -25,7 +24,7 @@ export function AboutCard(): ReactNode {
       </View>
       <ListRow
         title={t('settings.licenses')}
-        trailing={<ChevronRight size={SIZE.smallIcon} color={palette.muted} />}
+        trailing={<RowChevron />}
         hasDivider
         onPress={() => setIsDialogOpen(true)}
       />

@@ -22,6 +22,7 @@ export function DecimalsSetting(): ReactNode {
   const { t } = useTranslation();
   const { decimals } = useSettings();
   const updateSettings = useStoreSelector((state) => state.updateSettings);
+  const valueText = t('settings.decimals.count', { count: decimals });
   return (
     <View style={styles.setting}>
       <ThemedText weight="medium">{t('settings.decimals')}</ThemedText>
@@ -30,13 +31,14 @@ export function DecimalsSetting(): ReactNode {
           icon={Minus}
           color="primary"
           accessibilityLabel={t('settings.decimals.fewer')}
+          accessibilityValue={{ text: valueText }}
           disabled={decimals === 0}
           onPress={() => updateSettings({ decimals: decimals - 1 })}
           style={styles.button}
         />
         <View aria-live="polite" style={styles.value}>
           <ThemedText weight="semiBold" color="primary">
-            {t('settings.decimals.count', { count: decimals })}
+            {valueText}
           </ThemedText>
           <Formula expr={SAMPLE} size="sm" align="center" inset={STEPPER_INSET} />
         </View>
@@ -44,6 +46,7 @@ export function DecimalsSetting(): ReactNode {
           icon={Plus}
           color="primary"
           accessibilityLabel={t('settings.decimals.more')}
+          accessibilityValue={{ text: valueText }}
           disabled={decimals === MAX_DECIMALS}
           onPress={() => updateSettings({ decimals: decimals + 1 })}
           style={styles.button}

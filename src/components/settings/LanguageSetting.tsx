@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Languages from 'lucide-react-native/icons/languages';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListRow } from '@/components/shared/ListRow';
+import { RowChevron } from '@/components/shared/RowChevron';
 import { ThemedDialog } from '@/components/shared/ThemedDialog';
 import { useSettings } from '@/hooks/useSettings';
 import { LANGUAGE_CODES, LANGUAGES } from '@/i18n/languages';
@@ -42,7 +42,7 @@ export function LanguageSetting(): ReactNode {
         title={t('settings.language')}
         subtitle={getOptionLabel(language)}
         leading={<Languages size={SIZE.icon} color={palette.primary} />}
-        trailing={<ChevronRight size={SIZE.smallIcon} color={palette.muted} />}
+        trailing={<RowChevron />}
         onPress={() => setIsDialogOpen(true)}
       />
       {isDialogOpen && (

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type AccessibilityValue, type StyleProp, type ViewStyle } from 'react-native';
 import { RADIUS, SIZE, usePalette } from '@/theme';
 import type { TextColorName } from './ThemedText';
 import { TouchTarget } from './TouchTarget';
@@ -8,6 +8,8 @@ import { TouchTarget } from './TouchTarget';
 interface IconButtonProps {
   icon: LucideIcon;
   accessibilityLabel: string;
+  /** The value that the button changes. A phone's screen reader speaks it after each press. */
+  accessibilityValue?: AccessibilityValue;
   onPress: () => void;
   color?: TextColorName;
   disabled?: boolean;
