@@ -11,3 +11,6 @@ jest.mock('expo-clipboard', () => ({
   setStringAsync: jest.fn(async () => true),
   getStringAsync: jest.fn(async () => ''),
 }));
+
+// jest-expo's generated mock lacks the Android haptics function.
+jest.mock('expo-haptics');
