@@ -4,23 +4,27 @@ import type { PrintOptions } from '@/services/math/printing/notation';
 import { printText } from '@/services/math/printing/printText';
 import { LANGUAGES, type LanguageCode } from './languages';
 
-/** Its `translate` writes a Message as plain text, with the formulas among its parameters. */
+const PLACEHOLDER_PATTERN = /\{\{(\w+)\}\}/g;
+
+/**
+ * Its `translate` writes a Message as plain text, with the formulas among its parameters. Speech
+ * translates each node of each formula, which `t` is too slow for, so `t` only
+ * selects plural forms.
+ */
 export function createPrintOptions(
   t: TFunction,
   language: LanguageCode,
   decimals: number
 ): PrintOptions {
-  const options: PrintOptions = {
-    decimals,
-    decimalMark: LANGUAGES[language].decimalMark,
-    translate: translateMessage,
-  };
+  const { decimalMark, loadSentences } = LANGUAGES[language];
+  const sentences = loadSentences();
+  const options: PrintOptions = { decimals, decimalMark, translate: translateMessage };
 
   function translateMessage({ key, params }: Message): string {
-    if (params === undefined) return t(key);
-    const replace: Record<string, string> = {};
-    for (const [name, param] of Object.entries(params)) replace[name] = printParam(param);
-    return t(key, { replace, count: typeof params.count === 'number' ? params.count : undefined });
+    if (params === undefined) return sentences[key];
+    const template =
+      sentences[key] ?? t(key, { count: Number(params.count), skipInterpolation: true });
+    return template.replace(PLACEHOLDER_PATTERN, (_, name: string) => printParam(params[name]));
   }
 
   function printParam(param: MessageParam): string {

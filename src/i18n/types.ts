@@ -18,3 +18,9 @@ declare module 'i18next' {
     nsSeparator: false;
   }
 }
+
+type PluralStem<Key> = Key extends `${infer Stem}_other` ? Stem : never;
+
+/** The keys of one English file, and the plural forms that English does not have. */
+export type Translation<English> = Record<keyof English, string> &
+  Partial<Record<`${PluralStem<keyof English>}_${'few' | 'many'}`, string>>;
