@@ -12,7 +12,7 @@ import {
 const WRITE_DELAY_MS = 150;
 
 /** Passes the changed document to the key's listener at once, and resolves after the write. */
-export type KeyUpdater<Document> = (change: Change<Document>) => Promise<WriteResult>;
+type KeyUpdater<Document> = (change: Change<Document>) => Promise<WriteResult>;
 
 /** Runs every access to Storage in order, so that no write is based on a stale read. */
 export interface StorageQueue {

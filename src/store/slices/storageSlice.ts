@@ -1,7 +1,7 @@
 import type { WriteResult } from '@/services/storage/storedKey';
 import type { SliceContext } from '../types';
 
-export type StorageFailure = Exclude<WriteResult, 'written'> | 'clearFailed';
+type StorageFailure = Exclude<WriteResult, 'written'> | 'clearFailed';
 
 export interface StorageSlice {
   /** True once the first read of every key has succeeded or failed. */
