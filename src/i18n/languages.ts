@@ -1,7 +1,12 @@
 import type { DecimalMark } from '@/services/math/reader/numberSpelling';
+import { de } from './de';
 import { en } from './en';
+import { es } from './es';
+import { fr } from './fr';
+import { pl } from './pl';
+import { pt } from './pt';
 
-export const LANGUAGE_CODES = ['en'] as const;
+export const LANGUAGE_CODES = ['en', 'es', 'pt', 'fr', 'de', 'pl'] as const;
 
 export type LanguageCode = (typeof LANGUAGE_CODES)[number];
 
@@ -15,6 +20,11 @@ export interface Language {
 
 export const LANGUAGES: Readonly<Record<LanguageCode, Language>> = {
   en: { name: 'English', decimalMark: '.', loadSentences: () => en },
+  es: { name: 'Español', decimalMark: ',', loadSentences: () => es },
+  pt: { name: 'Português', decimalMark: ',', loadSentences: () => pt },
+  fr: { name: 'Français', decimalMark: ',', loadSentences: () => fr },
+  de: { name: 'Deutsch', decimalMark: ',', loadSentences: () => de },
+  pl: { name: 'Polski', decimalMark: ',', loadSentences: () => pl },
 };
 
 /** The first of the system's preferred languages that the app has, or English. */
