@@ -179,6 +179,16 @@ for (const viewport of [
       }
     });
 
+    for (const vector of ['(-12.5, 1/3, 100)', '(-12345.678, 1, 2)']) {
+      test(`no coordinate of ${vector} is clipped`, async ({ page }) => {
+        await page.goto('/solver/cross-product');
+        await fillInputs(page, { 'u, x': vector });
+        const countClippedInputs = (inputs) =>
+          inputs.filter((input) => input.scrollWidth > input.clientWidth).length;
+        await expect.poll(() => page.getByRole('textbox').evaluateAll(countClippedInputs)).toBe(0);
+      });
+    }
+
     test('every key is in view and 48 dp in size', async ({ page }) => {
       await page.goto('/solver/cone');
       await getInput(page, 'Radius').click();

@@ -1,5 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
 import { DEGREE_SIGN_PATTERN } from '@/services/input/angleText';
 import { readCellText } from '@/services/input/cellReading';
@@ -9,7 +10,7 @@ import type { Message } from '@/services/math';
 import { speakMessage } from '@/services/math/printing/speech';
 import type { Field } from '@/services/solver/core';
 import { useFormSelector } from './formStore';
-import { useFormWidth } from './gridMetrics';
+import { findFittingSize, useFormWidth } from './gridMetrics';
 import { MathField } from './MathField';
 import { TypesetPreview } from './TypesetPreview';
 
@@ -19,6 +20,8 @@ interface CellInputProps {
   /** The accessible name. */
   name: Message;
   width: number;
+  /** The part of `width` that a prefix, a suffix or an accessory takes. */
+  reservedWidth?: number;
   label?: ReactNode;
   prefix?: ReactNode;
   accessory?: ReactNode;
@@ -26,9 +29,17 @@ interface CellInputProps {
 }
 
 /** One text input of the form, with its preview. */
-export function CellInput({ field, cell, name, width, ...frameProps }: CellInputProps): ReactNode {
+export function CellInput({
+  field,
+  cell,
+  name,
+  width,
+  reservedWidth = 0,
+  ...frameProps
+}: CellInputProps): ReactNode {
   const { t } = useTranslation();
   const printOptions = usePrintOptions();
+  const { fontScale } = useWindowDimensions();
   const formWidth = useFormWidth();
   const { text, conventions, hasError, isInequality, editForm } = useFormSelector((state) => ({
     text: getText(state.form.drafts, cell.id),
@@ -43,6 +54,7 @@ export function CellInput({ field, cell, name, width, ...frameProps }: CellInput
   );
 
   const isAngle = cell.syntax === 'angle';
+  const textSize = findFittingSize(text, width - reservedWidth, fontScale) ?? 'sm';
   const spokenName = speakMessage(name, printOptions);
   const angleSuffix = conventions.angleUnit === 'deg' ? '°' : 'rad';
   return (
@@ -51,7 +63,7 @@ export function CellInput({ field, cell, name, width, ...frameProps }: CellInput
       inputId={cell.id}
       layout={cell.syntax === 'equation' && isInequality ? 'inequality' : cell.syntax}
       value={text}
-      size={text === '' && frameProps.placeholder ? 'md' : 'lg'}
+      size={text === '' && frameProps.placeholder ? 'md' : textSize}
       onChangeText={(nextText) => editForm((form) => enterText(form, field, cell.id, nextText))}
       accessibilityLabel={
         isAngle ? t(`input.angleName.${conventions.angleUnit}`, { name: spokenName }) : spokenName

@@ -9,7 +9,7 @@ import { CellGroup } from './CellGroup';
 import { CellInput } from './CellInput';
 import { FieldLabel, getFieldName, SymbolPrefix } from './FieldLabel';
 import { useFormSelector } from './formStore';
-import { getCellWidth, useFormWidth } from './gridMetrics';
+import { AFFIX_WIDTH, getCellWidth, useFormWidth, useHasOverlongText } from './gridMetrics';
 import { useKnownsAnalysis } from './KnownsProvider';
 
 interface CellRowProps {
@@ -21,13 +21,15 @@ interface CellRowProps {
 export function CellRow({ fields, columnCount }: CellRowProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const width = getCellWidth(useFormWidth(), columnCount);
   const derivedKeys = useKnownsAnalysis()?.derivedKeys ?? [];
   const { mode, conventions } = useFormSelector(({ form }) => ({
     mode: form.mode,
     conventions: form.conventions,
   }));
   const cells = listAllCells(fields, EMPTY_DRAFTS);
+  const formWidth = useFormWidth();
+  const columnWidth = getCellWidth(formWidth, columnCount);
+  const width = useHasOverlongText(cells, columnWidth - AFFIX_WIDTH) ? formWidth : columnWidth;
   const showsOnlySymbols = mode.template !== undefined && columnCount === 3;
 
   function getPlaceholder(field: Field): string | undefined {
@@ -47,6 +49,7 @@ export function CellRow({ fields, columnCount }: CellRowProps): ReactNode {
           cell={cells[index]}
           name={getFieldName(field)}
           width={width}
+          reservedWidth={AFFIX_WIDTH}
           {...(showsOnlySymbols && field.symbol
             ? { prefix: <SymbolPrefix symbol={field.symbol} /> }
             : { label: <FieldLabel field={field} variant="caption" /> })}

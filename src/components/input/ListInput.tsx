@@ -5,18 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { useKeypadContext } from '@/components/keypad/keypadController';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { IconButton } from '@/components/shared/IconButton';
-import { appendListItem, getFieldTexts, listCells, removeListItem } from '@/services/input/drafts';
+import { appendListItem, listCells, removeListItem } from '@/services/input/drafts';
 import { createMessage } from '@/services/math';
 import type { ListField } from '@/services/solver/core';
-import { createStylesHook, RADIUS, SPACING } from '@/theme';
+import { createStylesHook, RADIUS, SIZE, SPACING } from '@/theme';
 import { CellGroup } from './CellGroup';
 import { CellInput } from './CellInput';
 import { FieldLabel } from './FieldLabel';
-import { useFieldCells, useFormSelector, useFormStore } from './formStore';
-import { getCellWidth, useFormWidth, useMaxColumnCount } from './gridMetrics';
+import { useFieldCells, useFormStore } from './formStore';
+import { getCellWidth, useFormWidth, useHasOverlongText, useMaxColumnCount } from './gridMetrics';
+import { FRAME_INSET } from './MathField';
 
-/** A longer item does not fit into half a row beside its remove button. */
-const MAX_SHORT_ITEM_LENGTH = 6;
+const REMOVE_BUTTON_WIDTH = SIZE.touchTarget - FRAME_INSET;
 
 export function ListInput({ field }: { field: ListField }): ReactNode {
   const styles = useStyles();
@@ -25,11 +25,11 @@ export function ListInput({ field }: { field: ListField }): ReactNode {
   const formStore = useFormStore();
   const { editDrafts } = formStore.getState();
   const cells = useFieldCells(field);
-  const hasLongItem = useFormSelector(({ form }) =>
-    getFieldTexts(field, form.drafts).some((text) => text.length > MAX_SHORT_ITEM_LENGTH)
-  );
-  const columnCount = Math.min(useMaxColumnCount(), hasLongItem ? 1 : 2);
-  const width = getCellWidth(useFormWidth(), columnCount);
+  const formWidth = useFormWidth();
+  const columnWidth = getCellWidth(formWidth, Math.min(useMaxColumnCount(), 2));
+  const isRemovable = cells.length > field.minCount;
+  const reservedWidth = isRemovable ? REMOVE_BUTTON_WIDTH : 0;
+  const width = useHasOverlongText(cells, columnWidth - reservedWidth) ? formWidth : columnWidth;
 
   function addItem(): void {
     editDrafts((drafts) => appendListItem(field, drafts));
@@ -45,8 +45,9 @@ export function ListInput({ field }: { field: ListField }): ReactNode {
           cell={cell}
           name={createMessage('input.listItemName', { position: index + 1 })}
           width={width}
+          reservedWidth={reservedWidth}
           accessory={
-            cells.length > field.minCount && (
+            isRemovable && (
               <IconButton
                 icon={X}
                 color="muted"
@@ -73,7 +74,7 @@ export function ListInput({ field }: { field: ListField }): ReactNode {
 
 const useStyles = createStylesHook((palette) => ({
   // The full-size target reaches over the padding and the border of its frame.
-  removeButton: { marginVertical: -SPACING.xs, marginLeft: -SPACING.xs, marginRight: -14 },
+  removeButton: { marginVertical: -SPACING.xs, marginLeft: -SPACING.xs, marginRight: -FRAME_INSET },
   addButton: {
     borderWidth: 1,
     borderStyle: 'dashed',

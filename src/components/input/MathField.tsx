@@ -6,6 +6,11 @@ import { ThemedText } from '@/components/shared/ThemedText';
 import { createStylesHook, RADIUS, SIZE, SPACING } from '@/theme';
 import { MathInput, type MathInputProps } from './MathInput';
 
+const BORDER_WIDTH = 2;
+
+/** The border and the padding on each side of the text. */
+export const FRAME_INSET = 14;
+
 interface MathFieldProps extends MathInputProps {
   /** Shown above the text. A string is set as a caption. */
   label?: ReactNode;
@@ -77,9 +82,9 @@ export function MathField({
 const useStyles = createStylesHook((palette) => ({
   frame: {
     minHeight: SIZE.touchTarget,
-    paddingHorizontal: SPACING.sm + SPACING.xs,
+    paddingHorizontal: FRAME_INSET - BORDER_WIDTH,
     paddingVertical: SPACING.xs / 2,
-    borderWidth: 2,
+    borderWidth: BORDER_WIDTH,
     borderRadius: RADIUS.md,
     borderColor: palette.tint,
     backgroundColor: palette.surface,

@@ -2,16 +2,25 @@ import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ThemedText } from '@/components/shared/ThemedText';
+import { usePrintOptions } from '@/hooks/usePrintOptions';
 import { convertInputToText } from '@/services/input/cellConversion';
 import type { Cell } from '@/services/input/drafts';
 import { createMessage } from '@/services/math';
+import { printText } from '@/services/math/printing/printText';
 import type { TupleField } from '@/services/solver/core';
 import { SIZE, SPACING } from '@/theme';
 import { CellGroup } from './CellGroup';
 import { CellInput } from './CellInput';
 import { getFieldName, SymbolPrefix } from './FieldLabel';
 import { useFieldCells, useFormSelector } from './formStore';
-import { getCellWidth, useFormWidth, useMaxColumnCount } from './gridMetrics';
+import {
+  AFFIX_WIDTH,
+  CELL_GAP,
+  getCellWidth,
+  useFormWidth,
+  useHasOverlongText,
+  useMaxColumnCount,
+} from './gridMetrics';
 import { TupleHeading } from './TupleHeading';
 
 const PUNCTUATION_WIDTH = SPACING.md;
@@ -46,43 +55,36 @@ function EquationCell({ field, cell }: { field: TupleField; cell: Cell }): React
   );
 }
 
-function ComponentCells({
-  field,
-  cells,
-}: {
-  field: TupleField;
-  cells: readonly Cell[];
-}): ReactNode {
+function ComponentCells({ field, cells }: { field: TupleField; cells: Cell[] }): ReactNode {
+  const printOptions = usePrintOptions();
   const formWidth = useFormWidth();
   const columnCount = Math.min(useMaxColumnCount(), cells.length === 3 ? 3 : 2);
-  const separator = useFormSelector(({ form }) =>
-    form.conventions.decimalMark === ',' ? ';' : ','
-  );
-  const hasBrackets = field.template === undefined && columnCount === cells.length;
-  const width = hasBrackets
+  const isCoordinateRow = field.template === undefined && columnCount === cells.length;
+  const columnWidth = isCoordinateRow
     ? Math.floor((formWidth - (cells.length + 1) * PUNCTUATION_WIDTH) / cells.length)
     : getCellWidth(formWidth, columnCount);
+  const isStacked = useHasOverlongText(cells, columnWidth - (isCoordinateRow ? 0 : AFFIX_WIDTH));
+  // Inside brackets, the position names a coordinate, which leaves the whole cell to its text.
+  const hasBrackets = isCoordinateRow && !isStacked;
+  const separator = printOptions.decimalMark === ',' ? ';' : ',';
 
-  const inputs = field.components.map((component, index) => (
-    <CellInput
-      key={cells[index].id}
-      field={field}
-      cell={cells[index]}
-      name={createMessage('input.itemName', { name: getFieldName(field), item: component })}
-      width={width}
-      prefix={<SymbolPrefix symbol={component} />}
-    />
-  ));
-  if (!hasBrackets) return inputs;
   return (
-    <View style={styles.coordinates}>
-      {inputs.map((input, index) => (
-        <Fragment key={input.key}>
-          <Punctuation text={index === 0 ? '(' : separator} />
-          {input}
+    <View style={[styles.components, !hasBrackets && styles.grid]}>
+      {field.components.map((component, index) => (
+        <Fragment key={cells[index].id}>
+          {hasBrackets && <Punctuation text={index === 0 ? '(' : separator} />}
+          <CellInput
+            field={field}
+            cell={cells[index]}
+            name={createMessage('input.itemName', { name: getFieldName(field), item: component })}
+            width={isStacked ? formWidth : columnWidth}
+            {...(hasBrackets
+              ? { placeholder: printText(component, printOptions) }
+              : { prefix: <SymbolPrefix symbol={component} />, reservedWidth: AFFIX_WIDTH })}
+          />
         </Fragment>
       ))}
-      <Punctuation text=")" />
+      {hasBrackets && <Punctuation text=")" />}
     </View>
   );
 }
@@ -98,7 +100,8 @@ function Punctuation({ text }: { text: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  coordinates: { flexDirection: 'row' },
+  components: { flex: 1, flexDirection: 'row' },
+  grid: { flexWrap: 'wrap', gap: CELL_GAP },
   punctuation: {
     width: PUNCTUATION_WIDTH,
     height: SIZE.touchTarget,

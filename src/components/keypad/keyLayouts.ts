@@ -23,20 +23,8 @@ interface VariableKeys {
 type Grid = readonly (readonly (KeyName | Character | keyof VariableKeys)[])[];
 
 const DIGIT_GRIDS: Readonly<Record<KeypadLayout, Grid>> = {
-  number: [
-    ['power', 'powerOfTen', 'mixedNumber', 'left', 'right', 'close'],
-    ['7', '8', '9', 'divide', 'cubeRoot', 'backspace'],
-    ['4', '5', '6', 'times', 'root', 'pi'],
-    ['1', '2', '3', 'plus', 'openRound', 'closeRound'],
-    ['minus', '0', 'decimalMark', 'next'],
-  ],
-  angle: [
-    ['power', 'powerOfTen', 'mixedNumber', 'left', 'right', 'close'],
-    ['7', '8', '9', 'divide', 'degree', 'backspace'],
-    ['4', '5', '6', 'times', 'root', 'pi'],
-    ['1', '2', '3', 'plus', 'openRound', 'closeRound'],
-    ['minus', '0', 'decimalMark', 'next'],
-  ],
+  number: createNumberGrid('cubeRoot'),
+  angle: createNumberGrid('degree'),
   equation: [
     ['letters', 'symbols', 'recentLetter', 'left', 'right', 'close'],
     ['7', '8', '9', 'divide', 'x', 'backspace'],
@@ -90,6 +78,16 @@ export function getKeyRows(
   variableKeys: VariableKeys
 ): Key[][] {
   return getGrid(layout, page).map((row) => row.map((name) => getKey(name, variableKeys)));
+}
+
+function createNumberGrid(extraKey: KeyName): Grid {
+  return [
+    ['power', 'powerOfTen', 'mixedNumber', 'left', 'right', 'close'],
+    ['7', '8', '9', 'divide', extraKey, 'backspace'],
+    ['4', '5', '6', 'times', 'root', 'pi'],
+    ['1', '2', '3', 'plus', 'openRound', 'closeRound'],
+    ['minus', '0', 'decimalMark', 'next'],
+  ];
 }
 
 function getGrid(layout: KeypadLayout, page: KeypadPage): Grid {
