@@ -23,7 +23,7 @@ export const sequences = {
   'sequences.why.geometricGap':
     'From one term to a later one, you multiply by the ratio once for each position.',
   'sequences.why.geometricSum':
-    'Subtracting the ratio times the sum from the sum cancels all but two terms, which gives this formula.',
+    'The ratio is not 1, so use the formula for the sum of a geometric progression.',
   'sequences.why.constantSum': 'With a ratio of 1, every term equals the first.',
   'sequences.why.powerSum':
     'Add up the powers of the ratio. They are very close in size, so keep extra digits.',

@@ -20,6 +20,8 @@ export const rules = {
   'geometry.rule.diagonalTriangle': 'This diagonal cannot form a triangle with the two sides.',
   'geometry.rule.areaOverSquare':
     'The area is too large. Even a square with the other value has less.',
+  'geometry.rule.areaOverEquilateral':
+    'The triangle’s area is too large. Even an equilateral triangle with its perimeter has less.',
   'geometry.rule.concaveKite':
     'With these values the diagonals do not cross inside the figure, so it is not a kite.',
   'geometry.rule.basesOfParallelogram':

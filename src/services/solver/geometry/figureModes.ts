@@ -3,7 +3,7 @@ import type { Field, Mode } from '../core';
 import { ANY_MODE_ID, createFields, createKnownsMode, type Sample } from '../planner';
 import type { Figure } from './figure';
 
-export const UNIT_FIELD: Field = {
+const UNIT_FIELD: Field = {
   key: 'unit',
   kind: 'lengthUnit',
   label: createMessage('figure.unit'),

@@ -43,9 +43,8 @@ type CallExpr = Extract<Expr, { kind: 'call' }>;
 /** An angle takes two steps, as in a textbook: its sine, cosine or tangent, and then the angle. */
 export function createDirectMove(state: State, candidate: Candidate): Move {
   const { relation, symbol, principalFormula, roots } = candidate;
-  const inverseCall = isAngle(state.model.quantities[symbol])
-    ? listNodes(principalFormula).find(isInverseCall)
-    : undefined;
+  const isForAngle = isAngle(state.model.quantities[symbol]);
+  const inverseCall = isForAngle ? listNodes(principalFormula).find(isInverseCall) : undefined;
   const getRatioStep =
     inverseCall && deferCreation(() => createRatioStep(state, candidate, inverseCall.operand));
   const createSteps = (root: Root): Step[] =>
@@ -55,7 +54,7 @@ export function createDirectMove(state: State, candidate: Candidate): Move {
   return {
     symbol,
     relations: [relation],
-    noSolutionKey: inverseCall && relation.noSolutionKey,
+    noSolutionKey: isForAngle ? relation.noSolutionKey : undefined,
     outcomes: roots.map((root) => ({ ...root, getSteps: deferCreation(() => createSteps(root)) })),
     explainFailure: () => {
       if (!getRatioStep) return explainMissingRoot(symbol, relation);
@@ -68,6 +67,11 @@ export function createDirectMove(state: State, candidate: Candidate): Move {
 export function explainMissingRoot(symbol: string, { expr }: Relation): FailureExplanation {
   const params = { symbol: createSymbol(symbol), formula: expr };
   return { message: createMessage('planner.error.noRoot', params), steps: [] };
+}
+
+/** Like `computeStep`, but shows only the line with values put in. */
+export function computeWorking(...args: Parameters<typeof computeStep>): ComputedStep {
+  return { ...computeStep(...args), formula: null };
 }
 
 export function getComputeOptions({ model, unitSymbol }: State, symbol: string): ComputeOptions {
@@ -143,10 +147,7 @@ function createAngleStep(state: State, candidate: Candidate, root: Root, ratioVa
       ? createMessage('planner.step.angleFromRatio', { ratio })
       : createMessage(obtuseKey);
   const formula = createRelation(createSymbol(symbol), '=', insertRatio(root.expr));
-  return {
-    ...computeStep(explanation, formula, {}, getComputeOptions(state, symbol)),
-    formula: null,
-  };
+  return computeWorking(explanation, formula, {}, getComputeOptions(state, symbol));
 }
 
 function isInverseCall(expr: Expr): expr is CallExpr {

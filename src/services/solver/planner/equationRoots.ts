@@ -1,6 +1,7 @@
 import {
   areValuesEqual,
   computeRoot,
+  convertToExpr,
   createChain,
   createInexactValue,
   createLinearCombination,
@@ -15,21 +16,19 @@ import {
   negateValue,
   ONE,
   type Expr,
-  type Message,
   type RelationExpr,
-  type Substitutions,
   type Value,
 } from '@/services/math';
-import { computeStep, createStep, type ComputedStep, type Step } from '../core';
+import { createStep, type ComputedStep, type Step } from '../core';
 import type { QuadraticForm } from './algebra/quadraticForm';
-import { getComputeOptions } from './directSteps';
+import { computeWorking, getComputeOptions } from './directSteps';
 import { confirmExactRoot } from './numeric/confirmExactRoot';
 import { createSearchGrid } from './numeric/createSearchGrid';
 import { findRoots } from './numeric/findRoots';
 import { displayValue, type State } from './state';
 
 /** The roots of an equation in one unknown. `steps` precede the steps of each root. */
-export interface EquationRoots {
+interface EquationRoots {
   readonly steps: readonly Step[];
   readonly roots: readonly { readonly value: Value; readonly steps: readonly Step[] }[];
 }
@@ -45,7 +44,8 @@ export function solveQuadraticForm(
   const takeRoot = (value: Value, steps: readonly Step[]): EquationRoots['roots'] => {
     if (exponent === 1) return [{ value, steps }];
     if (getSign(value) < 0) return [];
-    const root: Expr = { kind: 'root', radicand: formula`${value}`, degree: getDegree(exponent) };
+    const degree = exponent === 2 ? undefined : convertToExpr(exponent);
+    const root: Expr = { kind: 'root', radicand: convertToExpr(value), degree };
     const step = createRootStep(state, symbol, [root], computeRoot(value, exponent));
     return [{ value: step.value, steps: [...steps, step] }];
   };
@@ -71,6 +71,7 @@ export function solveQuadraticForm(
     [c],
   ]);
   const collectKey = isSquared ? 'planner.step.squareAndCollect' : 'planner.step.collect';
+  // The formulas in symbols are not shown, because a, b and c may name sides of the figure.
   const discriminantStep = computeWorking(
     createMessage('planner.step.discriminant', { symbol: power }),
     formula`Delta = b^2 - 4 a c`,
@@ -87,8 +88,8 @@ export function solveQuadraticForm(
       discriminantStep,
     ],
     roots: variants.slice(0, getSign(discriminantStep.value) + 1).flatMap(([key, rootFormula]) => {
-      const step = computeStep(createMessage(key), rootFormula, substitutions, { unit });
-      return takeRoot(step.value, [{ ...step, formula: null }]);
+      const step = computeWorking(createMessage(key), rootFormula, substitutions, { unit });
+      return takeRoot(step.value, [step]);
     }),
   };
 }
@@ -110,15 +111,6 @@ export function solveNumerically(
     return { value, steps: [step] };
   });
   return { steps: [], roots };
-}
-
-function getDegree(exponent: number): Expr | undefined {
-  return exponent === 2 ? undefined : formula`${exponent}`;
-}
-
-/** Shows no formula in symbols, because a, b and c may name sides of the figure. */
-function computeWorking(explanation: Message, expr: Expr, values: Substitutions): ComputedStep {
-  return { ...computeStep(explanation, expr, values), formula: null };
 }
 
 function createRootStep(

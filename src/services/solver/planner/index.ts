@@ -2,6 +2,7 @@ export { catchMathError } from './catchMathError';
 export { createAssignment } from './constraints';
 export type * from './declaration';
 export { findDerivableSymbols } from './derivableSymbols';
+export { computeWorking } from './directSteps';
 export { readGivens, type Given } from './givens';
 export { getModels, isAngle, listQuantities } from './model';
 export { createFields, createKnownsMode } from './modes';

@@ -18,7 +18,7 @@ import { displayValue, getKnown, getUnitLabel, type State } from './state';
 type LabeledQuantity = Quantity & { readonly labelKey: MessageKey };
 
 /** The result of a search that found at least one solution. */
-export interface SolvedSystem {
+interface SolvedSystem {
   readonly givens: readonly Given[];
   readonly solutions: readonly State[];
   readonly leaves: readonly Leaf[];

@@ -1,5 +1,4 @@
 import { convertFromDegrees, createInexactValue, createValue, PI } from '@/services/math';
-import type { Sample } from './declaration';
 import { findDirectMove } from './directMove';
 import { isAngle, type Model, type Relation } from './model';
 import { compileExpr, type Doubles } from './numeric/doubleOperations';
@@ -14,10 +13,10 @@ const sensitivities = new WeakMap<Relation, Doubles>();
  * By symbol, the change of left − right in `relation` for a relative change of that symbol, at the
  * model's sample. They tell a new condition from a consequence of other relations.
  */
-export function getSensitivities(model: Model, sample: Sample, relation: Relation): Doubles {
+export function getSensitivities(model: Model, relation: Relation): Doubles {
   const cached = sensitivities.get(relation);
   if (cached) return cached;
-  const point = samplePoints.get(model) ?? solveSample(model, sample);
+  const point = samplePoints.get(model) ?? solveSample(model);
   samplePoints.set(model, point);
   const [left, right] = relation.expr.operands.map((side) => compileExpr(side, model.angleUnit));
   const computeResidual = (symbol: string, factor: number): number => {
@@ -35,7 +34,8 @@ export function getSensitivities(model: Model, sample: Sample, relation: Relatio
 }
 
 /** Each value is scaled by its own irrational factor, which removes coincidences such as 3-4-5. */
-function solveSample(model: Model, sample: Sample): Doubles {
+function solveSample(model: Model): Doubles {
+  const { sample = {} } = model;
   let state: State = { model, pi: PI, knowns: new Map() };
   Object.values(model.quantities)
     .filter(({ key }) => key in sample)

@@ -90,20 +90,20 @@ function searchWithRedundancy(starts: readonly State[], givens: readonly Given[]
 
 function searchSplit(starts: readonly State[], { independent, redundant }: GivensSplit): Leaf[] {
   const values = new Map(independent.map(({ quantity, value }) => [quantity.symbol, value]));
-  return starts
-    .flatMap((start) => searchSolutions(start, values))
-    .map((leaf) => (isFailure(leaf) ? leaf : checkRedundantGivens(leaf.state, redundant)));
+  return redundant.reduce(
+    (leaves, given) => leaves.flatMap((leaf) => (isFailure(leaf) ? leaf : checkGiven(leaf, given))),
+    starts.flatMap((start) => searchSolutions(start, values))
+  );
 }
 
-function checkRedundantGivens(state: State, redundant: readonly Given[]): Leaf {
-  for (const given of redundant) {
-    const { symbol } = given.quantity;
-    const derived = state.knowns.get(symbol)?.value;
-    if (derived && !agreesWithGiven(derived, given)) {
-      const result = createAssignment(state, symbol, derived);
-      const message = createMessage('planner.error.clash', { result });
-      return { state, violation: { kind: 'clash', message, symbols: [symbol] } };
-    }
-  }
-  return { state, violation: null };
+function checkGiven(leaf: Leaf, given: Given): Leaf[] {
+  const { state } = leaf;
+  const { symbol } = given.quantity;
+  const derived = state.knowns.get(symbol)?.value;
+  // A value that is redundant in general can still be needed for special values of the others.
+  if (!derived) return searchSolutions(state, new Map([[symbol, given.value]]));
+  if (agreesWithGiven(derived, given)) return [leaf];
+  const result = createAssignment(state, symbol, derived);
+  const message = createMessage('planner.error.clash', { result });
+  return [{ state, violation: { kind: 'clash', message, symbols: [symbol] } }];
 }

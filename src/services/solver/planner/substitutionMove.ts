@@ -44,6 +44,7 @@ const MAX_ATTEMPT_COUNT = 8;
 
 /** Above the difficulty of every equation that is solved exactly. */
 const NUMERIC_DIFFICULTY = 100;
+const ROOT_DIFFICULTY = 3;
 
 /** A larger expression is unreadable on a phone, so only its formula in symbols is shown. */
 const MAX_DISPLAYED_NODE_COUNT = 45;
@@ -92,19 +93,15 @@ function listRelations({ links, closing }: SubstitutionPlan): Relation[] {
   return [...links.map(({ relation }) => relation), closing];
 }
 
-/** Among equations for the numeric method, those with fewer roots and functions are safer. */
 function getDifficulty({ equations }: Attempt): number {
-  const rateNumeric = (expr: Expr): number =>
-    NUMERIC_DIFFICULTY +
-    listNodes(expr).filter(({ kind }) => kind === 'root' || kind === 'call').length;
-  return Math.max(
-    ...equations.map(({ expr, form }) => (form ? rateForm(form) : rateNumeric(expr)))
-  );
+  return Math.max(...equations.map(rateEquation));
 }
 
-/** A linear equation is easier than a quadratic one, and that is easier than a biquadratic one. */
-function rateForm({ coefficients: [a], exponent }: QuadraticForm): number {
-  return isZero(a) ? 0 : exponent;
+/** Linear is easier than quadratic, and that than biquadratic. Each root or function adds more. */
+function rateEquation({ expr, form }: Equation): number {
+  const obstacles = listNodes(expr).filter(({ kind }) => kind === 'root' || kind === 'call');
+  const formDifficulty = form && (isZero(form.coefficients[0]) ? 0 : form.exponent);
+  return (formDifficulty ?? NUMERIC_DIFFICULTY) + ROOT_DIFFICULTY * obstacles.length;
 }
 
 function listEquations(state: State, { parameter, links, closing }: SubstitutionPlan): Equation[] {

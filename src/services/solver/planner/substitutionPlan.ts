@@ -1,5 +1,4 @@
 import { containsSymbol, countOccurrences, listNodes } from './algebra/searchExpr';
-import type { Sample } from './declaration';
 import type { Model, Relation } from './model';
 import { getSensitivities } from './sensitivities';
 
@@ -17,7 +16,7 @@ export interface SubstitutionPlan {
 }
 
 /** A Set of symbols, or a Map by symbol. */
-export type SymbolSet = Pick<ReadonlySet<string>, 'has'>;
+type SymbolSet = Pick<ReadonlySet<string>, 'has'>;
 
 /** A symbol that is expressed in terms of the parameter. */
 interface Dependent {
@@ -49,8 +48,7 @@ export function findPlans(
   knownSymbols: SymbolSet,
   parameter: string
 ): SubstitutionPlan[] {
-  const { sample } = model;
-  if (!sample) return [];
+  if (!model.sample) return [];
   const dependents = new Map<string, Dependent>([[parameter, { links: [], elasticity: 1 }]]);
   const entries = model.relations
     .filter(({ condition, compute }) => !condition && !compute)
@@ -64,10 +62,10 @@ export function findPlans(
     const link = findCheapestLink(entries, dependents);
     if (!link) break;
     const { symbol, relation } = link;
-    const change = sumChanges(listChanges(model, sample, relation, dependents));
+    const change = sumChanges(listChanges(model, relation, dependents));
     dependents.set(symbol, {
       links: [...collectLinks(relation, dependents), link],
-      elasticity: -change / getSensitivities(model, sample, relation)[symbol],
+      elasticity: -change / getSensitivities(model, relation)[symbol],
     });
     linkRelations.push(relation);
     for (const { unknowns } of entries) {
@@ -77,7 +75,7 @@ export function findPlans(
   return entries
     .filter(({ relation, unknowns }) => unknowns.length === 0 && !linkRelations.includes(relation))
     .map(({ relation }) => relation)
-    .filter((relation) => isIndependent(model, sample, relation, dependents))
+    .filter((relation) => isIndependent(model, relation, dependents))
     .map((closing) => ({ parameter, links: collectLinks(closing, dependents), closing }));
 }
 
@@ -134,11 +132,10 @@ function collectLinks({ symbols }: Relation, dependents: ReadonlyMap<string, Dep
 /** What each dependent symbol adds to the derivative of `relation` by the parameter. */
 function listChanges(
   model: Model,
-  sample: Sample,
   relation: Relation,
   dependents: ReadonlyMap<string, Dependent>
 ): number[] {
-  const sensitivities = getSensitivities(model, sample, relation);
+  const sensitivities = getSensitivities(model, relation);
   return relation.symbols.map(
     (symbol) => sensitivities[symbol] * (dependents.get(symbol)?.elasticity ?? 0)
   );
@@ -151,11 +148,10 @@ function sumChanges(changes: readonly number[]): number {
 /** False if `relation` holds for every value of the parameter. */
 function isIndependent(
   model: Model,
-  sample: Sample,
   relation: Relation,
   dependents: ReadonlyMap<string, Dependent>
 ): boolean {
-  const scale = sumChanges(Object.values(getSensitivities(model, sample, relation)).map(Math.abs));
-  const change = sumChanges(listChanges(model, sample, relation, dependents));
+  const scale = sumChanges(Object.values(getSensitivities(model, relation)).map(Math.abs));
+  const change = sumChanges(listChanges(model, relation, dependents));
   return Math.abs(change) > INDEPENDENCE_THRESHOLD * scale;
 }

@@ -139,7 +139,11 @@ const TRIANGULAR_PRISM: Figure = {
     [`B = ${HERON_FORMULA}`, 'geometry.why.heron'],
     ...listPrismRelations('(a + b + c)'),
   ],
-  rules: [...TRIANGLE_INEQUALITIES, ...SURFACE_RULES],
+  rules: [
+    ...TRIANGLE_INEQUALITIES,
+    ['B <= (L / (3 h))^2 sqrt 3 / 4', 'geometry.rule.areaOverEquilateral'],
+    ...SURFACE_RULES,
+  ],
   symmetries: [['a', 'b', 'c'], ['h']],
   modes: [
     { a: 5, b: 4, c: 3, h: 10 },

@@ -97,6 +97,10 @@ const TRAPEZOID: Figure = {
     ['abs(a - b) > abs(c - d)', 'geometry.rule.legsTooUnequal'],
     ['h <= c', 'geometry.rule.heightOverSide'],
     ['h <= d', 'geometry.rule.heightOverSide'],
+    ...['a', 'b', 'c', 'd', '(m + h)'].map((length): RuleDeclaration => [
+      `P > 2 ${length}`,
+      'geometry.rule.perimeterTooShort',
+    ]),
   ],
   symmetries: [
     ['a', 'b'],

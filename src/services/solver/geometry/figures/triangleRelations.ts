@@ -21,7 +21,7 @@ export const ANGLE_RELATIONS: readonly RelationDeclaration[] = [
   ...mapRotations(({ b, c, beta, gamma }) => [
     `${beta} = ${gamma}`,
     'geometry.why.equalSides',
-    { condition: `${b} = ${c}` },
+    { condition: `${b} = ${c}`, noSolutionKey: 'geometry.rule.oppositeSideTooShort' },
   ]),
 ];
 

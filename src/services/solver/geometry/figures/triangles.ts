@@ -84,6 +84,7 @@ const TRIANGLE: Figure = {
     ...mapRotations(({ a, b }) => [`h_${a} <= ${b}`, 'geometry.rule.heightOverSide']),
     ...mapRotations(({ a, c }) => [`h_${a} <= ${c}`, 'geometry.rule.heightOverSide']),
     ...mapRotations(({ a }) => [`${a} <= 2 R`, 'geometry.rule.sideOverDiameter']),
+    ['A <= (P / 3)^2 sqrt 3 / 4', 'geometry.rule.areaOverEquilateral'],
     ['R >= 2 r', 'geometry.rule.inradiusTooLarge'],
   ],
   symmetries: [

@@ -26,6 +26,7 @@ import {
   type Value,
 } from '@/services/math';
 import { computeStep, type Derivation, type Step } from '../../core';
+import { computeWorking } from '../../planner';
 import {
   computeQuotientStep,
   createRatio,
@@ -109,13 +110,12 @@ function listCompoundAngleSteps(referenceDegrees: Value, angleUnit: AngleUnit): 
   return [
     formula`sin ${angle} = sin ${first} cos ${second} + ${applySign(formula`cos ${first} sin ${second}`, isSum)}`,
     formula`cos ${angle} = cos ${first} cos ${second} + ${applySign(formula`sin ${first} sin ${second}`, !isSum)}`,
-  ].map((expr) => ({
-    ...computeStep(
+  ].map((expr) =>
+    computeWorking(
       createMessage('trigonometry.why.compoundAngle', { split }),
       expr,
       {},
       { angleUnit }
-    ),
-    formula: null,
-  }));
+    )
+  );
 }

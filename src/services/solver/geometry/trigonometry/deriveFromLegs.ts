@@ -1,5 +1,6 @@
 import { createMessage, formula, getSign, type AngleUnit, type Value } from '@/services/math';
 import { computeStep, InputError, type Derivation } from '../../core';
+import { computeWorking } from '../../planner';
 import { createRatio, type AngleValues } from './ratios';
 
 /** The angle of a right triangle that lies opposite the leg `a` and beside the leg `b`. */
@@ -22,7 +23,7 @@ export function deriveFromLegs(a: Value, b: Value, angleUnit: AngleUnit): Deriva
     formula`cot alpha = b / a`,
     sides
   );
-  const alpha = computeStep(
+  const alpha = computeWorking(
     createMessage('planner.step.angleFromRatio', { ratio: createRatio('tan') }),
     formula`alpha = arctan(${tan.value})`,
     {},
@@ -30,6 +31,6 @@ export function deriveFromLegs(a: Value, b: Value, angleUnit: AngleUnit): Deriva
   );
   return {
     result: { alpha: alpha.value, sin: sin.value, cos: cos.value, tan: tan.value, cot: cot.value },
-    steps: [hypotenuse, sin, cos, tan, cot, { ...alpha, formula: null }],
+    steps: [hypotenuse, sin, cos, tan, cot, alpha],
   };
 }

@@ -13,6 +13,7 @@ import {
   type Value,
 } from '@/services/math';
 import { computeStep, InputError, type ComputedStep, type Derivation, type Step } from '../../core';
+import { computeWorking } from '../../planner';
 import {
   computeQuotientStep,
   computeRatioStep,
@@ -119,15 +120,12 @@ function listAngleSteps(
 ): ComputedStep[] {
   const options = { angleUnit, isAngle: true };
   const subject = axisDegrees === 0 ? formula`alpha` : formula`phi`;
-  const acuteStep = {
-    ...computeStep(
-      createMessage('trigonometry.why.acuteAngle'),
-      formula`${subject} = ${inverse}`,
-      {},
-      options
-    ),
-    formula: null,
-  };
+  const acuteStep = computeWorking(
+    createMessage('trigonometry.why.acuteAngle'),
+    formula`${subject} = ${inverse}`,
+    {},
+    options
+  );
   if (axisDegrees === 0) return [acuteStep];
   const axis = displayDegrees(axisDegrees, angleUnit);
   return [

@@ -1,4 +1,4 @@
-import { formula, type AngleUnit, type Expr, type RelationExpr } from '@/services/math';
+import { formula, MathError, type AngleUnit, type Expr, type RelationExpr } from '@/services/math';
 import { containsSymbol, listNodes } from '../algebra/searchExpr';
 import { compileExpr } from './doubleOperations';
 
@@ -49,6 +49,10 @@ export function findRoots(
     const right = computeRight(x);
     return (left - right) / (Math.abs(left) + Math.abs(right));
   };
+  const center = grid[Math.floor(grid.length / 2)];
+  if (Math.abs(computeLeft(center)) === Infinity || Math.abs(computeRight(center)) === Infinity) {
+    throw new MathError('overflow');
+  }
   const breakpoints = listDomainBounds(equation, unknown)
     .map(compileFunction)
     .flatMap((bound) => findCrossings(bound, samplePoints(bound, grid)))
