@@ -81,7 +81,12 @@ export function RootNavigator(): ReactNode {
             getComponent={() => CheckAnswerScreen}
             options={getSolverOptions}
           />
-          <Stack.Screen name="Graph" getComponent={() => GraphScreen} options={getSolverOptions} />
+          <Stack.Screen
+            name="Graph"
+            getComponent={() => GraphScreen}
+            // The full-screen back swipe of iOS would compete with panning the graph.
+            options={(screen) => ({ ...getSolverOptions(screen), fullScreenGestureEnabled: false })}
+          />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
