@@ -10,8 +10,6 @@ import { createMemoryStorage } from '@test/support/memoryStorage';
 import { getRequestPath } from '@test/support/paths';
 import { advanceTimers, renderApp } from '@test/support/renderApp';
 
-jest.mock('expo-haptics');
-
 const WRITE_DELAY_MS = 1000;
 const STORED_CONE = { solverId: 'cone', mode: 'r+l', method: null, inputs: { r: 5, l: '13/' } };
 
