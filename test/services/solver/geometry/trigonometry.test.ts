@@ -57,3 +57,17 @@ test.each([
 ])('%s is refused', (inputs, expected) => {
   expect(printMessage(solveKnowns(`trigonometry ${inputs}`))).toBe(expected);
 });
+
+test.each([
+  ['alpha=150', 'cos', [0, 2]],
+  ['sin=0.6 quadrant=2', 'alpha', [3, 4]],
+  ['a=3 b=4', 'alpha', [3, 5]],
+])('with %s, %s is reached by the steps %j', (inputs, key, expected) => {
+  const { answers } = solveKnowns(`trigonometry ${inputs}`).branches[0];
+  expect(answers.find((answer) => answer.key === key).stepIndexes).toEqual(expected);
+});
+
+test('a typed angle is drawn as given', () => {
+  const { objects } = solveKnowns('trigonometry alpha=40').graph;
+  expect(objects.find(({ type }) => type === 'angle').role).toBe('given');
+});

@@ -25,18 +25,18 @@ import {
   type Message,
   type Value,
 } from '@/services/math';
-import { computeStep, type Derivation, type Step } from '../../core';
+import { computeStep, type Step } from '../../core';
 import { computeWorking } from '../../planner';
 import {
   computeQuotientStep,
   createRatio,
   displayDegrees,
   QUADRANTS,
-  type AngleValues,
+  type AngleDerivation,
 } from './ratios';
 
 /** Removes whole turns to get θ, finds the reference angle φ, and reads the unit circle. */
-export function deriveFromAngle(degrees: Value, angleUnit: AngleUnit): Derivation<AngleValues> {
+export function deriveFromAngle(degrees: Value, angleUnit: AngleUnit): AngleDerivation {
   const alpha = convertFromDegrees(degrees, angleUnit);
   const steps: Step[] = [];
   const angles: Record<string, Expr> = { alpha: createAngle(alpha, angleUnit) };
@@ -91,6 +91,12 @@ export function deriveFromAngle(degrees: Value, angleUnit: AngleUnit): Derivatio
   return {
     result: { alpha, ...values, tan: tanStep.value, cot: cotStep.value },
     steps: [...steps, sinStep, cosStep, tanStep, cotStep],
+    routes: {
+      sin: [...steps, sinStep],
+      cos: [...steps, cosStep],
+      tan: [...steps, sinStep, cosStep, tanStep],
+      cot: [...steps, sinStep, cosStep, cotStep],
+    },
   };
 }
 

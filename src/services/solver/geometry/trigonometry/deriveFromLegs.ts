@@ -1,10 +1,10 @@
 import { createMessage, formula, getSign, type AngleUnit, type Value } from '@/services/math';
-import { computeStep, InputError, type Derivation } from '../../core';
+import { computeStep, InputError } from '../../core';
 import { computeWorking } from '../../planner';
-import { createRatio, type AngleValues } from './ratios';
+import { createRatio, type AngleDerivation } from './ratios';
 
 /** The angle of a right triangle that lies opposite the leg `a` and beside the leg `b`. */
-export function deriveFromLegs(a: Value, b: Value, angleUnit: AngleUnit): Derivation<AngleValues> {
+export function deriveFromLegs(a: Value, b: Value, angleUnit: AngleUnit): AngleDerivation {
   for (const [fieldKey, leg] of Object.entries({ a, b })) {
     if (getSign(leg) > 0) continue;
     throw new InputError({ message: createMessage('planner.error.positive'), fieldKey });
@@ -32,5 +32,12 @@ export function deriveFromLegs(a: Value, b: Value, angleUnit: AngleUnit): Deriva
   return {
     result: { alpha: alpha.value, sin: sin.value, cos: cos.value, tan: tan.value, cot: cot.value },
     steps: [hypotenuse, sin, cos, tan, cot, alpha],
+    routes: {
+      sin: [hypotenuse, sin],
+      cos: [hypotenuse, cos],
+      tan: [tan],
+      cot: [cot],
+      alpha: [tan, alpha],
+    },
   };
 }

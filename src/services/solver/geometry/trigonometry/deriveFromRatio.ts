@@ -12,14 +12,14 @@ import {
   type Expr,
   type Value,
 } from '@/services/math';
-import { computeStep, InputError, type ComputedStep, type Derivation, type Step } from '../../core';
+import { computeStep, InputError, type ComputedStep, type Step } from '../../core';
 import { computeWorking } from '../../planner';
 import {
   computeQuotientStep,
   computeRatioStep,
   createRatio,
   displayDegrees,
-  type AngleValues,
+  type AngleDerivation,
   type Quadrant,
   type RatioName,
   type Ratios,
@@ -31,7 +31,7 @@ export function deriveFromRatio(
   value: Value,
   quadrant: Quadrant,
   angleUnit: AngleUnit
-): Derivation<AngleValues> {
+): AngleDerivation {
   validateRatio(name, value, quadrant);
   const [first, second] =
     name === 'sin' || name === 'tan' ? (['cos', 'sin'] as const) : (['sin', 'cos'] as const);
@@ -52,10 +52,13 @@ export function deriveFromRatio(
       rearrangement: createMessage('planner.step.solveFor', { symbol: createRatio(second) }),
     });
   }
+  const coordinateSteps = [...steps];
+  const routes = { [second]: coordinateSteps, [first]: [identityStep] };
   const [tan, cot] = (['tan', 'cot'] as const).map((quotientName) => {
     if (quotientName === name) return value;
     const step = computeQuotientStep(quotientName, coordinates);
     steps.push(step);
+    routes[quotientName] = [...coordinateSteps, step];
     return step.value;
   });
   const ratios = { ...coordinates, tan, cot };
@@ -63,6 +66,7 @@ export function deriveFromRatio(
   return {
     result: { ...ratios, alpha: angleSteps[angleSteps.length - 1].value },
     steps: [...steps, ...angleSteps],
+    routes: { ...routes, alpha: name === 'cot' ? [...routes.tan, ...angleSteps] : angleSteps },
   };
 }
 

@@ -14,7 +14,7 @@ import {
   type Substitutions,
   type Value,
 } from '@/services/math';
-import { computeStep, createStep, type ComputedStep, type Step } from '../../core';
+import { computeStep, createStep, type ComputedStep, type Derivation, type Step } from '../../core';
 
 export const RATIO_NAMES = ['sin', 'cos', 'tan', 'cot'] as const;
 
@@ -31,6 +31,11 @@ export interface Ratios {
 /** An angle in the unit of the settings, with its ratios. */
 export interface AngleValues extends Ratios {
   readonly alpha: Value;
+}
+
+export interface AngleDerivation extends Derivation<AngleValues> {
+  /** By answer key, the steps that lead to that answer. */
+  readonly routes: Readonly<Record<string, readonly Step[]>>;
 }
 
 export interface Quadrant {

@@ -16,9 +16,9 @@ import {
   getNumberInput,
   type Answer,
   type AnswerHeading,
-  type Derivation,
   type Field,
   type GraphObject,
+  type GraphRole,
   type GraphSpec,
   type Inputs,
   type Mode,
@@ -29,7 +29,14 @@ import {
 import { deriveFromAngle } from './deriveFromAngle';
 import { deriveFromLegs } from './deriveFromLegs';
 import { deriveFromRatio } from './deriveFromRatio';
-import { createRatio, QUADRANTS, RATIO_NAMES, type AngleValues, type RatioName } from './ratios';
+import {
+  createRatio,
+  QUADRANTS,
+  RATIO_NAMES,
+  type AngleDerivation,
+  type AngleValues,
+  type RatioName,
+} from './ratios';
 
 const ANGLE_HEADING: AnswerHeading = {
   key: 'alpha',
@@ -104,15 +111,21 @@ export const TRIGONOMETRY_SOLVER: Solver = {
 
 function solveTrigonometry(problem: Problem): Working {
   const { angleUnit } = problem.settings;
-  const { result, steps } = deriveAngleValues(problem);
+  const { result, steps, routes } = deriveAngleValues(problem);
   const answers = [
     ...RATIO_NAMES.map((name) => createRatioAnswer(name, result)),
     createAngleAnswer(ANGLE_HEADING, result.alpha, angleUnit),
-  ].filter(({ key }) => key !== problem.mode.id);
-  return { steps, branches: [{ answers }], graph: createUnitCircle(result, angleUnit) };
+  ]
+    .filter(({ key }) => key !== problem.mode.id)
+    .map((answer) => ({
+      ...answer,
+      stepIndexes: routes[answer.key].map((step) => steps.indexOf(step)),
+    }));
+  const angleRole = problem.mode.id === 'alpha' ? 'given' : 'found';
+  return { steps, branches: [{ answers }], graph: createUnitCircle(result, angleUnit, angleRole) };
 }
 
-function deriveAngleValues(problem: Problem): Derivation<AngleValues> {
+function deriveAngleValues(problem: Problem): AngleDerivation {
   const { angleUnit } = problem.settings;
   const name = RATIO_NAMES.find((candidate) => candidate === problem.mode.id);
   if (name) {
@@ -131,12 +144,16 @@ function createRatioAnswer(name: RatioName, values: AngleValues): Answer {
     : createNumberAnswer(createRatioHeading(name), value);
 }
 
-function createUnitCircle({ alpha, sin, cos }: AngleValues, angleUnit: AngleUnit): GraphSpec {
+function createUnitCircle(
+  { alpha, sin, cos }: AngleValues,
+  angleUnit: AngleUnit,
+  angleRole: GraphRole
+): GraphSpec {
   const [x, y] = [cos.double, sin.double];
   const sweep = normalizeDegrees(convertToDegrees(alpha, angleUnit)).double;
   const objects: GraphObject[] = [
     { type: 'circle', params: [0, 0, 1], role: 'given' },
-    { type: 'segment', params: [0, 0, x, y], role: 'found' },
+    { type: 'segment', params: [0, 0, x, y], role: angleRole },
     {
       type: 'point',
       params: [x, y],
@@ -151,7 +168,7 @@ function createUnitCircle({ alpha, sin, cos }: AngleValues, angleUnit: AngleUnit
     objects.push({
       type: 'angle',
       params: [0, 0, 0, sweep],
-      role: 'found',
+      role: angleRole,
       name: createSymbol('alpha'),
       caption: createAngle(alpha, angleUnit),
     });
