@@ -59,7 +59,7 @@ export function MathInput({
     [keypad, inputId, layout, commands, regionRef]
   );
 
-  // A key that is pressed with a mouse takes the focus, which hides the caret.
+  // The input stays active without the focus, as after Solve and Back. A key restores its caret.
   useEffect(() => {
     if (inputProps.selection && keypad.getActiveId() === inputId) inputRef.current?.focus();
   }, [inputProps.selection, keypad, inputId]);

@@ -5,6 +5,7 @@ import { ThemedText } from '@/components/shared/ThemedText';
 import { TouchTarget } from '@/components/shared/TouchTarget';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
 import { createStylesHook, RADIUS, SPACING } from '@/theme';
+import { FOCUS_RETENTION_PROPS } from './focusRetention';
 import { KeyButton } from './KeyButton';
 import { playKeyHaptic } from './keyHaptics';
 import { getKeyRows, type KeypadLayout } from './keyLayouts';
@@ -58,7 +59,12 @@ export const Keypad = memo(function Keypad({
   );
 
   return (
-    <View role="group" aria-label={t('keypad.name')} style={styles.keypad}>
+    <View
+      {...FOCUS_RETENTION_PROPS}
+      role="group"
+      aria-label={t('keypad.name')}
+      style={styles.keypad}
+    >
       {rows.map((row, rowIndex) => {
         const isLastRow = rowIndex === rows.length - 1;
         const keys = onFocusNext ? row : row.filter((key) => key !== KEYS.next);
