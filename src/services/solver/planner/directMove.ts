@@ -16,15 +16,15 @@ const DOUBLE_ROOT_TOLERANCE = 1e-9;
 
 /**
  * Solves a relation that has one unknown. The order of the relations selects the unknown, except
- * that a fork or a loss of accuracy is put off. Throws MathError if every such relation overflows.
+ * that a fork or a loss of accuracy is put off. Throws MathError if no result fits a double.
  */
 export function findDirectMove(state: State): Move | null {
   const postponed: Candidate[] = [];
-  let overflow: MathError | null = null;
+  let rangeError: MathError | null = null;
   for (const relation of state.model.relations) {
     const candidate = solveRelation(state, relation);
     if (candidate instanceof MathError) {
-      if (candidate.reason === 'overflow') overflow = candidate;
+      if (candidate.reason !== 'divisionByZero') rangeError = candidate;
     } else if (candidate !== null) {
       if (candidate.roots.length <= 1 && isAccurate(candidate)) {
         return createDirectMove(state, selectFormula(state, candidate));
@@ -33,7 +33,7 @@ export function findDirectMove(state: State): Move | null {
     }
   }
   if (postponed.length === 0) {
-    if (overflow) throw overflow;
+    if (rangeError) throw rangeError;
     return null;
   }
   const [mostAccurate] = [...postponed].sort(
@@ -79,7 +79,7 @@ function findOnlyUnknown({ knowns }: State, { symbols }: Relation): string | nul
   return unknowns.length === 1 ? unknowns[0] : null;
 }
 
-/** Null if `relation` does not apply. A MathError is a division by zero or an overflow. */
+/** Null if `relation` does not apply. A MathError is a division by zero or a range error. */
 function solveRelation(state: State, relation: Relation): Candidate | MathError | null {
   const symbol = findOnlyUnknown(state, relation);
   if (symbol === null || !isActive(state, relation)) return null;
@@ -93,7 +93,7 @@ function solveRelation(state: State, relation: Relation): Candidate | MathError 
   for (const expr of formulas) {
     const root = catchMathError(() => evaluateRoot(state, relation, symbol, expr, scope));
     if (root instanceof MathError) {
-      if (root.reason === 'overflow' || root.reason === 'divisionByZero') return root;
+      if (root.reason !== 'negativeRadicand' && root.reason !== 'outOfDomain') return root;
     } else if (!realRoots.some((other) => isSameRoot(other.value, root.value))) {
       realRoots.push(root);
     }
