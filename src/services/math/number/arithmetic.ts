@@ -14,9 +14,17 @@ import {
   createExactValue,
   createInexactValue,
   getRational,
+  MIN_MAGNITUDE,
+  validateNoUnderflow,
   type NumberStyle,
   type Value,
 } from './value';
+
+/**
+ * A power with a larger exponent may underflow to 0, as a late term of a progression does. Any other
+ * underflow is a MathError, because a solver would base a decision on the false 0.
+ */
+const MAX_FORMULA_EXPONENT = 6;
 
 export function negateValue({ double, exact, style }: Value): Value {
   return { double: 0 - double, exact: exact && negateExact(exact), style };
@@ -41,14 +49,22 @@ export function multiplyValues(left: Value, right: Value): Value {
   const style = mergeStyles(left, right);
   if (isExactZero(left) || isExactZero(right)) return createExactValue([], style);
   const exact = left.exact && right.exact && multiplyExact(left.exact, right.exact);
-  return createResult(exact, left.double * right.double, style);
+  const product = left.double * right.double;
+  if (exact === null && !isZero(left) && !isZero(right)) {
+    validateNoUnderflow(left.double, right.double, product);
+  }
+  return createResult(exact, product, style);
 }
 
 export function divideValues(dividend: Value, divisor: Value): Value {
   if (isZero(divisor)) throw new MathError('divisionByZero');
   if (isExactZero(dividend)) return dividend;
   const exact = dividend.exact && divisor.exact && divideExact(dividend.exact, divisor.exact);
-  return createResult(exact, dividend.double / divisor.double, mergeStyles(dividend, divisor));
+  const quotient = dividend.double / divisor.double;
+  if (exact === null && !isZero(dividend)) {
+    validateNoUnderflow(dividend.double, divisor.double, quotient);
+  }
+  return createResult(exact, quotient, mergeStyles(dividend, divisor));
 }
 
 /** A rational exponent p/q takes the real q-th root, so (−8)^(1/3) is −2. 0^0 is a MathError. */
@@ -60,12 +76,12 @@ export function raiseValue(base: Value, exponent: Value): Value {
   const rational = getRational(exponent);
   if (rational?.d === 1n) return raiseToInteger(base, rational.s * rational.n);
   if (rational === null || !Number.isSafeInteger(Number(rational.d))) {
-    return createInexactValue(base.double ** exponent.double, base.style);
+    return raiseInexactly(base, exponent.double);
   }
   const root = computeRoot(base, Number(rational.d));
   if (root.exact !== null) return raiseToInteger(root, rational.s * rational.n);
-  const sign = root.double < 0 && rational.n % 2n === 1n ? -1 : 1;
-  return createInexactValue(sign * Math.abs(base.double) ** exponent.double, base.style);
+  const magnitude = raiseInexactly(getAbsoluteValue(base), exponent.double);
+  return root.double < 0 && rational.n % 2n === 1n ? negateValue(magnitude) : magnitude;
 }
 
 /** The real `degree`-th root. `degree` is a positive integer. */
@@ -75,6 +91,7 @@ export function computeRoot(radicand: Value, degree: number = 2): Value {
     return negateValue(computeRoot(negateValue(radicand), degree));
   }
   const exact = radicand.exact && findExactRoot(radicand.exact, degree);
+  if (exact === null && !isZero(radicand)) validateNoUnderflow(radicand.double);
   return createResult(exact, radicand.double ** (1 / degree), radicand.style);
 }
 
@@ -87,7 +104,15 @@ function raiseToInteger(base: Value, exponent: bigint): Value {
   const factor = base.exact && (exponent < 0n ? divideExact(EXACT_ONE, base.exact) : base.exact);
   const exact = factor && raiseExact(factor, Math.abs(Number(exponent)));
   if (exact !== null) return createExactValue(exact, base.style);
-  return createInexactValue(raiseDouble(base, Number(exponent)), base.style);
+  return raiseInexactly(base, Number(exponent));
+}
+
+/** `base` is not zero. */
+function raiseInexactly(base: Value, exponent: number): Value {
+  const power = raiseDouble(base, exponent);
+  validateNoUnderflow(base.double);
+  if (Math.abs(exponent) <= MAX_FORMULA_EXPONENT) validateNoUnderflow(power);
+  return createInexactValue(Math.abs(power) < MIN_MAGNITUDE ? 0 : power, base.style);
 }
 
 /** Near 1, `**` multiplies the rounding error of the base by the exponent; log1p does not. */

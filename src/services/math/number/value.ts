@@ -16,15 +16,20 @@ export interface Value {
   readonly style: NumberStyle;
 }
 
+/** The smallest double with full precision. */
+export const MIN_MAGNITUDE = 2.2250738585072014e-308;
+
 /** Throws MathError if `double` is not finite. */
 export function createInexactValue(double: number, style: NumberStyle = 'auto'): Value {
   return { double: validateDouble(double), exact: null, style };
 }
 
-/** Keeps only the double if `exact` passes the size cap. Throws MathError on overflow. */
+/** Keeps only the double if `exact` passes the size cap. Throws MathError if no double holds it. */
 export function createExactValue(exact: Exact, style: NumberStyle = 'auto'): Value {
   const double = validateDouble(convertExactToDouble(exact));
-  return { double, exact: isWithinSizeCap(exact) ? exact : null, style };
+  if (isWithinSizeCap(exact)) return { double, exact, style };
+  validateNoUnderflow(double);
+  return { double, exact: null, style };
 }
 
 export function createRationalValue(rational: Rational, style: NumberStyle = 'auto'): Value {
@@ -50,6 +55,11 @@ export function getRational(value: Value): Rational | null {
 export function getInteger(value: Value): bigint | null {
   const rational = getRational(value);
   return rational?.d === 1n ? rational.s * rational.n : null;
+}
+
+/** `doubles` stand for non-zero numbers. Throws MathError if one has lost digits or become 0. */
+export function validateNoUnderflow(...doubles: number[]): void {
+  if (doubles.some((double) => Math.abs(double) < MIN_MAGNITUDE)) throw new MathError('underflow');
 }
 
 /** Rejects NaN and infinities, and turns −0 into 0. */

@@ -1,10 +1,11 @@
-import { evaluateExpr } from '../expression/evaluate';
+import { createPower } from '../expression/builders';
 import { collectSymbolNames } from '../expression/traversal';
 import type { Expr } from '../expression/types';
 import { createMessage, type MessageKey } from '../message';
-import { addValues, divideValues, raiseValue } from '../number/arithmetic';
+import { addValues, divideValues } from '../number/arithmetic';
 import { getSign } from '../number/comparison';
 import { getInteger, PI, ZERO, type Value } from '../number/value';
+import { evaluateTypedExpr } from '../reader/evaluateTypedExpr';
 import { ReadError } from '../reader/readError';
 import {
   createBracketTerm,
@@ -81,23 +82,27 @@ function encloseTerms(terms: Sum): Term {
 }
 
 function raiseTerm(base: Term, exponent: Value): Term {
-  if (isConstantTerm(base)) return createTerm(raiseValue(base.coefficient, exponent));
+  if (isConstantTerm(base)) return createTerm(raiseCoefficient(base, exponent));
   if (getSign(exponent) < 0) throw createRefusal('polynomial.unknownInDenominator');
   if (getInteger(exponent) === null) throw createRefusal('polynomial.unknownUnderRoot');
   const power = exponent.double;
   if (power === 0) throw createRefusal('polynomial.zeroExponent');
   validateDegree(getTermDegree(base) * power);
   return createTerm(
-    raiseValue(base.coefficient, exponent),
+    raiseCoefficient(base, exponent),
     Array.from(base.letters, (letter) => letter.repeat(power)).join(''),
     base.brackets.map((bracket) => ({ terms: bracket.terms, exponent: bracket.exponent * power }))
   );
 }
 
+function raiseCoefficient({ coefficient }: Term, exponent: Value): Value {
+  return evaluateTypedExpr(createPower(coefficient, exponent));
+}
+
 function evaluateConstant(expr: Expr, refusalKey: MessageKey): Value {
   if (expr.kind === 'number') return expr.value;
   if (collectSymbolNames(expr).length > 0) throw createRefusal(refusalKey);
-  return evaluateExpr(expr);
+  return evaluateTypedExpr(expr);
 }
 
 function countExpandedTerms(terms: Sum): number {

@@ -2,11 +2,8 @@ import { createPower, createQuotient } from '../expression/builders';
 import type { Expr, NumberExpr } from '../expression/types';
 import { createMessage } from '../message';
 import { parseDecimal } from '../number/rational';
-import { createRationalValue, type NumberStyle } from '../number/value';
+import { createRationalValue, MIN_MAGNITUDE, type NumberStyle } from '../number/value';
 import { ReadError } from './readError';
-
-/** The smallest double with full precision. */
-export const MIN_MAGNITUDE = 2.2250738585072014e-308;
 
 /** `literal` is plain digits with an optional dot. */
 export function createLiteral(literal: string, integerStyle: NumberStyle): NumberExpr {

@@ -10,8 +10,9 @@ export type DecimalMark = '.' | ',';
  */
 export const NUMBER_SPELLING_SOURCE = String.raw`[.,]?\d(?:[\d.,]|'(?=\d{3}(?!\d))| (?=\d{3}(?!\d|/\d{3})))*`;
 
-const UNGROUPED_PATTERN = /^(\d*)(?:[.,](\d*))?$/;
-const GROUPED_PATTERN = /^([1-9]\d{0,2}([ '.,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
+// A mark needs a digit after it, or the exercise number in "2. (x + 1) = 4" would be a factor.
+const UNGROUPED_PATTERN = /^(\d*)(?:[.,](\d+))?$/;
+const GROUPED_PATTERN = /^([1-9]\d{0,2}([ '.,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 const SPACED_FRACTION_PATTERN = /^(\d{1,3}(?: \d{3})*|\d+)[.,](\d{3}(?: \d{3})+)$/;
 const AMBIGUOUS_PATTERN = /^(?!0[.,])(\d{1,3})([.,])(\d{3})$/;
 

@@ -1,18 +1,22 @@
-import { evaluateExpr } from '../expression/evaluate';
 import type { Expr } from '../expression/types';
 import { createMessage } from '../message';
+import { isZero } from '../number/comparison';
 import { MathError } from '../number/mathError';
-import type { NumberStyle, Value } from '../number/value';
+import { validateNoUnderflow, type NumberStyle, type Value } from '../number/value';
 import { normalizeCharacters } from './characters';
-import { MIN_MAGNITUDE } from './numberLiteral';
+import { evaluateTypedExpr } from './evaluateTypedExpr';
 import { NUMBER_SPELLING_SOURCE, readNumberSpelling, type DecimalMark } from './numberSpelling';
 import { parseTokens } from './parser';
 import { ReadError, type ReadIssue } from './readError';
+import { convertRepeatingDecimal, REPEATING_DECIMAL_SOURCE } from './repeatingDecimal';
 import { tokenizeText, type TokenizerOptions } from './tokenizer';
 
 export const MAX_TEXT_LENGTH = 500;
 
-const NUMBER_SPELLING_PATTERN = new RegExp(NUMBER_SPELLING_SOURCE, 'g');
+const NUMBER_SPELLING_PATTERN = new RegExp(
+  `${REPEATING_DECIMAL_SOURCE}|${NUMBER_SPELLING_SOURCE}`,
+  'g'
+);
 
 export interface ReadOptions {
   /** The mark of the user's language. Canonical text, which `solve` takes, uses the default dot. */
@@ -31,9 +35,8 @@ export interface TypedNumber {
 export function readNumber(text: string, options: ReadOptions = {}): TypedNumber {
   const integerStyle = text.includes('/') ? 'fraction' : options.integerStyle;
   const expr = parseText(text, 'number', { ...options, integerStyle });
-  const value = evaluateExpr(expr);
-  const hasUnderflow = Math.abs(value.double) < MIN_MAGNITUDE && value.exact?.length !== 0;
-  if (hasUnderflow) throw new ReadError({ message: createMessage('reader.tooSmall') });
+  const value = evaluateTypedExpr(expr);
+  if (!isZero(value)) validateNoUnderflow(value.double);
   return { expr, value };
 }
 
@@ -48,8 +51,11 @@ export function readEquation(text: string, options: ReadOptions = {}): Expr {
 /** The issue behind an error from reading or evaluating. Any other error is rethrown. */
 export function getReadIssue(error: unknown): ReadIssue {
   if (error instanceof ReadError) return error.issue;
-  if (error instanceof MathError) return { message: createMessage(`math.error.${error.reason}`) };
-  throw error;
+  if (!(error instanceof MathError)) throw error;
+  const { reason } = error;
+  return {
+    message: createMessage(reason === 'underflow' ? 'reader.tooSmall' : `math.error.${reason}`),
+  };
 }
 
 /**
@@ -60,7 +66,9 @@ export function canonicalizeText(text: string, decimalMark: DecimalMark): string
   const normalized = prepareText(text);
   return normalized
     .replace(NUMBER_SPELLING_PATTERN, (spelling: string, start: number) =>
-      readNumberSpelling(normalized, { start, end: start + spelling.length }, decimalMark)
+      spelling.includes('(')
+        ? `(${convertRepeatingDecimal(spelling).join('/')})`
+        : readNumberSpelling(normalized, { start, end: start + spelling.length }, decimalMark)
     )
     .replace(/ +/g, ' ')
     .trim();

@@ -4,6 +4,7 @@ import type { NumberStyle } from '../number/value';
 import { createFractionLiteral, createLiteral, createScientificLiteral } from './numberLiteral';
 import { NUMBER_SPELLING_SOURCE, readNumberSpelling, type DecimalMark } from './numberSpelling';
 import { createTokenError } from './readError';
+import { convertRepeatingDecimal, REPEATING_DECIMAL_SOURCE } from './repeatingDecimal';
 import type { TextRange, Token } from './token';
 
 export interface TokenizerOptions {
@@ -42,6 +43,8 @@ const CANONICAL_SIGNS: Readonly<Record<string, string | undefined>> = {
 /** The first rule that matches at an index wins. */
 const RULES: readonly Rule[] = [
   { pattern: / +/y, createTokens: () => [] },
+  // LaTeX writes the degree of a root in square brackets.
+  { pattern: /(?:sqrt|√)\[\d+\](?= *[\d({])/iy, createTokens: rejectFunction },
   { pattern: /\*\*|[-+*/÷:^()[\]{}√∛]|sqrt|cbrt/iy, createTokens: createSignTokens },
   { pattern: /[<>=]=|=[<>]|[=<>≤≥]/y, syntax: 'equation', createTokens: createSignTokens },
   {
@@ -49,6 +52,10 @@ const RULES: readonly Rule[] = [
     createTokens: createMixedNumberTokens,
   },
   { pattern: /(\d*) *([¼-¾⅐-⅞])/y, createTokens: createVulgarFractionTokens },
+  {
+    pattern: new RegExp(REPEATING_DECIMAL_SOURCE, 'y'),
+    createTokens: createRepeatingDecimalTokens,
+  },
   {
     pattern: new RegExp(`(${NUMBER_SPELLING_SOURCE})e([-+]?\\d+)`, 'iy'),
     syntax: 'number',
@@ -71,7 +78,8 @@ export function tokenizeText(text: string, options: TokenizerOptions): Token[] {
   while (index < text.length) {
     const [rule, lexeme] = matchRule(text, index, options);
     const previous = tokens[tokens.length - 1];
-    if (previous?.kind === 'operand') validateAdjacentOperands(previous, lexeme);
+    if (previous && isOperatorMissing(previous, lexeme))
+      throw createTokenError('reader.missingOperator', lexeme);
     tokens.push(...rule.createTokens(lexeme, options));
     index = lexeme.range.end;
   }
@@ -94,11 +102,12 @@ function matchRule(text: string, start: number, { syntax }: TokenizerOptions): [
   throw createTokenError(word ? 'reader.lettersInNumber' : 'reader.unknownCharacter', lexeme);
 }
 
-/** "9 9" and "x2" are not read as products: the first may be 99, and the second x². */
-function validateAdjacentOperands(previous: Token, lexeme: Lexeme): void {
-  if (!/^[\d.,]/.test(lexeme.text)) return;
-  const isAfterPi = /^(pi|π)$/i.test(previous.text);
-  if (!isAfterPi) throw createTokenError('reader.missingOperator', lexeme);
+/** "9 9", "x2" and "(x + 1)2" are not read as products: they may be 99, x² and (x + 1)². */
+function isOperatorMissing(previous: Token, lexeme: Lexeme): boolean {
+  if (!/^[\d.,]/.test(lexeme.text)) return false;
+  return previous.kind === 'operand'
+    ? !/^(pi|π)$/i.test(previous.text)
+    : /^[)\]}]$/.test(previous.sign);
 }
 
 function createOperandToken({ text, range }: Lexeme, expr: Expr): Token {
@@ -123,6 +132,15 @@ function createScientificTokens(lexeme: Lexeme, options: TokenizerOptions): Toke
 
 function createMixedNumberTokens(lexeme: Lexeme): Token[] {
   const [, whole, numerator, denominator] = lexeme.match;
+  // "1/2 3/4" is two fractions, not 1 divided by 2¾.
+  if (lexeme.match.input[lexeme.range.start - 1] === '/') {
+    const text = lexeme.text.slice(whole.length).trimStart();
+    const { end } = lexeme.range;
+    throw createTokenError('reader.missingOperator', {
+      text,
+      range: { start: end - text.length, end },
+    });
+  }
   return [createOperandToken(lexeme, createFractionLiteral(whole, numerator, denominator))];
 }
 
@@ -130,6 +148,12 @@ function createVulgarFractionTokens(lexeme: Lexeme): Token[] {
   const [, whole, character] = lexeme.match;
   const [numerator, denominator] = character.normalize('NFKC').split('⁄');
   return [createOperandToken(lexeme, createFractionLiteral(whole, numerator, denominator))];
+}
+
+function createRepeatingDecimalTokens(lexeme: Lexeme): Token[] {
+  return [
+    createOperandToken(lexeme, createFractionLiteral('', ...convertRepeatingDecimal(lexeme.text))),
+  ];
 }
 
 function createSuperscriptTokens(lexeme: Lexeme, options: TokenizerOptions): Token[] {

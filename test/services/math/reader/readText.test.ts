@@ -52,6 +52,10 @@ describe('readNumber', () => {
     ['∛-27', -3],
     ['2Pi', 2 * Math.PI],
     ['0e999999999', 0],
+    ['∛2-∛2', 0],
+    ['0.(3)', 1 / 3],
+    ['1,2(34)', 611 / 495],
+    ['0.25(20)', 5],
   ])('reads %j as %d', (text, expected) => {
     expect(readNumber(text).value.double).toBe(expected);
   });
@@ -76,6 +80,15 @@ describe('readNumber', () => {
     ['0.5^5000', 'This number is too close to zero. The limit is about 10^−308.'],
   ])('refuses %j', (text, expected) => {
     expect(ENGLISH.translate(captureIssue(() => readNumber(text)).message)).toBe(expected);
+  });
+
+  test.each([
+    ['1/2 3/4', 'reader.missingOperator'],
+    ['5, -3', 'reader.malformedNumber'],
+    ['sqrt[3]{8}', 'reader.unsupportedFunction'],
+    ['1+10^300*√(10^-500)', 'reader.tooSmall'],
+  ])('does not guess a value for %j', (text, expectedKey) => {
+    expect(captureIssue(() => readNumber(text)).message.key).toBe(expectedKey);
   });
 
   test.each([
@@ -107,9 +120,17 @@ describe('readEquation', () => {
     expect(printExpr(readEquation(text))).toBe(expected);
   });
 
-  test('does not read a pasted x2 as a product', () => {
-    expect(captureIssue(() => readEquation('x2=4')).message.key).toBe('reader.missingOperator');
-  });
+  test.each([
+    ['x2=4', 'reader.missingOperator'],
+    ['(x+1)2=9', 'reader.missingOperator'],
+    ['(3) 2x+3=7', 'reader.missingOperator'],
+    ['2. (x+1)=4', 'reader.malformedNumber'],
+  ])(
+    'does not read the pasted exponent or exercise number in %j as a factor',
+    (text, expectedKey) => {
+      expect(captureIssue(() => readEquation(text)).message.key).toBe(expectedKey);
+    }
+  );
 });
 
 describe('limits', () => {
@@ -139,6 +160,7 @@ describe('canonical text', () => {
     [' 1 250,5 ', ',', '1250.5'],
     ['0,5x − 1,250 = 3', ',', '0.5x - 1.250 = 3'],
     ['2 1/2', '.', '2 1/2'],
+    ['0,1(6)x', ',', '(1/6)x'],
   ])('%j with the mark %j becomes %j', (text, decimalMark, expected) => {
     expect(canonicalizeText(text, decimalMark)).toBe(expected);
   });

@@ -52,7 +52,7 @@ export function solveByCompletingSquare(given: GivenQuadratic): Derivation<Value
   const { result, steps } =
     isolateGivenSquare(given) ?? rewritePerfectSquare(given) ?? completeSquare(given);
   const roots = takeSquareRoots(result, given.quadratic);
-  // The added square can underflow to 0, which merges two roots that the discriminant tells apart.
+  // Rounding in the added square can merge two roots that the discriminant tells apart.
   const hasLostRoot = roots.result.length === 1 && !isZero(given.quadratic.discriminant);
   return hasLostRoot
     ? fallBackToDiscriminant(given, 'equations.square.unstable')
