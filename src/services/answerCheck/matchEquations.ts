@@ -1,9 +1,11 @@
 import {
   collectSymbolNames,
   compute,
+  computeRoot,
   createMessage,
   createValue,
   evaluateExpr,
+  getChildren,
   isZero,
   areValuesEqual,
   ONE,
@@ -18,17 +20,16 @@ import type { Coordinates, LineCoefficients } from '@/services/solver/core';
 import { expandTypedEquation } from '@/services/solver/equations/input/planeEquation';
 import { isCorrectMatch, selectWorstMatch, type Match } from './match';
 import { matchNumber } from './matchNumbers';
+import { restoreRoundedNumbers } from './restoreRoundedNumbers';
 import { countTypedPlaces, removeNamePrefix } from './typedValues';
 
 /** Positive integers, so that a term index is valid, and large enough to miss a textbook's poles. */
 const SAMPLE_ARGUMENTS = [17, 22, 23, 29, 38];
 
 export function matchLine(text: string, [a, b, c]: LineCoefficients, options: PrintOptions): Match {
-  return matchCurve(
-    text,
-    [createTerm(b, 'y'), createTerm(a, 'x'), createTerm(c)],
-    'parallelLine',
-    options
+  const terms = [createTerm(b, 'y'), createTerm(a, 'x'), createTerm(c)];
+  return matchAllowingRounding(readTypedEquation(text, options), [a, b, c], (equation) =>
+    matchCurve(equation, terms, 'parallelLine')
   );
 }
 
@@ -38,10 +39,17 @@ export function matchCircle(
   radiusSquared: Value,
   options: PrintOptions
 ): Match {
-  return matchGeneralCircle(
-    text,
-    [compute`-2 ${a}`, compute`-2 ${b}`, compute`${a}^2 + ${b}^2 - ${radiusSquared}`],
-    options
+  const terms = [
+    createTerm(ONE, 'xx'),
+    createTerm(ONE, 'yy'),
+    createTerm(compute`-2 ${a}`, 'x'),
+    createTerm(compute`-2 ${b}`, 'y'),
+    createTerm(compute`${a}^2 + ${b}^2 - ${radiusSquared}`),
+  ];
+  return matchAllowingRounding(
+    readTypedEquation(text, options),
+    [a, b, radiusSquared, computeRoot(radiusSquared)],
+    (equation) => matchCurve(equation, terms, 'wrongRadius')
   );
 }
 
@@ -50,14 +58,8 @@ export function matchGeneralCircle(
   [d, e, f]: readonly Value[],
   options: PrintOptions
 ): Match {
-  const terms = [
-    createTerm(ONE, 'xx'),
-    createTerm(ONE, 'yy'),
-    createTerm(d, 'x'),
-    createTerm(e, 'y'),
-    createTerm(f),
-  ];
-  return matchCurve(text, terms, 'wrongRadius', options);
+  const center = [compute`-${d} / 2`, compute`-${e} / 2`];
+  return matchCircle(text, center, compute`(${d}^2 + ${e}^2) / 4 - ${f}`, options);
 }
 
 /** Two expressions in `variable` match if they agree at every sample argument. */
@@ -75,24 +77,39 @@ export function matchExpression(
   ) {
     throw new ReadError({ message: createMessage('check.format.expression', { variable }) });
   }
-  const agreesEverywhere = SAMPLE_ARGUMENTS.map(createValue).every((argument) => {
-    const bindings = Object.fromEntries([variable, ...names].map((name) => [name, argument]));
-    return areValuesEqual(evaluateExpr(typed, bindings), evaluateExpr(expected, bindings));
+  return matchAllowingRounding(typed, collectValues(expected), (expr) => {
+    const agreesEverywhere = SAMPLE_ARGUMENTS.map(createValue).every((argument) => {
+      const bindings = Object.fromEntries([variable, ...names].map((name) => [name, argument]));
+      return areValuesEqual(evaluateExpr(expr, bindings), evaluateExpr(expected, bindings));
+    });
+    return agreesEverywhere ? 'exact' : 'wrong';
   });
-  return agreesEverywhere ? 'exact' : 'wrong';
+}
+
+function readTypedEquation(text: string, options: PrintOptions): Expr {
+  return readEquation(text.replace('≈', '='), options);
+}
+
+function collectValues(expr: Expr): Value[] {
+  return expr.kind === 'number' ? [expr.value] : getChildren(expr).flatMap(collectValues);
+}
+
+/** Expanding (x − 0.33)² spreads its rounding error, so roundings are undone before the match. */
+function matchAllowingRounding(
+  typed: Expr,
+  trueValues: readonly Value[],
+  matchExpr: (expr: Expr) => Match
+): Match {
+  const match = matchExpr(typed);
+  if (isCorrectMatch(match)) return match;
+  return matchExpr(restoreRoundedNumbers(typed, trueValues)) === 'exact' ? 'rounded' : match;
 }
 
 /**
  * Equations of one curve differ by a factor, which the first non-zero term of `expected` gives.
  * Returns `constantMismatch` if only the constant term differs.
  */
-function matchCurve(
-  text: string,
-  expected: Polynomial,
-  constantMismatch: Match,
-  options: PrintOptions
-): Match {
-  const equation = readEquation(text, options);
+function matchCurve(equation: Expr, expected: Polynomial, constantMismatch: Match): Match {
   const typed = expandTypedEquation(equation);
   const [reference] = expected.filter((term) => !isZero(term.coefficient));
   const factor = compute`${getCoefficient(typed, reference.letters)} / ${reference.coefficient}`;

@@ -18,6 +18,8 @@ export interface TypedInterval {
 
 const ALL_REALS: TypedInterval = { low: null, high: null, isLowClosed: false, isHighClosed: false };
 
+/** The earlier forms in a chain such as "(0, 1/2) = (0, 0.5)". */
+const EARLIER_FORMS_PATTERN = /^.*[)\]}] *[=≈](?= *[([{ℝ])/;
 const MEMBERSHIP_PREFIX_PATTERN = /^[^∈]*∈|^ *[A-Z] *= *(?=[[\]({∅ℝ])/;
 const EMPTY_SET_PATTERN = /^(?:∅|Ø|\{ *\})$/;
 const REALS_PATTERN = /^[ℝR]$/i;
@@ -30,7 +32,7 @@ const UNKNOWN_PATTERN = /^ *[a-zα-ορ-ω] *$/i;
 
 /** Reads intervals such as "(−∞, 1) ∪ {3}" and inequalities such as "x < 1 or x = 3". */
 export function readTypedSet(text: string, options: PrintOptions): TypedInterval[] {
-  const parts = replaceConjunctions(text, '∪', options)
+  const parts = replaceConjunctions(text.replace(EARLIER_FORMS_PATTERN, ''), '∪', options)
     .replace(/<=/g, '≤')
     .replace(/>=/g, '≥')
     .split('∪');

@@ -12,7 +12,7 @@ export interface TypedValue {
 
 const NAME_PREFIX_PATTERN = /^.*[=≈]/;
 const TUPLE_NAME_PATTERN = /^.*[=≈] *(?=[([⟨])/;
-const POINT_BOUNDARY_PATTERN = /\) *[,;]? *(?=(?:[A-Z].? *=? *)?\([^)]*[,;])/g;
+const POINT_BOUNDARY_PATTERN = /\) *[,;]? *(?=(?:[A-Z].? *[=≈]? *)?\([^)]*[,;])/g;
 const UNIT_SUFFIX_PATTERN = /(?:°|rad|(?:[kdcm]?m|in|ft|yd|mi)(?:\^?[23²³])?) *$/i;
 
 /** Drops the "V =" before an answer. */

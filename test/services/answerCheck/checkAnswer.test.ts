@@ -231,3 +231,41 @@ test.each(SOLVER_IDS)('%s accepts each of its own answers as it prints them', (s
   });
   expect(rejectedTexts).toEqual([]);
 });
+
+describe('rounded numbers within a formula', () => {
+  const circle = createQuestion(
+    'circle-center-radius',
+    'coordinates',
+    { S: ['20/3', '1/7'], r: 5 },
+    'circle'
+  );
+  const vertexForm = createQuestion(
+    'quadratic-standard-form',
+    'coefficients',
+    { a: 3, b: -2, c: -1 },
+    'vertexForm'
+  );
+
+  test.each([
+    ['(x − 6.67)² + (y − 0.14)² ≈ 25', 'rounded', circle],
+    ['(x − 20/3)² + (y − 1/7)² = 24.5', 'wrongRadius', circle],
+    ['y = 3(x − 0.33)² − 1.33', 'rounded', vertexForm],
+    ['y = 3(x − 0.33)² − 1.35', 'wrong', vertexForm],
+    ['y = 3(x + 0.33)² − 1.33', 'wrong', vertexForm],
+  ])('%j is %s', (text, expected, question) => {
+    expect(getFeedback(question, text)).toBe(expected);
+  });
+});
+
+describe('an answer written as the app shows it', () => {
+  test('reads a set followed by its decimal form', () => {
+    const question = createQuestion('linear-inequality', 'text', { text: '3x<1' }, 'set');
+    expect(getFeedback(question, 'x ∈ (−∞, 1/3) ≈ (−∞, 0.3333)')).toBe('rounded');
+  });
+
+  test('reads named points with ≈', () => {
+    const inputs = { circle: [0, 0, 1], k: [1, -1, 0] };
+    const question = createQuestion('circle-line-position', 'general', inputs, 'points');
+    expect(getFeedback(question, 'P₁ ≈ (−0.71, −0.71); P₂ ≈ (0.71, 0.71)')).toBe('rounded');
+  });
+});
