@@ -52,7 +52,7 @@ export function GraphSurface({
       const focusY = event.clientY - top - height / 2;
       updateCamera((camera) => zoomCamera(camera, factor, focusX, focusY));
     };
-    // React's own wheel listener is passive, so it could not keep the browser from zooming the page.
+    // React's own wheel listener is passive, so it could not prevent the browser's page zoom.
     element.addEventListener('wheel', handleWheel, { passive: false });
     return () => element.removeEventListener('wheel', handleWheel);
   }, [updateCamera]);

@@ -24,6 +24,9 @@ interface ZoomButtonsProps {
 const BUTTON_COUNT = 3;
 const BUTTON_PITCH = SIZE.touchTarget + SPACING.sm;
 
+/** Leaves room for the tick labels on the bottom edge while the x-axis is out of view. */
+const BOTTOM_INSET = SPACING.lg;
+
 /** Floats over the bottom right corner of the graph. */
 export const ZoomButtons = memo(function ZoomButtons({
   zoom,
@@ -63,14 +66,15 @@ export const ZoomButtons = memo(function ZoomButtons({
 /** The part of a graph of this size that the buttons cover. */
 export function getZoomButtonsBox({ width, height }: Size): Box {
   const minX = width - BUTTON_COUNT * BUTTON_PITCH;
-  return { minX, minY: height - BUTTON_PITCH, maxX: width, maxY: height };
+  const maxY = height - BOTTOM_INSET;
+  return { minX, minY: maxY - SIZE.touchTarget, maxX: width, maxY };
 }
 
 const useStyles = createStylesHook((palette) => ({
   row: {
     position: 'absolute',
     right: SPACING.sm,
-    bottom: SPACING.sm,
+    bottom: BOTTOM_INSET,
     flexDirection: 'row',
     gap: SPACING.sm,
   },

@@ -90,7 +90,7 @@ export function clampPoint(point: Point, box: Box): Point {
 }
 
 /** The part of a segment inside `box`, or null if there is none (Liang–Barsky). */
-export function clipSegment(from: Point, to: Point, box: Box): Segment | null {
+function clipSegment(from: Point, to: Point, box: Box): Segment | null {
   const isOnOneSide =
     (from[0] < box.minX && to[0] < box.minX) ||
     (from[0] > box.maxX && to[0] > box.maxX) ||

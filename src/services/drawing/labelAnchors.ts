@@ -1,8 +1,9 @@
-import { createBox, type Box, type Size } from './box';
+import { clampPoint, createBox, type Box, type Size } from './box';
 import {
   addPoints,
   clampNumber,
   getDirection,
+  getDistance,
   getDotProduct,
   getPerpendicular,
   getPolarPoint,
@@ -19,7 +20,7 @@ import {
 /** A position for a label, in screen coordinates. */
 export interface LabelAnchor {
   readonly point: Point;
-  /** The unit vector from `point` toward the label. The zero vector centers the label on `point`. */
+  /** The unit vector from `point` toward the label. The zero vector centers it on `point`. */
   readonly direction: Point;
 }
 
@@ -104,7 +105,8 @@ export function createAnchorsInsideAngle(angle: ScreenAngle, size: Size): LabelA
   const bisector = getPolarPoint(angle.start + sweep);
   return [
     { point: movePoint(angle.vertex, bisector, angle.radius), direction: bisector },
-    ...[angle, ...halves].flatMap((part) => createInscribedAnchors(part, size)),
+    ...createInscribedAnchors(angle, size, MAX_ANGLE_LABEL_DISTANCE),
+    ...halves.flatMap((half) => createInscribedAnchors(half, size, MAX_ANGLE_LABEL_DISTANCE / 2)),
   ];
 }
 
@@ -128,7 +130,8 @@ export function createAnchorsOutsideAngle({
 /** Positions that clear both arms, at increasing distances from the vertex. */
 function createInscribedAnchors(
   { vertex, start, sweep, radius }: ScreenAngle,
-  size: Size
+  size: Size,
+  maxArcDistance: number
 ): LabelAnchor[] {
   const sine = Math.sin(Math.abs(sweep) * RADIANS_PER_DEGREE);
   if (Math.abs(sweep) > 120 || sine === 0) return [];
@@ -141,13 +144,13 @@ function createInscribedAnchors(
     getOffset(firstArm)
   );
   const bisector = getPolarPoint(start + sweep / 2);
-  const arcDistance =
-    getDotProduct(subtractPoints(nearestCenter, vertex), bisector) -
-    getHalfExtent(size, bisector) -
-    radius;
   return [0, 5, 10, 15, 20]
-    .filter((shift) => arcDistance + shift >= 0 && arcDistance + shift <= MAX_ANGLE_LABEL_DISTANCE)
-    .map((shift) => createCenteredAnchor(movePoint(nearestCenter, bisector, shift)));
+    .map((shift) => movePoint(nearestCenter, bisector, shift))
+    .filter((center) => {
+      const arcDistance = getDistance(vertex, clampPoint(vertex, createBox(size, center))) - radius;
+      return arcDistance >= 0 && arcDistance <= maxArcDistance;
+    })
+    .map(createCenteredAnchor);
 }
 
 /** Half the length of the projection of a box of `size` onto the unit vector `direction`. */

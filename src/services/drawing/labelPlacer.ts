@@ -58,7 +58,7 @@ const LEADER_ANGLES = [-45, -135, 45, 135, -20, -160, 20, 160, -70, -110, 70, 11
 const CROSSING_COST = 24;
 
 /**
- * Returns `shapes` with labels added. Each request, in order, gets its first position that is inside
+ * Returns `shapes` with labels added. Each request, in order, gets its first position inside
  * `frame` and clear of the strokes and dots of `shapes`, of `reservedBoxes`, and of earlier labels.
  * A request with no such position is left out.
  */

@@ -23,7 +23,7 @@ export interface StrokeStyle {
   readonly opacity?: number;
 }
 
-export interface FillStyle {
+interface FillStyle {
   readonly color: DrawingColor;
   readonly opacity?: number;
 }

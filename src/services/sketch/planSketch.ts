@@ -1,12 +1,5 @@
 import { createDecimalForm } from '@/services/drawing/labelText';
-import {
-  createAngle,
-  createChain,
-  createRelation,
-  createValue,
-  parseFormula,
-  type Expr,
-} from '@/services/math';
+import { createAngle, createRelation, createValue, parseFormula, type Expr } from '@/services/math';
 import type { SolverId } from '@/services/solver/catalog/sections';
 import type { FigureQuantities } from '@/services/solver/core';
 import { getQuantitySymbol } from '@/services/solver/planner/quantitySymbol';
@@ -99,13 +92,11 @@ function createLabels(
 ): Pick<Annotation, 'label' | 'compactLabel' | 'minimalLabel'> {
   if (value === undefined) return { label: symbol };
   const label = createRelation(symbol, '=', value);
-  const compactLabel = mark.kind === 'angle' ? createBareValue(value) : createDecimalForm(label);
+  // A rounded angle keeps its symbol, because the ≈ goes with it.
+  const isExactAngle =
+    mark.kind === 'angle' && value.kind === 'number' && value.value.exact !== null;
+  const compactLabel = isExactAngle ? value : createDecimalForm(label);
   return { label, compactLabel, minimalLabel: symbol };
-}
-
-/** A chain of one link starts with ≈ if it is rounded. */
-function createBareValue(value: Expr): Expr {
-  return value.kind === 'number' && value.value.exact === null ? createChain([value]) : value;
 }
 
 function annotateFixedAngles({ fixedAngles = {} }: Sketch, scene: Scene): Annotation[] {
@@ -118,7 +109,7 @@ function annotateFixedAngles({ fixedAngles = {} }: Sketch, scene: Scene): Annota
   }));
 }
 
-/** Measures the scene against the figure, so no builder has to report that it eased a proportion. */
+/** Measures the scene against the figure, so no builder has to report what it eased. */
 function isToScale({ mainKeys }: Sketch, scene: Scene, figure: FigureQuantities): boolean {
   if (mainKeys.some((key) => figure[key] === undefined)) return false;
   const scales: number[] = [];

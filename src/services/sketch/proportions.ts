@@ -2,7 +2,7 @@ import { clampNumber } from '@/services/drawing/plane';
 import type { FigureQuantities } from '@/services/solver/core';
 
 /** The range in which a ratio or an angle is readable, and the value to draw if it is unknown. */
-export interface ReadableRange {
+interface ReadableRange {
   readonly typical: number;
   readonly min: number;
   readonly max: number;

@@ -3,7 +3,7 @@ import type { FigureQuantities } from '@/services/solver/core';
 
 // A scene is in model coordinates, with y up and in any unit. Solids are already projected.
 
-/** The angle at `vertex` that runs counterclockwise from the arm through `from` to that through `to`. */
+/** The angle at `vertex` counterclockwise from the arm through `from` to that through `to`. */
 export type Corner = readonly [vertex: Point, from: Point, to: Point];
 
 /** What is drawn together with a mark, to show how it is constructed. */
@@ -35,7 +35,7 @@ export interface AngleMark extends Construction {
 }
 
 /** A quantity of a whole region: its area, its volume, its perimeter or its side count. */
-export interface RegionMark extends Construction {
+interface RegionMark extends Construction {
   readonly kind: 'region';
   readonly faces?: readonly Polyline[];
   readonly borders?: readonly Polyline[];

@@ -14,7 +14,7 @@ import type { Sketch } from './scene';
 
 type SketchTable = Partial<Record<SolverId, Sketch>>;
 
-/** Functions, so that with inline requires a family is evaluated only when a search reaches it. */
+/** Functions, so that with inline requires a family is evaluated only when a lookup reaches it. */
 const FAMILY_LOADERS: readonly (() => SketchTable)[] = [
   () => TRIANGLE_SKETCHES,
   () => QUADRILATERAL_SKETCHES,

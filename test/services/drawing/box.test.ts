@@ -1,4 +1,4 @@
-import { clipPolyline, clipSegment, erasePolyline } from '@/services/drawing/box';
+import { clipPolyline, erasePolyline } from '@/services/drawing/box';
 import { createPathData } from '@/services/drawing/shapes';
 
 const BOX = { minX: 0, minY: 0, maxX: 10, maxY: 10 };
@@ -18,8 +18,8 @@ test.each([
   expect(createPathData(clipPolyline(parseLine(line), BOX))).toBe(expected);
 });
 
-test('clipSegment rejects a segment that passes a corner', () => {
-  expect(clipSegment([-5, 4], [4, -5], BOX)).toBeNull();
+test('clipPolyline keeps nothing of a line that passes a corner', () => {
+  expect(clipPolyline(parseLine('-5 4, 4 -5'), BOX)).toEqual([]);
 });
 
 test.each([

@@ -12,7 +12,7 @@ import {
   type Point,
   type Segment,
 } from '../plane';
-import { fillPolygons, strokeLines, type LabelText, type Shape } from '../shapes';
+import { fillPolygons, strokeLines, type LabelText, type Shape, type StrokeStyle } from '../shapes';
 import { convertToScreen } from '../viewport';
 import type { GraphView } from './graphView';
 import { getTicks, typesetTick, type Tick } from './ticks';
@@ -24,6 +24,7 @@ interface AxesDrawing {
   readonly labels: readonly LabelRequest[];
 }
 
+const AXIS_STROKE: StrokeStyle = { color: 'muted', width: 1 };
 const TICK_HALF_LENGTH = 4.5;
 const ARROWHEAD_LENGTH = 8;
 
@@ -89,7 +90,8 @@ function drawAxisLines(axisLines: readonly Segment[], tickMarks: readonly Segmen
     createArrowhead(to, getDirection(from, to), ARROWHEAD_LENGTH)
   );
   return [
-    ...strokeLines([...axisLines, ...tickMarks, ...arrowheads], { color: 'muted', width: 1 }),
+    ...strokeLines(axisLines, { ...AXIS_STROKE, isInterruptible: true }),
+    ...strokeLines([...tickMarks, ...arrowheads], AXIS_STROKE),
     ...fillPolygons(arrowheads, { color: 'muted' }),
   ];
 }

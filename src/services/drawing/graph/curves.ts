@@ -51,7 +51,8 @@ export function traceParabola(
   const halfWidth = Math.sqrt(Math.max(0, (armEndY - vertexY) / a));
   const startX = Math.max(bounds.minX, vertexX - halfWidth);
   const endX = Math.min(bounds.maxX, vertexX + halfWidth);
-  if (startX >= endX) return [];
+  // Zoomed far out, a view of huge coordinates can exceed the range of a double.
+  if (startX >= endX || !Number.isFinite(halfWidth)) return [];
   const points = sampleRange(startX, endX, SAMPLE_COUNT).map((x) =>
     convertToScreen([x, vertexY + a * (x - vertexX) * (x - vertexX)], viewport)
   );

@@ -1,6 +1,6 @@
 import type { Expr } from '@/services/math';
 import type { GraphObject, GraphSpec } from '@/services/solver/core';
-import { expandBox, isBoxInBox, isPointInBox, type Box } from '../box';
+import { doBoxesOverlap, expandBox, isBoxInBox, isPointInBox, type Box } from '../box';
 import { getPreferredBox, placeLabels, type LabelRequest, type LabelVariant } from '../labelPlacer';
 import {
   createDecimalForm,
@@ -56,10 +56,13 @@ export function layoutGraph(graph: GraphSpec, view: GraphView, options: GraphOpt
     .filter((shape) => shape.kind === 'dot')
     .sort((left, right) => left.radius - right.radius);
   const shapes = [...axes.shapes, ...objectShapes.filter((shape) => shape.kind !== 'dot'), ...dots];
-  const tickFrame = expandBox(view.canvas, -LABEL_MARGIN);
+  const labelFrame = expandBox(view.frame, -LABEL_MARGIN);
+  // A tick label that the edge of the frame cuts would read as another number.
+  const isUncut = (box: Box): boolean =>
+    isBoxInBox(box, labelFrame) || !doBoxesOverlap(box, view.frame);
   const tickLabels = axes.labels
-    .filter((request) => isBoxInBox(getPreferredBox(request), tickFrame))
-    .map((request) => ({ ...request, frame: tickFrame }));
+    .filter((request) => isUncut(getPreferredBox(request)))
+    .map((request) => ({ ...request, frame: view.canvas }));
   const tickBoxes = tickLabels.map(getPreferredBox);
   const objectLabels = LABEL_PRIORITY.flatMap((type) =>
     drawings
@@ -67,10 +70,7 @@ export function layoutGraph(graph: GraphSpec, view: GraphView, options: GraphOpt
       .map((drawn) => createLabelRequest(drawn, view.frame, tickBoxes, settings))
   );
   const requests = [...objectLabels, ...tickLabels];
-  return [
-    ...axes.grid,
-    ...placeLabels(requests, expandBox(view.frame, -LABEL_MARGIN), shapes, options.reservedBoxes),
-  ];
+  return [...axes.grid, ...placeLabels(requests, labelFrame, shapes, options.reservedBoxes)];
 }
 
 /** More places for a smaller graph, so that its rounded coordinates stay distinct. */
@@ -93,6 +93,10 @@ function createLabelRequest(
     return [
       { text, anchors, avoidedBoxes: tickBoxes },
       { text, anchors, maxLeaderLength },
+      // The coordinates of a point matter more than an unbroken axis or construction line.
+      ...(object.type === 'point'
+        ? [{ text, anchors, maxLeaderLength, interruptsLines: true }]
+        : []),
     ];
   };
   const fullLabel = object.caption && getFullLabel(object);

@@ -17,7 +17,10 @@ export function getLegendEntries(
   graph: GraphSpec,
   hidesFound: boolean
 ): { role: GraphRole; sample: Shape[] }[] {
-  return groupObjectsByRole(graph, hidesFound).map(({ role, objects }) => ({
+  const groups = groupObjectsByRole(graph, hidesFound);
+  // A legend only distinguishes roles, so a single role needs none.
+  if (groups.length < 2) return [];
+  return groups.map(({ role, objects }) => ({
     role,
     sample: objects.every(({ type }) => type === 'point')
       ? drawDots([getCentroid(SAMPLE_LINE)], ROLE_DOTS[role])

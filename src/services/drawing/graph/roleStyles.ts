@@ -6,7 +6,7 @@ import type { DotStyle, StrokeStyle } from '../shapes';
 export const ROLE_STROKES: Readonly<Record<GraphRole, StrokeStyle>> = {
   given: { color: 'primary', width: 1.7 },
   found: { color: 'accent', width: 2.8 },
-  construction: { color: 'muted', width: 1.25, isDashed: true },
+  construction: { color: 'muted', width: 1.25, isDashed: true, isInterruptible: true },
 };
 
 export const ROLE_DOTS: Readonly<Record<GraphRole, DotStyle>> = {

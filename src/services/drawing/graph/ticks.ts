@@ -31,8 +31,8 @@ export function getTicks(
   const bounds = getModelBounds(canvas, viewport);
   const xSpacing = getHorizontalSpacing(view, settings);
   const ySpacing = hasSquareGrid ? xSpacing : TARGET_SPACING;
-  const xValues = ticks(bounds.minX, bounds.maxX, (canvas.maxX - canvas.minX) / xSpacing);
-  const yValues = ticks(bounds.minY, bounds.maxY, (canvas.maxY - canvas.minY) / ySpacing);
+  const xValues = getRoundValues(bounds.minX, bounds.maxX, (canvas.maxX - canvas.minX) / xSpacing);
+  const yValues = getRoundValues(bounds.minY, bounds.maxY, (canvas.maxY - canvas.minY) / ySpacing);
   return {
     xTicks: xValues.map((value) => ({ value, position: convertToScreen([value, 0], viewport)[0] })),
     yTicks: yValues.map((value) => ({ value, position: convertToScreen([0, value], viewport)[1] })),
@@ -59,6 +59,11 @@ export function createTickExpr(value: number): Expr {
   return { kind: 'product', factors, hasDots: true };
 }
 
+/** None if the view is zoomed out beyond the range of a double. */
+function getRoundValues(min: number, max: number, count: number): number[] {
+  return Number.isFinite(max - min) ? ticks(min, max, count) : [];
+}
+
 function createLiteral(digits: string): Expr {
   return { kind: 'number', value: createInexactValue(Number(digits)), literal: digits };
 }
@@ -66,7 +71,7 @@ function createLiteral(digits: string): Expr {
 /** Wide enough for the longest label, which is among the first two or the last two in view. */
 function getHorizontalSpacing({ viewport, frame }: GraphView, settings: LabelSettings): number {
   const { minX, maxX } = getModelBounds(frame, viewport);
-  const values = ticks(minX, maxX, (frame.maxX - frame.minX) / TARGET_SPACING);
+  const values = getRoundValues(minX, maxX, (frame.maxX - frame.minX) / TARGET_SPACING);
   const labelWidths = [...values.slice(0, 2), ...values.slice(-2)].map(
     (value) => typesetTick(value, settings).width
   );

@@ -19,9 +19,9 @@ const TRIANGLE_ROTATION = 40;
 
 export const PYRAMID_SKETCHES = {
   'regular-tetrahedron': { mainKeys: ['a', 'h'], buildScene: buildTetrahedron },
-  'triangular-pyramid': createPyramidSketch(3, TRIANGLE_ROTATION, 0.72),
-  'square-pyramid': createPyramidSketch(4, 70, 0.85),
-  'hexagonal-pyramid': createPyramidSketch(6, 50, 1.4),
+  'triangular-pyramid': createPyramidSketch(3, TRIANGLE_ROTATION, 0.52),
+  'square-pyramid': createPyramidSketch(4, 70, 0.68),
+  'hexagonal-pyramid': createPyramidSketch(6, 50, 1.1),
 } satisfies Record<string, Sketch>;
 
 function createPyramidSketch(sideCount: number, rotation: number, typicalHeight: number): Sketch {

@@ -6,7 +6,6 @@ import {
   getPolarPoint,
   ORIGIN,
   RADIANS_PER_DEGREE,
-  type Point,
 } from '@/services/drawing/plane';
 import type { FigureQuantities } from '@/services/solver/core';
 import { easeRatio, easeValue, getRatio, getSize, MIN_RATIO } from '../proportions';

@@ -121,7 +121,7 @@ function createSlice(bottom: Ring, top: Ring, marks: Marks): Scene {
   };
 }
 
-/** Leaves out most of the lower half if the solid is in the upper one, so that it is drawn larger. */
+/** Leaves out most of the lower half if the solid is in the upper one, to draw it larger. */
 function getSphereOutlineAround(bottom: Ring): Polyline {
   return bottom.z >= 0 ? createArc(ORIGIN, 1, -15, 210) : SPHERE_OUTLINE;
 }

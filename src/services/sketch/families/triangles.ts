@@ -101,7 +101,7 @@ function buildEquilateralTriangle(): Scene {
 }
 
 function buildIsoscelesTriangle(figure: FigureQuantities): Scene {
-  const range = { typical: 68, min: 1.5 * MIN_ANGLE, max: 90 - MIN_ANGLE };
+  const range = { typical: 40, min: 12, max: 85 };
   const triangle = createIsoscelesVertices(easeValue(getSize(figure, 'alpha'), range));
   const marks = markTriangle(triangle);
   const [leftLeg, , rightLeg] = getSides(triangle);

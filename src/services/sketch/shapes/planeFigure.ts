@@ -35,7 +35,7 @@ export function getSides(vertices: Polyline): Segment[] {
 }
 
 /** The center of a convex polygon, then a point between the center and each side. */
-export function getInteriorPoints(vertices: Polyline): Point[] {
+function getInteriorPoints(vertices: Polyline): Point[] {
   const center = getCentroid(vertices);
   const sides = getSides(vertices);
   return [center, ...sides.map((side) => interpolatePoints(center, getCentroid(side), 0.5))];

@@ -20,7 +20,7 @@ export function markQuadrilateral([first, second, third, fourth]: Quadrilateral)
   };
 }
 
-/** The height between two horizontal bases, drawn so that it crosses no side and splits no base angle. */
+/** The height between two horizontal bases. It crosses no side and splits no base angle. */
 export function markVerticalHeight(vertices: Quadrilateral): LengthMark {
   return markHeight(getHeightApex(vertices), vertices[0], vertices[1]);
 }

@@ -50,7 +50,7 @@ export function splitRing(ring: Ring): { visible: Polyline; hidden: Polyline } {
   };
 }
 
-/** The points on the right and on the left at which `ring` touches the silhouette of its surface. */
+/** The two points at which `ring` touches the silhouette of its surface. */
 export function getContourPoints(ring: Ring): [right: SpacePoint, left: SpacePoint] {
   const longitude = getContourLongitude(ring);
   return [

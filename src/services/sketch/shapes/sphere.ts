@@ -19,7 +19,7 @@ export function getSphereContour(bottomZ: number, topZ: number): Point[] {
   });
 }
 
-/** The radius of an inscribed or a circumscribed sphere, together with the outline of that sphere. */
+/** The radius of an inscribed or a circumscribed sphere, with the outline of that sphere. */
 export function markGuideSphere(center: SpacePoint, end: SpacePoint): LengthMark {
   const radius = markSpaceLength(center, end);
   return { ...radius, dots: radius.line, guides: [createCircle(radius.line[0], radius.length)] };

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { createBox, expandBox, isPointInBox } from '@/services/drawing/box';
+import { applyCamera, MIN_ZOOM } from '@/services/drawing/graph/camera';
 import { frameGraph, getGraphHeight } from '@/services/drawing/graph/graphView';
 import { layoutGraph } from '@/services/drawing/graph/layoutGraph';
 import { getDistance } from '@/services/drawing/plane';
@@ -96,6 +97,20 @@ test.each(EXAMPLES)('the example of %s labels every named object', (solverId, in
   expect(labels.filter(({ color }) => color === 'accent').length).toBe(
     objects.filter(({ name }) => name).length
   );
+});
+
+test('a view zoomed out beyond the range of a double has only finite shapes', () => {
+  const graph = createGraph([{ type: 'parabola', params: [2, 0, -8e306], role: 'given' }], 'free');
+  const view = applyCamera(frameGraph(graph, { width: 300, height: 600 }), {
+    x: 0,
+    y: 0,
+    zoom: MIN_ZOOM,
+  });
+  expect(
+    getShapePoints(layoutGraph(graph, view, LABEL_SETTINGS))
+      .flat()
+      .every(Number.isFinite)
+  ).toBe(true);
 });
 
 test('equal axes keep the ratio of a horizontal and a vertical distance', () => {
