@@ -1,0 +1,41 @@
+import type { saved as english } from '../en/saved';
+import type { Translation } from '../types';
+
+export const saved: Translation<typeof english> = {
+  'storage.failure.failed': 'Nie udało się zapisać',
+  'storage.failure.tooLarge':
+    'Nie udało się zapisać. Zapisane rozwiązania osiągnęły limit 1,5\u00a0MB. Usuń kilka, aby zwolnić miejsce.',
+  'storage.failure.clearFailed': 'Nie udało się usunąć danych. Spróbuj ponownie.',
+  'saved.save': 'Zapisz',
+  'saved.saved': 'Zapisano',
+  'saved.savedRename': 'Zapisano. Zmień tytuł',
+  'saved.saveTitle': 'Zapisz rozwiązanie',
+  'saved.saveDone': 'Zapisano rozwiązanie',
+  'saved.titleLabel': 'Tytuł (opcjonalnie)',
+  'saved.titleTooLong': 'Limit znaków to {{limit}}. Ten tytuł ma ich {{length}}.',
+  'saved.rename': 'Zmień tytuł',
+  'saved.renameTitle': 'Zmień tytuł rozwiązania',
+  'saved.segments': 'Lista',
+  'saved.segment.saved': 'Zapisane',
+  'saved.segment.history': 'Historia',
+  'saved.search': 'Szukaj w zapisanych',
+  'saved.loading': 'Wczytywanie rozwiązań',
+  'saved.emptySaved': 'Nie masz jeszcze zapisanych rozwiązań – rozwiąż zadanie i dotknij „Zapisz”.',
+  'saved.emptyHistory': 'Tu pojawią się ostatnio rozwiązane zadania.',
+  'saved.browseTopics': 'Przeglądaj tematy',
+  'saved.noMatch': 'Żadne zapisane rozwiązanie nie pasuje. Wpisz tytuł, temat lub liczbę.',
+  'saved.readFailed': 'Nie udało się odczytać rozwiązań. Nic nie zostało zmienione ani usunięte.',
+  'saved.retry': 'Spróbuj ponownie',
+  'saved.today': 'Dzisiaj',
+  'saved.yesterday': 'Wczoraj',
+  'saved.actions': 'Opcje',
+  'saved.delete': 'Usuń',
+  'saved.deleteDone': 'Usunięto rozwiązanie',
+  'saved.undo': 'Cofnij',
+  'saved.historyLimit': 'Historia przechowuje do {{limit}} ostatnich zadań.',
+  'saved.clearHistory': 'Wyczyść historię',
+  'saved.clearHistoryTitle': 'Wyczyścić historię?',
+  'saved.clearHistoryMessage':
+    'Ostatnio rozwiązane zadania znikną z historii. Zapisane rozwiązania zostaną.',
+  'saved.clear': 'Wyczyść',
+};
