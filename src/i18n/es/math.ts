@@ -1,0 +1,46 @@
+import type { math as english } from '../en/math';
+import type { Translation } from '../types';
+
+export const math: Translation<typeof english> = {
+  'math.function.sin': 'sen',
+  'math.function.cos': 'cos',
+  'math.function.tan': 'tan',
+  'math.function.cot': 'cot',
+  'math.function.arcsin': 'arcsen',
+  'math.function.arccos': 'arccos',
+  'math.function.arctan': 'arctan',
+  'math.function.log': 'log',
+  'math.or': 'o',
+  'math.and': 'y',
+  'math.error.divisionByZero': 'Aquí se divide entre cero, y eso no está definido.',
+  'math.error.negativeRadicand': 'Un número negativo no tiene raíz cuadrada real.',
+  'math.error.outOfDomain': 'Esto no está definido en los números reales.',
+  'math.error.overflow': 'Hay un número demasiado grande. El límite es aproximadamente 10^308.',
+  'reader.empty': 'Escribe un valor.',
+  'reader.tooLong': 'Es demasiado largo. El límite es de {{limit}} caracteres.',
+  'reader.tooDeep': 'Puede haber como máximo {{limit}} niveles de paréntesis.',
+  'reader.tooSmall':
+    'Este número está demasiado cerca de cero. El límite es aproximadamente 10^−308.',
+  'reader.malformedNumber': '«{{text}}» no es un número. Revisa las comas y los puntos.',
+  'reader.ambiguousNumber': '¿«{{text}}» significa {{grouped}} o {{decimal}}?',
+  'reader.unknownCharacter': 'Aquí no se puede usar «{{text}}» (posición {{position}}).',
+  'reader.lettersInNumber': 'En este campo va un número. Quita «{{text}}».',
+  'reader.unsupportedFunction': 'Aquí no se pueden usar funciones como «{{text}}».',
+  'reader.absoluteValue': 'Aquí no se pueden usar valores absolutos.',
+  'reader.missingOperator':
+    'Falta un signo como +, · o ^ antes de «{{text}}», en la posición {{position}}.',
+  'reader.missingBefore': 'Falta algo antes de «{{text}}», en la posición {{position}}.',
+  'reader.missingAfter': 'Falta algo al final, después de «{{text}}».',
+  'reader.unclosedBracket': 'Falta cerrar el paréntesis «{{text}}» de la posición {{position}}.',
+  'reader.unopenedBracket': 'Falta abrir el paréntesis «{{text}}» de la posición {{position}}.',
+  'field.notInteger': 'Escribe un número entero.',
+  'field.wrongCount_one': 'Escribe {{count}} número.',
+  'field.wrongCount_many': 'Escribe {{count}} números.',
+  'field.wrongCount_other': 'Escribe {{count}} números.',
+  'field.listLength': 'Escribe entre {{min}} y {{max}} números.',
+  'field.unknownChoice': 'Elige una de las opciones.',
+  'solve.branchHeading': 'Solución {{number}}',
+  'solve.unknownRequest': 'Esta versión de Chalkstep no incluye ese tipo de problema.',
+  'solve.internalError':
+    'Chalkstep no pudo resolver este problema. Revisa los valores e inténtalo de nuevo.',
+};

@@ -1,0 +1,41 @@
+import type { saved as english } from '../en/saved';
+import type { Translation } from '../types';
+
+export const saved: Translation<typeof english> = {
+  'storage.failure.failed': 'No se pudo guardar',
+  'storage.failure.tooLarge':
+    'No se pudo guardar. Las soluciones guardadas llegaron al límite de 1,5 MB. Elimina algunas para liberar espacio.',
+  'storage.failure.clearFailed': 'No se pudieron eliminar tus datos. Inténtalo de nuevo.',
+  'saved.save': 'Guardar',
+  'saved.saved': 'Guardada',
+  'saved.savedRename': 'Guardada. Cambiar el título',
+  'saved.saveTitle': 'Guardar solución',
+  'saved.saveDone': 'Solución guardada',
+  'saved.titleLabel': 'Título (opcional)',
+  'saved.titleTooLong': 'El límite es de {{limit}} caracteres. Este título tiene {{length}}.',
+  'saved.rename': 'Renombrar',
+  'saved.renameTitle': 'Renombrar solución',
+  'saved.segments': 'Lista',
+  'saved.segment.saved': 'Guardadas',
+  'saved.segment.history': 'Historial',
+  'saved.search': 'Buscar en guardadas',
+  'saved.loading': 'Cargando tus soluciones',
+  'saved.emptySaved': 'Aún no hay soluciones guardadas. Resuelve un problema y toca Guardar.',
+  'saved.emptyHistory': 'Aquí aparecerán tus problemas recientes.',
+  'saved.browseTopics': 'Ver temas',
+  'saved.noMatch': 'Ninguna solución guardada coincide. Prueba con un título, un tema o un número.',
+  'saved.readFailed': 'No se pudieron leer tus soluciones. No se cambió ni se eliminó nada.',
+  'saved.retry': 'Reintentar',
+  'saved.today': 'Hoy',
+  'saved.yesterday': 'Ayer',
+  'saved.actions': 'Acciones',
+  'saved.delete': 'Eliminar',
+  'saved.deleteDone': 'Solución eliminada',
+  'saved.undo': 'Deshacer',
+  'saved.historyLimit': 'Se conservan los últimos {{limit}} problemas.',
+  'saved.clearHistory': 'Borrar historial',
+  'saved.clearHistoryTitle': '¿Borrar el historial?',
+  'saved.clearHistoryMessage':
+    'Se borrarán tus problemas recientes. Tus soluciones guardadas se conservan.',
+  'saved.clear': 'Borrar',
+};
