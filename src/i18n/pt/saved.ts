@@ -1,0 +1,41 @@
+import type { saved as english } from '../en/saved';
+import type { Translation } from '../types';
+
+export const saved: Translation<typeof english> = {
+  'storage.failure.failed': 'Não foi possível salvar',
+  'storage.failure.tooLarge':
+    'Não foi possível salvar. As soluções salvas atingiram o limite de 1,5 MB. Exclua algumas para liberar espaço.',
+  'storage.failure.clearFailed': 'Não foi possível excluir seus dados. Tente de novo.',
+  'saved.save': 'Salvar',
+  'saved.saved': 'Salva',
+  'saved.savedRename': 'Salva. Alterar o título',
+  'saved.saveTitle': 'Salvar solução',
+  'saved.saveDone': 'Solução salva',
+  'saved.titleLabel': 'Título (opcional)',
+  'saved.titleTooLong': 'O limite é de {{limit}} caracteres. Este título tem {{length}}.',
+  'saved.rename': 'Renomear',
+  'saved.renameTitle': 'Renomear solução',
+  'saved.segments': 'Lista',
+  'saved.segment.saved': 'Soluções salvas',
+  'saved.segment.history': 'Histórico',
+  'saved.search': 'Buscar soluções salvas',
+  'saved.loading': 'Carregando suas soluções',
+  'saved.emptySaved': 'Ainda não há soluções salvas. Resolva um problema e toque em Salvar.',
+  'saved.emptyHistory': 'Seus problemas recentes vão aparecer aqui.',
+  'saved.browseTopics': 'Ver tópicos',
+  'saved.noMatch': 'Nenhuma solução salva encontrada. Tente um título, um tópico ou um número.',
+  'saved.readFailed': 'Não foi possível ler suas soluções. Nada foi alterado nem excluído.',
+  'saved.retry': 'Tentar de novo',
+  'saved.today': 'Hoje',
+  'saved.yesterday': 'Ontem',
+  'saved.actions': 'Ações',
+  'saved.delete': 'Excluir',
+  'saved.deleteDone': 'Solução excluída',
+  'saved.undo': 'Desfazer',
+  'saved.historyLimit': 'Os últimos {{limit}} problemas ficam guardados.',
+  'saved.clearHistory': 'Limpar histórico',
+  'saved.clearHistoryTitle': 'Limpar o histórico?',
+  'saved.clearHistoryMessage':
+    'Seus problemas recentes serão removidos. As soluções salvas continuam aqui.',
+  'saved.clear': 'Limpar',
+};
