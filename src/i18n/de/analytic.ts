@@ -154,7 +154,7 @@ export const analytic: Translation<typeof english> = {
   'analytic.step.halfway': '{{center}} liegt in der Mitte zwischen {{point}} und {{image}}.',
   'analytic.step.solveForPoint': 'Löse nach den Koordinaten von {{image}} auf.',
   'analytic.step.translate':
-    'Um {{point}} um {{vector}} zu verschieben, addiere die Komponenten des Vektors zu den Koordinaten des Punkts.',
+    'Verschiebe {{point}} um {{vector}}: Addiere die Komponenten des Vektors zu den Koordinaten des Punkts.',
   'analytic.step.areaDeterminant':
     'Berechne die Determinante der beiden Vektoren. Sie ist nur dann null, wenn beide auf einer Geraden liegen.',
   'analytic.step.triangleArea':
@@ -280,13 +280,13 @@ export const analytic: Translation<typeof english> = {
   'analytic.step.centerHeight':
     'Die Hälfte von {{chord}}, ein Radius und die Strecke von {{midpoint}} zu einem Kreismittelpunkt bilden ein rechtwinkliges Dreieck. Berechne die Länge dieser Strecke.',
   'analytic.step.chordNormal':
-    'Die Mittelpunkte liegen auf der Mittelsenkrechten. Drehe für ihre Richtung {{chord}} um einen rechten Winkel: Vertausche die Komponenten und ändere ein Vorzeichen.',
+    'Die Mittelpunkte liegen auf der Mittelsenkrechten. Ihre Richtung erhältst du, wenn du {{chord}} um einen rechten Winkel drehst: Vertausche die Komponenten und ändere ein Vorzeichen.',
   'analytic.step.normalFactor':
-    '{{vector}} ist so lang wie die Sehne. Bestimme den Faktor, der den Vektor auf die Länge {{length}} bringt.',
+    'Der Vektor {{vector}} ist so lang wie die Sehne. Bestimme den Faktor, der ihn auf die Länge {{length}} bringt.',
   'analytic.step.firstCenter':
-    'Gehe von {{midpoint}} aus den so angepassten Vektor entlang zum einen Mittelpunkt.',
+    'Verschiebe {{midpoint}} um dieses Vielfache des Vektors. So erhältst du den einen Mittelpunkt.',
   'analytic.step.secondCenter':
-    'Gehe von {{midpoint}} aus in die Gegenrichtung zum anderen Mittelpunkt.',
+    'Verschiebe {{midpoint}} in die Gegenrichtung. So erhältst du den anderen Mittelpunkt.',
   'analytic.step.radiusSum':
     'Bei diesem Abstand der Mittelpunkte würden sich die Kreise von außen berühren.',
   'analytic.step.radiusDifference':

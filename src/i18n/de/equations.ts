@@ -87,8 +87,8 @@ export const equations: Translation<typeof english> = {
   'equations.mode.vertexPoint': 'Scheitel und Punkt',
   'equations.mode.threePoints': 'Drei Punkte',
   'equations.mode.pointSlope': 'Punkt und Steigung',
-  'equations.method.substitution': 'Einsetzungsverfahren',
-  'equations.method.elimination': 'Additionsverfahren',
+  'equations.method.substitution': 'Einsetzen',
+  'equations.method.elimination': 'Addition',
   'equations.method.graph': 'Grafisch',
   'equations.method.determinants': 'Determinanten',
   'equations.method.completingSquare': 'Quadratische Ergänzung',
@@ -351,7 +351,7 @@ export const equations: Translation<typeof english> = {
   'equations.range.downward':
     'Der Scheitelpunkt ist der höchste Punkt, also nimmt die Funktion alle Werte von dort an abwärts an.',
   'equations.line.pointSlope':
-    'Von {{P}} zu jedem anderen Punkt der Geraden ist der Höhenunterschied die Steigung mal der waagerechte Unterschied. Setze Punkt und Steigung ein.',
+    'Jedes Steigungsdreieck von {{P}} zu einem anderen Punkt der Geraden ergibt dieselbe Steigung. Setze Punkt und Steigung in die Punkt-Steigungs-Form ein.',
   'equations.line.readSlope':
     'In der Normalform ist der Koeffizient von {{variable}} die Steigung {{m}}. Das absolute Glied {{b}} gibt an, wo die Gerade die senkrechte Achse schneidet.',
   'equations.line.increasing':
@@ -387,7 +387,7 @@ export const equations: Translation<typeof english> = {
     'Probe: Setze beide Werte in die erste Gleichung ein. Beide Seiten ergeben dasselbe.',
   'equations.system.checkSecond': 'Mach genauso die Probe mit der zweiten Gleichung.',
   'equations.substitution.choose':
-    'Diese Gleichung lässt sich am leichtesten nach einer Variablen auflösen, nämlich nach {{unknown}}.',
+    'Sie lässt sich am leichtesten nach einer Variablen auflösen, nämlich nach {{unknown}}.',
   'equations.substitution.putBack':
     'Setze {{value}} für {{unknown}} in den Term für {{letter}} ein.',
   'equations.graph.plot':
@@ -404,7 +404,7 @@ export const equations: Translation<typeof english> = {
     'Die Koeffizienten der Variablen bilden die Hauptdeterminante. Multipliziere entlang beider Diagonalen und subtrahiere.',
   'equations.determinants.replace': 'Ersetze die Spalte von {{unknown}} durch die rechten Seiten.',
   'equations.determinants.divide':
-    'Die Hauptdeterminante ist nicht null, also liefert die Cramersche Regel {{unknown}}.',
+    'Die Hauptdeterminante ist nicht null. Berechne {{unknown}} also mit der Cramerschen Regel.',
   'equations.determinants.allZero':
     'Alle drei Determinanten sind null, also sind beide Gleichungen gleichwertig.',
   'equations.determinants.onlyMainZero':

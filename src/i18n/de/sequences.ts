@@ -35,7 +35,8 @@ export const sequences: Translation<typeof english> = {
   'sequences.why.scaledPowerSum': 'Jedes Glied ist das erste Glied mal eine dieser Potenzen.',
   'sequences.why.seriesSum':
     'Bei einem Quotienten zwischen −1 und 1 gehen die Glieder gegen 0, und die Reihe konvergiert gegen diese Summe.',
-  'sequences.why.generalFormula': 'Lass für die explizite Formel {{symbol}} als Variable stehen.',
+  'sequences.why.generalFormula':
+    'Lass {{symbol}} als Variable stehen, um die explizite Formel zu erhalten.',
   'sequences.error.zero':
     'In einer geometrischen Folge darf weder ein Glied noch der Quotient 0 sein.',
   'sequences.error.zeroSum':

@@ -174,7 +174,7 @@ export const analytic: Translation<typeof english> = {
   'analytic.step.horizontal':
     'Każdy punkt poziomej prostej {{line}} ma taką współrzędną y jak punkt {{point}}.',
   'analytic.step.pointSlope':
-    'Prosta {{line}} ma ten współczynnik kierunkowy i przechodzi przez {{point}}, więc użyj równania prostej przechodzącej przez dany punkt.',
+    'Prosta {{line}} ma ten współczynnik kierunkowy i przechodzi przez punkt {{point}}. Podstaw te dane do równania prostej.',
   'analytic.step.expandPointSlope': 'Wymnóż nawias i wyznacz y, aby otrzymać postać kierunkową.',
   'analytic.step.parallelSlope': 'Proste równoległe mają ten sam współczynnik kierunkowy.',
   'analytic.step.alsoVertical':
@@ -265,7 +265,7 @@ export const analytic: Translation<typeof english> = {
   'analytic.step.chordNormal':
     'Środki leżą na symetralnej. Aby znaleźć jej kierunek, obróć {{chord}} o kąt prosty: zamień współrzędne miejscami i zmień znak jednej z nich.',
   'analytic.step.normalFactor':
-    '{{vector}} ma długość cięciwy. Oblicz, przez co pomnożyć ten wektor, aby miał długość {{length}}.',
+    'Wektor {{vector}} ma długość cięciwy. Oblicz, przez co go pomnożyć, aby miał długość {{length}}.',
   'analytic.step.firstCenter':
     'Przesuń punkt {{midpoint}} o tak pomnożony wektor, a otrzymasz jeden ze środków.',
   'analytic.step.secondCenter':

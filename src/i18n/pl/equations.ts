@@ -340,13 +340,13 @@ export const equations: Translation<typeof english> = {
     'Wykres przecina oś pionową tam, gdzie {{variable}} równa się zero. Z postaci ogólnej zostaje wtedy tylko wyraz wolny.',
   'equations.parabola.fromVertex':
     'Współrzędne wierzchołka to {{p}} i {{q}}. Punkt {{P}} leży na paraboli, więc spełnia jej równanie w postaci kanonicznej.',
-  'equations.parabola.solveForA': 'Wyznacz stąd {{a}}.',
+  'equations.parabola.solveForA': 'Wyznacz stąd współczynnik {{a}}.',
   'equations.parabola.threeConditions':
     'Każdy z punktów leży na paraboli, więc podstaw jego współrzędne do wzoru {{pattern}}.',
   'equations.parabola.eliminateConstant':
     'Odejmij pierwsze równanie od dwóch pozostałych. Zostaną dwa równania bez {{c}}.',
   'equations.parabola.findConstant':
-    'Znając {{a}} i {{b}}, oblicz {{c}} z równania dla punktu {{A}}.',
+    'Znając {{a}} oraz {{b}}, oblicz {{c}} z równania dla punktu {{A}}.',
   'equations.parabola.writeEquation': 'Zapisz równanie paraboli z tymi wartościami.',
   'equations.monotonicity.upward':
     'Gdy ramiona paraboli są skierowane w górę, funkcja maleje do wierzchołka, a potem rośnie.',

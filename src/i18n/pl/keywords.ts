@@ -102,7 +102,8 @@ export const keywords: Translation<typeof english> = {
   'keywords.linear-slope-intercept':
     'funkcja liniowa, postać kierunkowa, współczynnik kierunkowy, miejsce zerowe',
   'keywords.linear-standard-form': 'funkcja liniowa, postać ogólna, równanie ogólne prostej',
-  'keywords.line-point-slope': 'funkcja liniowa, równanie prostej, nachylenie',
+  'keywords.line-point-slope':
+    'funkcja liniowa, równanie prostej, współczynnik kierunkowy, nachylenie',
   'keywords.linear-system':
     'układy równań, metoda podstawiania, przeciwnych współczynników, wyznaczniki, Cramera, graficzna',
   'keywords.circle-standard-form': 'równanie okręgu, postać kanoniczna',

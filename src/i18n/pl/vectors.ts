@@ -56,9 +56,9 @@ export const vectors: Translation<typeof english> = {
   'vectors.step.determinant':
     'Zapisz iloczyn wektorowy jako wyznacznik: najpierw wektory jednostkowe osi, potem po jednym wierszu dla każdego wektora.',
   'vectors.step.minor':
-    'Zakryj wiersz i kolumnę, w których stoi {{unit}}. Pozostały wyznacznik daje odpowiednią współrzędną.',
+    'Zakryj wiersz i kolumnę z wektorem {{unit}}. Pozostały wyznacznik daje odpowiednią współrzędną.',
   'vectors.step.negatedMinor':
-    'Zakryj wiersz i kolumnę, w których stoi {{unit}}. Znaki występują na przemian, więc ten wyznacznik weź z minusem.',
+    'Zakryj wiersz i kolumnę z wektorem {{unit}}. Znaki występują na przemian, więc ten wyznacznik weź z minusem.',
   'vectors.step.crossProduct':
     'Zapisz razem trzy współrzędne. Otrzymany wektor jest prostopadły do obu danych.',
   'vectors.step.zeroCrossProduct':

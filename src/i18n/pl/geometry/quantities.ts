@@ -28,7 +28,7 @@ export const quantities: Translation<typeof english> = {
   'quantity.faceHeight': 'Wysokość ściany',
   'quantity.focalDistance': 'Półogniskowa',
   'quantity.height': 'Wysokość',
-  'quantity.hypotenuse': 'Przeciwprostokątna',
+  'quantity.hypotenuse': 'Przeciw\u00adprostokątna',
   'quantity.innerArc': 'Łuk wewnętrzny',
   'quantity.innerRadius': 'Promień wewnętrzny',
   'quantity.inradius': 'Promień okręgu wpisanego',
