@@ -25,7 +25,7 @@ export const input: Translation<typeof english> = {
   'input.forExample': 'np. {{example}}',
   'input.optional': 'opcjonalnie',
   'input.follows': 'z obliczeń',
-  'input.knowns.incomplete': 'Wpisz wszystkie dane.',
+  'input.knowns.incomplete': 'Wpisz wartości, które znasz.',
   'input.knowns.oneMore': 'Wystarczy jeszcze jedna z tych wielkości: {{symbols}}',
   'input.knowns.complete': 'To wystarczy, aby obliczyć całą resztę.',
   'keypad.name': 'Klawiatura',
