@@ -9,3 +9,8 @@ export function catchMathError<Result>(compute: () => Result): Result | MathErro
     throw error;
   }
 }
+
+/** True if the operation has no real result, as opposed to one that a double cannot hold. */
+export function isDomainError({ reason }: MathError): boolean {
+  return reason === 'negativeRadicand' || reason === 'outOfDomain';
+}

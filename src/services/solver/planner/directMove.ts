@@ -1,6 +1,6 @@
 import { evaluateExpr, MathError, substituteSymbols, type Expr, type Value } from '@/services/math';
 import { isolateSymbol } from './algebra/isolateSymbol';
-import { catchMathError } from './catchMathError';
+import { catchMathError, isDomainError } from './catchMathError';
 import { isActive, isInDomain } from './constraints';
 import { createDirectMove, type Candidate, type Root } from './directSteps';
 import { isAngle, type Relation } from './model';
@@ -93,7 +93,7 @@ function solveRelation(state: State, relation: Relation): Candidate | MathError 
   for (const expr of formulas) {
     const root = catchMathError(() => evaluateRoot(state, relation, symbol, expr, scope));
     if (root instanceof MathError) {
-      if (root.reason !== 'negativeRadicand' && root.reason !== 'outOfDomain') return root;
+      if (!isDomainError(root)) return root;
     } else if (!realRoots.some((other) => isSameRoot(other.value, root.value))) {
       realRoots.push(root);
     }

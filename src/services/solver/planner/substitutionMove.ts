@@ -1,4 +1,5 @@
 import {
+  createInexactValue,
   createMessage,
   createRelation,
   createSymbol,
@@ -13,7 +14,7 @@ import { foldConstants } from './algebra/foldConstants';
 import { isolateSymbol } from './algebra/isolateSymbol';
 import { findQuadraticForm, type QuadraticForm } from './algebra/quadraticForm';
 import { listNodes } from './algebra/searchExpr';
-import { catchMathError } from './catchMathError';
+import { catchMathError, isDomainError } from './catchMathError';
 import { describeRearrangement, explainMissingRoot } from './directSteps';
 import { solveNumerically, solveQuadraticForm } from './equationRoots';
 import { isAngle, type Relation } from './model';
@@ -54,25 +55,41 @@ const SAME_ROOT_TOLERANCE = 1e-7;
 
 /** Puts relations into each other until one unknown is left, and solves for it. */
 export function findSubstitutionMove(state: State): Move | null {
+  const plan = selectPlan(removeExactForms(state));
+  return plan && createMove(state, { plan, equations: listEquations(state, plan) });
+}
+
+/** Plans are compared in doubles, which is several times as fast as exact arithmetic. */
+function removeExactForms(state: State): State {
+  const entries = [...state.knowns].map(
+    ([symbol, known]) =>
+      [symbol, { ...known, value: createInexactValue(known.value.double) }] as const
+  );
+  return { ...state, knowns: new Map(entries) };
+}
+
+/** The plan with the easiest equation. Throws MathError if no equation fits in doubles. */
+function selectPlan(state: State): SubstitutionPlan | null {
   const { model, knowns } = state;
   const plans = listParameters(model, knowns)
     .flatMap((parameter) => findPlans(model, knowns, parameter))
     .sort((left, right) => getPlanCost(left) - getPlanCost(right));
   let best: Attempt | null = null;
-  let overflow: MathError | null = null;
+  let rangeError: MathError | null = null;
   for (const plan of plans.slice(0, MAX_ATTEMPT_COUNT)) {
     const isLonger = best !== null && getPlanCost(plan) > getPlanCost(best.plan);
     if (best && isLonger && getDifficulty(best) < NUMERIC_DIFFICULTY) break;
     if (best && hasUnknownAngleFunction(state, plan)) continue;
     const equations = catchMathError(() => listEquations(state, plan));
     if (equations instanceof MathError) {
-      if (equations.reason === 'overflow') overflow = equations;
+      if (equations.reason !== 'divisionByZero' && !isDomainError(equations))
+        rangeError = equations;
     } else if (best === null || getDifficulty({ plan, equations }) < getDifficulty(best)) {
       best = { plan, equations };
     }
   }
-  if (best === null && overflow) throw overflow;
-  return best && createMove(state, best);
+  if (best === null && rangeError) throw rangeError;
+  return best && best.plan;
 }
 
 /** Trigonometric functions rarely leave an equation that can be solved exactly. */

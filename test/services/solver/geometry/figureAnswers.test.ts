@@ -99,6 +99,7 @@ test.each([
   ['rectangle perimeter=1e9 area=1.7', 'b', 3.4e-9],
   ['cone r=1e-9 h=1e150', 'l', 1e150],
   ['cylinder h=3e-9 surface=20e-18*π', 'r', 2e-9],
+  ['circle-sector r=1e12 arc=6', 'segmentArea', 1.8e-11],
   ['ellipse a=1e9 b=1e-9', 'perimeter', 4e9],
   ['spherical-cap R=6371000.5 a=1.3', 'h', 1.69 / 12742001],
 ])('%s keeps the accuracy of %s', (request, key, expected) => {

@@ -1,3 +1,10 @@
+import {
+  createInexactValue,
+  evaluateExpr,
+  formula,
+  type Bindings,
+  type Value,
+} from '@/services/math';
 import type { QuantityDeclaration, RuleDeclaration } from '../../planner';
 import { sumEllipseSeries } from '../ellipseSeries';
 import {
@@ -26,6 +33,15 @@ const CIRCLE: Figure = {
   anyExample: { perimeter: 20 },
 };
 
+const SEGMENT_AREA = ['A_s = A - 1 / 2 r^2 sin alpha', 'geometry.why.segmentArea'] as const;
+
+/** The series of A·(1 − sin θ/θ) for θ = 2A/r² below 0.1, where the subtraction cancels. */
+function computeNarrowSegmentArea(values: Bindings): Value {
+  const square = evaluateExpr(formula`2 A / r^2`, values).double ** 2;
+  const share = (square / 6) * (1 - (square / 20) * (1 - (square / 42) * (1 - square / 72)));
+  return createInexactValue(share * evaluateExpr(formula`A`, values).double);
+}
+
 const CIRCLE_SECTOR: Figure = {
   id: 'circle-sector',
   quantities: {
@@ -43,11 +59,11 @@ const CIRCLE_SECTOR: Figure = {
     ['A = l r / 2', 'geometry.why.sectorAreaByArc'],
     ['P = 2 r + l', 'geometry.why.sectorPerimeter'],
     ['c = 2 r sin(alpha / 2)', 'geometry.why.chord'],
-    // With π taken as 3.14, a very narrow sector is smaller than its triangle and has no segment.
+    // With π taken as 3.14, a very narrow sector is smaller than its triangle.
+    [...SEGMENT_AREA, { condition: '2 A >= r^2 sin alpha' }],
     [
-      'A_s = A - 1 / 2 r^2 sin alpha',
-      'geometry.why.segmentArea',
-      { condition: '2 A >= r^2 sin alpha' },
+      ...SEGMENT_AREA,
+      { condition: '10 l < r', compute: computeNarrowSegmentArea, isFallback: true },
     ],
   ],
   rules: [
