@@ -162,6 +162,18 @@ test('Edit returns to the values as they were typed', async ({ page }) => {
   await expect(getInput(page, 'Radius')).toHaveValue('1 250,5');
 });
 
+test.describe('in German', () => {
+  test.use({ locale: 'de-DE' });
+
+  test('the decimal key writes a comma, and 3,125 is stored as a decimal', async ({ page }) => {
+    await page.goto('/solver/sphere');
+    const keypad = page.getByRole('group').last();
+    for (const legend of '3,125') await keypad.getByText(legend, { exact: true }).click();
+    await expect(page.getByRole('textbox')).toHaveValue('3,125');
+    await waitUntilStored(page, '3.125');
+  });
+});
+
 for (const viewport of [
   { width: 320, height: 568 },
   { width: 740, height: 360 },

@@ -38,7 +38,7 @@ function KnownsHint({ analysis }: { analysis: KnownsAnalysis }): ReactNode {
 
   const Icon = analysis.isComplete ? CircleCheck : Lightbulb;
   return (
-    <View role="status" aria-live="polite" style={[styles.banner, styles.hint]}>
+    <View role="status" style={[styles.banner, styles.hint]}>
       <Icon size={SIZE.smallIcon} color={analysis.isComplete ? palette.success : palette.primary} />
       <Sentence message={message} size="sm" style={styles.sentence} />
     </View>

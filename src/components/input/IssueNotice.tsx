@@ -38,7 +38,7 @@ export function IssueNotice({
   const hasExcerpt = range && !interpretations && range.end - range.start < text.trim().length;
   return (
     <View style={styles.notice}>
-      <View role="alert" aria-live="polite" accessible style={styles.row}>
+      <View role="alert" accessible style={styles.row}>
         <CircleAlert size={SIZE.smallIcon} color={palette.error} />
         <View style={styles.fill}>
           <Sentence message={message} size="sm" color="error" />
