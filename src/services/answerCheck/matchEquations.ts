@@ -5,7 +5,6 @@ import {
   createMessage,
   createValue,
   evaluateExpr,
-  getChildren,
   isZero,
   areValuesEqual,
   ONE,
@@ -20,7 +19,7 @@ import type { Coordinates, LineCoefficients } from '@/services/solver/core';
 import { expandTypedEquation } from '@/services/solver/equations/input/planeEquation';
 import { isCorrectMatch, selectWorstMatch, type Match } from './match';
 import { matchNumber } from './matchNumbers';
-import { restoreRoundedNumbers } from './restoreRoundedNumbers';
+import { collectValues, restoreRoundedNumbers } from './restoreRoundedNumbers';
 import { countTypedPlaces, removeNamePrefix } from './typedValues';
 
 /** Positive integers, so that a term index is valid, and large enough to miss a textbook's poles. */
@@ -88,10 +87,6 @@ export function matchExpression(
 
 function readTypedEquation(text: string, options: PrintOptions): Expr {
   return readEquation(text.replace('≈', '='), options);
-}
-
-function collectValues(expr: Expr): Value[] {
-  return expr.kind === 'number' ? [expr.value] : getChildren(expr).flatMap(collectValues);
 }
 
 /** Expanding (x − 0.33)² spreads its rounding error, so roundings are undone before the match. */

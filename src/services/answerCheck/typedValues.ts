@@ -12,7 +12,7 @@ export interface TypedValue {
 
 const NAME_PREFIX_PATTERN = /^.*[=≈]/;
 const TUPLE_NAME_PATTERN = /^.*[=≈] *(?=[([⟨])/;
-const POINT_BOUNDARY_PATTERN = /\) *[,;]? *(?=(?:[A-Z].? *[=≈]? *)?\([^)]*[,;])/g;
+const NEXT_POINT_PATTERN = /^ *[,;]? *(?=[A-Z(])/;
 const UNIT_SUFFIX_PATTERN = /(?:°|rad|(?:[kdcm]?m|in|ft|yd|mi)(?:\^?[23²³])?) *$/i;
 
 /** Drops the "V =" before an answer. */
@@ -63,8 +63,9 @@ export function readTypedTuple(
 
 /** Reads "(1, 2), (3, 4)" and "A = (1, 2) and B = (3, 4)". */
 export function readTypedPoints(text: string, options: PrintOptions): TypedValue[][] {
-  const lines = replaceConjunctions(text, ';', options).replace(POINT_BOUNDARY_PATTERN, ')\n');
-  return lines.split('\n').map((line) => readTypedTuple(line, 2, options));
+  return splitPoints(replaceConjunctions(text, ';', options)).map((point) =>
+    readTypedTuple(point, 2, options)
+  );
 }
 
 /** Replaces the words for "or" and "and" in the user's language with `separator`. */
@@ -79,4 +80,19 @@ export function replaceConjunctions(
 
 function expandPlusMinus(text: string): string[] {
   return text.includes('±') ? [text.replace('±', '-'), text.replace('±', '+')] : [text];
+}
+
+/** Splits after each outermost closing bracket that another point follows. */
+function splitPoints(text: string): string[] {
+  let depth = 0;
+  for (let index = 0; index < text.length; index += 1) {
+    if (text[index] === '(') depth += 1;
+    if (text[index] !== ')') continue;
+    depth -= 1;
+    const remainder = text.slice(index + 1);
+    if (depth === 0 && NEXT_POINT_PATTERN.test(remainder)) {
+      return [text.slice(0, index + 1), ...splitPoints(remainder.replace(NEXT_POINT_PATTERN, ''))];
+    }
+  }
+  return [text];
 }

@@ -263,9 +263,12 @@ describe('an answer written as the app shows it', () => {
     expect(getFeedback(question, 'x ∈ (−∞, 1/3) ≈ (−∞, 0.3333)')).toBe('rounded');
   });
 
-  test('reads named points with ≈', () => {
+  test.each([
+    ['P₁ ≈ (−0.71, −0.71); P₂ ≈ (0.71, 0.71)', 'rounded'],
+    ['(-√(2)/2, -√(2)/2), (√(2)/2, √(2)/2)', 'exact'],
+  ])('reads the points %j', (text, expected) => {
     const inputs = { circle: [0, 0, 1], k: [1, -1, 0] };
     const question = createQuestion('circle-line-position', 'general', inputs, 'points');
-    expect(getFeedback(question, 'P₁ ≈ (−0.71, −0.71); P₂ ≈ (0.71, 0.71)')).toBe('rounded');
+    expect(getFeedback(question, text)).toBe(expected);
   });
 });

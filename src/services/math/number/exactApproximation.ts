@@ -18,7 +18,9 @@ export function convertExactToDouble(exact: Exact): number {
     sum += termDouble;
     largestMagnitude = Math.max(largestMagnitude, Math.abs(termDouble));
   }
-  const hasCancellation = Math.abs(sum) < largestMagnitude * CANCELLATION_RATIO;
+  // Terms that overflow with opposite signs add up to NaN.
+  const hasCancellation =
+    Number.isNaN(sum) || Math.abs(sum) < largestMagnitude * CANCELLATION_RATIO;
   return hasCancellation ? convertRationalToDouble(approximateExact(exact)) : sum;
 }
 

@@ -4,6 +4,7 @@ import {
   createAngle,
   createChain,
   createMessage,
+  createSum,
   createValue,
   formula,
   getSign,
@@ -15,8 +16,8 @@ import {
   type Value,
 } from '@/services/math';
 import { createStep, type Derivation } from '../core';
-import { createSquaredLength, deriveDotProduct, deriveLength } from './arithmetic';
-import { createQuantity, deriveQuantity, evaluateFormula, type Quantity } from './quantity';
+import { deriveDotProduct, deriveLength } from './arithmetic';
+import { createQuantity, deriveQuantity, type Quantity } from './quantity';
 import type { Tuple } from './tuple';
 import { prependDerivations } from './working';
 
@@ -101,12 +102,15 @@ function stateAngle(
 }
 
 /**
- * Uses tan φ = √(|u|²|v|² − (u·v)²) / (u·v), for a non-zero dot product. The squared lengths stay
- * exact where the lengths do not, and an inexact cosine loses all accuracy near 0° and 180°.
+ * Uses tan φ = |u × v| / (u·v), for a non-zero dot product, because an inexact cosine loses all
+ * accuracy near 0° and 180°.
  */
 function computeDegreesBetween({ first, second, dotProduct }: VectorPair): Value {
-  const dot = dotProduct.result;
-  const squaredLengths = formula`${createSquaredLength(first)} ${createSquaredLength(second)}`;
-  const degrees = evaluateFormula(formula`arctan(sqrt(${squaredLengths} - ${dot}^2) / ${dot})`);
-  return getSign(dot.value) > 0 ? degrees : compute`180 + ${degrees}`;
+  const [u, v] = [first.values, second.values];
+  const squaredMinors = u.flatMap((_, row) =>
+    u.slice(0, row).map((_, column) => formula`(${u[row]} ${v[column]} - ${u[column]} ${v[row]})^2`)
+  );
+  const dot = dotProduct.result.value;
+  const degrees = compute`arctan(sqrt(${createSum(squaredMinors)}) / ${dot})`;
+  return getSign(dot) > 0 ? degrees : compute`180 + ${degrees}`;
 }
