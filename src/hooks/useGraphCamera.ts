@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { startTransition, useCallback, useMemo, useState } from 'react';
 import { Gesture, type SimultaneousGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -31,6 +31,12 @@ export function useGraphCamera({ width, height }: Size, isNumberLine: boolean): 
   const requestedCamera = useSharedValue(HOME_CAMERA);
   const [drawnCamera, setDrawnCamera] = useState(HOME_CAMERA);
 
+  // As a transition, a redraw yields to the frames of a gesture that is still in progress.
+  const redrawGraph = useCallback(
+    (camera: Camera) => startTransition(() => setDrawnCamera(camera)),
+    []
+  );
+
   const moveCamera = useCallback(
     (target: Camera, forcesRedraw: boolean): void => {
       'worklet';
@@ -38,10 +44,10 @@ export function useGraphCamera({ width, height }: Size, isNumberLine: boolean): 
       liveCamera.set(camera);
       if (forcesRedraw || needsRedraw(requestedCamera.get(), camera, width, height)) {
         requestedCamera.set(camera);
-        scheduleOnRN(setDrawnCamera, camera);
+        scheduleOnRN(redrawGraph, camera);
       }
     },
-    [liveCamera, requestedCamera, isNumberLine, width, height]
+    [liveCamera, requestedCamera, redrawGraph, isNumberLine, width, height]
   );
 
   const gesture = useMemo(() => {
