@@ -17,7 +17,7 @@ export const settings: Translation<typeof english> = {
   'settings.pi.exact': 'Exacto',
   'settings.display': 'Pantalla',
   'settings.language': 'Idioma',
-  'settings.language.system': 'El del dispositivo',
+  'settings.language.system': 'Según el dispositivo',
   'settings.theme': 'Tema',
   'settings.theme.system': 'Sistema',
   'settings.theme.light': 'Claro',

@@ -7,7 +7,7 @@ export const tutor: Translation<typeof english> = {
   'check.answerName': '{{label}} {{symbol}}',
   'check.yourAnswer': 'Tu respuesta',
   'check.submit': 'Revisar',
-  'check.claim.noSolution': 'No hay',
+  'check.claim.noSolution': 'No hay solución',
   'check.claim.infinite': 'Hay infinitas',
   'check.heading.correct': '¡Correcto!',
   'check.heading.incorrect': 'Todavía no',

@@ -7,7 +7,7 @@ export const topics: Translation<typeof english> = {
   'topics.solverCount_one': '{{count}} outil',
   'topics.solverCount_many': '{{count}} outils',
   'topics.solverCount_other': '{{count}} outils',
-  'search.label': 'Un mot-clé ou une équation',
+  'search.label': 'Mot-clé ou équation',
   'search.resultCount_one': '{{count}} résultat',
   'search.resultCount_many': '{{count}} résultats',
   'search.resultCount_other': '{{count}} résultats',

@@ -7,7 +7,7 @@ export const tutor: Translation<typeof english> = {
   'check.answerName': '{{label}} {{symbol}}',
   'check.yourAnswer': 'Ta réponse',
   'check.submit': 'Vérifier',
-  'check.claim.noSolution': 'Il n’y en a pas',
+  'check.claim.noSolution': 'Pas de solution',
   'check.claim.infinite': 'Une infinité',
   'check.heading.correct': 'C’est juste\u00a0!',
   'check.heading.incorrect': 'Pas tout à fait',

@@ -69,7 +69,7 @@ export const keywords: Translation<typeof english> = {
     'coeficiente angular, declive, inclinação, equação da reta, recta',
   'keywords.intersection-point': 'intersecção, ponto de encontro, ponto comum',
   'keywords.point-line-distance': 'pé da perpendicular, projeção ortogonal',
-  'keywords.segment-length': 'distância entre dois pontos, fórmula da distância',
+  'keywords.segment-length': 'comprimento de um segmento, fórmula da distância',
   'keywords.midpoint': 'meio de um segmento, extremo',
   'keywords.parallel-line': 'mesmo coeficiente angular, mesmo declive',
   'keywords.perpendicular-line': 'normal, ortogonal',
@@ -113,9 +113,9 @@ export const keywords: Translation<typeof english> = {
     'equação do círculo, equação normal, completar quadrados, achar centro e raio',
   'keywords.circle-tangent': 'reta tangente, ponto de tangência',
   'keywords.arithmetic-progression':
-    'PA, sequência aritmética, sucessão, razão, termo geral, enésimo, soma',
+    'sequência aritmética, sucessão, razão, termo geral, enésimo, soma',
   'keywords.geometric-progression':
-    'PG, sequência geométrica, sucessão, razão, termo geral, enésimo, soma',
+    'sequência geométrica, sucessão, razão, termo geral, enésimo, soma',
   'keywords.geometric-series': 'soma da PG infinita, infinitos termos, converge',
   'keywords.gcd-lcm': 'máximo divisor comum, mínimo múltiplo comum, Euclides',
   'keywords.prime-factorization':

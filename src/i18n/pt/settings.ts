@@ -17,7 +17,7 @@ export const settings: Translation<typeof english> = {
   'settings.pi.exact': 'Exato',
   'settings.display': 'Exibição',
   'settings.language': 'Idioma',
-  'settings.language.system': 'O do aparelho',
+  'settings.language.system': 'Padrão do aparelho',
   'settings.theme': 'Tema',
   'settings.theme.system': 'Sistema',
   'settings.theme.light': 'Claro',

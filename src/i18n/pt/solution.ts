@@ -11,7 +11,7 @@ export const solution: Translation<typeof english> = {
   'solution.method': 'Método',
   'solution.steps': 'Passos',
   'solution.sharedSteps': 'Para todas as soluções',
-  'solution.filterHint': 'Toque em uma resposta para ver só os passos dela.',
+  'solution.filterHint': 'Toque em uma resposta para ver só seus passos.',
   'solution.showAnswerSteps': 'Mostrar só os passos desta resposta',
   'solution.answerName': '{{label}} {{symbol}}',
   'solution.shownStepCount': 'Passos: {{shown}} de {{total}}',

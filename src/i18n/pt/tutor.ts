@@ -7,7 +7,7 @@ export const tutor: Translation<typeof english> = {
   'check.answerName': '{{label}} {{symbol}}',
   'check.yourAnswer': 'Sua resposta',
   'check.submit': 'Conferir',
-  'check.claim.noSolution': 'Não existe',
+  'check.claim.noSolution': 'Não há solução',
   'check.claim.infinite': 'Há infinitas',
   'check.heading.correct': 'Isso mesmo!',
   'check.heading.incorrect': 'Ainda não',
