@@ -1,11 +1,10 @@
 import { memo, useMemo, type ComponentProps, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ThemedText } from '@/components/shared/ThemedText';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
 import type { Message } from '@/services/math';
 import { typesetSentence } from '@/services/typesetting';
-import { FormulaImage } from './FormulaImage';
-import { FORMULA_PADDING, getPaddedLength, useFormulaScale } from './formulaMetrics';
+import { InlineFormula } from './InlineFormula';
 
 interface SentenceProps extends Omit<ComponentProps<typeof ThemedText>, 'children'> {
   message: Message;
@@ -19,40 +18,35 @@ export const Sentence = memo(function Sentence({
   message,
   size = 'md',
   color = 'text',
+  style,
   ...textProps
 }: SentenceProps): ReactNode {
   const options = usePrintOptions();
-  const scale = useFormulaScale(size);
   const parts = useMemo(() => typesetSentence(message, options), [message, options]);
-  // A phone's screen reader reads a Text as one element, and skips the views inside it.
+  // A phone's screen reader reads a Text as one element, so its name includes the formulas.
   const speech = parts.some((part) => typeof part !== 'string')
     ? parts.map((part) => (typeof part === 'string' ? part : part.speech)).join('')
     : undefined;
 
   return (
-    <ThemedText {...textProps} size={size} color={color} aria-label={speech}>
+    <ThemedText
+      {...textProps}
+      size={size}
+      color={color}
+      aria-label={speech}
+      style={[styles.sentence, style]}
+    >
       {parts.map((part, index) => {
         if (typeof part === 'string') {
           return index > 0 && !part.startsWith(' ') ? WORD_JOINER + part : part;
         }
-        // An inline view stands on the baseline, so the formula's descent hangs out of it.
-        const frame = { width: part.width * scale, height: getPaddedLength(part.ascent, scale) };
-        return (
-          <View
-            key={index}
-            role="img"
-            aria-label={part.speech}
-            aria-hidden={part.speech === ''}
-            style={frame}
-          >
-            <FormulaImage formula={part} scale={scale} color={color} style={styles.image} />
-          </View>
-        );
+        return <InlineFormula key={index} formula={part} size={size} color={color} />;
       })}
     </ThemedText>
   );
 });
 
 const styles = StyleSheet.create({
-  image: { position: 'absolute', top: 0, left: -FORMULA_PADDING },
+  // Text clips by default, which on iOS would cut off the descent of a formula in the last line.
+  sentence: { overflow: 'visible' },
 });

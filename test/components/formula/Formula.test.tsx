@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { Dimensions, ScrollView } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { ContentWidthContext } from '@/components/formula/contentWidth';
 import { Formula } from '@/components/formula/Formula';
@@ -7,13 +7,14 @@ import { Sentence } from '@/components/formula/Sentence';
 import { PrintOptionsContext } from '@/hooks/usePrintOptions';
 import { createMessage, createValue, formula, substituteSymbols } from '@/services/math';
 import { ColorSchemeContext, PALETTES } from '@/theme';
+import { setWindowMetrics } from '@test/support/device';
 import { ENGLISH } from '@test/support/printing';
 
 /** Cannot break, and is 90 dp wide at the default size. An image adds 1 dp on each side. */
 const TEN_DIGITS = formula`1234567890`;
 
 function renderElement(element, { width = 300, fontScale = 1, colorScheme = 'light' } = {}) {
-  Dimensions.set({ window: { width: 360, height: 740, scale: 2, fontScale } });
+  setWindowMetrics({ fontScale });
   render(
     <PrintOptionsContext value={ENGLISH}>
       <ColorSchemeContext value={colorScheme}>
@@ -60,8 +61,39 @@ describe('Formula', () => {
   });
 });
 
-test('a Sentence is named with its formulas in words', () => {
-  const message = createMessage('solve.branchHeading', { number: formula`sqrt(2)` });
-  renderElement(<Sentence message={message} />);
-  expect(screen.getByLabelText('Solution the square root of 2')).toBeVisible();
+describe('Sentence', () => {
+  function renderSentence(expr, options) {
+    const message = createMessage('solve.branchHeading', { number: expr });
+    renderElement(<Sentence message={message} />, options);
+  }
+
+  test('is named with its formulas in words', () => {
+    renderSentence(formula`sqrt(2)`);
+    expect(screen.getByLabelText('Solution the square root of 2')).toBeVisible();
+  });
+
+  test('does not expose a formula as a second element', () => {
+    renderSentence(formula`sqrt(2)`);
+    expect(screen.queryByLabelText('the square root of 2')).toBeNull();
+  });
+
+  test('does not clip the descent of a formula', () => {
+    renderSentence(formula`x/y`);
+    expect(screen.getByLabelText(/^Solution/)).toHaveStyle({ overflow: 'visible' });
+  });
+
+  // The formula x is 10.3 dp wide at a font scale of 1.
+  test.each([
+    [33, 2, { android: 10.3, ios: 20.6 }],
+    [34, 2, { android: 20.6, ios: 20.6 }],
+    [34, 0.8, { android: 10.3, ios: 8.24 }],
+  ])(
+    'on version %i at a font scale of %d, a frame has the widths %j',
+    (version, fontScale, expectedWidths) => {
+      jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+      renderSentence(formula`x`, { fontScale });
+      const frame = screen.getByLabelText('x', { includeHiddenElements: true });
+      expect(frame.props.style.width).toBeCloseTo(Platform.select(expectedWidths), 1);
+    }
+  );
 });
