@@ -1,6 +1,8 @@
 import { getPathFromState } from '@react-navigation/native';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { LINKING } from '@/navigation/linking';
+import { getRequestPath } from '@test/support/paths';
 import { renderApp } from '@test/support/renderApp';
 
 function getTopRoute(path) {
@@ -53,4 +55,15 @@ test('Back on a linked screen opens Topics', async () => {
   await user.press(screen.getByRole('button', { name: 'Back' }));
 
   expect(screen.getByRole('heading', { name: 'Topics' })).toBeOnTheScreen();
+});
+
+test('a link to another problem starts its walk-through at the first hint', async () => {
+  const { user } = await renderApp({ path: getRequestPath('walk-through', CONE) });
+  await user.press(screen.getByRole('button', { name: 'Show working' }));
+  const otherPath = getRequestPath('walk-through', { ...CONE, inputs: { r: 5, h: 12 } });
+  const [, handleUrl] = jest.mocked(Linking.addEventListener).mock.lastCall;
+
+  await act(async () => handleUrl({ url: `chalkstep:/${otherPath}` }));
+
+  expect(screen.getByRole('button', { name: 'Show working' })).toBeOnTheScreen();
 });
