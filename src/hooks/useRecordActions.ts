@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import type { SolveRecord } from '@/store/helpers/entrySchemas';
 import { useStoreSelector } from '@/store/StoreProvider';
 import { useToast } from './useToast';
@@ -40,8 +41,10 @@ export function useRecordActions(): RecordActionsState {
 
   const actions = useMemo(
     (): RecordActions => ({
-      openSolution: ({ solverId, mode, method, inputs }) =>
-        navigation.navigate('Solution', { solverId, mode, method, inputs }),
+      openSolution: ({ solverId, mode, method, inputs }) => {
+        Keyboard.dismiss();
+        navigation.navigate('Solution', { solverId, mode, method, inputs });
+      },
       openDialog: setDialog,
       closeDialog: () => setDialog(null),
       submitTitle: async (record, title) => {
@@ -54,6 +57,8 @@ export function useRecordActions(): RecordActionsState {
       deleteWithUndo: (record) => {
         setDialog(null);
         void deleteRecord(record.id);
+        // The search field's keyboard would cover the toast and its Undo button.
+        Keyboard.dismiss();
         showToast({
           text: t('saved.deleteDone'),
           action: { label: t('saved.undo'), onPress: () => void restoreRecord(record) },

@@ -36,7 +36,7 @@ function ErrorFallback({ variant, onRetry }: ErrorFallbackProps): ReactNode {
   useAnnouncement(t('screenError.title'));
   return (
     <ScreenFrame title={t('common.appName')} variant={variant}>
-      <ScrollView role="alert" accessibilityLiveRegion="polite">
+      <ScrollView role="alert">
         <EmptyState
           icon={TriangleAlert}
           title={t('screenError.title')}

@@ -9,9 +9,10 @@ import Settings from 'lucide-react-native/icons/settings';
 import Shapes from 'lucide-react-native/icons/shapes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemedText } from '@/components/shared/ThemedText';
+import { useHasCompactHeight } from '@/hooks/useHasCompactHeight';
 import { SavedScreen } from '@/screens/SavedScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { TopicsScreen } from '@/screens/TopicsScreen';
@@ -33,7 +34,7 @@ export function TabNavigator(): ReactNode {
   const palette = usePalette();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < SIZE.compactHeightBreakpoint;
+  const isCompact = useHasCompactHeight();
 
   function createTabOptions(title: string, Icon: LucideIcon): BottomTabNavigationOptions {
     return {

@@ -1,7 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { EmptyRecordList } from '@/components/saved/EmptyRecordList';
 import { HistoryHeader } from '@/components/saved/HistoryHeader';
 import { RecordDialog } from '@/components/saved/RecordDialog';
@@ -44,19 +44,22 @@ export function SavedScreen(): ReactNode {
   );
 
   return (
-    <ScreenFrame title={t('tab.saved')} variant="tab">
-      <RecordList records={records} actions={actions} header={header} emptyState={emptyState} />
-      {dialog && (
-        <RecordDialog
-          {...dialog}
-          initialTitle={unwrittenTitles[dialog.record.id] ?? dialog.record.title}
-          actions={actions}
-        />
-      )}
-    </ScreenFrame>
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <ScreenFrame title={t('tab.saved')} variant="tab">
+        <RecordList records={records} actions={actions} header={header} emptyState={emptyState} />
+        {dialog && (
+          <RecordDialog
+            {...dialog}
+            initialTitle={unwrittenTitles[dialog.record.id] ?? dialog.record.title}
+            actions={actions}
+          />
+        )}
+      </ScreenFrame>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
+  screen: { flex: 1 },
   header: { gap: SPACING.sm, paddingBottom: SPACING.sm + SPACING.xs },
 });

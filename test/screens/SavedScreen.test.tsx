@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import storedFormat1 from '@test/fixtures/storedFormat1.json';
 import { createMemoryStorage } from '@test/support/memoryStorage';
 import { createHistoryRecord, createRecords, createSavedRecord } from '@test/support/records';
@@ -107,4 +108,19 @@ test.each([
   await pressControl('Clear history');
   await pressControl(answer);
   expect(storage.readJson('records')).toEqual(expectedRecords);
+});
+
+test('Delete dismisses the keyboard, which would cover Undo', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  const { pressControl } = await renderSaved(createRecords(1));
+  await pressControl('Actions: Problem 1');
+  await pressControl('Delete');
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
+
+test('opening a record dismisses the keyboard', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  const { pressControl } = await renderSaved(createRecords(1));
+  await pressControl('Problem 1');
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });

@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { listAnnouncements } from '@test/support/device';
 import { createMemoryStorage } from '@test/support/memoryStorage';
 import { renderApp } from '@test/support/renderApp';
 
@@ -86,4 +87,18 @@ test('an erased amount shows a hint and no result', async () => {
   enterAmount('');
   expect(screen.getByText('Type an amount to see it in every unit.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Copy result/ })).toBeNull();
+});
+
+test('the result is announced during typing', async () => {
+  await renderUnits('Length');
+  fireEvent(screen.getByLabelText('Amount'), 'focus');
+  enterAmount('7');
+  expect(listAnnouncements().at(-1)).toBe('700');
+});
+
+test('a unit search without a match is announced', async () => {
+  const user = await renderUnits('Length');
+  await user.press(getButton(/^Convert from/));
+  fireEvent.changeText(screen.getByRole('searchbox'), 'zzz');
+  expect(listAnnouncements()).toEqual(['No unit here matches. Try its name or its symbol.']);
 });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { listAnnouncements } from '@test/support/device';
 import { getRequestPath } from '@test/support/paths';
 import { renderApp } from '@test/support/renderApp';
 
@@ -64,4 +65,9 @@ test('shows the answers after the last step', async () => {
   await revealAllSteps();
   await pressButton('Show answers');
   expect(screen.getByRole('img', { name: '720' })).toBeOnTheScreen();
+});
+
+test('announces the explanation of the current step once', async () => {
+  await openWalkThrough();
+  expect(listAnnouncements()).toEqual(['Write 48 as a product of primes.']);
 });

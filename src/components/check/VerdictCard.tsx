@@ -45,7 +45,7 @@ export function VerdictCard({
   return (
     <SpringIn>
       <Card style={[styles.card, { borderColor: palette[color] }]}>
-        <View role="status" aria-live="polite" style={styles.messages}>
+        <View role="status" style={styles.messages}>
           <View style={styles.heading}>
             <Icon size={SIZE.icon} color={palette[color]} />
             <ThemedText size="lg" weight="semiBold" color={color} style={styles.headingText}>

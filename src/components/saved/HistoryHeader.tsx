@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/shared/ActionButton';
-import { ThemedDialog } from '@/components/shared/ThemedDialog';
+import { DeletionDialog } from '@/components/shared/DeletionDialog';
 import { ThemedText } from '@/components/shared/ThemedText';
 import { MAX_HISTORY_LENGTH } from '@/store/helpers/recordChanges';
 import { useStoreSelector } from '@/store/StoreProvider';
@@ -13,15 +13,6 @@ export function HistoryHeader(): ReactNode {
   const { t } = useTranslation();
   const clearHistory = useStoreSelector((state) => state.clearHistory);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-
-  function closeDialog(): void {
-    setIsDialogOpen(false);
-  }
-
-  function confirmClear(): void {
-    closeDialog();
-    void clearHistory();
-  }
 
   return (
     <View style={styles.row}>
@@ -35,14 +26,12 @@ export function HistoryHeader(): ReactNode {
         style={styles.button}
       />
       {isDialogOpen && (
-        <ThemedDialog
+        <DeletionDialog
           title={t('saved.clearHistoryTitle')}
           message={t('saved.clearHistoryMessage')}
-          actions={[
-            { label: t('common.cancel'), onPress: closeDialog },
-            { label: t('saved.clear'), variant: 'destructive', onPress: confirmClear },
-          ]}
-          onDismiss={closeDialog}
+          confirmLabel={t('saved.clear')}
+          onConfirm={clearHistory}
+          onDismiss={() => setIsDialogOpen(false)}
         />
       )}
     </View>
@@ -50,7 +39,13 @@ export function HistoryHeader(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  note: { flex: 1 },
-  button: { maxWidth: '55%' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  note: { flexGrow: 1, flexBasis: '50%' },
+  button: { flexShrink: 1 },
 });

@@ -1,13 +1,13 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import { View } from 'react-native';
 import { ListRow } from '@/components/shared/ListRow';
 import { ThemedDialog } from '@/components/shared/ThemedDialog';
 import type { RecordActions, RecordDialogState } from '@/hooks/useRecordActions';
 import { useTitleDraft } from '@/hooks/useTitleDraft';
 import { SIZE, usePalette } from '@/theme';
 import { listRowActions } from './listRowActions';
-import { TitleField } from './TitleField';
+import { useTitleDialogProps } from './useTitleDialogProps';
 
 interface RecordDialogProps extends RecordDialogState {
   initialTitle: string | null;
@@ -24,58 +24,43 @@ export function RecordDialog({
   const { t } = useTranslation();
   const palette = usePalette();
   const draft = useTitleDraft(initialTitle);
-  const inputRef = useRef<TextInput>(null);
-  const cancelAction = { label: t('common.cancel'), onPress: actions.closeDialog };
+  const titleDialogProps = useTitleDialogProps({
+    draft,
+    isRenaming: record.saved,
+    onSubmit: () => void actions.submitTitle(record, draft.title),
+    onDismiss: actions.closeDialog,
+  });
 
   // `onShow` does not fire again when the menu turns into the form.
+  const { onShow: focusTitleField } = titleDialogProps;
   const initialViewRef = useRef(view);
   useEffect(() => {
-    if (view !== initialViewRef.current) inputRef.current?.focus();
-  }, [view]);
+    if (view !== initialViewRef.current) focusTitleField?.();
+  }, [view, focusTitleField]);
 
-  if (view === 'menu') {
-    return (
-      <ThemedDialog
-        title={record.title ?? t(`solver.${record.solverId}`)}
-        actions={[cancelAction]}
-        onDismiss={actions.closeDialog}
-      >
-        <View>
-          {listRowActions(record, actions, t).map(
-            ({ label, icon: Icon, isDestructive, onPress }, index) => (
-              <ListRow
-                key={label}
-                title={label}
-                leading={
-                  <Icon size={SIZE.icon} color={isDestructive ? palette.error : palette.primary} />
-                }
-                hasDivider={index > 0}
-                onPress={onPress}
-              />
-            )
-          )}
-        </View>
-      </ThemedDialog>
-    );
-  }
+  if (view === 'title') return <ThemedDialog {...titleDialogProps} />;
 
-  const submitTitle = (): void => void actions.submitTitle(record, draft.title);
   return (
     <ThemedDialog
-      title={record.saved ? t('saved.renameTitle') : t('saved.saveTitle')}
-      actions={[
-        cancelAction,
-        {
-          label: t('saved.save'),
-          variant: 'filled',
-          disabled: draft.isTooLong,
-          onPress: submitTitle,
-        },
-      ]}
-      onShow={() => inputRef.current?.focus()}
+      title={record.title ?? t(`solver.${record.solverId}`)}
+      actions={[{ label: t('common.cancel'), onPress: actions.closeDialog }]}
       onDismiss={actions.closeDialog}
     >
-      <TitleField ref={inputRef} draft={draft} onSubmit={submitTitle} />
+      <View>
+        {listRowActions(record, actions, t).map(
+          ({ label, icon: Icon, isDestructive, onPress }, index) => (
+            <ListRow
+              key={label}
+              title={label}
+              leading={
+                <Icon size={SIZE.icon} color={isDestructive ? palette.error : palette.primary} />
+              }
+              hasDivider={index > 0}
+              onPress={onPress}
+            />
+          )
+        )}
+      </View>
     </ThemedDialog>
   );
 }

@@ -1,14 +1,14 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, TextInput, ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { ThemedDialog } from '@/components/shared/ThemedDialog';
 import { useSaveSolution } from '@/hooks/useSaveSolution';
 import { useTitleDraft } from '@/hooks/useTitleDraft';
 import type { SolveRequest } from '@/services/solver/core';
-import { TitleField } from './TitleField';
+import { useTitleDialogProps } from './useTitleDialogProps';
 
 interface SaveButtonProps {
   request: SolveRequest;
@@ -22,7 +22,12 @@ export function SaveButton({ request, style }: SaveButtonProps): ReactNode {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   // The draft outlives the dialog, so a failed write or a stray tap outside loses no title.
   const draft = useTitleDraft(null);
-  const inputRef = useRef<TextInput>(null);
+  const dialogProps = useTitleDialogProps({
+    draft,
+    isRenaming: savedRecord !== undefined,
+    onSubmit: submitTitle,
+    onDismiss: closeDialog,
+  });
 
   function openDialog(): void {
     if (savedRecord) draft.setText(savedRecord.title ?? '');
@@ -47,24 +52,7 @@ export function SaveButton({ request, style }: SaveButtonProps): ReactNode {
         onPress={openDialog}
         style={style}
       />
-      {isDialogOpen && (
-        <ThemedDialog
-          title={savedRecord ? t('saved.renameTitle') : t('saved.saveTitle')}
-          actions={[
-            { label: t('common.cancel'), onPress: closeDialog },
-            {
-              label: t('saved.save'),
-              variant: 'filled',
-              disabled: draft.isTooLong,
-              onPress: submitTitle,
-            },
-          ]}
-          onShow={() => inputRef.current?.focus()}
-          onDismiss={closeDialog}
-        >
-          <TitleField ref={inputRef} draft={draft} onSubmit={submitTitle} />
-        </ThemedDialog>
-      )}
+      {isDialogOpen && <ThemedDialog {...dialogProps} />}
     </>
   );
 }

@@ -22,10 +22,13 @@ export function TitleField({ draft, onSubmit, ...inputProps }: TitleFieldProps):
   useAnnouncement(error);
   return (
     <>
+      {/* Paper's floating label is clipped at a large system font size. */}
+      <ThemedText aria-hidden size="sm" color="muted">
+        {t('saved.titleLabel')}
+      </ThemedText>
       <TextInput
         {...inputProps}
         mode="outlined"
-        label={t('saved.titleLabel')}
         accessibilityLabel={t('saved.titleLabel')}
         value={draft.text}
         error={draft.isTooLong}
@@ -41,7 +44,7 @@ export function TitleField({ draft, onSubmit, ...inputProps }: TitleFieldProps):
           {draft.length}/{MAX_TITLE_LENGTH}
         </ThemedText>
       ) : (
-        <ThemedText role="alert" aria-live="polite" size="xs" color="error">
+        <ThemedText role="alert" size="xs" color="error">
           {error}
         </ThemedText>
       )}

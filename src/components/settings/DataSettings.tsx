@@ -1,9 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeletionDialog } from '@/components/shared/DeletionDialog';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
-import { ThemedDialog } from '@/components/shared/ThemedDialog';
 import { useDeleteAllData } from '@/hooks/useDeleteAllData';
 import { SIZE, usePalette } from '@/theme';
 
@@ -12,15 +12,6 @@ export function DataSettings(): ReactNode {
   const { t } = useTranslation();
   const deleteAllData = useDeleteAllData();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-
-  function closeDialog(): void {
-    setIsDialogOpen(false);
-  }
-
-  function confirmDeletion(): void {
-    closeDialog();
-    void deleteAllData();
-  }
 
   return (
     <ListCard>
@@ -31,18 +22,12 @@ export function DataSettings(): ReactNode {
         onPress={() => setIsDialogOpen(true)}
       />
       {isDialogOpen && (
-        <ThemedDialog
+        <DeletionDialog
           title={t('settings.deleteAll.question')}
           message={t('settings.deleteAll.warning')}
-          actions={[
-            { label: t('common.cancel'), onPress: closeDialog },
-            {
-              label: t('settings.deleteAll.confirm'),
-              variant: 'destructive',
-              onPress: confirmDeletion,
-            },
-          ]}
-          onDismiss={closeDialog}
+          confirmLabel={t('settings.deleteAll.confirm')}
+          onConfirm={deleteAllData}
+          onDismiss={() => setIsDialogOpen(false)}
         />
       )}
     </ListCard>

@@ -36,7 +36,7 @@ export function DecimalsSetting(): ReactNode {
           onPress={() => updateSettings({ decimals: decimals - 1 })}
           style={styles.button}
         />
-        <View aria-live="polite" style={styles.value}>
+        <View role="status" style={styles.value}>
           <ThemedText weight="semiBold" color="primary">
             {valueText}
           </ThemedText>

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { ListRow } from '@/components/shared/ListRow';
 import { ThemedDialog } from '@/components/shared/ThemedDialog';
 import { ThemedText } from '@/components/shared/ThemedText';
@@ -14,36 +14,34 @@ export function LicensesDialog({ onDismiss }: { onDismiss: () => void }): ReactN
   const palette = usePalette();
   const { t } = useTranslation();
   const [expandedTitle, setExpandedTitle] = useState<string | null>(null);
+  const list = LICENSES.map(({ title, licenseName, text }, index) => {
+    const isExpanded = title === expandedTitle;
+    const Chevron = isExpanded ? ChevronUp : ChevronDown;
+    return (
+      <View key={title}>
+        <ListRow
+          aria-expanded={isExpanded}
+          title={title}
+          subtitle={licenseName}
+          trailing={<Chevron size={SIZE.smallIcon} color={palette.muted} />}
+          hasDivider={index > 0}
+          onPress={() => setExpandedTitle(isExpanded ? null : title)}
+        />
+        {isExpanded && (
+          <ThemedText size="xs" color="muted" accessibilityLanguage="en">
+            {text}
+          </ThemedText>
+        )}
+      </View>
+    );
+  });
+
   return (
     <ThemedDialog
       title={t('settings.licenses')}
       actions={[{ label: t('common.close'), onPress: onDismiss }]}
       onDismiss={onDismiss}
-      hasOwnScrolling
-    >
-      <ScrollView>
-        {LICENSES.map(({ title, licenseName, text }, index) => {
-          const isExpanded = title === expandedTitle;
-          const Chevron = isExpanded ? ChevronUp : ChevronDown;
-          return (
-            <View key={title}>
-              <ListRow
-                aria-expanded={isExpanded}
-                title={title}
-                subtitle={licenseName}
-                trailing={<Chevron size={SIZE.smallIcon} color={palette.muted} />}
-                hasDivider={index > 0}
-                onPress={() => setExpandedTitle(isExpanded ? null : title)}
-              />
-              {isExpanded && (
-                <ThemedText size="xs" color="muted" accessibilityLanguage="en">
-                  {text}
-                </ThemedText>
-              )}
-            </View>
-          );
-        })}
-      </ScrollView>
-    </ThemedDialog>
+      list={list}
+    />
   );
 }

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { createStylesHook, RADIUS, SIZE, SPACING, usePalette } from '@/theme';
 import { ThemedText, type TextColorName } from './ThemedText';
 import { TouchTarget } from './TouchTarget';
@@ -11,12 +12,16 @@ interface ActionButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
+  /** With large text it is omitted, which leaves its width to `label`. */
   icon?: LucideIcon;
   /** A fuller name for screen readers. It must contain `label`. */
   accessibilityLabel?: string;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
+
+/** The factor that Android 14 applies to text of this size at a system font size of 200%. */
+const MAX_LABEL_FONT_SCALE = 1.75;
 
 const CONTENT_COLORS: Readonly<Record<ButtonVariant, TextColorName>> = {
   filled: 'onPrimary',
@@ -34,14 +39,16 @@ export function ActionButton({
 }: ActionButtonProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
+  const hasLargeText = useHasLargeText();
   const color = CONTENT_COLORS[variant];
   return (
     <TouchTarget {...targetProps} style={[styles.button, styles[variant], style]}>
-      {Icon && <Icon size={SIZE.smallIcon} color={palette[color]} />}
+      {Icon && !hasLargeText && <Icon size={SIZE.smallIcon} color={palette[color]} />}
       <ThemedText
         size={variant === 'plain' ? 'sm' : 'md'}
         weight="semiBold"
         color={color}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         style={styles.label}
       >
         {label}
@@ -57,11 +64,12 @@ const useStyles = createStylesHook((palette) => ({
     gap: SPACING.sm,
     minHeight: SIZE.mainButton,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.lg,
   },
   filled: { backgroundColor: palette.primary },
   tonal: { backgroundColor: palette.tint },
   plain: { minHeight: SIZE.touchTarget, paddingHorizontal: SPACING.sm },
   destructive: { backgroundColor: palette.destructive },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { flexShrink: 1, minWidth: 0, textAlign: 'center' },
 }));

@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { createStylesHook, RADIUS, SPACING } from '@/theme';
 import { ThemedText, type TextColorName } from './ThemedText';
 import { TouchTarget } from './TouchTarget';
@@ -8,6 +9,7 @@ interface ListRowProps extends Omit<ComponentProps<typeof TouchTarget>, 'childre
   title: string;
   titleColor?: TextColorName;
   subtitle?: string;
+  /** A decorative icon. With large text it is omitted, which leaves its width to `title`. */
   leading?: ReactNode;
   /** Content at the end of the pressable area, such as a value or a chevron. */
   trailing?: ReactNode;
@@ -30,10 +32,11 @@ export function ListRow({
   ...targetProps
 }: ListRowProps): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={[styles.row, hasDivider && styles.divider, style]}>
       <TouchTarget {...targetProps} style={styles.target}>
-        {leading}
+        {!hasLargeText && leading}
         <View style={styles.texts}>
           <ThemedText weight="medium" color={titleColor}>
             {title}

@@ -2,11 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHasCompactHeight } from '@/hooks/useHasCompactHeight';
 import { createStylesHook, SIZE, SPACING } from '@/theme';
 import { IconButton } from './IconButton';
 import { ThemedText } from './ThemedText';
+
+/** The header does not scroll, so a title follows the system font size only up to this factor. */
+const MAX_TITLE_FONT_SCALE = 1.25;
 
 interface ScreenFrameProps {
   title: string;
@@ -31,7 +35,7 @@ export function ScreenFrame({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isTab = variant === 'tab';
-  const isCompact = useWindowDimensions().height < SIZE.compactHeightBreakpoint;
+  const isCompact = useHasCompactHeight();
   const hasLargeTitle = isTab && !isCompact;
   return (
     <View
@@ -55,6 +59,7 @@ export function ScreenFrame({
             role="heading"
             size={hasLargeTitle ? 'xxl' : 'lg'}
             weight={isTab ? 'bold' : 'semiBold'}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
             style={styles.title}
           >
             {title}
@@ -73,5 +78,5 @@ const useStyles = createStylesHook((palette) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, padding: SPACING.xs },
   tabHeader: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   largeHeader: { paddingTop: SPACING.lg },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 }));

@@ -3,12 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHasCompactHeight } from '@/hooks/useHasCompactHeight';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { createStylesHook, RADIUS, SIZE, SPACING } from '@/theme';
 import { ActionButton } from './ActionButton';
 import { ThemedText } from './ThemedText';
 
 const MAX_DIALOG_WIDTH = 420;
+
+/** The title is then as large as body text at a system font size of 200%. */
+const MAX_TITLE_FONT_SCALE = 1.6;
 
 interface ThemedDialogProps {
   title: string;
@@ -20,8 +24,10 @@ interface ThemedDialogProps {
   onDismiss: () => void;
   /** Focus a field here: with `autoFocus`, focus would not return to the opening control. */
   onShow?: () => void;
-  /** Set if `children` contain a FlatList, which must not be nested in a ScrollView. */
-  hasOwnScrolling?: boolean;
+  /** Rows under `children`. They scroll by themselves, unless the window has a compact height. */
+  list?: ReactNode;
+  /** The height of the scrolling `list`. The default is that of its content. */
+  listHeight?: number;
   children?: ReactNode;
 }
 
@@ -35,19 +41,32 @@ export function ThemedDialog({
   actions,
   onDismiss,
   onShow,
-  hasOwnScrolling = false,
+  list,
+  listHeight,
   children,
 }: ThemedDialogProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const hasCompactHeight = useHasCompactHeight();
+  // Above the keyboard of a low window, a fixed title and fixed actions would take all the height.
+  const scrollsOnlyList = list !== undefined && !hasCompactHeight;
   const body = (
     <>
-      <Dialog.Title style={styles.title}>{title}</Dialog.Title>
+      <Dialog.Title maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE} style={styles.title}>
+        {title}
+      </Dialog.Title>
       <Dialog.Content style={styles.content}>
         {message !== undefined && <ThemedText color="muted">{message}</ThemedText>}
         {children}
+        {scrollsOnlyList ? (
+          <ScrollView keyboardShouldPersistTaps="handled" style={{ height: listHeight }}>
+            {list}
+          </ScrollView>
+        ) : (
+          list
+        )}
       </Dialog.Content>
       <View style={styles.actions}>
         {actions.map((action) => (
@@ -70,7 +89,7 @@ export function ThemedDialog({
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.viewport, { marginTop: insets.top, marginBottom: insets.bottom }]}>
           <View style={styles.card} onAccessibilityEscape={onDismiss}>
-            {hasOwnScrolling ? (
+            {scrollsOnlyList ? (
               body
             ) : (
               <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
@@ -16,7 +16,8 @@ interface ToastBarProps extends Toast {
 export function ToastBar({ text, action, onDismiss }: ToastBarProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
-  useAnnouncement(text);
+  // On Android, Snackbar is a live region that is never flattened.
+  useAnnouncement(Platform.OS === 'android' ? null : text);
   return (
     <Snackbar
       visible

@@ -27,7 +27,7 @@ export function StepFilterNotice({
 
   if (!selectedAnswer) {
     return (
-      <View aria-live="polite">
+      <View role="status">
         <ThemedText size="xs" color="muted" style={styles.hint}>
           {t('solution.filterHint')}
         </ThemedText>
@@ -38,7 +38,7 @@ export function StepFilterNotice({
   const { label, symbol } = selectedAnswer;
   const answerName = symbol ? createMessage('solution.answerName', { label, symbol }) : label;
   return (
-    <View aria-live="polite" style={styles.notice}>
+    <View role="status" style={styles.notice}>
       <View style={styles.texts}>
         <Sentence message={answerName} size="sm" weight="semiBold" />
         <ThemedText size="xs" color="muted">
@@ -59,12 +59,14 @@ const useStyles = createStylesHook((palette) => ({
   hint: { textAlign: 'center' },
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     padding: SPACING.sm,
     paddingLeft: SPACING.md,
     borderRadius: RADIUS.lg,
     backgroundColor: palette.tint,
   },
-  texts: { flex: 1 },
-  button: { maxWidth: '50%' },
+  texts: { flexGrow: 1, flexBasis: '50%' },
+  button: { flexShrink: 1 },
 }));

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ThemedText } from '@/components/shared/ThemedText';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
@@ -24,31 +25,33 @@ export function WalkThroughSteps({ steps, stage }: WalkThroughStepsProps): React
   const { t } = useTranslation();
   useAnnouncement(speakStage(steps, stage, usePrintOptions()));
   return (
-    <StepsCard aria-live="polite">
-      {steps.slice(0, stage.stepIndex + 1).map((step, index) => {
-        const isCurrent = index === stage.stepIndex && stage.kind !== 'answers';
-        return (
-          <SpringIn key={index}>
-            <StepRow
-              step={step}
-              previousStep={steps[index - 1]}
-              number={index + 1}
-              isCurrent={isCurrent}
-            >
-              {isCurrent && stage.kind === 'hint' ? (
-                <ThemedText size="sm" color="muted" style={styles.prompt}>
-                  {t('walkThrough.prompt')}
-                </ThemedText>
-              ) : (
-                <SpringIn style={styles.working}>
-                  <StepWorking step={step} />
-                </SpringIn>
-              )}
-            </StepRow>
-          </SpringIn>
-        );
-      })}
-    </StepsCard>
+    <View role="log">
+      <StepsCard>
+        {steps.slice(0, stage.stepIndex + 1).map((step, index) => {
+          const isCurrent = index === stage.stepIndex && stage.kind !== 'answers';
+          return (
+            <SpringIn key={index}>
+              <StepRow
+                step={step}
+                previousStep={steps[index - 1]}
+                number={index + 1}
+                isCurrent={isCurrent}
+              >
+                {isCurrent && stage.kind === 'hint' ? (
+                  <ThemedText size="sm" color="muted" style={styles.prompt}>
+                    {t('walkThrough.prompt')}
+                  </ThemedText>
+                ) : (
+                  <SpringIn style={styles.working}>
+                    <StepWorking step={step} />
+                  </SpringIn>
+                )}
+              </StepRow>
+            </SpringIn>
+          );
+        })}
+      </StepsCard>
+    </View>
   );
 }
 

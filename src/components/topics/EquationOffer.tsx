@@ -25,7 +25,7 @@ export function EquationOffer({ request, onSolve }: EquationOfferProps): ReactNo
   useAnnouncement(solverName);
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <View aria-live="polite">
+      <View role="status">
         {solverName !== null && <SectionHeading>{solverName}</SectionHeading>}
       </View>
       {expr ? (

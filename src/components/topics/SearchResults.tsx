@@ -43,7 +43,7 @@ export const SearchResults = memo(function SearchResults({
         <ResultRow solverId={item} isFirst={index === 0} isLast={index === solverIds.length - 1} />
       )}
       ListHeaderComponent={
-        <View aria-live="polite">
+        <View role="status">
           <SectionHeading>{summary}</SectionHeading>
         </View>
       }

@@ -68,9 +68,9 @@ export function ConverterCard({ converter }: { converter: UnitConverter }): Reac
           <View style={styles.rule} />
         </View>
         <View style={styles.row}>
-          <View aria-live="polite" style={styles.result}>
+          <View role="status" style={styles.result}>
             {conversion ? (
-              <ResultButton result={conversion.result} unit={to} />
+              <ResultButton result={conversion.result} unit={to} isAnnounced={isTyping} />
             ) : (
               <ThemedText aria-hidden size="xxl" color="muted">
                 –

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TouchTarget } from '@/components/shared/TouchTarget';
 import { useAmountSize } from '@/hooks/useAmountSize';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCopyText } from '@/hooks/useCopyText';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
 import { printText } from '@/services/math/printing/printText';
@@ -19,19 +20,23 @@ const ICON_SIZE = 16;
 interface ResultButtonProps {
   result: RoundedAmount;
   unit: Unit;
+  /** Has a screen reader speak each new `result`. */
+  isAnnounced: boolean;
 }
 
 /** The converted amount. A press copies it with its unit. */
-export function ResultButton({ result, unit }: ResultButtonProps): ReactNode {
+export function ResultButton({ result, unit, isAnnounced }: ResultButtonProps): ReactNode {
   const palette = usePalette();
   const { t } = useTranslation();
   const printOptions = usePrintOptions();
   const copyText = useCopyText();
   const { base, exponent } = printAmountParts(result, printOptions.decimalMark);
   const size = useAmountSize(base + exponent);
+  const speech = speakAmount(result, printOptions);
+  useAnnouncement(isAnnounced ? speech : null);
   return (
     <TouchTarget
-      aria-label={t('units.copyResult', { result: speakAmount(result, printOptions) })}
+      aria-label={t('units.copyResult', { result: speech })}
       onPress={() =>
         copyText(printText(createMeasure(createAmountExpr(result), unit), printOptions))
       }

@@ -1,11 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { ListRow } from '@/components/shared/ListRow';
 import { SearchField } from '@/components/shared/SearchField';
 import { ThemedDialog } from '@/components/shared/ThemedDialog';
 import { ThemedText } from '@/components/shared/ThemedText';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
 import { searchUnits } from '@/services/units/searchUnits';
 import { printUnitSymbol } from '@/services/units/unitSymbol';
@@ -41,15 +42,47 @@ export function UnitPickerDialog({
   const units = searchUnits(category, query, printOptions);
   // The height ignores the query, so that the search field does not move during typing.
   const listHeight = Math.min(listUnits(category).length, MAX_VISIBLE_ROW_COUNT) * ROW_HEIGHT;
+  useAnnouncement(units.length === 0 ? t('units.picker.noMatch') : null);
 
   function selectUnit(id: UnitId | null): void {
     onSelect(id);
     onDismiss();
   }
 
+  const list = (
+    <>
+      {units.length === 0 && (
+        <ThemedText role="alert" color="muted" style={styles.noMatch}>
+          {t('units.picker.noMatch')}
+        </ThemedText>
+      )}
+      <View role="radiogroup" aria-label={t(`units.category.${category}`)}>
+        {allowsNone && query === '' && (
+          <UnitOption
+            name={t('units.picker.none')}
+            isSelected={selectedId === null}
+            hasDivider={false}
+            onPress={() => selectUnit(null)}
+          />
+        )}
+        {units.map((unit, index) => (
+          <UnitOption
+            key={unit.id}
+            name={t(`unit.${unit.id}`)}
+            symbol={printUnitSymbol(unit, printOptions)}
+            isSelected={unit.id === selectedId}
+            hasDivider={index > 0 || (allowsNone && query === '')}
+            onPress={() => selectUnit(unit.id)}
+          />
+        ))}
+      </View>
+    </>
+  );
+
   return (
     <ThemedDialog
-      hasOwnScrolling
+      list={list}
+      listHeight={listHeight}
       title={title ?? t('units.picker.title')}
       actions={[{ label: t('common.cancel'), onPress: onDismiss }]}
       onDismiss={onDismiss}
@@ -61,33 +94,6 @@ export function UnitPickerDialog({
         onSubmitEditing={() => query.trim() !== '' && units.length > 0 && selectUnit(units[0].id)}
         style={styles.search}
       />
-      <ScrollView keyboardShouldPersistTaps="handled" style={{ height: listHeight }}>
-        {units.length === 0 && (
-          <ThemedText role="alert" color="muted" style={styles.noMatch}>
-            {t('units.picker.noMatch')}
-          </ThemedText>
-        )}
-        <View role="radiogroup" aria-label={t(`units.category.${category}`)}>
-          {allowsNone && query === '' && (
-            <UnitOption
-              name={t('units.picker.none')}
-              isSelected={selectedId === null}
-              hasDivider={false}
-              onPress={() => selectUnit(null)}
-            />
-          )}
-          {units.map((unit, index) => (
-            <UnitOption
-              key={unit.id}
-              name={t(`unit.${unit.id}`)}
-              symbol={printUnitSymbol(unit, printOptions)}
-              isSelected={unit.id === selectedId}
-              hasDivider={index > 0 || (allowsNone && query === '')}
-              onPress={() => selectUnit(unit.id)}
-            />
-          ))}
-        </View>
-      </ScrollView>
     </ThemedDialog>
   );
 }

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { useToast } from '@/hooks/useToast';
+import { listAnnouncements } from '@test/support/device';
 import { renderWithProviders } from '@test/support/renderWithProviders';
 import { advanceTimers } from '@test/support/timers';
 
@@ -49,6 +50,5 @@ test('pressing the action runs it and removes the toast', async () => {
 test('a toast is announced explicitly only on iOS, which has no live regions', async () => {
   await renderToast({ text: 'Deleted' });
 
-  const { calls } = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mock;
-  expect(calls.map(([text]) => text)).toEqual(Platform.select({ ios: ['Deleted'], android: [] }));
+  expect(listAnnouncements()).toEqual(Platform.select({ ios: ['Deleted'], android: [] }));
 });
