@@ -5,9 +5,6 @@ import { getRational, type Value } from '../number/value';
 /** The digits of a double that are not rounding error. */
 const RELIABLE_DIGIT_COUNT = 15;
 
-/** An inexact value below this magnitude is shown as 0. */
-const ZERO_THRESHOLD = 1e-12;
-
 const MIN_POSITIONAL_EXPONENT = -3;
 
 /** A magnitude as `digits` · 10^`exponent`, with a dot as the decimal mark. */
@@ -23,7 +20,7 @@ export interface DecimalDigits {
  */
 export function roundMagnitude(value: Value, decimals: number): DecimalDigits {
   const magnitude = Math.abs(value.double);
-  if (value.exact === null && magnitude < ZERO_THRESHOLD) {
+  if (value.exact === null && magnitude === 0) {
     return { digits: '0', exponent: 0, isRounded: true };
   }
   const rational = getRational(value);

@@ -14,6 +14,9 @@ import {
   type PrintOptions,
 } from './notation';
 
+/** A final inexact result below this magnitude is 0. An operand is not, so no step divides by 0. */
+const ZERO_THRESHOLD = 1e-12;
+
 const MINUS_SIGN = createOperator('−', 'prefix');
 const PI_IDENTIFIER: Notation = { kind: 'identifier', text: 'π' };
 
@@ -33,7 +36,7 @@ export function convertNumber(
   const exactNotation = form === 'exact' ? convertToShortExactForm(expr, options) : null;
   const printed = exactNotation
     ? { notation: exactNotation, isRounded: false }
-    : convertToDecimal(expr.value, options);
+    : convertToDecimal(expr.value, form, options);
   const body = expr.hasDegreeSign ? appendDegreeSign(printed.notation) : printed.notation;
   return {
     notation: expr.isSubstituted ? { kind: 'tint', body } : body,
@@ -80,7 +83,10 @@ function convertToShortExactForm(
   return hasShortExactForm(value) ? convertToExactForm(value, options) : null;
 }
 
-function convertToDecimal(value: Value, options: PrintOptions): PrintedNumber {
+function convertToDecimal(value: Value, form: NumberForm, options: PrintOptions): PrintedNumber {
+  if (form === 'decimal' && value.exact === null && Math.abs(value.double) < ZERO_THRESHOLD) {
+    return { notation: createDigits('0', options), isRounded: true };
+  }
   const magnitude = roundMagnitude(value, options.decimals);
   const isNegative = getSign(value) < 0 && magnitude.digits !== '0';
   return {
