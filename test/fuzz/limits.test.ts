@@ -8,6 +8,7 @@ const solveWithConstant = (b) => solve('linear-equation', 'coefficients', null, 
 const solveGcd = (numbers) => solve('gcd-lcm', null, null, { numbers });
 const solveGcdOfCount = (count) => solveGcd(new Array(count).fill(6));
 const solveGcdOfSize = (size) => solveGcd([size, 6]);
+const solveAngle = (alpha) => solve('trigonometry', 'alpha', null, { alpha });
 const solveCube = (a) => solve('cube', 'a', null, { a });
 const solveQuadratic = (b) => solve('quadratic-equation', null, null, { a: 1, b, c: 0 });
 
@@ -19,6 +20,7 @@ describe.each([
   ['smallest typed power', solveEquation, '10^-300x=1', ['10^-500x=1', '0.1^9^9x=1'], '10^−308'],
   ['largest result', solveCube, '5e102', ['6e102', '1e308'], '10^308'],
   ['smallest intermediate result', solveQuadratic, '1e-150', ['1e-200', '1e-300∛2'], '10^−308'],
+  ['irrational angle', solveAngle, '7e6√2', ['8e6√2', '1e300√2', '1e30∛2'], '10000000'],
   ['count of integers', solveGcdOfCount, 10, [11, 1e5], '10'],
   ['size of an integer', solveGcdOfSize, 1e12, [1e12 + 1, '1e300'], '10¹²'],
 ])('%s', (_, solveInput, acceptedInput, refusedInputs, limit) => {

@@ -6,6 +6,12 @@ const PRECISE_SCALE = getPowerOfTen(80);
 const SCALED_PI =
   314159265358979323846264338327950288419716939937510582097494459230781640628620900n;
 
+/** An approximation keeps at least 20 significant digits. */
+const GUARD_FACTOR = getPowerOfTen(20);
+
+/** Resolves a sum of the largest coefficients down to the smallest double. */
+const MAX_SCALE = getPowerOfTen(1280);
+
 /** A double sum smaller than this share of its largest term has lost digits to cancellation. */
 const CANCELLATION_RATIO = 1e-2;
 
@@ -24,26 +30,31 @@ export function convertExactToDouble(exact: Exact): number {
   return hasCancellation ? convertRationalToDouble(approximateExact(exact)) : sum;
 }
 
-/** `exact` with each root and each π replaced by 80 decimal places. */
-export function approximateExact(exact: Exact): Rational {
+/** `exact` with each root and each π replaced by 80 decimal places, or more where terms cancel. */
+export function approximateExact(exact: Exact, scale: bigint = PRECISE_SCALE): Rational {
   let numerator = 0n;
+  let magnitudeNumerator = 0n;
   let denominator = 1n;
   for (const term of exact) {
     const { s: sign, n: termNumerator, d: termDenominator } = term.coefficient;
-    const scaledTerm = sign * termNumerator * scaleIrrationalPart(term);
-    numerator = numerator * termDenominator + scaledTerm * denominator;
+    const scaledMagnitude = termNumerator * scaleIrrationalPart(term, scale) * denominator;
+    numerator = numerator * termDenominator + sign * scaledMagnitude;
+    magnitudeNumerator = magnitudeNumerator * termDenominator + scaledMagnitude;
     denominator *= termDenominator;
   }
-  return createRational(numerator, denominator * PRECISE_SCALE);
+  const errorBound = (magnitudeNumerator * GUARD_FACTOR) / scale;
+  const hasLostDigits = -errorBound < numerator && numerator < errorBound;
+  if (hasLostDigits && scale < MAX_SCALE) return approximateExact(exact, scale * scale);
+  return createRational(numerator, denominator * scale);
 }
 
 function convertTermToDouble({ coefficient, radicand, piPower }: ExactTerm): number {
   return convertRationalToDouble(coefficient) * Math.sqrt(Number(radicand)) * Math.PI ** piPower;
 }
 
-/** √radicand · π^piPower · PRECISE_SCALE, truncated. */
-function scaleIrrationalPart({ radicand, piPower }: ExactTerm): bigint {
-  let scaled = computeIntegerRoot(radicand * PRECISE_SCALE * PRECISE_SCALE, 2);
+/** √radicand · π^piPower · `scale`, truncated. */
+function scaleIrrationalPart({ radicand, piPower }: ExactTerm, scale: bigint): bigint {
+  let scaled = computeIntegerRoot(radicand * scale * scale, 2);
   for (let power = 0; power < piPower; power += 1) scaled = (scaled * SCALED_PI) / PRECISE_SCALE;
   for (let power = 0; power > piPower; power -= 1) scaled = (scaled * PRECISE_SCALE) / SCALED_PI;
   return scaled;

@@ -1,5 +1,10 @@
 export type MathErrorReason =
-  'divisionByZero' | 'negativeRadicand' | 'outOfDomain' | 'overflow' | 'underflow';
+  | 'divisionByZero'
+  | 'negativeRadicand'
+  | 'outOfDomain'
+  | 'overflow'
+  | 'underflow'
+  | 'impreciseAngle';
 
 /** Thrown by an operation whose result is not a real number that a double holds. */
 export class MathError extends Error {

@@ -9,7 +9,15 @@ import {
 import { areValuesEqual, compareValues, getSign } from './comparison';
 import { approximateExact } from './exactApproximation';
 import { MathError } from './mathError';
-import { createInexactValue, createValue, ONE, PI, setNumberStyle, type Value } from './value';
+import {
+  createInexactValue,
+  createValue,
+  getRational,
+  ONE,
+  PI,
+  setNumberStyle,
+  type Value,
+} from './value';
 
 export type AngleUnit = 'deg' | 'rad';
 
@@ -18,6 +26,9 @@ interface TableEntry {
   readonly degrees: Value;
   readonly ratio: Value;
 }
+
+/** Of a larger angle that is only approximated, too few digits remain after the full turns. */
+export const MAX_IRRATIONAL_DEGREES = 1e7;
 
 const QUARTER_TURN = createValue(90);
 const HALF_TURN = createValue(180);
@@ -74,9 +85,12 @@ export function convertToDegrees(angle: Value, unit: AngleUnit): Value {
   return unit === 'deg' ? angle : setNumberStyle(divideValues(angle, RADIANS_PER_DEGREE), 'auto');
 }
 
-/** The coterminal angle in [0°, 360°). */
+/** The coterminal angle in [0°, 360°). Throws MathError past MAX_IRRATIONAL_DEGREES. */
 export function normalizeDegrees(degrees: Value): Value {
   if (getSign(degrees) >= 0 && degrees.double < 360) return degrees;
+  if (getRational(degrees) === null && Math.abs(degrees.double) > MAX_IRRATIONAL_DEGREES) {
+    throw new MathError('impreciseAngle');
+  }
   const turns = divideValues(degrees, FULL_TURN);
   const floor = turns.exact && approximateExact(turns.exact).floor();
   const turnCount = createValue(floor ? floor.s * floor.n : Math.floor(turns.double));

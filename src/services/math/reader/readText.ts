@@ -1,7 +1,9 @@
+import { convertToExpr } from '../expression/builders';
 import type { Expr } from '../expression/types';
-import { createMessage } from '../message';
+import { createMessage, type Message } from '../message';
 import { isZero } from '../number/comparison';
 import { MathError } from '../number/mathError';
+import { MAX_IRRATIONAL_DEGREES } from '../number/trigonometry';
 import { validateNoUnderflow, type NumberStyle, type Value } from '../number/value';
 import { normalizeCharacters } from './characters';
 import { evaluateTypedExpr } from './evaluateTypedExpr';
@@ -51,11 +53,14 @@ export function readEquation(text: string, options: ReadOptions = {}): Expr {
 /** The issue behind an error from reading or evaluating. Any other error is rethrown. */
 export function getReadIssue(error: unknown): ReadIssue {
   if (error instanceof ReadError) return error.issue;
-  if (!(error instanceof MathError)) throw error;
-  const { reason } = error;
-  return {
-    message: createMessage(reason === 'underflow' ? 'reader.tooSmall' : `math.error.${reason}`),
-  };
+  if (error instanceof MathError) return { message: describeMathError(error) };
+  throw error;
+}
+
+function describeMathError({ reason }: MathError): Message {
+  if (reason === 'underflow') return createMessage('reader.tooSmall');
+  if (reason !== 'impreciseAngle') return createMessage(`math.error.${reason}`);
+  return createMessage('algebra.error.tooLarge', { limit: convertToExpr(MAX_IRRATIONAL_DEGREES) });
 }
 
 /**

@@ -57,6 +57,16 @@ test('the double is accurate where exact terms almost cancel', () => {
   expect(readValue('100000-√9999999999').double / 5.000000000125e-6).toBeCloseTo(1, 14);
 });
 
+test.each([110, 220, 800])(
+  'the double of (√2 − 1)^%d is accurate although its terms cancel',
+  (exponent) => {
+    expect(readValue(`(√2-1)^${exponent}`).double / (Math.SQRT2 - 1) ** exponent).toBeCloseTo(
+      1,
+      10
+    );
+  }
+);
+
 test('a large power of a base near 1 is accurate', () => {
   expect(readValue('1.000000001^1000000000').double).toBeCloseTo(2.718281827099904, 13);
 });

@@ -40,3 +40,9 @@ test('the bisectors of nearly parallel lines are perpendicular', () => {
   const solution = solve('line-angle-bisectors', null, null, inputs);
   expectClose(getSlope(solution, 0) * getSlope(solution, 1), -1);
 });
+
+test('a tiny angle between inexact arms keeps its digits', () => {
+  const inputs = { A: ['∛2', 0], B: [0, 0], C: ['∛2', '1e-9∛2'] };
+  const [angle] = solve('angle-three-points', null, null, inputs).branches[0].answers;
+  expect(angle.data.value.double / 5.729577951308232e-8).toBeCloseTo(1, 12);
+});
