@@ -1,5 +1,5 @@
 import { useLayoutEffect, useMemo, useRef, useState } from 'react';
-import type { TextInputProps } from 'react-native';
+import { Platform, type TextInputProps } from 'react-native';
 import {
   applyEditCommand,
   findInsertedRange,
@@ -11,7 +11,7 @@ import {
 interface TextEditor {
   readonly inputProps: Pick<
     TextInputProps,
-    'value' | 'selection' | 'onChangeText' | 'onSelectionChange'
+    'value' | 'selection' | 'onChangeText' | 'onSelectionChange' | 'onPressIn'
   >;
   /** Its identity never changes. */
   readonly commands: {
@@ -30,6 +30,8 @@ interface TextEditor {
 export function useTextEditor(value: string, onChangeText: (text: string) => void): TextEditor {
   const stateRef = useRef(moveCaret(value, value.length));
   const onChangeTextRef = useRef(onChangeText);
+  // After `focus()`, iOS reports its own caret late, and never reports a selection that was set.
+  const ignoresNextSelectionRef = useRef(false);
   const [commandResult, setCommandResult] = useState<EditorState | null>(null);
 
   useLayoutEffect(() => {
@@ -40,6 +42,7 @@ export function useTextEditor(value: string, onChangeText: (text: string) => voi
   const commands = useMemo<TextEditor['commands']>(
     () => ({
       applyCommand: (command) => {
+        ignoresNextSelectionRef.current = false;
         const previousText = stateRef.current.text;
         stateRef.current = applyEditCommand(stateRef.current, command);
         setCommandResult(stateRef.current);
@@ -47,6 +50,7 @@ export function useTextEditor(value: string, onChangeText: (text: string) => voi
       },
       restoreSelection: () => setCommandResult(stateRef.current),
       selectAll: () => {
+        ignoresNextSelectionRef.current = Platform.OS === 'ios';
         const { text } = stateRef.current;
         stateRef.current = { text, selection: { start: 0, end: text.length } };
         setCommandResult(stateRef.current);
@@ -66,7 +70,14 @@ export function useTextEditor(value: string, onChangeText: (text: string) => voi
         setCommandResult(null);
         onChangeText(text);
       },
+      onPressIn: () => {
+        ignoresNextSelectionRef.current = false;
+      },
       onSelectionChange: ({ nativeEvent: { selection } }) => {
+        if (ignoresNextSelectionRef.current) {
+          ignoresNextSelectionRef.current = false;
+          return;
+        }
         stateRef.current = { ...stateRef.current, selection };
         setCommandResult(null);
       },

@@ -78,6 +78,32 @@ describe('Keypad', () => {
     expect(screen.getByRole('button', { name: 'Solve' })).toBeOnTheScreen();
   });
 
+  if (Platform.OS === 'ios') {
+    describe('after Next field', () => {
+      const caretEvent = { nativeEvent: { selection: { start: 1, end: 1 } } };
+
+      beforeEach(async () => {
+        await renderApp({ path: '/solver/cone' });
+        fillInputs({ 'Radius r': '3', 'Height h': '4' });
+        focusInput('Radius r');
+        pressKeys('Next field');
+      });
+
+      it('replaces the text despite the late caret event of the focus', () => {
+        fireEvent(getInput('Height h'), 'selectionChange', caretEvent);
+        pressKeys('7');
+        expect(getInput('Height h')).toHaveDisplayValue('7');
+      });
+
+      it('writes at a caret that a tap placed', () => {
+        fireEvent(getInput('Height h'), 'pressIn');
+        fireEvent(getInput('Height h'), 'selectionChange', caretEvent);
+        pressKeys('7');
+        expect(getInput('Height h')).toHaveDisplayValue('47');
+      });
+    });
+  }
+
   if (Platform.OS === 'android') {
     it('closes on the back button and consumes the press', async () => {
       const addListener = jest.spyOn(BackHandler, 'addEventListener');
