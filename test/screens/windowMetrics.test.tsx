@@ -17,6 +17,19 @@ describe('at a system font size of 200%', () => {
     );
   });
 
+  test('the search placeholder grows by a fifth at most', async () => {
+    await renderApp();
+    expect(screen.getByRole('searchbox')).toHaveProp('maxFontSizeMultiplier', 1.2);
+  });
+
+  test('the banner of a form takes half of the height at most', async () => {
+    await renderApp({ path: '/solver/triangle?mode=any' });
+    const banner = screen
+      .UNSAFE_getAllByType(ScrollView)
+      .find((scrollView) => within(scrollView).queryByText(/^Fill in all/));
+    expect(banner.props.style.maxHeight).toBe('50%');
+  });
+
   test('a row omits its decorative icon', async () => {
     await renderApp();
     const row = screen.getByRole('button', { name: 'Vectors' });

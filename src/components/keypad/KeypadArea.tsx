@@ -2,7 +2,11 @@ import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } fro
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { ContentWidthContext, useContentWidth } from '@/components/formula/contentWidth';
+import {
+  CARD_INSET,
+  ContentWidthContext,
+  useContentWidth,
+} from '@/components/formula/contentWidth';
 import { useActiveInputScroll } from '@/hooks/useActiveInputScroll';
 import { useCloseKeypadOnBack } from '@/hooks/useCloseKeypadOnBack';
 import { useIsKeypadBeside } from '@/hooks/useIsKeypadBeside';
@@ -11,9 +15,6 @@ import { Keypad } from './Keypad';
 import { KeypadContext, type KeypadController } from './keypadController';
 
 const SIDE_KEYPAD_WIDTH = 320;
-
-/** The content's margins and a Card's padding. */
-const CARD_INSET = 4 * SPACING.md;
 
 interface KeypadAreaProps {
   keypad: KeypadController;
@@ -80,7 +81,15 @@ export function KeypadArea({
               <ContentWidthContext value={cardContentWidth}>{children}</ContentWidthContext>
             </View>
           </ScrollView>
-          {banner}
+          {banner && (
+            <ScrollView
+              keyboardShouldPersistTaps="always"
+              alwaysBounceVertical={false}
+              style={styles.banner}
+            >
+              {banner}
+            </ScrollView>
+          )}
           {!isOpen && footer && <View style={styles.footer}>{footer}</View>}
         </View>
         {isOpen && (
@@ -108,6 +117,8 @@ const useStyles = createStylesHook((palette) => ({
   fill: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
   content: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md, gap: SPACING.md },
+  // With large text, an unbounded banner would leave no height to the inputs.
+  banner: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
   footer: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   panel: {
     flexGrow: 0,

@@ -7,6 +7,9 @@ import { Searchbar } from 'react-native-paper';
 import { createStylesHook, RADIUS, SIZE, usePalette } from '@/theme';
 import { IconButton } from './IconButton';
 
+/** Typed text scrolls sideways, but a placeholder is cut off. */
+const MAX_FONT_SCALE = { placeholder: 1.2, value: 2 };
+
 interface SearchFieldProps {
   /** The placeholder and the accessible name. */
   label: string;
@@ -36,6 +39,9 @@ export function SearchField({ label, style, ...inputProps }: SearchFieldProps): 
       accessibilityLabel={label}
       placeholder={label}
       placeholderTextColor={palette.muted}
+      maxFontSizeMultiplier={
+        inputProps.value === '' ? MAX_FONT_SCALE.placeholder : MAX_FONT_SCALE.value
+      }
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}

@@ -3,8 +3,7 @@ import { View } from 'react-native';
 import { DrawingCanvas } from '@/components/drawing/DrawingCanvas';
 import { layoutThumbnail } from '@/services/sketch/layoutThumbnail';
 import type { SolverId } from '@/services/solver/catalog/sections';
-
-const SIDE = 44;
+import { SIZE } from '@/theme';
 
 /** The small, unlabeled figure of a Geometry solver. The name beside it is its description. */
 export const SketchThumbnail = memo(function SketchThumbnail({
@@ -14,7 +13,11 @@ export const SketchThumbnail = memo(function SketchThumbnail({
 }): ReactNode {
   return (
     <View aria-hidden>
-      <DrawingCanvas shapes={layoutThumbnail(solverId, SIDE)} width={SIDE} height={SIDE} />
+      <DrawingCanvas
+        shapes={layoutThumbnail(solverId, SIZE.thumbnail)}
+        width={SIZE.thumbnail}
+        height={SIZE.thumbnail}
+      />
     </View>
   );
 });
