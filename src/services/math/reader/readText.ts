@@ -1,7 +1,6 @@
 import { convertToExpr } from '../expression/builders';
 import type { Expr } from '../expression/types';
 import { createMessage, type Message } from '../message';
-import { isZero } from '../number/comparison';
 import { MathError } from '../number/mathError';
 import { MAX_IRRATIONAL_DEGREES } from '../number/trigonometry';
 import { validateNoUnderflow, type NumberStyle, type Value } from '../number/value';
@@ -38,7 +37,7 @@ export function readNumber(text: string, options: ReadOptions = {}): TypedNumber
   const integerStyle = text.includes('/') ? 'fraction' : options.integerStyle;
   const expr = parseText(text, 'number', { ...options, integerStyle });
   const value = evaluateTypedExpr(expr);
-  if (!isZero(value)) validateNoUnderflow(value.double);
+  if (value.exact?.length !== 0) validateNoUnderflow(value.double);
   return { expr, value };
 }
 
@@ -81,7 +80,9 @@ export function canonicalizeText(text: string, decimalMark: DecimalMark): string
 
 /** Canonical text as a field shows it in a language with `decimalMark`. */
 export function localizeText(canonicalText: string, decimalMark: DecimalMark): string {
-  return canonicalText.replace(/\./g, decimalMark);
+  if (decimalMark === '.') return canonicalText;
+  // With a comma, the product 0.25(20) would be read as a repeating decimal.
+  return canonicalText.replace(/\.\d+(?=\(\d+\))/g, '$&*').replace(/\./g, decimalMark);
 }
 
 function parseText(text: string, syntax: TokenizerOptions['syntax'], options: ReadOptions): Expr {
