@@ -53,8 +53,6 @@ export const planner: Translation<typeof english> = {
   'planner.error.contradiction':
     'Diese Werte widersprechen einander: Sie erfüllen {{formula}} nicht.',
   'planner.error.clash': 'Das passt nicht zu den anderen Werten. Aus ihnen folgt {{result}}.',
-  'planner.error.underflow':
-    'Ein Ergebnis liegt zu nah bei null, um damit zu rechnen. Wähle eine kleinere Längeneinheit.',
   'figure.error.addOneOf': 'Die Angaben reichen nicht. Ergänze eine dieser Größen: {{symbols}}.',
   'figure.error.addMore': 'Die Angaben reichen nicht. Trage weitere Werte ein.',
   'figure.note.addOneOf':

@@ -4,6 +4,7 @@ import type { Translation } from '../../types';
 export const quantities: Translation<typeof english> = {
   'quantity.angle': 'Winkel',
   'quantity.apexAngle': 'Winkel an der Spitze',
+  'quantity.apothem': 'Apothema',
   'quantity.arc': 'Bogenlänge',
   'quantity.area': 'Flächeninhalt',
   'quantity.axisDiagonal': 'Längsdiagonale',

@@ -22,6 +22,12 @@ export const solids: Translation<typeof english> = {
     'Ein Kegelstumpf ist ein Kegel ohne Spitze. Die Differenz der Volumen ergibt diese Formel.',
   'geometry.why.frustumLateral':
     'Die Mantelfläche ist der Mittelwert der beiden Umfänge mal die Mantellinie.',
+  'geometry.why.frustumMeanRadius':
+    'Der mittlere Radius liegt in der Mitte zwischen den beiden Radien.',
+  'geometry.why.frustumRadiusDifference':
+    'Bestimme, um wie viel der untere Radius länger ist als der obere.',
+  'geometry.why.frustumByMeanRadius':
+    'Schreibe die Formel mit dem Mittelwert und der Differenz der beiden Radien.',
   'geometry.why.ellipticBarrel':
     'Bei elliptisch gebogenen Dauben zählt der Querschnitt in der Mitte doppelt so viel wie der am Boden.',
   'geometry.why.parabolicBarrel':
@@ -50,6 +56,8 @@ export const solids: Translation<typeof english> = {
     'Die beiden ebenen Flächen sind Halbkreise. Zusammen kommt also ein ganzer Kreis hinzu.',
   'geometry.why.sphericalSegmentVolume':
     'Eine Kugelschicht ist ein Kugelabschnitt ohne einen kleineren. Die Differenz der Volumen ergibt diese Formel.',
+  'geometry.why.sphericalSegmentByBases':
+    'Das Volumen ist der Mittelwert der beiden Grundflächen mal die Höhe, plus eine Kugel mit der Höhe als Durchmesser.',
   'geometry.why.sphericalSegmentHeight': 'Die Höhe ist der Abstand der beiden Schnitte.',
   'geometry.why.sphericalSegmentOffset':
     'Beide Schnittkreise liegen auf derselben Kugel. Stelle für jeden den Satz des Pythagoras auf und setze gleich. Das ergibt den Abstand vom Mittelpunkt zum oberen Schnitt.',
@@ -64,6 +72,8 @@ export const solids: Translation<typeof english> = {
   'geometry.why.cuboidSurface': 'Ein Quader hat drei Paare gleicher Rechtecke als Flächen.',
   'geometry.why.cuboidDiagonal':
     'Wende den Satz des Pythagoras zweimal an: erst in der Grundfläche, dann mit der Höhe.',
+  'geometry.why.cuboidEdgeSum':
+    'Der halbe Umfang der Grundfläche ist die Summe ihrer beiden Kanten. Das Quadrat dieser Summe ist das Quadrat der Grundflächendiagonale plus die doppelte Grundfläche.',
   'geometry.why.cubeSurface': 'Ein Würfel hat sechs gleiche Quadrate als Flächen.',
   'geometry.why.cubeInsphere':
     'Die Inkugel berührt gegenüberliegende Flächen, also ist ihr Durchmesser so lang wie eine Kante.',

@@ -45,8 +45,6 @@ export const planner = {
   'planner.error.contradiction':
     'These values contradict each other: they do not satisfy {{formula}}.',
   'planner.error.clash': 'This does not agree with the other values, which give {{result}}.',
-  'planner.error.underflow':
-    'A result is too close to zero to work with. Try a smaller unit of length.',
   'figure.error.addOneOf': 'Not enough is known. Add one of these: {{symbols}}.',
   'figure.error.addMore': 'Not enough is known. Fill in more of the values.',
   'figure.note.addOneOf':

@@ -1,6 +1,7 @@
 export const quantities = {
   'quantity.angle': 'Angle',
   'quantity.apexAngle': 'Apex angle',
+  'quantity.apothem': 'Apothem',
   'quantity.arc': 'Arc length',
   'quantity.area': 'Area',
   'quantity.axisDiagonal': 'Diagonal on the axis',

@@ -18,6 +18,11 @@ export const solids = {
     'A truncated cone is a whole cone without its tip. Subtracting their volumes gives this formula.',
   'geometry.why.frustumLateral':
     'The lateral area is the mean of the two circumferences times the slant.',
+  'geometry.why.frustumMeanRadius': 'The mean radius lies halfway between the two radii.',
+  'geometry.why.frustumRadiusDifference':
+    'Find how much longer the bottom radius is than the top radius.',
+  'geometry.why.frustumByMeanRadius':
+    'Write the formula with the mean and the difference of the two radii.',
   'geometry.why.ellipticBarrel':
     'With staves curved like an ellipse, the middle cross-section counts twice as much as the end one.',
   'geometry.why.parabolicBarrel':
@@ -45,6 +50,8 @@ export const solids = {
   'geometry.why.wedgeSurface': 'The two flat faces are half circles, so they add one whole circle.',
   'geometry.why.sphericalSegmentVolume':
     'A segment is the difference of two caps. Subtracting their volumes gives this formula.',
+  'geometry.why.sphericalSegmentByBases':
+    'The volume is the mean of the two bases times the height, plus a sphere with the height as its diameter.',
   'geometry.why.sphericalSegmentHeight': 'The height is the distance between the two cuts.',
   'geometry.why.sphericalSegmentOffset':
     'Both rims lie on one sphere. Comparing the Pythagorean theorem for each gives the distance from its center to the top cut.',
@@ -59,6 +66,8 @@ export const solids = {
   'geometry.why.cuboidSurface': 'A cuboid has three pairs of equal rectangular faces.',
   'geometry.why.cuboidDiagonal':
     'Use the Pythagorean theorem twice: first across the base, then up the height.',
+  'geometry.why.cuboidEdgeSum':
+    'Half the perimeter of the base is the sum of its two edges. Squaring that sum gives the square of the base diagonal plus twice the base area.',
   'geometry.why.cubeSurface': 'A cube has six equal square faces.',
   'geometry.why.cubeInsphere':
     'The inscribed sphere touches opposite faces, so its diameter is one edge.',

@@ -50,8 +50,6 @@ export const planner: Translation<typeof english> = {
     'Estos valores dan {{result}}, así que la figura queda aplastada o es demasiado estrecha para calcularla.',
   'planner.error.contradiction': 'Estos valores se contradicen: no cumplen {{formula}}.',
   'planner.error.clash': 'No concuerda con los demás valores, que dan {{result}}.',
-  'planner.error.underflow':
-    'Un resultado está demasiado cerca de cero para operar con él. Prueba con una unidad de longitud más pequeña.',
   'figure.error.addOneOf': 'Faltan datos. Añade uno de estos: {{symbols}}.',
   'figure.error.addMore': 'Faltan datos. Completa más valores.',
   'figure.note.addOneOf':

@@ -4,6 +4,7 @@ import type { Translation } from '../../types';
 export const quantities: Translation<typeof english> = {
   'quantity.angle': 'Ángulo',
   'quantity.apexAngle': 'Ángulo del vértice',
+  'quantity.apothem': 'Apotema',
   'quantity.arc': 'Longitud del arco',
   'quantity.area': 'Área',
   'quantity.axisDiagonal': 'Diagonal del eje',

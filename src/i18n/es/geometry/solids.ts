@@ -22,6 +22,11 @@ export const solids: Translation<typeof english> = {
     'Un tronco de cono es un cono sin su punta. Al restar sus volúmenes se obtiene esta fórmula.',
   'geometry.why.frustumLateral':
     'El área lateral es la semisuma de las dos circunferencias por la generatriz.',
+  'geometry.why.frustumMeanRadius': 'El radio medio está a medio camino entre los dos radios.',
+  'geometry.why.frustumRadiusDifference':
+    'Halla cuánto más largo es el radio inferior que el superior.',
+  'geometry.why.frustumByMeanRadius':
+    'Escribe la fórmula con la media y la diferencia de los dos radios.',
   'geometry.why.ellipticBarrel':
     'Con duelas en forma de elipse, la sección central cuenta el doble que la del extremo.',
   'geometry.why.parabolicBarrel':
@@ -49,6 +54,8 @@ export const solids: Translation<typeof english> = {
     'Las dos caras planas son semicírculos, así que juntas añaden un círculo completo.',
   'geometry.why.sphericalSegmentVolume':
     'Un segmento esférico es la diferencia de dos casquetes. Al restar sus volúmenes se obtiene esta fórmula.',
+  'geometry.why.sphericalSegmentByBases':
+    'El volumen es la media de las dos bases por la altura, más una esfera cuyo diámetro es la altura.',
   'geometry.why.sphericalSegmentHeight': 'La altura es la distancia entre las dos secciones.',
   'geometry.why.sphericalSegmentOffset':
     'Los dos bordes están en una misma esfera. Al aplicar el teorema de Pitágoras a cada uno y comparar, se obtiene la distancia del centro a la sección superior.',
@@ -63,6 +70,8 @@ export const solids: Translation<typeof english> = {
   'geometry.why.cuboidSurface': 'Un ortoedro tiene tres pares de caras rectangulares iguales.',
   'geometry.why.cuboidDiagonal':
     'Aplica dos veces el teorema de Pitágoras: primero en la base y después con la altura.',
+  'geometry.why.cuboidEdgeSum':
+    'La mitad del perímetro de la base es la suma de sus dos aristas. El cuadrado de esa suma es el cuadrado de la diagonal de la base más el doble del área de la base.',
   'geometry.why.cubeSurface': 'Un cubo tiene seis caras cuadradas iguales.',
   'geometry.why.cubeInsphere':
     'La esfera inscrita toca caras opuestas, así que su diámetro es igual a la arista.',

@@ -53,8 +53,6 @@ export const planner: Translation<typeof english> = {
   'planner.error.contradiction':
     'Ces valeurs se contredisent\u00a0: elles ne vérifient pas {{formula}}.',
   'planner.error.clash': 'Cette valeur ne s’accorde pas avec les autres, qui donnent {{result}}.',
-  'planner.error.underflow':
-    'Un résultat est trop proche de zéro pour continuer. Essaie une unité de longueur plus petite.',
   'figure.error.addOneOf': 'Il manque des données. Ajoute l’une de celles-ci\u00a0: {{symbols}}.',
   'figure.error.addMore': 'Il manque des données. Remplis d’autres valeurs.',
   'figure.note.addOneOf':

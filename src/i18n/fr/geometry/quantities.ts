@@ -4,6 +4,7 @@ import type { Translation } from '../../types';
 export const quantities: Translation<typeof english> = {
   'quantity.angle': 'Angle',
   'quantity.apexAngle': 'Angle au sommet',
+  'quantity.apothem': 'Apothème',
   'quantity.arc': 'Longueur de l’arc',
   'quantity.area': 'Aire',
   'quantity.axisDiagonal': 'Diagonale sur l’axe',

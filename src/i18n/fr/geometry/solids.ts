@@ -23,6 +23,11 @@ export const solids: Translation<typeof english> = {
     'Un tronc de cône est un cône privé de sa pointe. La différence de leurs volumes donne cette formule.',
   'geometry.why.frustumLateral':
     'L’aire latérale est la moyenne des deux circonférences multipliée par la génératrice.',
+  'geometry.why.frustumMeanRadius': 'Le rayon moyen est à mi-chemin entre les deux rayons.',
+  'geometry.why.frustumRadiusDifference':
+    'Cherche de combien le rayon inférieur dépasse le rayon supérieur.',
+  'geometry.why.frustumByMeanRadius':
+    'Écris la formule avec la moyenne et la différence des deux rayons.',
   'geometry.why.ellipticBarrel':
     'Avec un profil en arc d’ellipse, la section du milieu compte deux fois plus que celle du fond.',
   'geometry.why.parabolicBarrel':
@@ -51,6 +56,8 @@ export const solids: Translation<typeof english> = {
     'Les deux faces planes sont des demi-disques\u00a0: ensemble, elles ajoutent un disque entier.',
   'geometry.why.sphericalSegmentVolume':
     'Un segment sphérique est la différence de deux calottes. La différence de leurs volumes donne cette formule.',
+  'geometry.why.sphericalSegmentByBases':
+    'Le volume est la moyenne des deux bases multipliée par la hauteur, plus une boule dont le diamètre est la hauteur.',
   'geometry.why.sphericalSegmentHeight': 'La hauteur est la distance entre les deux sections.',
   'geometry.why.sphericalSegmentOffset':
     'Les deux bords sont sur une même sphère. Compare leurs égalités de Pythagore pour obtenir la distance du centre à la section supérieure.',
@@ -66,6 +73,8 @@ export const solids: Translation<typeof english> = {
   'geometry.why.cuboidSurface': 'Un pavé droit a trois paires de faces rectangulaires identiques.',
   'geometry.why.cuboidDiagonal':
     'Utilise deux fois le théorème de Pythagore\u00a0: d’abord dans la base, puis avec la hauteur.',
+  'geometry.why.cuboidEdgeSum':
+    'Le demi-périmètre de la base est la somme de ses deux arêtes. Le carré de cette somme est le carré de la diagonale de la base plus le double de l’aire de la base.',
   'geometry.why.cubeSurface': 'Un cube a six faces carrées identiques.',
   'geometry.why.cubeInsphere':
     'La sphère inscrite touche des faces opposées, donc son diamètre est égal à l’arête.',

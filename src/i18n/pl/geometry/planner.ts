@@ -53,8 +53,6 @@ export const planner: Translation<typeof english> = {
     'Z danych wynika, że {{result}}, więc figura jest zupełnie spłaszczona lub zbyt wąska do obliczeń.',
   'planner.error.contradiction': 'Te dane są sprzeczne: nie spełniają równości {{formula}}.',
   'planner.error.clash': 'To nie zgadza się z pozostałymi danymi, z których wynika, że {{result}}.',
-  'planner.error.underflow':
-    'Jeden z wyników jest zbyt bliski zera, aby na nim liczyć. Wybierz mniejszą jednostkę długości.',
   'figure.error.addOneOf': 'Za mało danych. Podaj jedną z tych wielkości: {{symbols}}.',
   'figure.error.addMore': 'Za mało danych. Wpisz więcej wartości.',
   'figure.note.addOneOf':

@@ -4,6 +4,7 @@ import type { Translation } from '../../types';
 export const quantities: Translation<typeof english> = {
   'quantity.angle': 'Kąt',
   'quantity.apexAngle': 'Kąt między ramionami',
+  'quantity.apothem': 'Apotema',
   'quantity.arc': 'Długość łuku',
   'quantity.area': 'Pole',
   'quantity.axisDiagonal': 'Przekątna na osi',

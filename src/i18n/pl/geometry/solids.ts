@@ -23,6 +23,10 @@ export const solids: Translation<typeof english> = {
     'Stożek ścięty to cały stożek bez odciętego czubka. Różnica ich objętości daje ten wzór.',
   'geometry.why.frustumLateral':
     'Pole boczne to średnia obwodów obu podstaw pomnożona przez tworzącą.',
+  'geometry.why.frustumMeanRadius': 'Średni promień leży w połowie między obydwoma promieniami.',
+  'geometry.why.frustumRadiusDifference':
+    'Oblicz, o ile promień dolnej podstawy jest dłuższy od promienia górnej.',
+  'geometry.why.frustumByMeanRadius': 'Zapisz wzór za pomocą średniej i różnicy obu promieni.',
   'geometry.why.ellipticBarrel':
     'Gdy klepki są łukami elipsy, przekrój środkowy liczy się dwa razy, a dno raz.',
   'geometry.why.parabolicBarrel':
@@ -50,6 +54,8 @@ export const solids: Translation<typeof english> = {
   'geometry.why.wedgeSurface': 'Dwie płaskie ściany są półkolami, więc razem dają jedno całe koło.',
   'geometry.why.sphericalSegmentVolume':
     'Warstwa kulista to odcinek kuli bez mniejszego odcinka. Różnica ich objętości daje ten wzór.',
+  'geometry.why.sphericalSegmentByBases':
+    'Objętość to średnia pól obu podstaw razy wysokość, plus objętość kuli o średnicy równej wysokości.',
   'geometry.why.sphericalSegmentHeight': 'Wysokość to odległość między przekrojami.',
   'geometry.why.sphericalSegmentOffset':
     'Oba okręgi leżą na jednej sferze. Zapisz dla każdego twierdzenie Pitagorasa i porównaj, a otrzymasz odległość górnego przekroju od środka.',
@@ -64,6 +70,8 @@ export const solids: Translation<typeof english> = {
   'geometry.why.cuboidSurface': 'Prostopadłościan ma trzy pary jednakowych prostokątnych ścian.',
   'geometry.why.cuboidDiagonal':
     'Zastosuj twierdzenie Pitagorasa dwa razy: najpierw w podstawie, potem z wysokością.',
+  'geometry.why.cuboidEdgeSum':
+    'Połowa obwodu podstawy to suma jej dwóch krawędzi. Kwadrat tej sumy to kwadrat przekątnej podstawy plus podwojone pole podstawy.',
   'geometry.why.cubeSurface': 'Sześcian ma sześć jednakowych kwadratowych ścian.',
   'geometry.why.cubeInsphere':
     'Kula wpisana jest styczna do przeciwległych ścian, więc jej średnica jest równa krawędzi.',

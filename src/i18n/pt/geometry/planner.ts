@@ -47,8 +47,6 @@ export const planner: Translation<typeof english> = {
     'Estes valores dão {{result}}, então a figura fica achatada ou é estreita demais para calcular.',
   'planner.error.contradiction': 'Estes valores se contradizem: não satisfazem {{formula}}.',
   'planner.error.clash': 'Não combina com os outros valores, que dão {{result}}.',
-  'planner.error.underflow':
-    'Um resultado está perto demais de zero para continuar. Tente uma unidade de comprimento menor.',
   'figure.error.addOneOf': 'Faltam dados. Acrescente um destes: {{symbols}}.',
   'figure.error.addMore': 'Faltam dados. Preencha mais valores.',
   'figure.note.addOneOf':

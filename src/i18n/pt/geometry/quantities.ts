@@ -4,6 +4,7 @@ import type { Translation } from '../../types';
 export const quantities: Translation<typeof english> = {
   'quantity.angle': 'Ângulo',
   'quantity.apexAngle': 'Ângulo do vértice',
+  'quantity.apothem': 'Apótema',
   'quantity.arc': 'Comprimento do arco',
   'quantity.area': 'Área',
   'quantity.axisDiagonal': 'Diagonal do eixo',

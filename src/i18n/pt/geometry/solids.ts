@@ -20,6 +20,9 @@ export const solids: Translation<typeof english> = {
     'Um tronco de cone é um cone sem a ponta. Subtraindo os volumes, você obtém esta fórmula.',
   'geometry.why.frustumLateral':
     'A área lateral é a média das duas circunferências vezes a geratriz.',
+  'geometry.why.frustumMeanRadius': 'O raio médio fica a meio caminho entre os dois raios.',
+  'geometry.why.frustumRadiusDifference': 'Calcule quanto o raio inferior é maior que o superior.',
+  'geometry.why.frustumByMeanRadius': 'Escreva a fórmula com a média e a diferença dos dois raios.',
   'geometry.why.ellipticBarrel':
     'Com aduelas (as tábuas) em forma de elipse, a seção do meio conta o dobro da seção da ponta.',
   'geometry.why.parabolicBarrel':
@@ -48,6 +51,8 @@ export const solids: Translation<typeof english> = {
     'As duas faces planas são semicírculos, então juntas acrescentam um círculo inteiro.',
   'geometry.why.sphericalSegmentVolume':
     'Um segmento esférico é a diferença de duas calotas. Subtraindo os volumes, você obtém esta fórmula.',
+  'geometry.why.sphericalSegmentByBases':
+    'O volume é a média das duas bases vezes a altura, mais uma esfera cujo diâmetro é a altura.',
   'geometry.why.sphericalSegmentHeight': 'A altura é a distância entre as duas seções.',
   'geometry.why.sphericalSegmentOffset':
     'As duas bordas estão na mesma esfera. Aplicando o teorema de Pitágoras a cada uma e comparando, você obtém a distância do centro à seção superior.',
@@ -63,6 +68,8 @@ export const solids: Translation<typeof english> = {
     'Um paralelepípedo tem três pares de faces retangulares congruentes.',
   'geometry.why.cuboidDiagonal':
     'Use o teorema de Pitágoras duas vezes: primeiro na base, depois com a altura.',
+  'geometry.why.cuboidEdgeSum':
+    'Metade do perímetro da base é a soma das suas duas arestas. O quadrado dessa soma é o quadrado da diagonal da base mais o dobro da área da base.',
   'geometry.why.cubeSurface': 'Um cubo tem seis faces quadradas congruentes.',
   'geometry.why.cubeInsphere':
     'A esfera inscrita toca faces opostas, então seu diâmetro é igual à aresta.',

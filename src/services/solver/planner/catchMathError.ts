@@ -10,7 +10,7 @@ export function catchMathError<Result>(compute: () => Result): Result | MathErro
   }
 }
 
-/** True if the operation has no real result, as opposed to one that a double cannot hold. */
-export function isDomainError({ reason }: MathError): boolean {
-  return reason === 'negativeRadicand' || reason === 'outOfDomain';
+/** True if the result exists, but no double holds it. */
+export function isRangeError({ reason }: MathError): boolean {
+  return reason === 'overflow' || reason === 'underflow';
 }

@@ -1,26 +1,26 @@
 import {
-  areValuesEqual,
   compareValues,
-  convertFromDegrees,
-  createAngle,
-  createChain,
   createMessage,
-  createSymbol,
-  createValue,
   evaluateExpr,
   getInteger,
   getSign,
   MathError,
-  type Expr,
   type Message,
   type RelationOperator,
   type Sign,
   type Value,
 } from '@/services/math';
 import { catchMathError } from './catchMathError';
-import type { Comparison, Model, Quantity, Relation, Rule } from './model';
+import {
+  createConstantAngle,
+  type Comparison,
+  type Model,
+  type Quantity,
+  type Relation,
+  type Rule,
+} from './model';
 import { estimateExpr } from './numeric/estimateExpr';
-import { createScope, displayValue, getKnown, type Known, type State } from './state';
+import { createAssignment, createScope, getKnown, type Known, type State } from './state';
 
 /** In descending order of how well the message names the cause. */
 export const VIOLATION_KINDS = [
@@ -90,37 +90,31 @@ export function isActive(state: State, { condition }: Relation): boolean {
 
 /** Whether a derived `value` is possible for `quantity`. */
 export function isInDomain(value: Value, quantity: Quantity, model: Model): boolean {
-  const { domain, canVanish, maxDegrees } = quantity;
+  const { domain, canVanish } = quantity;
   if (domain === 'real') return true;
   if (getSign(value) < (canVanish ? 0 : 1)) return false;
   if (domain === 'count') return getInteger(value) !== null;
-  return maxDegrees === undefined || compareValues(value, convertDegrees(maxDegrees, model)) < 0;
-}
-
-/** `symbol = value`, for a sentence. */
-export function createAssignment({ model }: State, symbol: string, value: Value): Expr {
-  const display = displayValue(value, model.quantities[symbol], model);
-  return createChain([createSymbol(symbol), display]);
+  return compareToMaximum(value, quantity, model) < 0;
 }
 
 function areAllKnown({ knowns }: State, { symbols }: Comparison): boolean {
   return symbols.every((symbol) => knowns.has(symbol));
 }
 
-function convertDegrees(degrees: number, { angleUnit }: Model): Value {
-  return convertFromDegrees(createValue(degrees), angleUnit);
+/** Only an angle has a maximum. */
+function compareToMaximum(value: Value, { maxDegrees }: Quantity, { angleUnit }: Model): Sign {
+  if (maxDegrees === undefined) return -1;
+  return compareValues(value, createConstantAngle(maxDegrees, angleUnit).value);
 }
 
-/** A rounded angle may tie with its upper bound, for the reason given at `isRuleBroken`. */
+/** A rounded angle may tie with its maximum, for the reason given at `isRuleBroken`. */
 function isKnownInDomain(state: State, quantity: Quantity): boolean {
   const { model } = state;
   const known = getKnown(state, quantity.symbol);
-  if (isInDomain(known.value, known.move ? quantity : { ...quantity, canVanish: false }, model))
-    return true;
+  if (known.move === null) return isInDomain(known.value, { ...quantity, canVanish: false }, model);
   return (
-    quantity.maxDegrees !== undefined &&
-    isRounded(known) &&
-    areValuesEqual(known.value, convertDegrees(quantity.maxDegrees, model))
+    isInDomain(known.value, quantity, model) ||
+    (isRounded(known) && compareToMaximum(known.value, quantity, model) === 0)
   );
 }
 
@@ -133,7 +127,7 @@ function describeDomain(state: State, symbol: string): Message {
   const result = createAssignment(state, symbol, value);
   if (maxDegrees !== undefined) {
     const [min, max] = [0, maxDegrees].map((degrees) =>
-      createAngle(convertDegrees(degrees, model), model.angleUnit)
+      createConstantAngle(degrees, model.angleUnit)
     );
     return move
       ? createMessage('planner.error.derivedAngle', { result, min, max })
@@ -143,7 +137,6 @@ function describeDomain(state: State, symbol: string): Message {
     return createMessage(domain === 'count' ? 'planner.error.count' : 'planner.error.positive');
   }
   if (domain === 'count') return createMessage('planner.error.derivedCount', { result });
-  if (hasUnderflow(known)) return createMessage('planner.error.underflow');
   return isRounded(known) && value.double === 0
     ? createMessage('planner.error.tooThin', { result })
     : createMessage('planner.error.derivedPositive', { result });

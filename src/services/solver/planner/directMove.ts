@@ -1,18 +1,16 @@
-import { evaluateExpr, MathError, substituteSymbols, type Expr, type Value } from '@/services/math';
+import { evaluateExpr, MathError, substituteSymbols, type Expr } from '@/services/math';
 import { isolateSymbol } from './algebra/isolateSymbol';
-import { catchMathError, isDomainError } from './catchMathError';
+import { catchMathError, isRangeError } from './catchMathError';
 import { isActive, isInDomain } from './constraints';
 import { createDirectMove, type Candidate, type Root } from './directSteps';
 import { isAngle, type Relation } from './model';
 import { confirmExactRoot } from './numeric/confirmExactRoot';
 import { createEstimate, estimateExpr } from './numeric/estimateExpr';
+import { isSameRoot } from './numeric/isSameRoot';
 import { createScope, getKnown, type Move, type Scope, type State } from './state';
 
 /** A formula that loses more than this to cancellation gives way to another one. */
 const MAX_RELATIVE_ERROR = 1e-10;
-
-/** The two angles of an arcsine near 1 are one root if they are this close. */
-const DOUBLE_ROOT_TOLERANCE = 1e-9;
 
 /**
  * Solves a relation that has one unknown. The order of the relations selects the unknown, except
@@ -24,7 +22,7 @@ export function findDirectMove(state: State): Move | null {
   for (const relation of state.model.relations) {
     const candidate = solveRelation(state, relation);
     if (candidate instanceof MathError) {
-      if (candidate.reason !== 'divisionByZero') rangeError = candidate;
+      rangeError = candidate;
     } else if (candidate !== null) {
       if (candidate.roots.length <= 1 && isAccurate(candidate)) {
         return createDirectMove(state, selectFormula(state, candidate));
@@ -47,13 +45,13 @@ function selectFormula(state: State, first: Candidate): Candidate {
   const { symbol } = first;
   if (first.roots.length === 0) return first;
   const relations = state.model.relations
-    .filter((relation) => findOnlyUnknown(state, relation) === symbol)
+    .filter((relation) => relation.symbols.includes(symbol) && findOnlyUnknown(state, relation))
     .filter((relation) => relation === first.relation || !relation.isFallback)
     .sort((left, right) => getCost(state, left, symbol) - getCost(state, right, symbol));
-  const isRounded = (name: string): boolean => state.knowns.get(name)?.value.exact === null;
+  const isInexact = (name: string): boolean => state.knowns.get(name)?.value.exact === null;
   let cheapest: Candidate | null = null;
   for (const relation of relations) {
-    if (cheapest && relation.symbols.some(isRounded)) continue;
+    if (cheapest && relation.symbols.some(isInexact)) continue;
     const candidate = relation === first.relation ? first : solveRelation(state, relation);
     if (candidate === null || candidate instanceof MathError) continue;
     if (candidate.roots.length !== 1 || !isAccurate(candidate)) continue;
@@ -79,22 +77,23 @@ function findOnlyUnknown({ knowns }: State, { symbols }: Relation): string | nul
   return unknowns.length === 1 ? unknowns[0] : null;
 }
 
-/** Null if `relation` does not apply. A MathError is a division by zero or a range error. */
+/** Null if `relation` does not apply or divides by zero, and a MathError if no double holds a root. */
 function solveRelation(state: State, relation: Relation): Candidate | MathError | null {
   const symbol = findOnlyUnknown(state, relation);
   if (symbol === null || !isActive(state, relation)) return null;
   if (relation.compute && symbol !== relation.symbols[0]) return null;
   const { model } = state;
   const scope = createScope(state, relation);
-  const formulas = isolateSymbol(relation.expr, { symbol, model, values: scope.values });
+  const formulas = isolateSymbol(relation, { symbol, model, values: scope.values });
   if (formulas.length === 0) return null;
 
   const realRoots: Root[] = [];
   for (const expr of formulas) {
     const root = catchMathError(() => evaluateRoot(state, relation, symbol, expr, scope));
     if (root instanceof MathError) {
-      if (!isDomainError(root)) return root;
-    } else if (!realRoots.some((other) => isSameRoot(other.value, root.value))) {
+      if (isRangeError(root)) return root;
+      if (root.reason === 'divisionByZero') return null;
+    } else if (!realRoots.some((other) => isSameRoot(other.value.double, root.value.double))) {
       realRoots.push(root);
     }
   }
@@ -127,10 +126,6 @@ function evaluateRoot(
   const estimate = estimateExpr(expr, estimates, angleUnit);
   const error = estimate.error + Math.abs(estimate.double - value.double);
   return { expr, value, error: Number.isNaN(error) ? Infinity : error };
-}
-
-function isSameRoot(left: Value, right: Value): boolean {
-  return Math.abs(left.double - right.double) <= DOUBLE_ROOT_TOLERANCE * Math.abs(left.double);
 }
 
 /** An inexact zero has no correct digit. */

@@ -7,20 +7,19 @@ import {
   mapChildren,
   substituteSymbols,
   type Expr,
-  type MessageKey,
   type Value,
 } from '@/services/math';
-import { computeStep, type ComputedStep, type ComputeOptions, type Step } from '../core';
+import { computeStep, type ComputedStep, type Step } from '../core';
 import { containsSymbol, listNodes } from './algebra/searchExpr';
+import { deferCreation } from './memoize';
 import { isAngle, type Relation } from './model';
+import type { Move, Scope, State } from './state';
 import {
-  deferCreation,
-  getUnitLabel,
-  type FailureExplanation,
-  type Move,
-  type Scope,
-  type State,
-} from './state';
+  computeWorking,
+  describeRearrangement,
+  explainMissingRoot,
+  getComputeOptions,
+} from './stepParts';
 
 export interface Root {
   /** The right side of the rearranged relation. */
@@ -62,39 +61,6 @@ export function createDirectMove(state: State, candidate: Candidate): Move {
       return { message: createMessage('planner.error.ratio', { result }), steps: [getRatioStep()] };
     },
   };
-}
-
-export function explainMissingRoot(symbol: string, { expr }: Relation): FailureExplanation {
-  const params = { symbol: createSymbol(symbol), formula: expr };
-  return { message: createMessage('planner.error.noRoot', params), steps: [] };
-}
-
-/** Like `computeStep`, but shows only the line with values put in. */
-export function computeWorking(...args: Parameters<typeof computeStep>): ComputedStep {
-  return { ...computeStep(...args), formula: null };
-}
-
-export function getComputeOptions({ model, unitSymbol }: State, symbol: string): ComputeOptions {
-  const quantity = model.quantities[symbol];
-  return {
-    angleUnit: model.angleUnit,
-    isAngle: isAngle(quantity),
-    unit: getUnitLabel(quantity, unitSymbol),
-  };
-}
-
-/** The parts of a step that show `relation` before it is solved for `subject`, if it has to be. */
-export function describeRearrangement(
-  relation: Relation,
-  subject: Expr,
-  sentenceKey: MessageKey = 'planner.step.solveFor'
-): Pick<Step, 'premise' | 'rearrangement'> {
-  const isSubject = (side: Expr): boolean =>
-    side.kind === 'symbol' && subject.kind === 'symbol'
-      ? side.name === subject.name
-      : side === subject;
-  if (relation.expr.operands.some(isSubject)) return {};
-  return { premise: relation.expr, rearrangement: createMessage(sentenceKey, { symbol: subject }) };
 }
 
 function createValueStep(state: State, candidate: Candidate, root: Root): Step {

@@ -1,9 +1,7 @@
 import type { SystemDeclaration } from './declaration';
+import { isSameRoot } from './numeric/isSameRoot';
 import { getSymbolName } from './quantitySymbol';
 import type { State } from './state';
-
-/** Wide enough for the rounding error of a long derivation near a double root. */
-const SAME_SIZE_TOLERANCE = 1e-7;
 
 /** `solutions` without repeats, and with one of each set that differs only in its names. */
 export function selectDistinctSolutions(
@@ -25,9 +23,7 @@ function listSizes({ knowns }: State, symbols: readonly string[]): number[] {
 /** The sign of the first difference between the sizes, or 0. */
 function compareSizes(left: readonly number[], right: readonly number[]): number {
   if (left.length !== right.length) return Math.sign(left.length - right.length);
-  const index = left.findIndex(
-    (size, sizeIndex) => Math.abs(size - right[sizeIndex]) > SAME_SIZE_TOLERANCE * Math.abs(size)
-  );
+  const index = left.findIndex((size, sizeIndex) => !isSameRoot(size, right[sizeIndex]));
   return index < 0 ? 0 : Math.sign(left[index] - right[index]);
 }
 

@@ -16,16 +16,18 @@ import {
   negateValue,
   ONE,
   type Expr,
+  type MessageKey,
   type RelationExpr,
+  type UnitLabel,
   type Value,
 } from '@/services/math';
 import { createStep, type ComputedStep, type Step } from '../core';
 import type { QuadraticForm } from './algebra/quadraticForm';
-import { computeWorking, getComputeOptions } from './directSteps';
 import { confirmExactRoot } from './numeric/confirmExactRoot';
 import { createSearchGrid } from './numeric/createSearchGrid';
 import { findRoots } from './numeric/findRoots';
 import { displayValue, type State } from './state';
+import { computeWorking, getComputeOptions } from './stepParts';
 
 /** The roots of an equation in one unknown. `steps` precede the steps of each root. */
 interface EquationRoots {
@@ -33,65 +35,86 @@ interface EquationRoots {
   readonly roots: readonly { readonly value: Value; readonly steps: readonly Step[] }[];
 }
 
+/** A root below this share of the sum of both roots has lost three digits or more to cancellation. */
+const CANCELLATION_SHARE = 1e-3;
+
+/** Solves `form` for the power of `symbol` that it is written in, and then takes the root. */
 export function solveQuadraticForm(
   state: State,
   symbol: string,
-  { coefficients: [a, b, c], exponent, isSquared, isCollected }: QuadraticForm
+  form: QuadraticForm
 ): EquationRoots {
+  const { exponent, coefficients } = form;
   const unknown = createSymbol(symbol);
-  const power = exponent === 1 ? unknown : createPower(unknown, exponent);
-  const { unit } = exponent === 1 ? getComputeOptions(state, symbol) : {};
-  const takeRoot = (value: Value, steps: readonly Step[]): EquationRoots['roots'] => {
-    if (exponent === 1) return [{ value, steps }];
-    if (getSign(value) < 0) return [];
-    const degree = exponent === 2 ? undefined : convertToExpr(exponent);
-    const root: Expr = { kind: 'root', radicand: convertToExpr(value), degree };
-    const step = createRootStep(state, symbol, [root], computeRoot(value, exponent));
-    return [{ value: step.value, steps: [...steps, step] }];
-  };
+  const solveFor = isZero(coefficients[0]) ? solveLinear : solveQuadratic;
+  if (exponent === 1) return solveFor(unknown, form, getComputeOptions(state, symbol).unit);
 
-  if (isZero(a)) {
-    const constant = negateValue(c);
-    const value = divideValues(constant, b);
-    const key = isSquared ? 'planner.step.squareAndIsolate' : 'planner.step.isolate';
-    const explanation = createMessage(key, { symbol: power });
-    const step = areValuesEqual(b, ONE)
-      ? createStep(explanation, null, createChain([power, value], unit))
-      : createStep(
-          explanation,
-          isCollected ? null : formula`${b} ${power} = ${constant}`,
-          createChain([power, formula`${constant} / ${b}`, value], unit)
-        );
-    return { steps: [step], roots: takeRoot(value, []) };
-  }
+  const { steps, roots: powers } = solveFor(createPower(unknown, exponent), form);
+  const degree = exponent === 2 ? undefined : convertToExpr(exponent);
+  const roots = powers
+    .filter(({ value }) => getSign(value) >= 0)
+    .map((power) => {
+      const value = computeRoot(power.value, exponent);
+      const root: Expr = { kind: 'root', radicand: convertToExpr(power.value), degree };
+      const step = createResultStep(state, 'planner.step.takeRoot', symbol, value, [root]);
+      return { value, steps: [...power.steps, step] };
+    });
+  return { steps, roots };
+}
 
-  const polynomial = createLinearCombination([
-    [a, createPower(unknown, 2 * exponent)],
-    [b, power],
-    [c],
-  ]);
-  const collectKey = isSquared ? 'planner.step.squareAndCollect' : 'planner.step.collect';
-  // The formulas in symbols are not shown, because a, b and c may name sides of the figure.
+function solveLinear(
+  subject: Expr,
+  { coefficients: [, b, c], isSquared, isCollected }: QuadraticForm,
+  unit?: UnitLabel
+): EquationRoots {
+  const constant = negateValue(c);
+  const value = divideValues(constant, b);
+  const key = isSquared ? 'planner.step.squareAndIsolate' : 'planner.step.isolate';
+  const explanation = createMessage(key, { symbol: subject });
+  const step = areValuesEqual(b, ONE)
+    ? createStep(explanation, null, createChain([subject, value], unit))
+    : createStep(
+        explanation,
+        isCollected ? null : formula`${b} ${subject} = ${constant}`,
+        createChain([subject, formula`${constant} / ${b}`, value], unit)
+      );
+  return { steps: [step], roots: [{ value, steps: [] }] };
+}
+
+/** The formulas in symbols are not shown, because a, b and c may name sides of the figure. */
+function solveQuadratic(
+  subject: Expr,
+  { coefficients: [a, b, c], exponent, isSquared }: QuadraticForm,
+  unit?: UnitLabel
+): EquationRoots {
+  const square = createPower(subject.kind === 'power' ? subject.base : subject, 2 * exponent);
+  const collectStep = createStep(
+    createMessage(isSquared ? 'planner.step.squareAndCollect' : 'planner.step.collect'),
+    createRelation(createLinearCombination([[a, square], [b, subject], [c]]), '=', 0)
+  );
   const discriminantStep = computeWorking(
-    createMessage('planner.step.discriminant', { symbol: power }),
+    createMessage('planner.step.discriminant', { symbol: subject }),
     formula`Delta = b^2 - 4 a c`,
     { a, b, c }
   );
+  const substitutions = { a, p: negateValue(b), c, Delta: discriminantStep.value };
+  const applyFormula = (key: MessageKey, expr: Expr): ComputedStep =>
+    computeWorking(createMessage(key), createRelation(subject, '=', expr), substitutions, { unit });
+  const [plus, minus] = [formula`p + sqrt(Delta)`, formula`p - sqrt(Delta)`];
   const variants = [
-    ['planner.step.quadraticPlus', formula`${power} = (p + sqrt(Delta)) / (2 a)`],
-    ['planner.step.quadraticMinus', formula`${power} = (p - sqrt(Delta)) / (2 a)`],
+    { key: 'planner.step.quadraticPlus', numerator: plus, conjugate: minus },
+    { key: 'planner.step.quadraticMinus', numerator: minus, conjugate: plus },
   ] as const;
-  const substitutions = { a, p: negateValue(b), Delta: discriminantStep.value };
-  return {
-    steps: [
-      createStep(createMessage(collectKey), createRelation(polynomial, '=', 0)),
-      discriminantStep,
-    ],
-    roots: variants.slice(0, getSign(discriminantStep.value) + 1).flatMap(([key, rootFormula]) => {
-      const step = computeWorking(createMessage(key), rootFormula, substitutions, { unit });
-      return takeRoot(step.value, [step]);
-    }),
-  };
+  const rootCount = getSign(discriminantStep.value) + 1;
+  const roots = variants.slice(0, rootCount).map(({ key, numerator, conjugate }) => {
+    let step = applyFormula(key, formula`${numerator} / (2 a)`);
+    const { exact, double } = step.value;
+    if (exact === null && Math.abs(double) < CANCELLATION_SHARE * Math.abs(b.double / a.double)) {
+      step = applyFormula('equations.discriminant.stableRoot', formula`2 c / ${conjugate}`);
+    }
+    return { value: step.value, steps: [step] };
+  });
+  return { steps: [collectStep, discriminantStep], roots };
 }
 
 /** Null if `equation` is an identity. */
@@ -107,22 +130,22 @@ export function solveNumerically(
   const roots = doubles.map((double) => {
     const value = confirmExactRoot(createInexactValue(double), equation, quantity, angleUnit);
     const key = value.exact ? 'planner.step.numericExact' : 'planner.step.numeric';
-    const step = { ...createRootStep(state, symbol, [], value), explanation: createMessage(key) };
-    return { value, steps: [step] };
+    return { value, steps: [createResultStep(state, key, symbol, value)] };
   });
   return { steps: [], roots };
 }
 
-function createRootStep(
+function createResultStep(
   state: State,
+  explanationKey: MessageKey,
   symbol: string,
-  working: readonly Expr[],
-  value: Value
-): ComputedStep {
+  value: Value,
+  working: readonly Expr[] = []
+): Step {
   const result = displayValue(value, state.model.quantities[symbol], state.model);
   const { unit } = getComputeOptions(state, symbol);
   return {
-    explanation: createMessage('planner.step.takeRoot'),
+    explanation: createMessage(explanationKey),
     formula: null,
     substituted: createChain([createSymbol(symbol), ...working, result], unit),
     value,

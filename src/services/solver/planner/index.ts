@@ -1,8 +1,6 @@
 export { catchMathError } from './catchMathError';
-export { createAssignment } from './constraints';
 export type * from './declaration';
 export { findDerivableSymbols } from './derivableSymbols';
-export { computeWorking } from './directSteps';
 export { readGivens, type Given } from './givens';
 export { getModels, isAngle, listQuantities } from './model';
 export { createFields, createKnownsMode } from './modes';
@@ -10,4 +8,5 @@ export { isPiUsed } from './piUsage';
 export { describeFigure } from './presentSolutions';
 export { getQuantitySymbol, getSymbolName } from './quantitySymbol';
 export { ANY_MODE_ID, getUnitSymbol, solveSystem, type SystemResult } from './solveSystem';
-export { getKnown, getUnitLabel, type State } from './state';
+export { createAssignment, getKnown, getUnitLabel, type State } from './state';
+export { computeWorking, createEqualities } from './stepParts';

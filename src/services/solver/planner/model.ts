@@ -10,6 +10,7 @@ import {
   type AngleUnit,
   type Expr,
   type Message,
+  type NumberExpr,
   type RelationExpr,
 } from '@/services/math';
 import { tidyExpr } from './algebra/tidyExpr';
@@ -40,7 +41,9 @@ export interface Relation extends Comparison, Omit<RelationOptions, 'condition'>
   readonly condition: Comparison | null;
   /** True if an angle is a factor of a length, an area or a volume, as in l = rα. */
   readonly hasAngleFactor: boolean;
-  readonly hasFunction: boolean;
+  readonly hasTrigonometry: boolean;
+  /** True for a power such as qⁿ, whose inverse depends on the values. */
+  readonly hasVariableExponent: boolean;
 }
 
 export interface Rule extends Comparison, RuleOptions {
@@ -72,6 +75,11 @@ export function listQuantities(system: SystemDeclaration): Quantity[] {
 
 export function isAngle(quantity: QuantityDeclaration): boolean {
   return quantity.maxDegrees !== undefined;
+}
+
+/** An angle of `degrees`, written in `angleUnit`. */
+export function createConstantAngle(degrees: number, angleUnit: AngleUnit): NumberExpr {
+  return createAngle(convertFromDegrees(createValue(degrees), angleUnit), angleUnit);
 }
 
 /** One Model for each case of `system`. Its formulas are parsed on first use. */
@@ -125,7 +133,8 @@ function parseRelation(
     explanation: createMessage(explanationKey),
     condition: condition && condition !== assumption ? parseComparison(condition, angleUnit) : null,
     hasAngleFactor: hasAngleFactor(source),
-    hasFunction: /sin|cos|tan/.test(source),
+    hasTrigonometry: /sin|cos|tan/.test(source),
+    hasVariableExponent: /\^\D/.test(source),
   };
 }
 
@@ -140,10 +149,8 @@ function parseComparison(source: string, angleUnit: AngleUnit): Comparison {
     if (node.kind !== 'symbol' || !node.name.startsWith(DEGREES_PREFIX)) {
       return mapChildren(node, replaceDegrees);
     }
-    const degrees = createValue(Number(node.name.slice(DEGREES_PREFIX.length)));
-    return cancelsPi
-      ? formula`${degrees} pi / 180`
-      : createAngle(convertFromDegrees(degrees, angleUnit), angleUnit);
+    const degrees = Number(node.name.slice(DEGREES_PREFIX.length));
+    return cancelsPi ? formula`${degrees} pi / 180` : createConstantAngle(degrees, angleUnit);
   };
   const parsed = replaceDegrees(parseFormula(source.replace(/(\d+)°/g, `${DEGREES_PREFIX}$1`)));
   const expr = cancelsPi ? tidyExpr(parsed) : parsed;

@@ -1,8 +1,7 @@
 import { createMessage, type Message, type Value } from '@/services/math';
 import { createStep, type Step } from '../core';
-import { createAssignment } from './constraints';
 import type { Leaf } from './search';
-import { getKnown, type Known, type State } from './state';
+import { createAssignment, getKnown, type Known, type State } from './state';
 
 /** `targets` and the symbols that they were derived from, in the order of derivation. */
 export function listRequiredSymbols(state: State, targets: readonly string[]): string[] {

@@ -1,6 +1,7 @@
-import { createMessage, type Value } from '@/services/math';
+import { createMessage } from '@/services/math';
 import { findViolation, type Violation } from './constraints';
 import { findDirectMove } from './directMove';
+import type { Given } from './givens';
 import { addKnown, createGiven, type Known, type Move, type State } from './state';
 import { findSubstitutionMove } from './substitutionMove';
 
@@ -16,12 +17,16 @@ export interface Failure extends Leaf {
   readonly violation: Violation;
 }
 
-/** Adds `givens`, by symbol, to `start` and derives all that follows, forking at several outcomes. */
-export function searchSolutions(start: State, givens: ReadonlyMap<string, Value>): Leaf[] {
+export function isFailure(leaf: Leaf): leaf is Failure {
+  return leaf.violation !== null;
+}
+
+/** Adds `givens` to `start` and derives all that follows, forking at several outcomes. */
+export function searchSolutions(start: State, givens: readonly Given[]): Leaf[] {
   let state = start;
-  for (const [symbol, value] of givens) {
-    state = addKnown(state, symbol, createGiven(value));
-    const violation = findViolation(state, symbol);
+  for (const { quantity, value } of givens) {
+    state = addKnown(state, quantity.symbol, createGiven(value));
+    const violation = findViolation(state, quantity.symbol);
     if (violation) return [{ state, violation }];
   }
   return expandState(state);

@@ -1,37 +1,34 @@
 import { convertFromDegrees, createInexactValue, createValue, PI } from '@/services/math';
 import { findDirectMove } from './directMove';
+import { memoizeByObject } from './memoize';
 import { isAngle, type Model, type Relation } from './model';
 import { compileExpr, type Doubles } from './numeric/doubleOperations';
 import { addKnown, createGiven, type State } from './state';
 
 const RELATIVE_STEP = 1e-5;
 
-const samplePoints = new WeakMap<Model, Doubles>();
-const sensitivities = new WeakMap<Relation, Doubles>();
+const getSamplePoint = memoizeByObject(solveSample);
 
 /**
- * By symbol, the change of left − right in `relation` for a relative change of that symbol, at the
- * model's sample. They tell a new condition from a consequence of other relations.
+ * By symbol, its signed share in the change of left − right when each symbol of `relation` grows by
+ * the same factor at the model's sample. They tell a new condition from a consequence of others.
  */
-export function getSensitivities(model: Model, relation: Relation): Doubles {
-  const cached = sensitivities.get(relation);
-  if (cached) return cached;
-  const point = samplePoints.get(model) ?? solveSample(model);
-  samplePoints.set(model, point);
+export const getSensitivities = memoizeByObject((relation: Relation, model: Model): Doubles => {
+  const point = getSamplePoint(model);
   const [left, right] = relation.expr.operands.map((side) => compileExpr(side, model.angleUnit));
   const computeResidual = (symbol: string, factor: number): number => {
     const doubles = { ...point, [symbol]: point[symbol] * factor };
     return left(doubles) - right(doubles);
   };
-  const differences = Object.fromEntries(
-    relation.symbols.map((symbol) => [
-      symbol,
-      computeResidual(symbol, 1 + RELATIVE_STEP) - computeResidual(symbol, 1 - RELATIVE_STEP),
-    ])
+  const changes = relation.symbols.map(
+    (symbol) =>
+      computeResidual(symbol, 1 + RELATIVE_STEP) - computeResidual(symbol, 1 - RELATIVE_STEP)
   );
-  sensitivities.set(relation, differences);
-  return differences;
-}
+  const total = changes.reduce((sum, change) => sum + Math.abs(change), 0);
+  return Object.fromEntries(
+    relation.symbols.map((symbol, index) => [symbol, changes[index] / total])
+  );
+});
 
 /** Each value is scaled by its own irrational factor, which removes coincidences such as 3-4-5. */
 function solveSample(model: Model): Doubles {

@@ -1,7 +1,9 @@
 import {
   convertToDegrees,
   createAngle,
+  createChain,
   createNumber,
+  createSymbol,
   evaluateExpr,
   formula,
   PI,
@@ -120,15 +122,14 @@ export function displayValue(value: Value, quantity: Quantity, { angleUnit }: Mo
   return isAngle(quantity) ? createAngle(value, angleUnit) : createNumber(value);
 }
 
+/** `symbol = value`, for a sentence. */
+export function createAssignment({ model }: State, symbol: string, value: Value): Expr {
+  return createChain([createSymbol(symbol), displayValue(value, model.quantities[symbol], model)]);
+}
+
 export function getUnitLabel(
   { dimension }: Quantity,
   unitSymbol: string | undefined
 ): UnitLabel | undefined {
   return unitSymbol && dimension !== 0 ? { symbol: unitSymbol, power: dimension } : undefined;
-}
-
-/** Calls `create` on first use only, so that its result keeps one identity. */
-export function deferCreation<Result>(create: () => Result): () => Result {
-  let result: Result | undefined;
-  return () => (result ??= create());
 }

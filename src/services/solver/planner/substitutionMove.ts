@@ -1,43 +1,23 @@
-import {
-  createInexactValue,
-  createMessage,
-  createRelation,
-  createSymbol,
-  isZero,
-  MathError,
-  substituteSymbols,
-  type Expr,
-  type RelationExpr,
-} from '@/services/math';
-import { createStep, type Step } from '../core';
-import { foldConstants } from './algebra/foldConstants';
-import { isolateSymbol } from './algebra/isolateSymbol';
-import { findQuadraticForm, type QuadraticForm } from './algebra/quadraticForm';
+import { createInexactValue, isZero, MathError } from '@/services/math';
+import type { Step } from '../core';
 import { listNodes } from './algebra/searchExpr';
-import { catchMathError, isDomainError } from './catchMathError';
-import { describeRearrangement, explainMissingRoot } from './directSteps';
+import { catchMathError, isRangeError } from './catchMathError';
 import { solveNumerically, solveQuadraticForm } from './equationRoots';
+import { deferCreation } from './memoize';
 import { isAngle, type Relation } from './model';
 import { createEstimate } from './numeric/estimateExpr';
-import { createScope, type Move, type Outcome, type State } from './state';
-import { findPlans, listParameters, type Link, type SubstitutionPlan } from './substitutionPlan';
+import { isSameRoot } from './numeric/isSameRoot';
+import type { Move, Outcome, State } from './state';
+import { explainMissingRoot } from './stepParts';
+import { createEquationSteps, listEquations, type Equation } from './substitutionEquations';
+import { findPlans, listParameters, type SubstitutionPlan } from './substitutionPlan';
 
-/** Some links of a plan with values put in. A link with two formulas forks the chain. */
-interface Chain {
-  /** By symbol, in terms of the parameter. */
-  readonly expressions: Readonly<Record<string, Expr>>;
-  readonly steps: readonly Step[];
-}
-
-interface Equation {
-  readonly expr: RelationExpr;
-  readonly form: QuadraticForm | null;
-  readonly steps: readonly Step[];
-}
-
-interface Attempt {
+interface RatedPlan {
   readonly plan: SubstitutionPlan;
-  readonly equations: readonly Equation[];
+  /** Rates the length of the plan. */
+  readonly cost: number;
+  /** Rates the equation that the plan leads to. */
+  readonly difficulty: number;
 }
 
 /** Bounds the time spent on looking for an equation that can be solved exactly. */
@@ -47,16 +27,10 @@ const MAX_ATTEMPT_COUNT = 8;
 const NUMERIC_DIFFICULTY = 100;
 const ROOT_DIFFICULTY = 3;
 
-/** A larger expression is unreadable on a phone, so only its formula in symbols is shown. */
-const MAX_DISPLAYED_NODE_COUNT = 45;
-
-/** Roots from different chains, or on both sides of a double root, that are one root. */
-const SAME_ROOT_TOLERANCE = 1e-7;
-
 /** Puts relations into each other until one unknown is left, and solves for it. */
 export function findSubstitutionMove(state: State): Move | null {
   const plan = selectPlan(removeExactForms(state));
-  return plan && createMove(state, { plan, equations: listEquations(state, plan) });
+  return plan && createMove(state, plan);
 }
 
 /** Plans are compared in doubles, which is several times as fast as exact arithmetic. */
@@ -65,28 +39,29 @@ function removeExactForms(state: State): State {
     ([symbol, known]) =>
       [symbol, { ...known, value: createInexactValue(known.value.double) }] as const
   );
-  return { ...state, knowns: new Map(entries) };
+  return { ...state, pi: createInexactValue(state.pi.double), knowns: new Map(entries) };
 }
 
-/** The plan with the easiest equation. Throws MathError if no equation fits in doubles. */
+/** Of the shortest plans, the one with the easiest equation. Throws MathError if none fits doubles. */
 function selectPlan(state: State): SubstitutionPlan | null {
   const { model, knowns } = state;
-  const plans = listParameters(model, knowns)
+  const shortest = listParameters(model, knowns)
     .flatMap((parameter) => findPlans(model, knowns, parameter))
-    .sort((left, right) => getPlanCost(left) - getPlanCost(right));
-  let best: Attempt | null = null;
+    .map((plan) => ({ plan, cost: getPlanCost(plan) }))
+    .sort((left, right) => left.cost - right.cost)
+    .slice(0, MAX_ATTEMPT_COUNT);
+  let best: RatedPlan | null = null;
   let rangeError: MathError | null = null;
-  for (const plan of plans.slice(0, MAX_ATTEMPT_COUNT)) {
-    const isLonger = best !== null && getPlanCost(plan) > getPlanCost(best.plan);
-    if (best && isLonger && getDifficulty(best) < NUMERIC_DIFFICULTY) break;
+  for (const { plan, cost } of shortest) {
+    if (best && cost > best.cost && best.difficulty < NUMERIC_DIFFICULTY) break;
     if (best && hasUnknownAngleFunction(state, plan)) continue;
     const equations = catchMathError(() => listEquations(state, plan));
     if (equations instanceof MathError) {
-      if (equations.reason !== 'divisionByZero' && !isDomainError(equations))
-        rangeError = equations;
-    } else if (best === null || getDifficulty({ plan, equations }) < getDifficulty(best)) {
-      best = { plan, equations };
+      if (isRangeError(equations)) rangeError = equations;
+      continue;
     }
+    const difficulty = Math.max(...equations.map(rateEquation));
+    if (best === null || difficulty < best.difficulty) best = { plan, cost, difficulty };
   }
   if (best === null && rangeError) throw rangeError;
   return best && best.plan;
@@ -94,7 +69,10 @@ function selectPlan(state: State): SubstitutionPlan | null {
 
 /** Trigonometric functions rarely leave an equation that can be solved exactly. */
 function getPlanCost(plan: SubstitutionPlan): number {
-  return listRelations(plan).reduce((cost, { hasFunction }) => cost + (hasFunction ? 1.5 : 1), 0);
+  return listRelations(plan).reduce(
+    (cost, { hasTrigonometry }) => cost + (hasTrigonometry ? 1.5 : 1),
+    0
+  );
 }
 
 /** Such a plan cannot give a polynomial equation. */
@@ -102,16 +80,12 @@ function hasUnknownAngleFunction({ model, knowns }: State, plan: SubstitutionPla
   const isUnknownAngle = (symbol: string): boolean =>
     !knowns.has(symbol) && isAngle(model.quantities[symbol]);
   return listRelations(plan).some(
-    ({ hasFunction, symbols }) => hasFunction && symbols.some(isUnknownAngle)
+    ({ hasTrigonometry, symbols }) => hasTrigonometry && symbols.some(isUnknownAngle)
   );
 }
 
 function listRelations({ links, closing }: SubstitutionPlan): Relation[] {
   return [...links.map(({ relation }) => relation), closing];
-}
-
-function getDifficulty({ equations }: Attempt): number {
-  return Math.max(...equations.map(rateEquation));
 }
 
 /** Linear is easier than quadratic, and that than biquadratic. Each root or function adds more. */
@@ -121,79 +95,19 @@ function rateEquation({ expr, form }: Equation): number {
   return (formDifficulty ?? NUMERIC_DIFFICULTY) + ROOT_DIFFICULTY * obstacles.length;
 }
 
-function listEquations(state: State, { parameter, links, closing }: SubstitutionPlan): Equation[] {
-  const chains = links.reduce<Chain[]>(
-    (previous, link) => previous.flatMap((chain) => extendChain(state, chain, link, parameter)),
-    [{ expressions: {}, steps: [] }]
-  );
-  const sentenceKey = links.length > 0 ? 'planner.step.putInAll' : 'planner.step.putInValues';
-  return chains.map((chain) => {
-    const [left, right] = closing.expr.operands.map((side) =>
-      substituteChain(state, chain, closing, side, parameter)
-    );
-    const expr = createRelation(left, '=', right);
-    const withValues = substituteSymbols(closing.expr, createScope(state, closing).substitutions);
-    const step: Step = {
-      ...createStep(closing.explanation, isReadable(expr) ? expr : withValues),
-      premise: closing.expr,
-      rearrangement: createMessage(sentenceKey, { symbol: createSymbol(parameter) }),
-    };
-    const form = catchMathError(() => findQuadraticForm(expr));
-    return { expr, form: form instanceof MathError ? null : form, steps: [...chain.steps, step] };
-  });
-}
-
-function extendChain(state: State, chain: Chain, link: Link, parameter: string): Chain[] {
-  const { symbol, relation } = link;
-  const subject = createSymbol(symbol);
-  return isolateSymbol(relation.expr, { symbol, model: state.model, values: {} }).map((expr) => {
-    const expression = substituteChain(state, chain, relation, expr, parameter);
-    const isUnchanged = relation.symbols.every((name) => name === symbol || name === parameter);
-    const sides = isUnchanged || !isReadable(expression) ? [expr] : [expr, expression];
-    const formula: Expr = {
-      kind: 'relation',
-      operands: [subject, ...sides],
-      operators: sides.map(() => '='),
-    };
-    const step: Step = {
-      ...createStep(relation.explanation, formula),
-      ...describeRearrangement(relation, subject),
-    };
-    return {
-      expressions: { ...chain.expressions, [symbol]: expression },
-      steps: [...chain.steps, step],
-    };
-  });
-}
-
-/** `expr`, a part of `relation`, in terms of `parameter` alone. */
-function substituteChain(
-  state: State,
-  { expressions }: Chain,
-  relation: Relation,
-  expr: Expr,
-  parameter: string
-): Expr {
-  const { substitutions } = createScope(state, relation);
-  const substituted = substituteSymbols(expr, { ...substitutions, ...expressions });
-  return foldConstants(substituted, parameter, state.model.angleUnit);
-}
-
 /** Null if these particular values satisfy the equation whatever the parameter is. */
-function createMove(state: State, { plan, equations }: Attempt): Move | null {
+function createMove(state: State, plan: SubstitutionPlan): Move | null {
   const { parameter } = plan;
   const outcomes: Outcome[] = [];
-  for (const equation of equations) {
+  for (const equation of listEquations(state, plan)) {
     const solved = equation.form
       ? solveQuadraticForm(state, parameter, equation.form)
       : solveNumerically(state, parameter, equation.expr);
     if (solved === null) return null;
+    const getEquationSteps = deferCreation(() => createEquationSteps(state, plan, equation));
     for (const { value, steps } of solved.roots) {
-      const tolerance = SAME_ROOT_TOLERANCE * Math.abs(value.double);
-      if (outcomes.some((other) => Math.abs(other.value.double - value.double) <= tolerance)) {
-        continue;
-      }
-      const getSteps = (): Step[] => [...equation.steps, ...solved.steps, ...steps];
+      if (outcomes.some((other) => isSameRoot(other.value.double, value.double))) continue;
+      const getSteps = (): Step[] => [...getEquationSteps(), ...solved.steps, ...steps];
       outcomes.push({ value, error: createEstimate(value.double).error, getSteps });
     }
   }
@@ -203,8 +117,4 @@ function createMove(state: State, { plan, equations }: Attempt): Move | null {
     outcomes,
     explainFailure: () => explainMissingRoot(parameter, plan.closing),
   };
-}
-
-function isReadable(expr: Expr): boolean {
-  return listNodes(expr).length <= MAX_DISPLAYED_NODE_COUNT;
 }

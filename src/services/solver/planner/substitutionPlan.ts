@@ -1,4 +1,5 @@
 import { containsSymbol, countOccurrences, listNodes } from './algebra/searchExpr';
+import { memoizeByObject } from './memoize';
 import type { Model, Relation } from './model';
 import { getSensitivities } from './sensitivities';
 
@@ -25,6 +26,15 @@ interface Dependent {
   readonly elasticity: number;
 }
 
+/** By symbol. */
+type Dependents = Record<string, Dependent | undefined>;
+
+/** A relation with those of its symbols that are neither known nor dependent. */
+interface OpenRelation {
+  readonly relation: Relation;
+  readonly unknowns: readonly string[];
+}
+
 /** Roots and trigonometric functions keep an equation from being a polynomial. */
 const ROOT_COST = 10;
 const TRIGONOMETRY_COST = 100;
@@ -32,12 +42,19 @@ const TRIGONOMETRY_COST = 100;
 /** Well above the error of the finite differences. */
 const INDEPENDENCE_THRESHOLD = 1e-6;
 
-const isolationCosts = new WeakMap<Relation, Readonly<Record<string, number>>>();
+/** By symbol. The cost is infinite for a symbol that cannot be isolated. */
+const getIsolationCosts = memoizeByObject((relation: Relation) =>
+  Object.fromEntries(
+    relation.symbols.map((symbol) => [symbol, computeIsolationCost(relation, symbol)])
+  )
+);
 
-/** The unknowns that an equation may be written in. Numeric root finding needs positive ones. */
+/** The unknowns that an equation may be written in. Only roots above 0 are found. */
 export function listParameters({ quantities }: Model, knownSymbols: SymbolSet): string[] {
   return Object.values(quantities)
-    .filter(({ isResultOnly, domain }) => !isResultOnly && domain !== 'real')
+    .filter(
+      ({ isResultOnly, domain, canVanish }) => !isResultOnly && domain !== 'real' && !canVanish
+    )
     .map(({ symbol }) => symbol)
     .filter((symbol) => !knownSymbols.has(symbol));
 }
@@ -49,47 +66,47 @@ export function findPlans(
   parameter: string
 ): SubstitutionPlan[] {
   if (!model.sample) return [];
-  const dependents = new Map<string, Dependent>([[parameter, { links: [], elasticity: 1 }]]);
-  const entries = model.relations
+  const dependents: Dependents = { [parameter]: { links: [], elasticity: 1 } };
+  let openRelations = model.relations
     .filter(({ condition, compute }) => !condition && !compute)
-    .map((relation) => ({
+    .map((relation): OpenRelation => ({
       relation,
       unknowns: relation.symbols.filter((name) => name !== parameter && !knownSymbols.has(name)),
     }));
-  const linkRelations: Relation[] = [];
 
-  for (;;) {
-    const link = findCheapestLink(entries, dependents);
-    if (!link) break;
+  let link = findCheapestLink(openRelations, dependents);
+  while (link) {
     const { symbol, relation } = link;
-    const change = sumChanges(listChanges(model, relation, dependents));
-    dependents.set(symbol, {
+    const derivative = computeDerivative(model, relation, dependents);
+    dependents[symbol] = {
       links: [...collectLinks(relation, dependents), link],
-      elasticity: -change / getSensitivities(model, relation)[symbol],
-    });
-    linkRelations.push(relation);
-    for (const { unknowns } of entries) {
-      if (unknowns.includes(symbol)) unknowns.splice(unknowns.indexOf(symbol), 1);
-    }
+      elasticity: -derivative / getSensitivities(relation, model)[symbol],
+    };
+    openRelations = removeLink(openRelations, link);
+    link = findCheapestLink(openRelations, dependents);
   }
-  return entries
-    .filter(({ relation, unknowns }) => unknowns.length === 0 && !linkRelations.includes(relation))
-    .map(({ relation }) => relation)
-    .filter((relation) => isIndependent(model, relation, dependents))
-    .map((closing) => ({ parameter, links: collectLinks(closing, dependents), closing }));
+  return openRelations
+    .filter(
+      ({ relation, unknowns }) =>
+        unknowns.length === 0 && isIndependent(model, relation, dependents)
+    )
+    .map(({ relation }) => ({
+      parameter,
+      links: collectLinks(relation, dependents),
+      closing: relation,
+    }));
 }
 
 function findCheapestLink(
-  entries: readonly { relation: Relation; unknowns: readonly string[] }[],
-  dependents: ReadonlyMap<string, Dependent>
+  openRelations: readonly OpenRelation[],
+  dependents: Dependents
 ): Link | null {
   let cheapest: Link | null = null;
   let minCost = Infinity;
-  for (const { relation, unknowns } of entries) {
-    if (unknowns.length !== 1) continue;
+  for (const { relation, unknowns } of openRelations.filter((open) => open.unknowns.length === 1)) {
     const symbol = unknowns[0];
     const cost = relation.symbols.reduce(
-      (sum, operand) => sum + (dependents.get(operand)?.links.length ?? 0),
+      (sum, operand) => sum + (dependents[operand]?.links.length ?? 0),
       getIsolationCosts(relation)[symbol]
     );
     if (cost < minCost) {
@@ -100,58 +117,49 @@ function findCheapestLink(
   return cheapest;
 }
 
-/** By symbol. The cost is infinite for a symbol that cannot be isolated. */
-function getIsolationCosts(relation: Relation): Readonly<Record<string, number>> {
-  const costs =
-    isolationCosts.get(relation) ??
-    Object.fromEntries(
-      relation.symbols.map((symbol) => [symbol, computeIsolationCost(relation, symbol)])
+/** `openRelations` without the relation of `link`, and without its symbol among the unknowns. */
+function removeLink(openRelations: readonly OpenRelation[], link: Link): OpenRelation[] {
+  return openRelations
+    .filter(({ relation }) => relation !== link.relation)
+    .map((open) =>
+      open.unknowns.includes(link.symbol)
+        ? {
+            relation: open.relation,
+            unknowns: open.unknowns.filter((name) => name !== link.symbol),
+          }
+        : open
     );
-  isolationCosts.set(relation, costs);
-  return costs;
 }
 
 function computeIsolationCost({ expr, symbols }: Relation, symbol: string): number {
   if (countOccurrences(expr, symbol) > 1) return Infinity;
-  const nodes = listNodes(expr).filter((node) =>
-    symbols.some((name) => containsSymbol(node, name))
-  );
+  const nodes = listNodes(expr);
   if (nodes.some((node) => node.kind === 'call' && containsSymbol(node, symbol))) {
     return TRIGONOMETRY_COST;
   }
-  const needsRoot = nodes.some((node) =>
-    containsSymbol(node, symbol) ? node.kind === 'power' : node.kind === 'root'
+  const isInPower = nodes.some((node) => node.kind === 'power' && containsSymbol(node, symbol));
+  const keepsRoot = nodes
+    .filter((node) => node.kind === 'root' && !containsSymbol(node, symbol))
+    .some((root) => symbols.some((name) => containsSymbol(root, name)));
+  return isInPower || keepsRoot ? ROOT_COST : 0;
+}
+
+function collectLinks({ symbols }: Relation, dependents: Dependents): Link[] {
+  const links = new Set<Link>();
+  symbols.forEach((symbol) => dependents[symbol]?.links.forEach((link) => links.add(link)));
+  return [...links];
+}
+
+/** The relative change of left − right in `relation` with the parameter. */
+function computeDerivative(model: Model, relation: Relation, dependents: Dependents): number {
+  const sensitivities = getSensitivities(relation, model);
+  return relation.symbols.reduce(
+    (sum, symbol) => sum + sensitivities[symbol] * (dependents[symbol]?.elasticity ?? 0),
+    0
   );
-  return needsRoot ? ROOT_COST : 0;
-}
-
-function collectLinks({ symbols }: Relation, dependents: ReadonlyMap<string, Dependent>): Link[] {
-  return [...new Set(symbols.flatMap((symbol) => dependents.get(symbol)?.links ?? []))];
-}
-
-/** What each dependent symbol adds to the derivative of `relation` by the parameter. */
-function listChanges(
-  model: Model,
-  relation: Relation,
-  dependents: ReadonlyMap<string, Dependent>
-): number[] {
-  const sensitivities = getSensitivities(model, relation);
-  return relation.symbols.map(
-    (symbol) => sensitivities[symbol] * (dependents.get(symbol)?.elasticity ?? 0)
-  );
-}
-
-function sumChanges(changes: readonly number[]): number {
-  return changes.reduce((sum, change) => sum + change, 0);
 }
 
 /** False if `relation` holds for every value of the parameter. */
-function isIndependent(
-  model: Model,
-  relation: Relation,
-  dependents: ReadonlyMap<string, Dependent>
-): boolean {
-  const scale = sumChanges(Object.values(getSensitivities(model, relation)).map(Math.abs));
-  const change = sumChanges(listChanges(model, relation, dependents));
-  return Math.abs(change) > INDEPENDENCE_THRESHOLD * scale;
+function isIndependent(model: Model, relation: Relation, dependents: Dependents): boolean {
+  return Math.abs(computeDerivative(model, relation, dependents)) > INDEPENDENCE_THRESHOLD;
 }

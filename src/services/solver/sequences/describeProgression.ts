@@ -19,7 +19,13 @@ import {
   type Step,
   type Working,
 } from '../core';
-import { catchMathError, getKnown, type State, type SystemResult } from '../planner';
+import {
+  catchMathError,
+  createEqualities,
+  getKnown,
+  type State,
+  type SystemResult,
+} from '../planner';
 import type { ProgressionKind } from './progressionKinds';
 
 const LISTED_TERM_COUNT = 5;
@@ -113,11 +119,10 @@ function createFormulaStep(
   const withValues = substituteSymbols(termFormula, { a1: firstTerm, [kind.changeSymbol]: change });
   const isShortest = generalTerm.kind === 'product' && generalTerm.hasDots;
   const sides = isShortest ? [termFormula, withValues] : [termFormula, withValues, generalTerm];
-  return createStep(createMessage('sequences.why.generalFormula', { symbol: createSymbol('n') }), {
-    kind: 'relation',
-    operands: [term, ...sides],
-    operators: sides.map(() => '='),
-  });
+  return createStep(
+    createMessage('sequences.why.generalFormula', { symbol: createSymbol('n') }),
+    createEqualities([term, ...sides])
+  );
 }
 
 function createFormulaAnswer(generalTerm: Expr): Answer {

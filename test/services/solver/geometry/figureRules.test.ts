@@ -51,6 +51,7 @@ test.each([
     'regular-polygon a=2 perimeter=9',
     'No such figure exists. These values give n = 4.5, but that must be a whole number.',
   ],
+  ['circle-sector r=1 alpha=360', 'Enter an angle greater than 0° and less than 360°.'],
   ['circle-sector r=1 arc=7', 'The arc must be shorter than the whole circle.'],
   ['circle-sector arc=3 chord=4', 'The chord must be shorter than its arc.'],
   ['ellipse a=2 eccentricity=1', 'The eccentricity of an ellipse must be less than 1.'],

@@ -13,6 +13,8 @@ test.each([
   ['a root at which the sides only touch', 'x^2 + 9 = 6 x', [3]],
   ['a root at the end of the domain', 'x + sqrt(x - 2) = 2', [2]],
   ['roots in a domain narrower than a cell', 'sqrt((x - 5) (5.1 - x)) = 0.03', [5.01, 5.09]],
+  ['a triple root', 'x^3 + 27 x = 9 x^2 + 27', [3]],
+  ['a root in the same cell as a pole', 'x = 0.0401 / (x - 4)', [4.01]],
   ['no root at a pole', '1 / (x - 4) = 0.01', []],
 ])('finds %s', (_, source, expected) => {
   expect(findRootsOf(source)).toEqual(expected.map((root) => expect.closeTo(root, 6)));

@@ -106,6 +106,7 @@ const CUBOID: Figure = {
     ...listPrismRelations('2 (a + b)'),
     ['d^2 = a^2 + b^2', 'geometry.why.rectangleDiagonal'],
     SPACE_DIAGONAL,
+    ['L = 2 h sqrt(d^2 + 2 B)', 'geometry.why.cuboidEdgeSum', { isFallback: true }],
   ],
   rules: [
     ['D^2 > a^2 + b^2', 'geometry.rule.spaceDiagonal'],

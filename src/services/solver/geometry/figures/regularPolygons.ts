@@ -12,7 +12,8 @@ import { createRegularShape, HEXAGON_SHAPE, type RegularShape } from './regularS
 const POLYGON_QUANTITIES = {
   a: SIDE,
   ...PERIMETER_AND_AREA,
-  ...CIRCLE_RADII,
+  r: defineLength('apothem'),
+  R: CIRCLE_RADII.R,
   d: defineLength('longestDiagonal'),
   alpha: { ...defineAngle('interiorAngle', 180), isResultOnly: true },
 };

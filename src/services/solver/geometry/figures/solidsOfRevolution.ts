@@ -1,4 +1,5 @@
 import {
+  AUXILIARY_LENGTH,
   defineAngle,
   defineLength,
   DIAMETER,
@@ -89,6 +90,7 @@ const CONE: Figure = {
   anyExample: { l: 10, lateral: '60π' },
 };
 
+/** m is the mean of the radii, and x is their difference. */
 const TRUNCATED_CONE: Figure = {
   id: 'truncated-cone',
   quantities: {
@@ -98,6 +100,8 @@ const TRUNCATED_CONE: Figure = {
     l: SLANT,
     lateral: SOLID_MEASURES.lateral,
     ...SURFACE_AND_VOLUME,
+    m: AUXILIARY_LENGTH,
+    x: AUXILIARY_LENGTH,
   },
   mainKeys: ['R', 'r', 'h', 'volume', 'surface', 'l'],
   relations: [
@@ -105,6 +109,12 @@ const TRUNCATED_CONE: Figure = {
     ['V = pi h (R^2 + R r + r^2) / 3', 'geometry.why.frustumVolume'],
     ['L = pi (R + r) l', 'geometry.why.frustumLateral'],
     ['S = pi R^2 + pi r^2 + L', 'geometry.why.surfaceWithTwoBases'],
+    ['x = R - r', 'geometry.why.frustumRadiusDifference', { isFallback: true }],
+    ['m = (R + r) / 2', 'geometry.why.frustumMeanRadius', { isFallback: true }],
+    ['l^2 = x^2 + h^2', 'geometry.why.frustumSlant', { isFallback: true }],
+    ['L = 2 pi m l', 'geometry.why.frustumLateral', { isFallback: true }],
+    ['V = pi h (m^2 + x^2 / 12)', 'geometry.why.frustumByMeanRadius', { isFallback: true }],
+    ['S = 2 pi m^2 + pi x^2 / 2 + L', 'geometry.why.frustumByMeanRadius', { isFallback: true }],
   ],
   rules: [
     [

@@ -142,6 +142,11 @@ const SPHERICAL_SEGMENT: Figure = {
     ['y = (a^2 - b^2 + h^2) / (2 h)', 'geometry.why.sphericalSegmentOffset'],
     ZONE_AREA,
     ['S = pi a^2 + pi b^2 + L', 'geometry.why.surfaceWithTwoBases'],
+    [
+      'V = (S - L) h / 2 + pi h^3 / 6',
+      'geometry.why.sphericalSegmentByBases',
+      { isFallback: true },
+    ],
   ],
   rules: [
     ['b <= a', 'geometry.rule.topRadiusOfSegment'],

@@ -1,19 +1,16 @@
 import {
-  convertFromDegrees,
-  createAngle,
   createNegation,
   createProduct,
   createSum,
-  createValue,
   evaluateExpr,
   formula,
   getSign,
   type Bindings,
   type Expr,
   type FunctionName,
-  type RelationExpr,
 } from '@/services/math';
-import type { Model } from '../model';
+import { memoizeByObject } from '../memoize';
+import { createConstantAngle, type Model, type Relation } from '../model';
 import { containsSymbol, countOccurrences, listNodes } from './searchExpr';
 import { tidyExpr } from './tidyExpr';
 
@@ -24,13 +21,21 @@ interface Goal {
   readonly values: Bindings;
 }
 
+/** By symbol, the formulas that a relation has been solved for. */
+const getRearrangements = memoizeByObject((): Record<string, readonly Expr[]> => ({}));
+
 /**
- * The expressions that `symbol` can equal by `equation`: two after an even root or an inverse
+ * The expressions that `symbol` can equal by `relation`: two after an even root or an inverse
  * trigonometric function, the principal one first. None unless `symbol` occurs exactly once.
  */
-export function isolateSymbol(equation: RelationExpr, goal: Goal): Expr[] {
-  if (countOccurrences(equation, goal.symbol) !== 1) return [];
-  const [left, right] = equation.operands;
+export function isolateSymbol(relation: Relation, goal: Goal): readonly Expr[] {
+  if (relation.hasVariableExponent) return rearrangeRelation(relation, goal);
+  return (getRearrangements(relation)[goal.symbol] ??= rearrangeRelation(relation, goal));
+}
+
+function rearrangeRelation({ expr }: Relation, goal: Goal): Expr[] {
+  if (countOccurrences(expr, goal.symbol) !== 1) return [];
+  const [left, right] = expr.operands;
   const [side, other] = containsSymbol(left, goal.symbol) ? [left, right] : [right, left];
   return side.kind === 'symbol' ? [other] : invertSide(side, other, goal).map(tidyExpr);
 }
@@ -102,7 +107,7 @@ function createLogarithm(power: Expr, base: Expr, { values }: Goal): Expr {
 
 /** The candidates for an angle between 0° and 180° at which the function `name` equals `ratio`. */
 function listAngles(name: FunctionName, ratio: Expr, { model: { angleUnit } }: Goal): Expr[] {
-  const halfTurn = createAngle(convertFromDegrees(createValue(180), angleUnit), angleUnit);
+  const halfTurn = createConstantAngle(180, angleUnit);
   switch (name) {
     case 'sin':
       return [formula`arcsin(${ratio})`, formula`${halfTurn} - arcsin(${ratio})`];

@@ -1,11 +1,10 @@
 import {
-  createRational,
-  createRationalValue,
   divideValues,
   getRational,
   getSign,
   multiplyValues,
   ONE,
+  setNumberStyle,
   type Expr,
   type RelationExpr,
   type Value,
@@ -13,6 +12,7 @@ import {
 import {
   collectTerms,
   createTerm,
+  findWholeNumberScale,
   getCoefficient,
   multiplySums,
   negateTerms,
@@ -48,6 +48,8 @@ const MAX_WHOLE_NUMBER_SCALE = 1000;
  * constants must be folded. Null if the result is not linear or quadratic in a power of the unknown.
  */
 export function findQuadraticForm(equation: RelationExpr): QuadraticForm | null {
+  const kinds = listNodes(equation).map(({ kind }) => kind);
+  if (kinds.includes('call')) return null;
   const unsquared = subtractSides(equation, 1);
   const polynomial = unsquared ?? subtractSides(equation, 2);
   if (polynomial === null || polynomial.length < 2 || polynomial.length > 3) return null;
@@ -66,7 +68,7 @@ export function findQuadraticForm(equation: RelationExpr): QuadraticForm | null 
     coefficients: degree === exponent ? coefficients : reduceCoefficients(coefficients),
     exponent,
     isSquared: unsquared === null,
-    isCollected: listNodes(equation).every(({ kind }) => COLLECTED_KINDS.includes(kind)),
+    isCollected: kinds.every((kind) => COLLECTED_KINDS.includes(kind)),
   };
 }
 
@@ -74,12 +76,7 @@ export function findQuadraticForm(equation: RelationExpr): QuadraticForm | null 
 function reduceCoefficients(unreduced: readonly Value[]): readonly Value[] {
   const coefficients = unreduced.map((coefficient) => divideValues(coefficient, unreduced[0]));
   if (coefficients.some(({ style }) => style === 'decimal')) return coefficients;
-  const scale = createRationalValue(
-    coefficients.reduce(
-      (multiple, coefficient) => multiple.lcm(getRational(coefficient)?.d ?? 1n),
-      createRational(1n)
-    )
-  );
+  const scale = setNumberStyle(findWholeNumberScale(coefficients.filter(getRational)), 'auto');
   if (scale.double > MAX_WHOLE_NUMBER_SCALE) return coefficients;
   return coefficients.map((coefficient) => multiplyValues(coefficient, scale));
 }
@@ -135,7 +132,8 @@ function combineFunctions(
 }
 
 function multiplyPolynomials(left: Polynomial, right: Polynomial): Polynomial {
-  return collectTerms(multiplySums(left, right));
+  if (left === POLYNOMIAL_ONE) return right;
+  return right === POLYNOMIAL_ONE ? left : collectTerms(multiplySums(left, right));
 }
 
 function negateFunction({ numerator, denominator }: RationalFunction): RationalFunction {
@@ -145,8 +143,8 @@ function negateFunction({ numerator, denominator }: RationalFunction): RationalF
 function addFunctions(left: RationalFunction, right: RationalFunction): RationalFunction {
   return {
     numerator: collectTerms([
-      ...multiplySums(left.numerator, right.denominator),
-      ...multiplySums(right.numerator, left.denominator),
+      ...multiplyPolynomials(left.numerator, right.denominator),
+      ...multiplyPolynomials(right.numerator, left.denominator),
     ]),
     denominator: multiplyPolynomials(left.denominator, right.denominator),
   };

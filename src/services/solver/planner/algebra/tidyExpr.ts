@@ -5,8 +5,9 @@ import {
   createPower,
   createProduct,
   createQuotient,
+  createRational,
+  createRationalValue,
   createSum,
-  createValue,
   divideValues,
   getAbsoluteValue,
   getInteger,
@@ -127,7 +128,10 @@ function reduceCoefficient({ multipliers, divisors }: Monomial): [Value, Value] 
   const rational = getRational(quotient);
   if (quotient.exact === null || rational?.d === 1n) return [quotient, ONE];
   if (rational !== null && quotient.style !== 'decimal') {
-    return [createValue(rational.n), createValue(rational.d)];
+    return [
+      createRationalValue(createRational(rational.n)),
+      createRationalValue(createRational(rational.d)),
+    ];
   }
   const isFraction = ({ exact, style }: Value): boolean =>
     style !== 'decimal' && exact !== null && exact.some(({ coefficient }) => coefficient.d > 1n);

@@ -4,6 +4,8 @@ import {
   createValue,
   evaluateExpr,
   MathError,
+  multiplyValues,
+  PI,
   setNumberStyle,
   type AngleUnit,
   type RelationExpr,
@@ -12,7 +14,7 @@ import {
 import { catchMathError } from '../catchMathError';
 import type { Quantity } from '../model';
 
-/** A double root is found to only about half the digits of a double. */
+/** A triple root is found to only about this many digits. */
 const CANDIDATE_DIGITS = 6;
 
 /**
@@ -42,6 +44,7 @@ function listCandidates(root: number, isCount: boolean): Value[] {
   const square = root * root;
   return [
     roundDouble(root),
+    multiplyValues(roundDouble(root / Math.PI), PI),
     ...(Number.isFinite(square) ? [computeRoot(roundDouble(square))] : []),
   ];
 }

@@ -22,8 +22,11 @@ const SUBDIVISION_COUNT = 12;
 /** The relative distances of extra samples from an end of the domain, where roots are steep. */
 const EDGE_DISTANCES = Array.from({ length: 14 }, (_, index) => 0.2 / 3 ** index);
 
-const GOLDEN_SECTION = (3 - Math.sqrt(5)) / 2;
-const MINIMIZATION_ITERATION_COUNT = 45;
+/** The relative distance of the samples on both sides of a breakpoint, which may be a pole. */
+const POLE_DISTANCE = 1e-9;
+
+/** The step of a central difference, relative to the width of the interval that is searched. */
+const SLOPE_STEP = 5e-5;
 
 /**
  * Every root of `equation` within the ascending `grid`, in ascending order. Null for an identity.
@@ -55,9 +58,16 @@ export function findRoots(
   }
   const breakpoints = listDomainBounds(equation, unknown)
     .map(compileFunction)
-    .flatMap((bound) => findCrossings(bound, samplePoints(bound, grid)))
-    .map(({ x }) => x);
-  const xValues = sortDistinct([...grid, ...subdivideIntervals(sortDistinct(breakpoints))]);
+    .flatMap((bound) =>
+      listSignChanges(samplePoints(bound, grid)).map(([start, end]) =>
+        approachZero(bound, start, end, 0)
+      )
+    );
+  const xValues = sortDistinct([
+    ...grid,
+    ...breakpoints.flatMap((x) => [x * (1 - POLE_DISTANCE), x * (1 + POLE_DISTANCE)]),
+    ...subdivideIntervals(sortDistinct(breakpoints)),
+  ]);
   const samples = samplePoints(computeResidual, xValues);
   const edges = findDomainEdges(computeResidual, samples);
   const points = sortPoints([
@@ -76,21 +86,26 @@ export function findRoots(
   const signedPoints = sortPoints([...points, ...dips]).filter(
     ({ y }) => Number.isNaN(y) || Math.abs(y) > NOISE_RESIDUAL
   );
-  const crossings = findCrossings(computeResidual, signedPoints).filter(
-    ({ y }) => Math.abs(y) <= MAX_ROOT_RESIDUAL
-  );
-  return sortDistinct([...contacts, ...crossings].map(({ x }) => x));
+  const crossings = listSignChanges(signedPoints)
+    .map(([start, end]) => findCrossing(computeResidual, start, end))
+    .filter((x) => Math.abs(computeResidual(x)) <= MAX_ROOT_RESIDUAL);
+  return sortDistinct([...contacts.map(({ x }) => x), ...crossings]);
 }
 
-/** Expressions whose zeros include the ends of the domain: sums under a root, and |ratio| − 1. */
+/** Expressions whose zeros include the poles and the ends of the domain. */
 function listDomainBounds(equation: Expr, unknown: string): Expr[] {
   return listNodes(equation)
     .flatMap((node) => {
-      if (node.kind === 'root') return listNodes(node).filter(({ kind }) => kind === 'sum');
+      if (node.kind === 'root') return listSums(node.radicand);
+      if (node.kind === 'quotient') return listSums(node.denominator);
       const isBounded = node.kind === 'call' && (node.name === 'arcsin' || node.name === 'arccos');
       return isBounded ? [formula`${node.operand} - 1`, formula`${node.operand} + 1`] : [];
     })
     .filter((bound) => containsSymbol(bound, unknown));
+}
+
+function listSums(expr: Expr): Expr[] {
+  return listNodes(expr).filter(({ kind }) => kind === 'sum');
 }
 
 function sortDistinct(values: readonly number[]): number[] {
@@ -134,16 +149,32 @@ function bisectInterval(
   }
 }
 
-function findCrossings(compute: RealFunction, points: readonly Point[]): Point[] {
-  const crossings: Point[] = [];
+function listSignChanges(points: readonly Point[]): [Point, Point][] {
+  const pairs: [Point, Point][] = [];
   for (let index = 1; index < points.length; index += 1) {
     const start = points[index - 1];
     const end = points[index];
-    if ((start.y < 0 && end.y >= 0) || (start.y > 0 && end.y <= 0)) {
-      crossings.push(bisectInterval(compute, start, end.x, (y) => y * Math.sign(start.y) >= 0));
-    }
+    if ((start.y < 0 && end.y >= 0) || (start.y > 0 && end.y <= 0)) pairs.push([start, end]);
   }
-  return crossings;
+  return pairs;
+}
+
+/** The last x from `start` toward `end` at which the function keeps its sign and `minMagnitude`. */
+function approachZero(
+  compute: RealFunction,
+  start: Point,
+  end: Point,
+  minMagnitude: number
+): number {
+  const sign = Math.sign(start.y);
+  return bisectInterval(compute, start, end.x, (y) => sign * y >= minMagnitude).x;
+}
+
+/** The center of the interval in which the residual is noise, which is wide at a triple root. */
+function findCrossing(compute: RealFunction, start: Point, end: Point): number {
+  const lowX = approachZero(compute, start, end, NOISE_RESIDUAL);
+  const highX = approachZero(compute, end, start, NOISE_RESIDUAL);
+  return lowX + (highX - lowX) / 2;
 }
 
 function findDomainEdges(compute: RealFunction, points: readonly Point[]): Point[] {
@@ -166,32 +197,21 @@ function findDips(compute: RealFunction, points: readonly Point[]): Point[] {
     const height = sign * points[index].y;
     const depth = Math.min(sign * previous.y, sign * next.y) - height;
     if (height >= -NOISE_RESIDUAL && depth > NOISE_RESIDUAL) {
-      dips.push(findExtremum(compute, sign, previous.x, points[index], next.x));
+      dips.push(findExtremum(compute, sign, [previous.x, points[index].x, next.x]));
     }
   }
   return dips;
 }
 
-/** Golden-section search for the minimum of sign · compute(x) that `start` brackets. */
-function findExtremum(
-  compute: RealFunction,
-  sign: number,
-  lowX: number,
-  start: Point,
-  highX: number
-): Point {
-  let best = start;
-  let low = lowX;
-  let high = highX;
-  for (let iteration = 0; iteration < MINIMIZATION_ITERATION_COUNT; iteration += 1) {
-    const farEnd = high - best.x > best.x - low ? high : low;
-    const x = best.x + (farEnd - best.x) * GOLDEN_SECTION;
-    const y = compute(x);
-    const isBetter = sign * y < sign * best.y;
-    const worseX = isBetter ? best.x : x;
-    if (isBetter) best = { x, y };
-    if (worseX < best.x) low = worseX;
-    else high = worseX;
-  }
-  return best;
+/**
+ * The minimum of sign · compute(x) between `lowX` and `highX`. The zero of the slope locates it
+ * to about 11 digits, where comparing values gives only 8.
+ */
+function findExtremum(compute: RealFunction, sign: number, [lowX, startX, highX]: number[]): Point {
+  const stepSize = SLOPE_STEP * (highX - lowX);
+  const computeSlope: RealFunction = (x) => sign * (compute(x + stepSize) - compute(x - stepSize));
+  const start = { x: startX, y: computeSlope(startX) };
+  const endX = start.y < 0 ? highX : lowX;
+  const { x } = bisectInterval(computeSlope, start, endX, (slope) => slope * start.y > 0);
+  return { x, y: compute(x) };
 }

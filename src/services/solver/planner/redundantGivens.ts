@@ -1,0 +1,102 @@
+import {
+  convertFromDegrees,
+  countDecimalPlaces,
+  createMessage,
+  getRational,
+  ONE,
+  type Value,
+} from '@/services/math';
+import { findDerivableSymbols } from './derivableSymbols';
+import type { Given } from './givens';
+import { isAngle, type Model } from './model';
+import { isFailure, searchSolutions, type Leaf } from './search';
+import { createAssignment, type State } from './state';
+
+/** The `redundant` values follow from the `independent` ones, and are only checked. */
+interface GivensSplit {
+  readonly independent: readonly Given[];
+  readonly redundant: readonly Given[];
+}
+
+const RELATIVE_TOLERANCE = 1e-9;
+
+/**
+ * Solves from the first `givens` that are independent, and checks the others. A clash can come
+ * from solving with a rounded value, so it is retried with the rounded values checked instead.
+ */
+export function searchWithRedundancy(starts: readonly State[], givens: readonly Given[]): Leaf[] {
+  const [{ model }] = starts;
+  const split = splitGivens(model, givens);
+  const leaves = searchSplit(starts, split);
+  if (split.redundant.length === 0 || !leaves.every(isFailure)) return leaves;
+
+  const suspectSets = [
+    givens.filter(hasDecimalPlaces),
+    ...split.independent.filter(hasDecimalPlaces).map((given) => [given]),
+  ];
+  for (const suspects of suspectSets) {
+    const trusted = givens.filter((given) => !suspects.includes(given));
+    const otherSplit = splitGivens(model, [...trusted, ...suspects]);
+    if (otherSplit.independent.every((given) => split.independent.includes(given))) continue;
+    const otherLeaves = searchSplit(starts, otherSplit);
+    if (!otherLeaves.every(isFailure)) return otherLeaves;
+  }
+  return leaves;
+}
+
+/** Each given is redundant if it follows from those before it. */
+function splitGivens(model: Model, givens: readonly Given[]): GivensSplit {
+  const independent: Given[] = [];
+  let derivable = new Set<string>();
+  givens.forEach((given, index) => {
+    const { symbol } = given.quantity;
+    if (derivable.has(symbol)) return;
+    independent.push(given);
+    if (index < givens.length - 1) derivable = findDerivableSymbols(model, [...derivable, symbol]);
+  });
+  return { independent, redundant: givens.filter((given) => !independent.includes(given)) };
+}
+
+function searchSplit(starts: readonly State[], { independent, redundant }: GivensSplit): Leaf[] {
+  return redundant.reduce(
+    (leaves, given) => leaves.flatMap((leaf) => (isFailure(leaf) ? leaf : checkGiven(leaf, given))),
+    starts.flatMap((start) => searchSolutions(start, independent))
+  );
+}
+
+function checkGiven(leaf: Leaf, given: Given): Leaf[] {
+  const { state } = leaf;
+  const { symbol } = given.quantity;
+  const derived = state.knowns.get(symbol)?.value;
+  // A value that is redundant in general can still be needed for special values of the others.
+  if (!derived) return searchSolutions(state, [given]);
+  if (agreesWithGiven(derived, given)) return [leaf];
+  const result = createAssignment(state, symbol, derived);
+  const message = createMessage('planner.error.clash', { result });
+  return [{ state, violation: { kind: 'clash', message, symbols: [symbol] } }];
+}
+
+/** True for a value typed with decimal places, which may have been rounded. */
+function hasDecimalPlaces({ typed: { expr } }: Given): boolean {
+  return expr.kind === 'number' && countTypedPlaces(expr.literal) > 0;
+}
+
+/** Whether `derived` rounds to what was typed. A fraction, a root or π must agree exactly. */
+function agreesWithGiven(derived: Value, given: Given): boolean {
+  const { value, typed } = given;
+  const halfUnit = (getRoundingUnit(given) / 2) * Math.abs(value.double / typed.value.double);
+  const tolerance = halfUnit + RELATIVE_TOLERANCE * Math.abs(value.double);
+  return Math.abs(derived.double - value.double) <= tolerance;
+}
+
+function countTypedPlaces(literal: string | undefined): number {
+  return literal?.split('.')[1]?.length ?? 0;
+}
+
+/** One unit in the last typed place. An angle typed in radians is stored as a multiple of 180/π. */
+function getRoundingUnit({ quantity, typed: { expr, value } }: Given): number {
+  if (expr.kind === 'number') return 10 ** -countTypedPlaces(expr.literal);
+  const radians = isAngle(quantity) ? getRational(convertFromDegrees(value, 'rad')) : null;
+  const placeCount = radians && countDecimalPlaces(radians);
+  return placeCount === null ? 0 : 10 ** -placeCount / convertFromDegrees(ONE, 'rad').double;
+}

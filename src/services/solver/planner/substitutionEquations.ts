@@ -1,0 +1,107 @@
+import {
+  createMessage,
+  createRelation,
+  createSymbol,
+  MathError,
+  substituteSymbols,
+  type Expr,
+  type RelationExpr,
+} from '@/services/math';
+import { createStep, type Step } from '../core';
+import { foldConstants } from './algebra/foldConstants';
+import { isolateSymbol } from './algebra/isolateSymbol';
+import { findQuadraticForm, type QuadraticForm } from './algebra/quadraticForm';
+import { listNodes } from './algebra/searchExpr';
+import { catchMathError } from './catchMathError';
+import type { Relation } from './model';
+import { createScope, type State } from './state';
+import { createEqualities, describeRearrangement } from './stepParts';
+import type { Link, SubstitutionPlan } from './substitutionPlan';
+
+/** One formula of a link. A link with two formulas forks the plan into two equations. */
+interface SolvedLink extends Link {
+  readonly inSymbols: Expr;
+  readonly inParameter: Expr;
+}
+
+/** The closing relation of a plan, in terms of its parameter alone. */
+export interface Equation {
+  readonly expr: RelationExpr;
+  /** Null if the equation has to be solved numerically. */
+  readonly form: QuadraticForm | null;
+  readonly solvedLinks: readonly SolvedLink[];
+}
+
+/** A larger expression is unreadable on a phone, so only its formula in symbols is shown. */
+const MAX_DISPLAYED_NODE_COUNT = 45;
+
+/** Carries out a plan with the values of `state`. Throws MathError if one does not fit a formula. */
+export function listEquations(
+  state: State,
+  { parameter, links, closing }: SubstitutionPlan
+): Equation[] {
+  const { model } = state;
+  const expressInParameter = (
+    expr: Expr,
+    relation: Relation,
+    solvedLinks: readonly SolvedLink[]
+  ): Expr => {
+    const { substitutions } = createScope(state, relation);
+    for (const { symbol, inParameter } of solvedLinks) substitutions[symbol] = inParameter;
+    return foldConstants(substituteSymbols(expr, substitutions), parameter, model.angleUnit);
+  };
+  const appendLink = (
+    solvedLinks: readonly SolvedLink[],
+    { symbol, relation }: Link
+  ): SolvedLink[][] =>
+    isolateSymbol(relation, { symbol, model, values: {} }).map((inSymbols) => {
+      const inParameter = expressInParameter(inSymbols, relation, solvedLinks);
+      return [...solvedLinks, { symbol, relation, inSymbols, inParameter }];
+    });
+
+  let forks: SolvedLink[][] = [[]];
+  for (const link of links) forks = forks.flatMap((solvedLinks) => appendLink(solvedLinks, link));
+  return forks.map((solvedLinks) => {
+    const [left, right] = closing.expr.operands.map((side) =>
+      expressInParameter(side, closing, solvedLinks)
+    );
+    const expr = createRelation(left, '=', right);
+    const form = catchMathError(() => findQuadraticForm(expr));
+    return { expr, form: form instanceof MathError ? null : form, solvedLinks };
+  });
+}
+
+/** A step for each link, and one that puts them all into the closing relation. */
+export function createEquationSteps(
+  state: State,
+  { parameter, closing }: SubstitutionPlan,
+  { expr, solvedLinks }: Equation
+): Step[] {
+  const sentenceKey = solvedLinks.length > 0 ? 'planner.step.putInAll' : 'planner.step.putInValues';
+  const displayed = isReadable(expr)
+    ? expr
+    : substituteSymbols(closing.expr, createScope(state, closing).substitutions);
+  const closingStep: Step = {
+    ...createStep(closing.explanation, displayed),
+    premise: closing.expr,
+    rearrangement: createMessage(sentenceKey, { symbol: createSymbol(parameter) }),
+  };
+  return [...solvedLinks.map((link) => createLinkStep(link, parameter)), closingStep];
+}
+
+function createLinkStep(
+  { symbol, relation, inSymbols, inParameter }: SolvedLink,
+  parameter: string
+): Step {
+  const subject = createSymbol(symbol);
+  const isUnchanged = relation.symbols.every((name) => name === symbol || name === parameter);
+  const sides = isUnchanged || !isReadable(inParameter) ? [inSymbols] : [inSymbols, inParameter];
+  return {
+    ...createStep(relation.explanation, createEqualities([subject, ...sides])),
+    ...describeRearrangement(relation, subject),
+  };
+}
+
+function isReadable(expr: Expr): boolean {
+  return listNodes(expr).length <= MAX_DISPLAYED_NODE_COUNT;
+}
