@@ -10,7 +10,7 @@ interface IconSpec {
   readonly markScale: number;
   readonly radicalColor: string;
   readonly stepColor: string;
-  readonly background?: { readonly color: string; readonly cornerRadius: number };
+  readonly background?: string;
 }
 
 // The mark is a staircase under a radical sign, in a 100 × 100 box.
@@ -29,14 +29,7 @@ const ICONS: readonly IconSpec[] = [
     pixelSize: 1024,
     markScale: 0.92,
     ...ON_PRIMARY,
-    background: { color: light.primary, cornerRadius: 0 },
-  },
-  {
-    name: 'favicon',
-    pixelSize: 96,
-    markScale: 1,
-    ...ON_PRIMARY,
-    background: { color: light.primary, cornerRadius: 22 },
+    background: light.primary,
   },
   { name: 'adaptive-icon', ...MASKED, ...ON_PRIMARY },
   { name: 'splash-light', ...MASKED, radicalColor: light.primary, stepColor: light.highlight },
@@ -44,9 +37,7 @@ const ICONS: readonly IconSpec[] = [
 ];
 
 function createSvg({ markScale, radicalColor, stepColor, background }: IconSpec): string {
-  const backgroundRect = background
-    ? `<rect width="100" height="100" rx="${background.cornerRadius}" fill="${background.color}"/>`
-    : '';
+  const backgroundRect = background ? `<rect width="100" height="100" fill="${background}"/>` : '';
   return `<svg viewBox="0 0 100 100" style="position: fixed; inset: 0">
     ${backgroundRect}
     <g transform="scale(${markScale})" transform-origin="50 50" stroke-linejoin="round">

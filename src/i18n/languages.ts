@@ -14,6 +14,8 @@ export interface Language {
   /** The language's name in itself. */
   readonly name: string;
   readonly decimalMark: DecimalMark;
+  /** The default is round brackets. */
+  readonly openIntervalBrackets?: '][';
   /** A function, so that with inline requires only the language in use is evaluated. */
   readonly loadSentences: () => Readonly<Record<string, string>>;
 }
@@ -22,7 +24,7 @@ export const LANGUAGES: Readonly<Record<LanguageCode, Language>> = {
   en: { name: 'English', decimalMark: '.', loadSentences: () => en },
   es: { name: 'Español', decimalMark: ',', loadSentences: () => es },
   pt: { name: 'Português', decimalMark: ',', loadSentences: () => pt },
-  fr: { name: 'Français', decimalMark: ',', loadSentences: () => fr },
+  fr: { name: 'Français', decimalMark: ',', openIntervalBrackets: '][', loadSentences: () => fr },
   de: { name: 'Deutsch', decimalMark: ',', loadSentences: () => de },
   pl: { name: 'Polski', decimalMark: ',', loadSentences: () => pl },
 };

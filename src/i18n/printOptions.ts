@@ -16,9 +16,14 @@ export function createPrintOptions(
   language: LanguageCode,
   decimals: number
 ): PrintOptions {
-  const { decimalMark, loadSentences } = LANGUAGES[language];
+  const { decimalMark, openIntervalBrackets, loadSentences } = LANGUAGES[language];
   const sentences = loadSentences();
-  const options: PrintOptions = { decimals, decimalMark, translate: translateMessage };
+  const options: PrintOptions = {
+    decimals,
+    decimalMark,
+    openIntervalBrackets,
+    translate: translateMessage,
+  };
 
   function translateMessage({ key, params }: Message): string {
     if (params === undefined) return sentences[key];

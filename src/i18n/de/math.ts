@@ -19,7 +19,7 @@ export const math: Translation<typeof english> = {
   'reader.empty': 'Gib einen Wert ein.',
   'reader.tooLong': 'Das ist zu lang. Erlaubt sind höchstens {{limit}} Zeichen.',
   'reader.tooDeep': 'Höchstens {{limit}} Klammern dürfen ineinanderstehen.',
-  'reader.tooSmall': 'Diese Zahl liegt zu nah bei null. Die Grenze liegt bei etwa 10^−308.',
+  'reader.tooSmall': 'Eine Zahl liegt hier zu nah bei null. Die Grenze liegt bei etwa 10^−308.',
   'reader.malformedNumber': '„{{text}}“ ist keine Zahl. Prüfe Kommas und Punkte.',
   'reader.ambiguousNumber': 'Bedeutet „{{text}}“ {{grouped}} oder {{decimal}}?',
   'reader.unknownCharacter': '„{{text}}“ an Stelle {{position}} ist hier nicht erlaubt.',

@@ -16,7 +16,7 @@ export const math = {
   'reader.empty': 'Enter a value.',
   'reader.tooLong': 'This is too long. The limit is {{limit}} characters.',
   'reader.tooDeep': 'Brackets can be at most {{limit}} deep.',
-  'reader.tooSmall': 'This number is too close to zero. The limit is about 10^−308.',
+  'reader.tooSmall': 'A number here is too close to zero. The limit is about 10^−308.',
   'reader.malformedNumber': '“{{text}}” is not a number. Check its commas and dots.',
   'reader.ambiguousNumber': 'Does “{{text}}” mean {{grouped}} or {{decimal}}?',
   'reader.unknownCharacter': '“{{text}}” at position {{position}} cannot be used here.',

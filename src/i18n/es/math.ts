@@ -19,8 +19,7 @@ export const math: Translation<typeof english> = {
   'reader.empty': 'Escribe un valor.',
   'reader.tooLong': 'Es demasiado largo. El límite es de {{limit}} caracteres.',
   'reader.tooDeep': 'Puede haber como máximo {{limit}} niveles de paréntesis.',
-  'reader.tooSmall':
-    'Este número está demasiado cerca de cero. El límite es aproximadamente 10^−308.',
+  'reader.tooSmall': 'Hay un número demasiado cerca de cero. El límite es aproximadamente 10^−308.',
   'reader.malformedNumber': '«{{text}}» no es un número. Revisa las comas y los puntos.',
   'reader.ambiguousNumber': '¿«{{text}}» significa {{grouped}} o {{decimal}}?',
   'reader.unknownCharacter': 'Aquí no se puede usar «{{text}}» (posición {{position}}).',

@@ -215,10 +215,10 @@ export const equations: Translation<typeof english> = {
   'equations.double.inFirst': 'Première inéquation. {{sentence}}',
   'equations.double.inSecond': 'Seconde inéquation. {{sentence}}',
   'equations.double.overlap':
-    'Écris sous forme d’intervalle les nombres qui vérifient les deux conditions. Un crochet inclut la borne\u00a0; une parenthèse l’exclut, comme un crochet ouvert.',
+    'Écris sous forme d’intervalle les nombres qui vérifient les deux conditions. Un crochet fermé inclut la borne, un crochet ouvert l’exclut.',
   'equations.double.noOverlap': 'Aucun nombre ne vérifie les deux conditions à la fois.',
   'equations.linear.interval':
-    'Écris ces nombres sous forme d’intervalle. Un crochet inclut la borne\u00a0; une parenthèse l’exclut, comme un crochet ouvert.',
+    'Écris ces nombres sous forme d’intervalle. Un crochet fermé inclut la borne, un crochet ouvert l’exclut.',
   'equations.linear.alwaysTrue':
     'Il ne reste plus de {{unknown}}, et l’affirmation est vraie. Elle l’est donc pour toute valeur de {{unknown}}.',
   'equations.linear.neverTrue':

@@ -19,7 +19,7 @@ export const math: Translation<typeof english> = {
   'reader.empty': 'Saisis une valeur.',
   'reader.tooLong': 'C’est trop long. La limite est de {{limit}} caractères.',
   'reader.tooDeep': 'Il peut y avoir au plus {{limit}} niveaux de parenthèses.',
-  'reader.tooSmall': 'Ce nombre est trop proche de zéro. La limite est d’environ 10^−308.',
+  'reader.tooSmall': 'Un nombre est trop proche de zéro. La limite est d’environ 10^−308.',
   'reader.malformedNumber':
     '«\u00a0{{text}}\u00a0» n’est pas un nombre. Vérifie les virgules et les points.',
   'reader.ambiguousNumber':

@@ -19,7 +19,7 @@ export const math: Translation<typeof english> = {
   'reader.empty': 'Wpisz wartość.',
   'reader.tooLong': 'Ten zapis jest za długi. Limit znaków to {{limit}}.',
   'reader.tooDeep': 'Za dużo nawiasów jeden w drugim. Limit to {{limit}}.',
-  'reader.tooSmall': 'Ta liczba jest zbyt bliska zera. Limit to około 10^−308.',
+  'reader.tooSmall': 'Któraś z liczb jest zbyt bliska zera. Limit to około 10^−308.',
   'reader.malformedNumber': '„{{text}}” nie jest liczbą. Sprawdź przecinki i kropki.',
   'reader.ambiguousNumber': 'Czy „{{text}}” oznacza {{grouped}}, czy {{decimal}}?',
   'reader.unknownCharacter': 'Znaku „{{text}}” na pozycji {{position}} nie można tu użyć.',

@@ -19,7 +19,7 @@ export const math: Translation<typeof english> = {
   'reader.empty': 'Digite um valor.',
   'reader.tooLong': 'O texto é longo demais. O limite é de {{limit}} caracteres.',
   'reader.tooDeep': 'Pode haver no máximo {{limit}} níveis de parênteses.',
-  'reader.tooSmall': 'Este número está perto demais de zero. O limite é cerca de 10^−308.',
+  'reader.tooSmall': 'Há um número perto demais de zero. O limite é cerca de 10^−308.',
   'reader.malformedNumber': '“{{text}}” não é um número. Confira as vírgulas e os pontos.',
   'reader.ambiguousNumber': '“{{text}}” significa {{grouped}} ou {{decimal}}?',
   'reader.unknownCharacter': 'Não é possível usar “{{text}}” aqui (posição {{position}}).',

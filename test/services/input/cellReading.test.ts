@@ -16,7 +16,7 @@ describe('readCellText', () => {
     ['48 180', 'number', DOT_DEGREES, '48180'],
     ['1/2x=3', 'equation', DOT_DEGREES, '(1/2)x = 3'],
     ['π/3', 'angle', DOT_RADIANS, 'π/3 = 60°'],
-    ['π/3', 'angle', DOT_DEGREES, 'π/3° ≈ 1.0472°'],
+    ['π/3', 'angle', DOT_DEGREES, '(π/3)° ≈ 1.0472°'],
   ])('previews the text "%s" of a %s', (text, syntax, conventions, expected) => {
     expect(printExpr(readCellText(text, syntax, conventions).preview)).toBe(expected);
   });

@@ -63,8 +63,11 @@ function isMonomial(expr: Expr): boolean {
 function evaluateToNumber(expr: Expr, angleUnit: AngleUnit): NumberExpr {
   const value = evaluateExpr(expr, {}, angleUnit);
   if (isAngle(expr)) return createAngle(value, angleUnit);
-  // Textbooks write sin 30° as 1/2, also among decimals.
-  return createNumber(expr.kind === 'call' ? setNumberStyle(value, 'fraction') : value);
+  // Textbooks write sin 30° and the factor of ½ah as 1/2, also among decimals.
+  const isUnitFraction = expr.kind === 'quotient' && evaluateExpr(expr.numerator).double === 1;
+  return createNumber(
+    expr.kind === 'call' || isUnitFraction ? setNumberStyle(value, 'fraction') : value
+  );
 }
 
 function isAngle(expr: Expr): boolean {

@@ -19,6 +19,8 @@ import type {
 /** A coefficient and what it multiplies. A constant term has no second element. */
 export type WeightedTerm = readonly [coefficient: Value, factor?: Expr];
 
+export const RADIAN_LABEL: UnitLabel = { symbol: 'rad', power: 1 };
+
 export function convertToExpr(operand: Operand): Expr {
   if (typeof operand === 'number') return createNumber(createValue(operand));
   return 'kind' in operand ? operand : createNumber(operand);
@@ -31,6 +33,12 @@ export function createNumber(value: Value): NumberExpr {
 /** `angle` is already in `unit`. */
 export function createAngle(angle: Value, unit: AngleUnit): NumberExpr {
   return { kind: 'number', value: setNumberStyle(angle, 'auto'), hasDegreeSign: unit === 'deg' };
+}
+
+/** An angle that stands alone, as in the statement of a problem: 30° or 0.5 rad. */
+export function createAngleWithUnit(angle: Value, unit: AngleUnit): Expr {
+  const operand = createAngle(angle, unit);
+  return unit === 'deg' ? operand : { kind: 'measure', operand, unit: RADIAN_LABEL };
 }
 
 export function createSymbol(name: string): SymbolExpr {

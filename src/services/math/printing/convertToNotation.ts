@@ -19,6 +19,9 @@ import {
 } from './precedence';
 import { convertSymbol } from './symbolNotation';
 
+/** With fewer places, the arithmetic of a line no longer leads to the next: 10·1 ≈ 6. */
+const MIN_WORKING_DECIMALS = 4;
+
 interface Context {
   readonly options: PrintOptions;
   readonly numberForm: NumberForm;
@@ -107,16 +110,10 @@ function convertExpr(expr: Expr, context: Context): Notation {
         expr.rows.map((row) => row.map(convertChild))
       );
     case 'interval': {
-      const ends = convertList(
-        'plain',
-        [convertChild(expr.low), convertChild(expr.high)],
-        context.options
-      );
-      return createFence(
-        ends,
-        'interval',
-        (expr.isLowClosed ? '[' : '(') + (expr.isHighClosed ? ']' : ')')
-      );
+      const ends = convertList('plain', [expr.low, expr.high].map(convertChild), context.options);
+      const [openLow, openHigh] = context.options.openIntervalBrackets ?? '()';
+      const brackets = (expr.isLowClosed ? '[' : openLow) + (expr.isHighClosed ? ']' : openHigh);
+      return createFence(ends, 'interval', brackets);
     }
   }
 }
@@ -153,14 +150,17 @@ function convertRelation({ operands, operators }: RelationExpr, context: Context
 
 function convertChain({ links, unit }: ChainExpr, context: Context): Notation {
   const { options } = context;
-  const sides = links.map((link) => convertSide(link, options, 'exact'));
-  sides.push(convertSide(links[links.length - 1], options, 'decimal'));
+  const workingOptions = { ...options, decimals: Math.max(options.decimals, MIN_WORKING_DECIMALS) };
+  const result = links[links.length - 1];
+  const sides = links.slice(0, -1).map((link) => convertSide(link, workingOptions, 'exact'));
+  sides.push(convertSide(result, options, 'exact'), convertSide(result, options, 'decimal'));
   context.hasRoundedNumber ||= sides[0].isRounded;
 
   const items: Notation[] = [];
   let previousText = '';
   for (const { notation, isRounded } of sides) {
-    const text = printNotationAsText(notation);
+    // A line that only drops the dot before a bracket shows nothing new.
+    const text = printNotationAsText(notation).replaceAll('·(', '(');
     if (text === previousText) continue;
     if (items.length > 0) items.push(createOperator(isRounded ? '≈' : '=', 'relation'));
     items.push(notation);

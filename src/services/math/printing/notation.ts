@@ -6,6 +6,8 @@ import type { DecimalMark } from '../reader/numberSpelling';
 export interface PrintOptions {
   readonly decimals: number;
   readonly decimalMark: DecimalMark;
+  /** The default is round brackets. */
+  readonly openIntervalBrackets?: '][';
   readonly translate: (message: Message) => string;
 }
 

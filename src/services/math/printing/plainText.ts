@@ -30,7 +30,7 @@ function printNode(notation: Notation): string {
     case 'fraction':
       return `${printNumerator(notation.numerator)}/${printOperand(notation.denominator)}`;
     case 'root':
-      return printRoot(notation.radicand, notation.degree ? printNode(notation.degree) : '2');
+      return printRoot(notation.radicand, notation.degree ? printOperand(notation.degree) : '2');
     case 'superscript':
       return (
         printNode(notation.base).trimEnd() + printScript(notation.script, SUPERSCRIPT_DIGITS, '^')
@@ -52,11 +52,11 @@ function printNode(notation: Notation): string {
 function printRow(items: readonly Notation[]): string {
   let text = '';
   items.forEach((item, index) => {
-    const itemText = printNode(item);
+    const previous: Notation | undefined = items[index - 1];
+    const isAfterSign = previous?.kind === 'operator' && previous.role !== 'postfix';
+    const itemText = isAfterSign ? printNode(item).trimStart() : printNode(item);
     text +=
-      item.kind === 'fraction'
-        ? separateFraction(itemText, items[index - 1], items[index + 1])
-        : itemText;
+      item.kind === 'fraction' ? separateFraction(itemText, previous, items[index + 1]) : itemText;
   });
   return text;
 }
@@ -67,7 +67,10 @@ function separateFraction(text: string, previous?: Notation, next?: Notation): s
   if (previous?.kind === 'digits') return isBeforeFactor ? ` ${text} ` : ` ${text}`;
   const isOperand =
     previous?.kind === 'operator' && !['relation', 'separator'].includes(previous.role);
-  return isBeforeFactor || (isOperand && text.startsWith('−')) ? `(${text})` : text;
+  const isBeforeDegreeSign = next?.kind === 'operator' && next.role === 'postfix';
+  return isBeforeFactor || isBeforeDegreeSign || (isOperand && text.startsWith('−'))
+    ? `(${text})`
+    : text;
 }
 
 function printOperator(text: string, role: OperatorRole): string {
@@ -76,9 +79,11 @@ function printOperator(text: string, role: OperatorRole): string {
 }
 
 function printNumerator(numerator: Notation): string {
-  const hasFraction = getTopLevelItems(numerator).some((item) => item.kind === 'fraction');
+  const isAmbiguous = getTopLevelItems(numerator).some(
+    ({ kind }) => kind === 'fraction' || kind === 'function'
+  );
   const text = printNode(numerator).trim();
-  return hasFraction || hasTopLevelOperator(numerator, 'additive') ? `(${text})` : text;
+  return isAmbiguous || hasTopLevelOperator(numerator, 'additive') ? `(${text})` : text;
 }
 
 /** In brackets, unless it is one item that binds tighter than a division. */
@@ -92,7 +97,7 @@ function printRoot(radicand: Notation, degree: string): string {
   const isPower = getTopLevelItems(radicand)[0].kind === 'superscript';
   const operand = isPower ? `(${printNode(radicand).trim()})` : printOperand(radicand);
   if (degree === '2') return `√${operand}`;
-  return degree === '3' ? `∛${operand}` : `${operand}^(1/(${degree}))`;
+  return degree === '3' ? `∛${operand}` : `${operand}^(1/${degree})`;
 }
 
 function printScript(script: Notation, digitAlphabet: string, sign: string): string {

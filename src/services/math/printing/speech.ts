@@ -162,7 +162,8 @@ function speakInterval({ open, close, body }: FenceNotation, options: PrintOptio
   );
   const low = speakNode(createRow(items.slice(0, separatorIndex)), options);
   const high = speakNode(createRow(items.slice(separatorIndex + 1)), options);
-  return options.translate({ key: INTERVAL_KEYS[open + close], params: { low, high } });
+  const brackets = (open === '[' ? '[' : '(') + (close === ']' ? ']' : ')');
+  return options.translate({ key: INTERVAL_KEYS[brackets], params: { low, high } });
 }
 
 function speakTable({ style, rows }: TableNotation, options: PrintOptions): string {

@@ -3,6 +3,7 @@ import {
   createChain,
   createList,
   createPhrase,
+  RADIAN_LABEL,
   type AngleUnit,
   type Expr,
   type Message,
@@ -81,7 +82,13 @@ export function createAngleAnswer(heading: AnswerHeading, value: Value, unit: An
   return {
     ...heading,
     data: { kind: 'angle', value, unit },
-    lines: [createResultLine(heading, createAngle(value, unit))],
+    lines: [
+      createResultLine(
+        heading,
+        createAngle(value, unit),
+        unit === 'rad' ? RADIAN_LABEL : undefined
+      ),
+    ],
   };
 }
 

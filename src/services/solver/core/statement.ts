@@ -1,6 +1,6 @@
 import {
   convertFromDegrees,
-  createAngle,
+  createAngleWithUnit,
   createList,
   createPhrase,
   createRelation,
@@ -26,7 +26,7 @@ function displayEntry(entry: Entry, field: Field, { settings: { angleUnit } }: P
   switch (entry.kind) {
     case 'number':
       if (field.kind !== 'angle') return entry.number.expr;
-      return createAngle(convertFromDegrees(entry.number.value, angleUnit), angleUnit);
+      return createAngleWithUnit(convertFromDegrees(entry.number.value, angleUnit), angleUnit);
     case 'numbers':
       return createList(
         field.kind === 'list' ? 'plain' : 'point',

@@ -72,6 +72,26 @@ test.each([
   expect(printExpr(substituteSymbols(expr, { x: readValue('0') }))).toBe(expected);
 });
 
+test('turns the bracket of an open end outward where the language does', () => {
+  const interval = {
+    kind: 'interval',
+    low: formula`1`,
+    high: formula`2`,
+    isLowClosed: false,
+    isHighClosed: true,
+  };
+  expect(printExpr(interval, { decimalMark: ',', openIntervalBrackets: '][' })).toBe(']1; 2]');
+});
+
+test('brackets a function in a numerator', () => {
+  expect(printExpr(formula`a tan(alpha) / 2`)).toBe('(a tan α)/2');
+});
+
+test('keeps four places in the working when the result has fewer', () => {
+  const chain = createChain([formula`10 * ${readValue('∛2')}`, readValue('10∛2')]);
+  expect(printExpr(chain, { decimals: 0 })).toBe('≈ 10·1.2599 ≈ 13');
+});
+
 test('separates coordinates with a semicolon where the decimal mark is a comma', () => {
   expect(printExpr(createList('point', [1.5, 2]), { decimalMark: ',' })).toBe('(1,5; 2)');
 });

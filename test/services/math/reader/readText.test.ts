@@ -75,8 +75,8 @@ describe('readNumber', () => {
     ['√(1-2)', 'A negative number has no real square root.'],
     ['2e308', 'A number here is too large. The limit is about 10^308.'],
     ['7^7^7', 'A number here is too large. The limit is about 10^308.'],
-    ['1e-400', 'This number is too close to zero. The limit is about 10^−308.'],
-    ['0.5^5000', 'This number is too close to zero. The limit is about 10^−308.'],
+    ['1e-400', 'A number here is too close to zero. The limit is about 10^−308.'],
+    ['0.5^5000', 'A number here is too close to zero. The limit is about 10^−308.'],
   ])('refuses %j', (text, expected) => {
     expect(ENGLISH.translate(captureIssue(() => readNumber(text)).message)).toBe(expected);
   });

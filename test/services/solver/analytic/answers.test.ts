@@ -109,9 +109,9 @@ test('one of two tangents can be vertical', () => {
 });
 
 test.each([
-  ['angle-between-lines', { k: 'y=x', l: 'y=0' }, 'φ = π/4 ≈ 0.7854'],
-  ['angle-between-lines', { k: 'y=x', l: 'y=-x' }, 'φ = π/2 ≈ 1.5708'],
-  ['angle-three-points', { A: [1, 0], B: [0, 0], C: [-1, 1] }, 'φ = 3π/4 ≈ 2.3562'],
+  ['angle-between-lines', { k: 'y=x', l: 'y=0' }, 'φ = π/4 ≈ 0.7854 rad'],
+  ['angle-between-lines', { k: 'y=x', l: 'y=-x' }, 'φ = π/2 ≈ 1.5708 rad'],
+  ['angle-three-points', { A: [1, 0], B: [0, 0], C: [-1, 1] }, 'φ = 3π/4 ≈ 2.3562 rad'],
 ])('%s %j follows the radian setting', (solverId, inputs, expected) => {
   const solution = solve(solverId, null, null, inputs, { angleUnit: 'rad', pi: 'exact' });
   expect(printAnswer(solution, 'angle')).toBe(expected);

@@ -69,7 +69,7 @@ test.each([
     'The face height is too short for the faces to meet above this base.',
   ],
   ['cube a=1e150', 'A number here is too large. The limit is about 10^308.'],
-  ['cube a=1e-150', 'This number is too close to zero. The limit is about 10^−308.'],
+  ['cube a=1e-150', 'A number here is too close to zero. The limit is about 10^−308.'],
   ['triangle a=3', 'Not enough is known. Fill in more of the values.'],
   ['rectangle a=3', 'Not enough is known. Add one of these: b, d, P, A, R.'],
   ['hexagon', 'Not enough is known. Add one of these: a, P, A, r, R, d.'],

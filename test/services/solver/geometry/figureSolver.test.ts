@@ -115,8 +115,13 @@ describe('settings', () => {
     ['circle-sector r=7 arc=11', { pi: '22/7' }, 'alpha', 'α = 90°'],
     ['circle-sector r=9 alpha=2', { pi: '3.14' }, 'arc', 'l = 0.314'],
     ['circle-sector r=9 alpha=60', { pi: '3.14', angleUnit: 'rad' }, 'arc', 'l = 9.42'],
-    ['circle-sector r=4 arc=6', { angleUnit: 'rad' }, 'alpha', 'α = 1.5'],
-    ['triangle alpha=30 beta=90', { pi: '3.14', angleUnit: 'rad' }, 'gamma', 'γ = π/3 ≈ 1.0472'],
+    ['circle-sector r=4 arc=6', { angleUnit: 'rad' }, 'alpha', 'α = 1.5 rad'],
+    [
+      'triangle alpha=30 beta=90',
+      { pi: '3.14', angleUnit: 'rad' },
+      'gamma',
+      'γ = π/3 ≈ 1.0472 rad',
+    ],
   ])('%s with %j gives %s', (request, settings, key, expected) => {
     expect(printAnswer(solveKnowns(request, settings), key)).toBe(expected);
   });

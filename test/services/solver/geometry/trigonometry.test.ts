@@ -41,7 +41,7 @@ test('an angle is reduced by whole turns and then to its reference angle', () =>
 
 test('the angle follows the radian setting', () => {
   const solution = solveKnowns('trigonometry sin=1/2 quadrant=2', { angleUnit: 'rad' });
-  expect(printAnswer(solution, 'alpha')).toBe('α = 5π/6 ≈ 2.6180');
+  expect(printAnswer(solution, 'alpha')).toBe('α = 5π/6 ≈ 2.6180 rad');
 });
 
 test('the graph marks the point of the angle on the unit circle', () => {

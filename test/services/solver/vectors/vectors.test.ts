@@ -63,8 +63,8 @@ describe('answers', () => {
   });
 
   test.each([
-    ['vector-length', { u: [-1, -1] }, 'direction', 'θ = 5π/4 ≈ 3.9270'],
-    ['dot-product', { u: [1, 0], v: [0, 3] }, 'angle', 'φ = π/2 ≈ 1.5708'],
+    ['vector-length', { u: [-1, -1] }, 'direction', 'θ = 5π/4 ≈ 3.9270 rad'],
+    ['dot-product', { u: [1, 0], v: [0, 3] }, 'angle', 'φ = π/2 ≈ 1.5708 rad'],
     ['vector-from-direction', { length: 3, direction: 180 }, 'vector', 'v = (−3, 0)'],
   ])('%s %j follows the radian setting', (solverId, inputs, key, expected) => {
     expect(printAnswer(solveVectors(solverId, inputs, RADIANS), key)).toBe(expected);
