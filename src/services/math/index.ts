@@ -2,6 +2,7 @@ export * from './expression/arithmeticTrace';
 export * from './expression/builders';
 export * from './expression/evaluate';
 export * from './expression/formula';
+export * from './expression/relations';
 export * from './expression/traversal';
 export type * from './expression/types';
 export * from './message';

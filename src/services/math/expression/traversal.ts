@@ -48,7 +48,10 @@ export function mapChildren(expr: Expr, transform: (child: Expr) => Expr): Expr 
   }
 }
 
-export function getChildren(expr: Expr): Expr[] {
+export function getChildren(expr: Expr): readonly Expr[] {
+  if (expr.kind === 'number' || expr.kind === 'symbol') return [];
+  if (expr.kind === 'sum') return expr.terms;
+  if (expr.kind === 'product') return expr.factors;
   const children: Expr[] = [];
   mapChildren(expr, (child) => {
     children.push(child);
