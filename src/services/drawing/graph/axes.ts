@@ -1,4 +1,4 @@
-import type { GraphAxes } from '@/services/solver/core';
+import type { GraphObject, GraphSpec } from '@/services/solver/core';
 import { clampPoint, doesLineCrossBox, isPointInBox, type Box } from '../box';
 import type { LabelRequest } from '../labelPlacer';
 import type { LabelSettings } from '../labelText';
@@ -47,9 +47,13 @@ const LABEL_SHIFTS = [
   [-9, 0],
 ];
 
-export function drawAxes(axes: GraphAxes, view: GraphView, settings: LabelSettings): AxesDrawing {
+export function drawAxes(
+  { axes, objects }: GraphSpec,
+  view: GraphView,
+  settings: LabelSettings
+): AxesDrawing {
   const { xTicks, yTicks } = getTicks(view, axes === 'equal', settings);
-  if (axes === 'numberLine') return drawNumberLine(xTicks, view, settings);
+  if (axes === 'numberLine') return drawNumberLine(xTicks, objects, view, settings);
   const { viewport, canvas } = view;
   const [originX, originY] = convertToScreen(ORIGIN, viewport);
   const gridLines = [
@@ -64,8 +68,10 @@ export function drawAxes(axes: GraphAxes, view: GraphView, settings: LabelSettin
   };
 }
 
+/** A tick has no label where the caption of a point in `objects` already gives its value. */
 function drawNumberLine(
   allTicks: readonly Tick[],
+  objects: readonly GraphObject[],
   { viewport, canvas }: GraphView,
   settings: LabelSettings
 ): AxesDrawing {
@@ -76,10 +82,14 @@ function drawNumberLine(
   const tickMarks = ticks.map(({ position }) =>
     createCrossTick([position, axisY], [1, 0], TICK_HALF_LENGTH)
   );
+  const captionedValues = objects
+    .filter(({ type, caption }) => type === 'point' && caption)
+    .map(({ params }) => params[0]);
+  const labeledTicks = ticks.filter(({ value }) => !captionedValues.includes(value));
   return {
     grid: [],
     shapes: drawAxisLines([createHorizontalLine(axisY, canvas)], tickMarks),
-    labels: ticks.map(({ value, position }) =>
+    labels: labeledTicks.map(({ value, position }) =>
       createTickLabel(typesetTick(value, settings), [position, axisY + TICK_HALF_LENGTH], BELOW)
     ),
   };
@@ -114,7 +124,6 @@ function createTickLabels(
     labels.push(createTickLabel(text, [position, labelY], hasRoomBelow ? side : -side));
   }
   const yLabels = yTicks
-
     .filter(({ value }) => value !== 0 || !isOriginVisible)
     .map(({ value, position }) => ({ text: typesetTick(value, settings), position }));
   const hasRoomLeft = yLabels.every(({ text }) => labelX - frame.minX > text.width + text.height);

@@ -45,7 +45,7 @@ const LABEL_PRIORITY: readonly GraphObject['type'][] = [
 
 export function layoutGraph(graph: GraphSpec, view: GraphView, options: GraphOptions): Shape[] {
   const settings = limitDecimals(options, getUsefulDecimals(graph));
-  const axes = drawAxes(graph.axes, view, settings);
+  const axes = drawAxes(graph, view, settings);
   const drawings = getVisibleObjects(graph, options.hidesFound ?? false).map((object) => ({
     object,
     drawing: drawObject(object, graph.axes, view),

@@ -147,3 +147,10 @@ test('an open end stays hollow where a point marks it', () => {
   const graph = createGraph([interval, createPoint(3, 0, 'found')], 'numberLine');
   expect(filterShapes(layoutCard(graph).shapes, 'dot').at(-1).color).toBe('surface');
 });
+
+test('a number line labels each value once', () => {
+  const { graph } = solve('linear-inequality', 'text', null, { text: '5>2-3x>=-7' });
+  const paths = filterShapes(layoutCard(graph).shapes, 'label').map(({ text }) => text.path);
+  expect(paths.length).toBeGreaterThan(2);
+  expect(new Set(paths).size).toBe(paths.length);
+});
