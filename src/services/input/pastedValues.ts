@@ -40,14 +40,29 @@ export function spreadPastedValues(
   itemIndex: number,
   values: readonly string[]
 ): Drafts | null {
-  if (values.length < 2) return null;
   if (field.kind === 'tuple') {
     return values.length === field.components.length ? setFieldTexts(field, drafts, values) : null;
   }
-  const texts = getFieldTexts(field, drafts)
-    .flatMap((text, index) => (index === itemIndex ? values : [text]))
+  const currentTexts = getFieldTexts(field, drafts);
+  const isOnlyItem = currentTexts.every((text, index) => index === itemIndex || text.trim() === '');
+  const items = isOnlyItem && values.length === 1 ? splitDigitGroups(values[0], field) : values;
+  if (items.length < 2) return null;
+  const texts = currentTexts
+    .flatMap((text, index) => (index === itemIndex ? items : [text]))
     .filter((text) => text.trim() !== '');
   return texts.length <= field.maxCount ? setFieldTexts(field, drafts, texts) : null;
+}
+
+/**
+ * Reads "120 180" or "120,180" as several integers, since a list needs more than one. Text with a
+ * group that no list would have, a lone 1 or one with a leading zero, is one grouped number.
+ */
+function splitDigitGroups(text: string, { itemKind }: ListField): string[] {
+  const line = normalizeCharacters(text.trim()).replace(TRAILING_PUNCTUATION_PATTERN, '');
+  const isDecimal = itemKind === 'number' && /^\d+,\d+$/.test(line);
+  const groups = line.split(line.includes(' ') ? ' ' : ',');
+  const areListItems = groups.every((group) => /^[1-9]\d*$/.test(group) && group !== '1');
+  return areListItems && !isDecimal ? groups : [text];
 }
 
 /** A bare comma or a space separates values only where it cannot be part of one number. */

@@ -86,6 +86,27 @@ describe('enterText', () => {
     expect(getTexts(form, 'A')).toEqual(['(1, 2, 3)', '']);
   });
 
+  it.each([
+    ['120 180 240', ['120', '180', '240']],
+    ['100,200,300', ['100', '200', '300']],
+    ['120,180', ['120', '180']],
+    ['48 180', ['48', '180']],
+    ['12,18', ['12', '18']],
+    ['12 000', ['12 000', '']],
+    ['1,234,567', ['1,234,567', '']],
+  ])('reads "%s" pasted into an empty list of integers as %j', (text, expected) => {
+    const form = createFilledForm('gcd-lcm', 'numbers', { 'numbers.0': text });
+    expect(getTexts(form, 'numbers')).toEqual(expected);
+  });
+
+  it('keeps a grouped number whole beside another item', () => {
+    const form = createFilledForm('gcd-lcm', 'numbers', {
+      'numbers.0': '9',
+      'numbers.1': '48 180',
+    });
+    expect(getTexts(form, 'numbers')).toEqual(['9', '48 180']);
+  });
+
   it('inserts a pasted list without overwriting later items', () => {
     const form = createFilledForm('gcd-lcm', 'numbers', { 'numbers.1': '9', 'numbers.0': '4, 6' });
     expect(getTexts(form, 'numbers')).toEqual(['4', '6', '9']);

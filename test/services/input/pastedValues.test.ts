@@ -1,4 +1,5 @@
-import { splitValues } from '@/services/input/pastedValues';
+import { EMPTY_DRAFTS } from '@/services/input/drafts';
+import { splitValues, spreadPastedValues } from '@/services/input/pastedValues';
 import { COMMA_DEGREES, DOT_DEGREES } from '@test/support/forms';
 
 describe('splitValues', () => {
@@ -31,4 +32,11 @@ describe('splitValues', () => {
     'leaves "%s" whole',
     (text) => expect(splitValues(text, DOT_DEGREES)).toEqual([text])
   );
+});
+
+describe('spreadPastedValues', () => {
+  it.each(['2,5', '2 250,5'])('keeps the decimal "%s" whole in a list of numbers', (text) => {
+    const field = { key: 'terms', kind: 'list', itemKind: 'number', minCount: 2, maxCount: 10 };
+    expect(spreadPastedValues(field, EMPTY_DRAFTS, 0, [text])).toBeNull();
+  });
 });
