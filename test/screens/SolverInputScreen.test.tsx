@@ -37,7 +37,7 @@ describe('submitting', () => {
       await renderApp({ path: '/solver/cone' });
       fillInputs({ 'Radius r': '3' });
       pressButton(label);
-      expect(screen.getByRole('alert')).toHaveTextContent('Enter a value.');
+      expect(screen.getByRole('alert')).toHaveTextContent(/^Height.*Enter a value/);
     }
   );
 

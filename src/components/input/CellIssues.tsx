@@ -1,12 +1,19 @@
 import type { ReactNode } from 'react';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
 import { findAmbiguity } from '@/services/input/cellReading';
-import { getText, setText, type Cell } from '@/services/input/drafts';
-import { useFormSelector } from './formStore';
+import { getText, listCells, setText, type Cell } from '@/services/input/drafts';
+import type { Form } from '@/services/input/form';
+import type { FormIssue } from '@/services/input/formValidation';
+import { createMessage, type Message } from '@/services/math';
+import { getFieldName } from './FieldLabel';
+import { useFormSelector, useFormStore } from './formStore';
 import { IssueNotice } from './IssueNotice';
 import { RedirectButton } from './RedirectButton';
 
-/** The messages for a row of cells. They stand under the row, where they have its full width. */
+/**
+ * The messages for a row of cells. They stand under the row, where they have its full width, so
+ * each names its cell unless it applies to all of them.
+ */
 export function CellIssues({ cells }: { cells: readonly Cell[] }): ReactNode {
   const { translate } = usePrintOptions();
   const issues = useFormSelector((state) =>
@@ -14,7 +21,13 @@ export function CellIssues({ cells }: { cells: readonly Cell[] }): ReactNode {
       (issue) => !issue.interpretations && cells.some((cell) => cell.id === issue.cellIds[0])
     )
   );
-  const issuesBySentence = new Map(issues.map((issue) => [translate(issue.message), issue]));
+  const formStore = useFormStore();
+  const sentences = new Set(issues.map((issue) => translate(issue.message)));
+  const isCommonIssue = sentences.size === 1 && issues.length === cells.length;
+  const shownIssues = isCommonIssue
+    ? issues
+    : issues.map((issue) => addCellName(issue, formStore.getState().form));
+  const issuesBySentence = new Map(shownIssues.map((issue) => [translate(issue.message), issue]));
   return (
     <>
       {[...issuesBySentence].map(([sentence, issue]) => (
@@ -27,6 +40,27 @@ export function CellIssues({ cells }: { cells: readonly Cell[] }): ReactNode {
       ))}
     </>
   );
+}
+
+function addCellName(issue: FormIssue, form: Form): FormIssue {
+  const name = issue.cellIds.length === 1 && findCellName(form, issue.cellIds[0]);
+  if (!name) return issue;
+  return { ...issue, message: createMessage('input.namedIssue', { name, issue: issue.message }) };
+}
+
+function findCellName({ mode, drafts }: Form, cellId: string): Message | null {
+  for (const field of mode.fields) {
+    if (field.key === cellId) return getFieldName(field);
+    const index = listCells(field, drafts).findIndex((cell) => cell.id === cellId);
+    if (index === -1) continue;
+    return field.kind === 'tuple'
+      ? createMessage('input.itemName', {
+          name: getFieldName(field),
+          item: field.components[index],
+        })
+      : createMessage('input.listItemName', { position: index + 1 });
+  }
+  return null;
 }
 
 /** Asks what "3,000" means as soon as it is typed. */

@@ -1,7 +1,6 @@
-import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
-import { View, type LayoutRectangle, type ScrollView } from 'react-native';
+import { memo, useState, type ReactNode } from 'react';
+import { View, type LayoutRectangle } from 'react-native';
 import { Chip } from 'react-native-paper';
-import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { createStylesHook, RADIUS } from '@/theme';
 import { ChipScroller } from './ChipScroller';
 import { ChoiceLabel, type ChoiceLabelProps } from './ChoiceLabel';
@@ -17,17 +16,8 @@ export function ChipRow<Id extends string>({
   style,
 }: ChoiceProps<Id>): ReactNode {
   const styles = useStyles();
-  const isMotionReduced = useReducedMotion();
-  const scrollRef = useRef<ScrollView>(null);
-  const [rowWidth, setRowWidth] = useState(0);
   const [chipCenters, setChipCenters] = useState<Partial<Record<Id, number>>>({});
   const selectedCenter = selectedId === null ? undefined : chipCenters[selectedId];
-
-  useEffect(() => {
-    if (selectedCenter === undefined || rowWidth === 0) return;
-    const x = Math.max(selectedCenter - rowWidth / 2, 0);
-    scrollRef.current?.scrollTo({ x, animated: !isMotionReduced });
-  }, [selectedCenter, rowWidth, isMotionReduced]);
 
   function recordChipCenter(id: Id, { x, width }: LayoutRectangle): void {
     setChipCenters((centers) => ({ ...centers, [id]: x + width / 2 }));
@@ -35,10 +25,9 @@ export function ChipRow<Id extends string>({
 
   return (
     <ChipScroller
-      ref={scrollRef}
       role="radiogroup"
       accessibilityLabel={accessibilityLabel}
-      onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}
+      centerX={selectedCenter}
       style={style}
     >
       {options.map((option) => (
