@@ -1,42 +1,55 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { startTransition, useDeferredValue, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { ReadIssue } from '@/services/math/reader/readError';
-import { findReadIssue, isEquationQuery } from '@/services/search/equationQuery';
-import { createSolverSearch } from '@/services/search/solverSearch';
-import type { SolverId } from '@/services/solver/catalog/sections';
+import {
+  createTopicsSearch,
+  type SearchResult,
+  type TopicMatches,
+} from '@/services/search/topicsSearch';
 import type { SolveRequest } from '@/services/solver/core';
-import { detectEquationRequest } from '@/services/solver/equations/detectEquationRequest';
 import { solveRequest } from '@/services/solver/solve';
 import { useStoreSelector } from '@/store/StoreProvider';
 import { usePrintOptions } from './usePrintOptions';
 import { useSettings } from './useSettings';
-
-type SearchResult =
-  | { readonly kind: 'blank' }
-  | { readonly kind: 'solvers'; readonly solverIds: readonly SolverId[] }
-  | { readonly kind: 'equation'; readonly request: SolveRequest | null };
 
 interface TopicsSearch {
   readonly query: string;
   readonly setQuery: (query: string) => void;
   /** May lag behind `query`, so that a key press paints before its results render. */
   readonly result: SearchResult;
-  /** Why `query` is not readable. Set by `solveEquation`, since unfinished text is no mistake. */
+  /** Why the equation that `submitQuery` last received was refused. An edit clears it. */
   readonly issue: ReadIssue | null;
-  /** Opens the solution of the typed equation. Does nothing for other queries. */
-  readonly solveEquation: () => void;
+  /** Builds the index. Called on focus, it delays neither start-up nor the first key press. */
+  readonly prepareIndex: () => void;
+  /** Opens the solution of a typed equation, or else the first result. */
+  readonly submitQuery: () => void;
 }
 
 export function useTopicsSearch(): TopicsSearch {
   const navigation = useNavigation();
   const settings = useSettings();
-  const { decimalMark } = usePrintOptions();
+  const printOptions = usePrintOptions();
   const recordSolve = useStoreSelector((state) => state.recordSolve);
   const [query, setQuery] = useState('');
   const [rejectedQuery, setRejectedQuery] = useState<string | null>(null);
-  const result = useSearchResult(useDeferredValue(query));
-  const issue = query === rejectedQuery ? findReadIssue(query, decimalMark) : null;
+  const [isIndexRequested, setIsIndexRequested] = useState(false);
+
+  const needsIndex = isIndexRequested || query !== '';
+  const searchTopics = useMemo(
+    () => (needsIndex ? createTopicsSearch(printOptions) : null),
+    [needsIndex, printOptions]
+  );
+  const deferredQuery = useDeferredValue(query);
+  const result = useMemo(
+    (): SearchResult => searchTopics?.(deferredQuery) ?? { kind: 'blank' },
+    [searchTopics, deferredQuery]
+  );
+  const issue = result.kind === 'equation' && deferredQuery === rejectedQuery ? result.issue : null;
+
+  function prepareIndex(): void {
+    startTransition(() => setIsIndexRequested(true));
+  }
 
   function openRequest(request: SolveRequest): void {
     Keyboard.dismiss();
@@ -49,29 +62,20 @@ export function useTopicsSearch(): TopicsSearch {
     navigation.navigate('Solution', request);
   }
 
-  function solveEquation(): void {
-    if (!isEquationQuery(query)) return;
-    const request = detectEquationRequest(query, decimalMark);
-    if (request) openRequest(request);
+  function openFirstMatch({ conversion, solverIds }: TopicMatches): void {
+    if (!conversion && solverIds.length === 0) return;
+    Keyboard.dismiss();
+    if (conversion) navigation.navigate('Tabs', { screen: 'Units', params: conversion });
+    else navigation.navigate('SolverInput', { solverId: solverIds[0] });
+  }
+
+  function submitQuery(): void {
+    const currentResult = searchTopics?.(query);
+    if (currentResult?.kind === 'topics') openFirstMatch(currentResult);
+    if (currentResult?.kind !== 'equation') return;
+    if (currentResult.request) openRequest(currentResult.request);
     else setRejectedQuery(query);
   }
 
-  return { query, setQuery, result, issue, solveEquation };
-}
-
-function useSearchResult(query: string): SearchResult {
-  const { translate, decimalMark } = usePrintOptions();
-
-  // The index is built when typing starts, which keeps it out of start-up.
-  const isBlank = query.trim() === '';
-  const searchSolvers = useMemo(
-    () => (isBlank ? null : createSolverSearch((key) => translate({ key }))),
-    [isBlank, translate]
-  );
-
-  return useMemo(() => {
-    if (!searchSolvers) return { kind: 'blank' };
-    if (!isEquationQuery(query)) return { kind: 'solvers', solverIds: searchSolvers(query) };
-    return { kind: 'equation', request: detectEquationRequest(query, decimalMark) };
-  }, [searchSolvers, query, decimalMark]);
+  return { query, setQuery, result, issue, prepareIndex, submitQuery };
 }

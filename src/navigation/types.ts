@@ -1,11 +1,13 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ConversionRequest } from '@/services/search/conversionSearch';
 import type { SectionId } from '@/services/solver/catalog/sections';
 import type { SolveRequest } from '@/services/solver/core';
 
 export type TabParams = {
   Topics: undefined;
-  Units: undefined;
+  Units: ConversionRequest | undefined;
   Saved: undefined;
   Settings: undefined;
 };
@@ -16,7 +18,8 @@ export type StackParams = {
   /** Without `inputs`, the solver's last inputs are restored. */
   SolverInput: Pick<SolveRequest, 'solverId'> & Partial<SolveRequest>;
   Solution: SolveRequest;
-  WalkThrough: SolveRequest;
+  /** `stageIndex` counts the taps so far. */
+  WalkThrough: SolveRequest & { stageIndex?: number };
   CheckAnswer: SolveRequest;
   Graph: SolveRequest;
 };
@@ -25,6 +28,8 @@ export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreen
   StackParams,
   Name
 >;
+
+export type TabScreenProps<Name extends keyof TabParams> = BottomTabScreenProps<TabParams, Name>;
 
 declare global {
   namespace ReactNavigation {

@@ -12,7 +12,7 @@ import { SPACING } from '@/theme';
 
 export function TopicsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { query, setQuery, result, issue, solveEquation } = useTopicsSearch();
+  const { query, setQuery, result, issue, prepareIndex, submitQuery } = useTopicsSearch();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <ScreenFrame title={t('common.appName')} variant="tab">
@@ -20,7 +20,8 @@ export function TopicsScreen(): ReactNode {
           label={t('search.label')}
           value={query}
           onChangeText={setQuery}
-          onSubmitEditing={solveEquation}
+          onFocus={prepareIndex}
+          onSubmitEditing={submitQuery}
           style={styles.searchField}
         />
         {issue && (
@@ -29,11 +30,19 @@ export function TopicsScreen(): ReactNode {
           </View>
         )}
         {result.kind === 'blank' && <TopicsOverview />}
-        {result.kind === 'solvers' && (
-          <SearchResults solverIds={result.solverIds} onChangeQuery={setQuery} />
+        {result.kind === 'topics' && (
+          <SearchResults
+            conversion={result.conversion}
+            solverIds={result.solverIds}
+            onChangeQuery={setQuery}
+          />
         )}
         {result.kind === 'equation' && (
-          <EquationOffer request={result.request} onSolve={solveEquation} />
+          <EquationOffer
+            request={result.request}
+            refusal={result.isComplete && !issue ? result.issue?.message : undefined}
+            onSolve={submitQuery}
+          />
         )}
       </ScreenFrame>
     </KeyboardAvoidingView>

@@ -91,3 +91,26 @@ for (const colorScheme of ['light', 'dark']) {
     }
   });
 }
+
+test('the first Tab focuses the search field', async ({ page }) => {
+  await page.getByRole('searchbox').waitFor();
+
+  await page.keyboard.press('Tab');
+
+  await expect(page.getByRole('searchbox')).toBeFocused();
+});
+
+test('Enter opens the first result', async ({ page }) => {
+  await page.getByRole('searchbox').pressSequentially('cone');
+  await page.keyboard.press('Enter');
+
+  await expectSolverScreen(page, 'cone');
+});
+
+test('Enter without a result keeps the focus in the search field', async ({ page }) => {
+  await page.getByRole('searchbox').pressSequentially('banana');
+  await page.keyboard.press('Enter');
+  await page.getByText('No solver found').waitFor();
+
+  await expect(page.getByRole('searchbox')).toBeFocused();
+});

@@ -98,3 +98,17 @@ test('choosing the meaning of an ambiguous number rewrites the query', async () 
 
   expect(screen.getByRole('searchbox')).toHaveDisplayValue('2x = 3000');
 });
+
+test('a complete equation that no solver takes is refused by name', async () => {
+  await renderSearch('x^3=8');
+
+  expect(screen.getByText(/This is of degree 3/)).toBeOnTheScreen();
+});
+
+test('a question about units opens the converter on those units', async () => {
+  const { user } = await renderSearch('100 celsius to kelvin');
+
+  await user.press(screen.getByRole('button', { name: /Convert units/ }));
+
+  expect(screen.getByRole('button', { name: 'Copy result: 373.15' })).toBeOnTheScreen();
+});

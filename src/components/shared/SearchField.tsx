@@ -2,9 +2,17 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, TextInput, ViewStyle } from 'react-native';
-import { Searchbar } from 'react-native-paper';
-import { createStylesHook, RADIUS, SIZE, usePalette } from '@/theme';
+import { TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  createStylesHook,
+  FONT_FAMILY,
+  FONT_SIZE,
+  RADIUS,
+  SIZE,
+  SPACING,
+  useActiveColorScheme,
+  usePalette,
+} from '@/theme';
 import { IconButton } from './IconButton';
 
 /** Typed text scrolls sideways, but a placeholder is cut off. */
@@ -15,13 +23,16 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  onFocus?: () => void;
+  /** The field keeps the focus, so that a query without a result can be corrected. */
   onSubmitEditing?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
-export function SearchField({ label, style, ...inputProps }: SearchFieldProps): ReactNode {
+export function SearchField({ label, onFocus, style, ...inputProps }: SearchFieldProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
+  const colorScheme = useActiveColorScheme();
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
@@ -31,45 +42,73 @@ export function SearchField({ label, style, ...inputProps }: SearchFieldProps): 
     inputRef.current?.focus();
   }
 
+  function handleFocus(): void {
+    setIsFocused(true);
+    onFocus?.();
+  }
+
+  // Paper's Searchbar is not used, because its magnifier is always a button.
   return (
-    <Searchbar
-      {...inputProps}
-      ref={inputRef}
-      role="searchbox"
-      accessibilityLabel={label}
-      placeholder={label}
-      placeholderTextColor={palette.muted}
-      maxFontSizeMultiplier={
-        inputProps.value === '' ? MAX_FONT_SCALE.placeholder : MAX_FONT_SCALE.value
-      }
-      autoCapitalize="none"
-      autoComplete="off"
-      autoCorrect={false}
-      icon={({ color }) => <Search size={SIZE.smallIcon} color={color} />}
-      searchAccessibilityLabel={t('common.search')}
-      onIconPress={() => inputRef.current?.focus()}
-      // Paper's clear button is 40 dp and stays focusable while invisible, so `right` replaces it.
-      clearIcon={() => null}
-      right={() =>
-        inputProps.value !== '' && (
-          <IconButton
-            icon={X}
-            color="muted"
-            accessibilityLabel={t('common.clearSearch')}
-            onPress={clearText}
-          />
-        )
-      }
-      onFocus={() => setIsFocused(true)}
-      onBlur={() => setIsFocused(false)}
-      style={[styles.field, isFocused && styles.focusedField, style]}
-      inputStyle={styles.input}
-    />
+    <View style={[styles.field, isFocused && styles.focusedField, style]}>
+      <TextInput
+        {...inputProps}
+        ref={inputRef}
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={palette.muted}
+        cursorColor={palette.primary}
+        keyboardAppearance={colorScheme}
+        maxFontSizeMultiplier={
+          inputProps.value === '' ? MAX_FONT_SCALE.placeholder : MAX_FONT_SCALE.value
+        }
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        blurOnSubmit={false}
+        disableFullscreenUI
+        onFocus={handleFocus}
+        onBlur={() => setIsFocused(false)}
+        style={styles.input}
+      />
+      <View style={styles.magnifier}>
+        <Search size={SIZE.smallIcon} color={palette.muted} />
+      </View>
+      {inputProps.value !== '' && (
+        <IconButton
+          icon={X}
+          color="muted"
+          accessibilityLabel={t('common.clearSearch')}
+          onPress={clearText}
+        />
+      )}
+    </View>
   );
 }
 
 const useStyles = createStylesHook((palette) => ({
-  field: { borderRadius: RADIUS.pill, borderWidth: 2, borderColor: 'transparent' },
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS.pill,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    backgroundColor: palette.surface,
+  },
   focusedField: { borderColor: palette.primary },
-  input: { minHeight: SIZE.touchTarget, color: palette.text },
+  // Lies over the padding of the input, so that a press on it focuses the input.
+  magnifier: { position: 'absolute', left: SPACING.md, pointerEvents: 'none' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZE.touchTarget,
+    paddingLeft: SIZE.touchTarget,
+    fontFamily: FONT_FAMILY.regular,
+    fontSize: FONT_SIZE.md,
+    color: palette.text,
+    // The border of the field shows the focus instead.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 }));

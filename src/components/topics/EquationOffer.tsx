@@ -3,11 +3,13 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Formula } from '@/components/formula/Formula';
+import { Sentence } from '@/components/formula/Sentence';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { Card } from '@/components/shared/Card';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { SectionHeading } from '@/components/shared/SectionHeading';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import type { Message } from '@/services/math';
 import { readRequestEquations } from '@/services/search/equationQuery';
 import type { SolveRequest } from '@/services/solver/core';
 import { SPACING } from '@/theme';
@@ -15,10 +17,12 @@ import { SPACING } from '@/theme';
 interface EquationOfferProps {
   /** Null while the query is not a problem that a solver takes. */
   request: SolveRequest | null;
+  /** Why no solver takes the query. It is not styled as an error, since typing may go on. */
+  refusal?: Message;
   onSolve: () => void;
 }
 
-export function EquationOffer({ request, onSolve }: EquationOfferProps): ReactNode {
+export function EquationOffer({ request, refusal, onSolve }: EquationOfferProps): ReactNode {
   const { t } = useTranslation();
   const expr = useMemo(() => request && readRequestEquations(request), [request]);
   const solverName = request && t(`solver.${request.solverId}`);
@@ -27,6 +31,11 @@ export function EquationOffer({ request, onSolve }: EquationOfferProps): ReactNo
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <View role="status">
         {solverName !== null && <SectionHeading>{solverName}</SectionHeading>}
+        {refusal && (
+          <Card style={styles.refusal}>
+            <Sentence message={refusal} />
+          </Card>
+        )}
       </View>
       {expr ? (
         <Card style={styles.card}>
@@ -42,5 +51,6 @@ export function EquationOffer({ request, onSolve }: EquationOfferProps): ReactNo
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  refusal: { marginTop: SPACING.sm },
   card: { gap: SPACING.md },
 });

@@ -7,27 +7,29 @@ import { EmptyState } from '@/components/shared/EmptyState';
 import { SectionHeading } from '@/components/shared/SectionHeading';
 import { SketchThumbnail } from '@/components/sketch/SketchThumbnail';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import type { TopicMatches } from '@/services/search/topicsSearch';
 import { hasSketch } from '@/services/sketch/sketchCatalog';
 import { getHomeSection, type SolverId } from '@/services/solver/catalog/sections';
 import { SPACING } from '@/theme';
+import { ConversionOffer } from './ConversionOffer';
 import { SectionBadge } from './SectionBadge';
 import { SolverRow, type SolverRowProps } from './SolverRow';
 
 /** About the rows that fit above the system keyboard. The others render after the key press. */
 const INITIAL_ROW_COUNT = 6;
 
-interface SearchResultsProps {
-  solverIds: readonly SolverId[];
+interface SearchResultsProps extends TopicMatches {
   onChangeQuery: (query: string) => void;
 }
 
 export const SearchResults = memo(function SearchResults({
+  conversion,
   solverIds,
   onChangeQuery,
 }: SearchResultsProps): ReactNode {
   const { t } = useTranslation();
   const listRef = useRef<FlatList<SolverId>>(null);
-  const summary = t('search.resultCount', { count: solverIds.length });
+  const summary = t('search.resultCount', { count: solverIds.length + (conversion ? 1 : 0) });
   useAnnouncement(summary);
 
   useEffect(() => {
@@ -43,22 +45,27 @@ export const SearchResults = memo(function SearchResults({
         <ResultRow solverId={item} isFirst={index === 0} isLast={index === solverIds.length - 1} />
       )}
       ListHeaderComponent={
-        <View role="status">
-          <SectionHeading>{summary}</SectionHeading>
-        </View>
+        <>
+          <View role="status">
+            <SectionHeading>{summary}</SectionHeading>
+          </View>
+          {conversion && <ConversionOffer conversion={conversion} />}
+        </>
       }
       ListEmptyComponent={
-        <EmptyState
-          icon={SearchX}
-          title={t('search.noResults.title')}
-          text={t('search.noResults.text')}
-        >
-          <ActionButton
-            variant="tonal"
-            label={t('search.browseTopics')}
-            onPress={() => onChangeQuery('')}
-          />
-        </EmptyState>
+        conversion ? null : (
+          <EmptyState
+            icon={SearchX}
+            title={t('search.noResults.title')}
+            text={t('search.noResults.text')}
+          >
+            <ActionButton
+              variant="tonal"
+              label={t('search.browseTopics')}
+              onPress={() => onChangeQuery('')}
+            />
+          </EmptyState>
+        )
       }
       initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={INITIAL_ROW_COUNT}

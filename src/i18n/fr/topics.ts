@@ -14,11 +14,16 @@ export const topics: Translation<typeof english> = {
   'search.noResults.title': 'Aucun outil trouvé',
   'search.noResults.text': 'Essaie le nom d’une figure ou d’une notion, comme cône, pente ou PGCD.',
   'search.browseTopics': 'Voir tous les chapitres',
+  'search.convertUnits': 'Convertir des unités',
+  'search.severalUnknowns':
+    'Chalkstep ne résout pas ce problème à plusieurs inconnues\u00a0: {{letters}}.',
   'search.solve': 'Résoudre pas à pas',
   'search.equationHint':
     'Saisis une équation ou une inéquation complète, du premier ou du second degré, comme 2x\u00a0+\u00a03\u00a0=\u00a07. Pour un système, sépare ses deux équations par un point-virgule.',
   'search.planeFigureKeywords': 'aire, périmètre, surface',
+  'search.converterKeywords': 'unités, convertir, convertisseur, conversion',
   'search.solidKeywords': 'volume, aire, surface',
   'search.stopWords':
     'le, la, les, l, un, une, de, du, des, d, comment, quel, quelle, est, on, trouver, calculer, calcul, calculatrice',
+  'search.conversionStopWords': 'en, à, vers, dans, combien, font',
 };

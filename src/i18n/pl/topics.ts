@@ -16,11 +16,17 @@ export const topics: Translation<typeof english> = {
   'search.noResults.title': 'Nie znaleziono kalkulatora',
   'search.noResults.text': 'Wpisz nazwę figury lub tematu, np. stożek, delta albo NWD.',
   'search.browseTopics': 'Wszystkie tematy',
+  'search.convertUnits': 'Przelicz jednostki',
+  'search.severalUnknowns':
+    'Żaden kalkulator nie rozwiązuje tego zadania z kilkoma niewiadomymi: {{letters}}.',
   'search.solve': 'Rozwiąż krok po kroku',
   'search.equationHint':
     'Wpisz całe równanie lub nierówność pierwszego albo drugiego stopnia, np. 2x\u00a0+\u00a03\u00a0=\u00a07. Dwa równania układu oddziel średnikiem.',
   'search.planeFigureKeywords': 'pole, obwód',
+  'search.converterKeywords':
+    'jednostki, jednostek, przelicz, przelicznik, przeliczanie, zamień, zamiana',
   'search.solidKeywords': 'objętość, pole powierzchni, bryła',
   'search.stopWords':
     'jak, co, to, ile, jest, wynosi, na, w, z, się, wzór, oblicz, obliczyć, policzyć, wyznacz, wyznaczyć, znajdź, kalkulator',
+  'search.conversionStopWords': 'do, ma',
 };
