@@ -1,6 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE } from '@/theme';
+import { useHasCompactHeight } from './useHasCompactHeight';
+
+/** On a phone in landscape, one column would show either the problem or its steps. */
+const COMPACT_TWO_COLUMN_BREAKPOINT = 560;
 
 interface SolutionLayout {
   readonly hasTwoColumns: boolean;
@@ -11,7 +15,10 @@ interface SolutionLayout {
 export function useSolutionLayout(): SolutionLayout {
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const hasTwoColumns = width >= SIZE.twoColumnBreakpoint;
+  const breakpoint = useHasCompactHeight()
+    ? COMPACT_TWO_COLUMN_BREAKPOINT
+    : SIZE.twoColumnBreakpoint;
+  const hasTwoColumns = width >= breakpoint;
   const maxWidth = hasTwoColumns ? SIZE.twoColumnWidth : SIZE.readableWidth;
   return { hasTwoColumns, frameWidth: Math.min(width - insets.left - insets.right, maxWidth) };
 }

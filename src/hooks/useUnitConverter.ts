@@ -1,8 +1,17 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import type { TabScreenProps } from '@/navigation/types';
 import type { ReadIssue } from '@/services/math/reader/readError';
 import { getReadIssue } from '@/services/math/reader/readText';
+import type { ConversionRequest } from '@/services/search/conversionSearch';
 import { convertText, type Conversion } from '@/services/units/convertAmount';
-import { getUnit, type Unit, type UnitCategory, type UnitId } from '@/services/units/unitTable';
+import {
+  getUnit,
+  listUnits,
+  UNIT_CATEGORIES,
+  type Unit,
+  type UnitCategory,
+  type UnitId,
+} from '@/services/units/unitTable';
 import { usePrintOptions } from './usePrintOptions';
 
 export type ConversionSide = 'from' | 'to';
@@ -44,15 +53,19 @@ const DEFAULT_PAIRS: Readonly<Record<UnitCategory, UnitPair>> = {
   data: { from: 'gigabyte', to: 'megabyte' },
 };
 
-/** The state of the Units screen. Each category remembers its own pair of units. */
-export function useUnitConverter(): UnitConverter {
+/** A change of params renders the navigators, so it waits for a pause in typing. */
+const AMOUNT_DEBOUNCE_MS = 250;
+
+/**
+ * The state of the Units screen. It lives in the route's params, so that a link or a reload
+ * restores it. Each category remembers its own pair of units.
+ */
+export function useUnitConverter({ route, navigation }: TabScreenProps<'Units'>): UnitConverter {
   const printOptions = usePrintOptions();
-  const [typedText, setText] = useState<string | null>(null);
+  const [typedText, setText] = useAmountParam({ route, navigation });
   const text = typedText ?? SAMPLE_AMOUNT;
-  const [category, setCategory] = useState<UnitCategory>('length');
-  const [pairs, setPairs] = useState(DEFAULT_PAIRS);
-  const from = getUnit(pairs[category].from);
-  const to = getUnit(pairs[category].to);
+  const { category, from, to } = resolveUnits(route.params ?? {});
+  const pairsRef = useRef(DEFAULT_PAIRS);
 
   const outcome = useMemo((): ConversionOutcome => {
     if (text.trim() === '') return { conversion: null, issue: null };
@@ -63,14 +76,22 @@ export function useUnitConverter(): UnitConverter {
     }
   }, [text, from, to, printOptions]);
 
+  const setCategory = useCallback(
+    (nextCategory: UnitCategory) => {
+      pairsRef.current = { ...pairsRef.current, [from.category]: { from: from.id, to: to.id } };
+      navigation.setParams({ category: nextCategory, ...pairsRef.current[nextCategory] });
+    },
+    [navigation, from, to]
+  );
+
   const selectUnit = useCallback(
     (side: ConversionSide, id: UnitId) =>
-      setPairs((current) => ({ ...current, [category]: { ...current[category], [side]: id } })),
-    [category]
+      navigation.setParams({ from: from.id, to: to.id, [side]: id }),
+    [navigation, from, to]
   );
 
   function swapUnits(): void {
-    setPairs({ ...pairs, [category]: { from: to.id, to: from.id } });
+    navigation.setParams({ from: to.id, to: from.id });
   }
 
   return {
@@ -79,10 +100,45 @@ export function useUnitConverter(): UnitConverter {
     from,
     to,
     text,
-    isSample: typedText === null,
+    isSample: typedText === undefined,
     setText,
     setCategory,
     selectUnit,
     swapUnits,
   };
+}
+
+/** The `amount` param as local state, so that a key press renders only this screen. */
+function useAmountParam({
+  route,
+  navigation,
+}: TabScreenProps<'Units'>): [string | undefined, (text: string) => void] {
+  const amount = route.params?.amount;
+  const [text, setText] = useState(amount);
+  const [previousAmount, setPreviousAmount] = useState(amount);
+  if (amount !== previousAmount) {
+    setPreviousAmount(amount);
+    setText(amount);
+  }
+
+  useEffect(() => {
+    if (text === amount) return;
+    const timeout = setTimeout(() => navigation.setParams({ amount: text }), AMOUNT_DEBOUNCE_MS);
+    return () => clearTimeout(timeout);
+  }, [navigation, text, amount]);
+
+  return [text, setText];
+}
+
+/** Replaces what is missing or unknown in `request` with defaults. */
+function resolveUnits(
+  request: ConversionRequest
+): Pick<UnitConverter, 'category' | ConversionSide> {
+  const category = UNIT_CATEGORIES.find((id) => id === request.category) ?? 'length';
+  const units = listUnits(category);
+  const defaults = DEFAULT_PAIRS[category];
+  const from = units.find(({ id }) => id === request.from) ?? getUnit(defaults.from);
+  const defaultTargetId = from.id === defaults.to ? defaults.from : defaults.to;
+  const to = units.find(({ id }) => id === request.to) ?? getUnit(defaultTargetId);
+  return { category, from, to };
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { getStepLines, type Step } from '@/services/solver/core';
 
 /** What the last tap revealed. */
@@ -21,19 +21,22 @@ export interface WalkThrough {
 }
 
 /** Reveals `steps` one tap at a time: each explanation, then its working, and the answers last. */
-export function useWalkThrough(steps: readonly Step[]): WalkThrough {
+export function useWalkThrough(
+  steps: readonly Step[],
+  stageIndex: number,
+  setStageIndex: (index: number) => void
+): WalkThrough {
   const stages = useMemo(() => listStages(steps), [steps]);
-  const [requestedIndex, setRequestedIndex] = useState(0);
   const lastIndex = stages.length - 1;
   // A change of settings can shorten `steps` while the walk-through is open.
-  const index = Math.min(requestedIndex, lastIndex);
+  const index = Math.min(stageIndex, lastIndex);
   return {
     stage: stages[index],
     nextStage: stages[index + 1],
     progress: index === lastIndex ? 1 : index / lastIndex,
     canGoBack: index > 0,
-    goForward: () => setRequestedIndex(index + 1),
-    goBack: () => setRequestedIndex(index - 1),
+    goForward: () => setStageIndex(index + 1),
+    goBack: () => setStageIndex(index - 1),
   };
 }
 

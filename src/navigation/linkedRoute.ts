@@ -2,9 +2,10 @@ import { z } from 'zod/v3';
 import { SECTIONS } from '@/services/solver/catalog/sections';
 import { requestSchema } from '@/store/helpers/entrySchemas';
 
-export interface LinkedRoute {
+interface LinkedRoute {
   readonly name: string;
   readonly params?: object;
+  readonly state?: { routes: LinkedRoute[] };
 }
 
 /** A URL has no null: it gives an empty or missing `method` instead. */
@@ -21,16 +22,45 @@ const sectionSchema = z.object({
   sectionId: z.string().refine((id) => SECTIONS.some((section) => section.id === id)),
 });
 
+const walkThroughSchema = linkedRequestSchema.extend({
+  stageIndex: z.coerce.number().int().nonnegative().optional().catch(undefined),
+});
+
+const optionalTextSchema = z.string().optional().catch(undefined);
+
+/** The converter replaces a category or a unit that it does not know. */
+const unitsSchema = z.object({
+  category: optionalTextSchema,
+  from: optionalTextSchema,
+  to: optionalTextSchema,
+  amount: optionalTextSchema,
+});
+
 /**
- * Validates the params that a URL gave a stack route. A damaged request falls back to its solver's
- * input screen. Returns null for an unknown section or solver.
+ * Validates the params that a URL gave a stack route, and puts the routes that Back leads to
+ * before it. A damaged request falls back to its solver's input screen. An unknown section or
+ * solver gives no route.
  */
-export function validateLinkedRoute({ name, params }: LinkedRoute): LinkedRoute | null {
-  if (name === 'Section') return parseRoute(name, sectionSchema, params);
-  return (
-    parseRoute(name, linkedRequestSchema, params) ??
-    parseRoute('SolverInput', solverInputSchema, params)
-  );
+export function resolveLinkedRoute(route: LinkedRoute): LinkedRoute[] {
+  const { name, params, state } = route;
+  if (name === 'Tabs')
+    return [{ ...route, state: state && { routes: state.routes.map(validateTabRoute) } }];
+  const routes =
+    name === 'Section' ? [parseRoute(name, sectionSchema, params)] : parseRequestRoutes(route);
+  return routes.filter((parsedRoute) => parsedRoute !== null);
+}
+
+function validateTabRoute({ name, params }: LinkedRoute): LinkedRoute {
+  return name === 'Units' ? { name, params: unitsSchema.optional().parse(params) } : { name };
+}
+
+function parseRequestRoutes({ name, params }: LinkedRoute): (LinkedRoute | null)[] {
+  const inputRoute = parseRoute('SolverInput', solverInputSchema, params);
+  if (name === 'SolverInput') return [inputRoute];
+  const solutionRoute =
+    name === 'Graph' ? parseRoute('Solution', linkedRequestSchema, params) : null;
+  const schema = name === 'WalkThrough' ? walkThroughSchema : linkedRequestSchema;
+  return [inputRoute, solutionRoute, parseRoute(name, schema, params)];
 }
 
 function parseRoute(

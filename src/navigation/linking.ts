@@ -1,5 +1,5 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
-import { validateLinkedRoute } from './linkedRoute';
+import { resolveLinkedRoute } from './linkedRoute';
 import type { StackParams } from './types';
 
 const REQUEST_CODEC = {
@@ -27,9 +27,7 @@ export const LINKING: LinkingOptions<StackParams> = {
   // An undefined state opens Topics.
   getStateFromPath(path, config) {
     const state = getStateFromPath(path, config);
-    const routes = state?.routes.flatMap((route) =>
-      route.name === 'Tabs' ? route : (validateLinkedRoute(route) ?? [])
-    );
+    const routes = state?.routes.flatMap(resolveLinkedRoute);
     return routes && { routes };
   },
 };

@@ -11,12 +11,13 @@ import { ConverterCard } from '@/components/units/ConverterCard';
 import { WorkingCard } from '@/components/units/WorkingCard';
 import { useKeypad } from '@/hooks/useKeypad';
 import { useUnitConverter } from '@/hooks/useUnitConverter';
+import type { TabScreenProps } from '@/navigation/types';
 import { SPACING } from '@/theme';
 
-export function UnitsScreen(): ReactNode {
+export function UnitsScreen(screenProps: TabScreenProps<'Units'>): ReactNode {
   const { t } = useTranslation();
   const keypad = useKeypad();
-  const converter = useUnitConverter();
+  const converter = useUnitConverter(screenProps);
   // A key press paints the amount and the result first. The working and the table follow.
   const deferredConversion = useDeferredValue(converter.conversion);
   return (

@@ -14,16 +14,19 @@ import { useSolution } from '@/hooks/useSolution';
 import { useSolutionLayout } from '@/hooks/useSolutionLayout';
 import { useWalkThrough } from '@/hooks/useWalkThrough';
 import type { StackScreenProps } from '@/navigation/types';
+import { canPreviewGraph } from '@/services/drawing/graph/graphPreview';
 
 export function WalkThroughScreen({
   route,
   navigation,
 }: StackScreenProps<'WalkThrough'>): ReactNode {
-  const request = route.params;
+  const { stageIndex = 0, ...request } = route.params;
   const { t } = useTranslation();
   const solution = useSolution(request);
   const { statement, steps, graph } = solution;
-  const walkThrough = useWalkThrough(steps);
+  const walkThrough = useWalkThrough(steps, stageIndex, (index) =>
+    navigation.setParams({ stageIndex: index })
+  );
   const { frameWidth } = useSolutionLayout();
   const scrollerRef = useRef<ColumnsScroller>(null);
   const showsAnswers = walkThrough.stage.kind === 'answers';
@@ -55,7 +58,7 @@ export function WalkThroughScreen({
         branchIndex={steps[walkThrough.stage.stepIndex]?.branchIndex ?? 0}
         hidesFound
       />
-      {graph && <GraphCard graph={graph} hidesFound />}
+      {graph && canPreviewGraph(request.solverId, graph) && <GraphCard graph={graph} hidesFound />}
     </>
   );
   return (

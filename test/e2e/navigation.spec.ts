@@ -73,3 +73,16 @@ test("a truncated Solution URL opens the solver's input screen", async ({ page }
   await expect(page.getByRole('button', { name: 'Example' })).toBeVisible();
   await expect(getScreenTitle(page)).toHaveText('Linear equation');
 });
+
+test("after a reload on a Solution, the header's Back opens its inputs", async ({ page }) => {
+  await page.goto('/solver/cone');
+  await page.getByRole('textbox', { name: 'Radius r' }).fill('3');
+  await page.getByRole('textbox', { name: 'Height h' }).fill('4');
+  await page.keyboard.press('Enter');
+  await page.waitForURL(/solution/);
+  await page.reload();
+
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Height h' })).toHaveValue('4');
+});

@@ -64,3 +64,23 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await expectNoAxeViolations(page);
   });
 }
+
+test('a reload keeps the category, the units and the amount', async ({ page }) => {
+  await openCategory(page, 'Temperature');
+  await page.getByRole('button', { name: 'Swap units' }).click();
+  await getAmountField(page).fill('98.6');
+  await page.waitForURL(/amount=98.6/);
+
+  await page.reload();
+
+  await expect(getResult(page)).toHaveText('37');
+});
+
+test('an arrow scrolls to the categories that do not fit', async ({ page }) => {
+  await page.goto('/units');
+
+  await page.getByRole('button', { name: 'More options' }).click();
+
+  await expect(page.getByRole('radio', { name: 'Pressure' })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: 'Previous options' })).toBeVisible();
+});

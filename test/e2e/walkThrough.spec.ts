@@ -58,3 +58,23 @@ for (const colorScheme of ['light', 'dark']) {
     await expectNoAxeViolations(page);
   });
 }
+
+test('a reload keeps the current step', async ({ page }) => {
+  await page.goto(getRequestPath('walk-through', CONE));
+  await pressButtons(page, ['Show working', 'Next step', 'Show working', 'Next step']);
+  await page.waitForURL(/stageIndex=4/);
+
+  await page.reload();
+
+  await expect(page.getByText(/^Step 3 of/)).toBeVisible();
+});
+
+test('in landscape, the drawing stays in view beside the steps', async ({ page }) => {
+  await page.setViewportSize({ width: 740, height: 360 });
+  await page.goto(getRequestPath('walk-through', CONE));
+
+  await pressButtons(page, ['Show working', 'Next step']);
+
+  await expect(page.getByRole('listitem').last()).toBeInViewport({ ratio: 0.99 });
+  await expect(getDrawing(page)).toBeInViewport({ ratio: 0.5 });
+});

@@ -18,6 +18,7 @@ test.each([
   ['SolverInput', CONE],
   ['Solution', CONE],
   ['WalkThrough', { ...CONE, method: 'factoring' }],
+  ['WalkThrough', { ...CONE, stageIndex: 4 }],
   ['CheckAnswer', { ...CONE, inputs: { text: 'x+1=50% & y#?' } }],
   ['Graph', { ...CONE, inputs: { A: [1, '-1/2'] } }],
 ])('%s with %j survives the round trip through a URL', (name, params) => {
@@ -66,4 +67,26 @@ test('a link to another problem starts its walk-through at the first hint', asyn
   await act(async () => handleUrl({ url: `chalkstep:/${otherPath}` }));
 
   expect(screen.getByRole('button', { name: 'Show working' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['solution', ['Tabs', 'SolverInput', 'Solution']],
+  ['walk-through', ['Tabs', 'SolverInput', 'WalkThrough']],
+  ['graph', ['Tabs', 'SolverInput', 'Solution', 'Graph']],
+])('a link to a %s opens the stack %j', (route, expectedNames) => {
+  const { routes } = LINKING.getStateFromPath(getRequestPath(route, CONE), LINKING.config);
+
+  expect(routes.map(({ name }) => name)).toEqual(expectedNames);
+});
+
+test.each(['-1', '1.5', 'abc'])('the stageIndex %s is ignored', (stageIndex) => {
+  const path = `${getRequestPath('walk-through', CONE)}&stageIndex=${stageIndex}`;
+
+  expect(getTopRoute(path)).toEqual({ name: 'WalkThrough', params: CONE });
+});
+
+test('a damaged link to Units opens its defaults', async () => {
+  await renderApp({ path: '/units?category=unknown&from=celsius&amount=2&amount=3' });
+
+  expect(screen.getByRole('button', { name: 'Copy result: 100' })).toBeOnTheScreen();
 });

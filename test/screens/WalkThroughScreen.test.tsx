@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { getSolver } from '@/services/solver/catalog/registry';
 import { listAnnouncements } from '@test/support/device';
 import { getRequestPath } from '@test/support/paths';
 import { renderApp } from '@test/support/renderApp';
@@ -70,4 +71,16 @@ test('shows the answers after the last step', async () => {
 test('announces the explanation of the current step once', async () => {
   await openWalkThrough();
   expect(listAnnouncements()).toEqual(['Write 48 as a product of primes.']);
+});
+
+test("withholds a system's graph, whose lines cross at the answer", async () => {
+  const inputs = { first: 'x+y=3', second: 'x-y=1' };
+  await openWalkThrough({ solverId: 'linear-system', mode: 'text', inputs });
+  expect(screen.queryByRole('img', { name: /^Graph/ })).toBeNull();
+});
+
+test('shows the given points of a line that is to be found', async () => {
+  const { id, example } = getSolver('line-through-points').modes[0];
+  await openWalkThrough({ solverId: 'line-through-points', mode: id, inputs: example });
+  expect(screen.getByRole('img', { name: /^Graph/ })).toBeOnTheScreen();
 });
