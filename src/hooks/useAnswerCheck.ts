@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
+import { listAnswerPrompts, type AnswerPrompt } from '@/services/answerCheck/answerPrompts';
 import { checkAnswer, type Attempt, type Verdict } from '@/services/answerCheck/checkAnswer';
-import type { Answer, SolveRequest } from '@/services/solver/core';
+import type { Solution, SolveRequest } from '@/services/solver/core';
 import { usePrintOptions } from './usePrintOptions';
 import { useSettings } from './useSettings';
 
@@ -11,8 +12,10 @@ interface AnswerDraft {
 }
 
 interface AnswerCheck extends AnswerDraft {
-  /** Undefined for a problem whose Solution has no answers. */
-  readonly answer: Answer | undefined;
+  /** The answers that can be selected. */
+  readonly prompts: readonly AnswerPrompt[];
+  readonly prompt: AnswerPrompt;
+  readonly attemptCount: number;
   readonly selectAnswer: (key: string) => void;
   readonly changeText: (text: string) => void;
   readonly submitAttempt: (attempt: Attempt) => Verdict;
@@ -20,11 +23,24 @@ interface AnswerCheck extends AnswerDraft {
 
 const EMPTY_DRAFT: AnswerDraft = { text: '', verdict: null };
 
-export function useAnswerCheck(request: SolveRequest, answers: readonly Answer[]): AnswerCheck {
+/** `solution` is the Solution of `request`, and is not `invalid`. */
+export function useAnswerCheck(request: SolveRequest, solution: Solution): AnswerCheck {
   const settings = useSettings();
   const printOptions = usePrintOptions();
-  const [answerKey, selectAnswer] = useState<string | null>(answers[0]?.key ?? null);
-  const [drafts, setDrafts] = useState<ReadonlyMap<string | null, AnswerDraft>>(new Map());
+  const allPrompts = useMemo(
+    () => listAnswerPrompts(request, solution, settings),
+    [request, solution, settings]
+  );
+  const [mainPrompt] = allPrompts;
+  const [selectedKey, selectAnswer] = useState(mainPrompt.key);
+  const [drafts, setDrafts] = useState<ReadonlyMap<string, AnswerDraft>>(new Map());
+  const [attemptCount, setAttemptCount] = useState(0);
+  // Which further answers exist depends on a choice: only parallel lines have a distance.
+  const isChoicePending =
+    mainPrompt.choices !== null && drafts.get(mainPrompt.key)?.verdict?.kind !== 'correct';
+  const prompts = isChoicePending ? [mainPrompt] : allPrompts;
+  const prompt = prompts.find(({ key }) => key === selectedKey) ?? mainPrompt;
+  const answerKey = prompt.key;
   const draft = drafts.get(answerKey) ?? EMPTY_DRAFT;
 
   function changeText(text: string): void {
@@ -34,9 +50,9 @@ export function useAnswerCheck(request: SolveRequest, answers: readonly Answer[]
   function submitAttempt(attempt: Attempt): Verdict {
     const verdict = checkAnswer({ request, answerKey, settings }, attempt, printOptions);
     setDrafts(new Map(drafts).set(answerKey, { text: draft.text, verdict }));
+    setAttemptCount(attemptCount + 1);
     return verdict;
   }
 
-  const answer = answers.find(({ key }) => key === answerKey);
-  return { ...draft, answer, selectAnswer, changeText, submitAttempt };
+  return { ...draft, prompts, prompt, attemptCount, selectAnswer, changeText, submitAttempt };
 }

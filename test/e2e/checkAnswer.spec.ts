@@ -38,6 +38,30 @@ test('a position is chosen from its options', async ({ page }) => {
   await expect(page.getByRole('status')).toContainText('That’s right!');
 });
 
+test('further answers are offered only after the position is settled', async ({ page }) => {
+  await openCheck(page, 'two-lines-position', 'text', { k: 'y=x', l: 'y=x+2' });
+  const parallelButton = page.getByRole('button', { name: /parallel/i });
+  await expect(parallelButton).toBeVisible();
+  await expect(page.getByRole('radio', { name: /Distance/ })).toBeHidden();
+  await parallelButton.click();
+  await expect(page.getByRole('radio', { name: /Distance/ })).toBeVisible();
+});
+
+test('the keypad offers the letter of the answer', async ({ page }) => {
+  await openCheck(page, 'linear-inequality', 'text', { text: '2t<6' });
+  const field = page.getByRole('textbox', { name: 'Your answer' });
+  await field.click();
+  await page.getByRole('button', { name: 't', exact: true }).click();
+  await expect(field).toHaveValue('t');
+});
+
+test('the verdict is in view on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openCheck(page, 'linear-system', 'text', { first: 'x+y=3', second: 'x-y=1' });
+  await submitAnswer(page, '(1,2)');
+  await expect(page.getByRole('status')).toBeInViewport({ ratio: 1 });
+});
+
 test('unreadable text stays in the field beside its error', async ({ page }) => {
   await openCheck(page, 'circle', 'r', { r: 7 });
   await submitAnswer(page, '49(');

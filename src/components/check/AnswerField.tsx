@@ -6,21 +6,21 @@ import { InputRegion } from '@/components/input/InputRegion';
 import { IssueNotice } from '@/components/input/IssueNotice';
 import { MathField } from '@/components/input/MathField';
 import { TypesetPreview } from '@/components/input/TypesetPreview';
+import { createAnswerLayout } from '@/components/keypad/keyLayouts';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
-import { describeAnswerFormat } from '@/services/answerCheck/answerFormats';
+import type { AnswerPrompt } from '@/services/answerCheck/answerPrompts';
 import { readCellText } from '@/services/input/cellReading';
 import type { ReadIssue } from '@/services/math/reader/readError';
-import type { AnswerData } from '@/services/solver/core';
 import { SPACING } from '@/theme';
 
 interface AnswerFieldProps {
-  data: AnswerData | undefined;
+  prompt: AnswerPrompt;
   text: string;
   issue: ReadIssue | null;
   onChangeText: (text: string) => void;
 }
 
-export function AnswerField({ data, text, issue, onChangeText }: AnswerFieldProps): ReactNode {
+export function AnswerField({ prompt, text, issue, onChangeText }: AnswerFieldProps): ReactNode {
   const { t } = useTranslation();
   const { decimalMark } = usePrintOptions();
   // A list or an interval is a valid answer that has no preview, so it is not an issue here.
@@ -32,7 +32,7 @@ export function AnswerField({ data, text, issue, onChangeText }: AnswerFieldProp
     <InputRegion style={styles.region}>
       <MathField
         inputId="answer"
-        layout="answer"
+        layout={createAnswerLayout(prompt.letters)}
         label={t('check.yourAnswer')}
         accessibilityLabel={t('check.yourAnswer')}
         value={text}
@@ -42,7 +42,7 @@ export function AnswerField({ data, text, issue, onChangeText }: AnswerFieldProp
         <TypesetPreview reading={reading} />
       </MathField>
       {issue && <IssueNotice issue={issue} text={text} onChangeText={onChangeText} />}
-      <Sentence size="sm" color="muted" message={describeAnswerFormat(data)} />
+      <Sentence size="sm" color="muted" message={prompt.format} />
     </InputRegion>
   );
 }

@@ -1,34 +1,33 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Sentence } from '@/components/formula/Sentence';
 import { ChipSection } from '@/components/input/ChipSection';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
-import { createMessage } from '@/services/math';
+import type { AnswerPrompt } from '@/services/answerCheck/answerPrompts';
 import { speakMessage } from '@/services/math/printing/speech';
-import type { Answer } from '@/services/solver/core';
 
 interface AnswerPickerProps {
-  answers: readonly Answer[];
+  prompts: readonly AnswerPrompt[];
   selectedKey: string;
   onSelect: (key: string) => void;
 }
 
-/** Chooses which of a problem's answers to check. It shows only their names. */
+/** Chooses which of a problem's answers to check. A single answer is only named. */
 export const AnswerPicker = memo(function AnswerPicker({
-  answers,
+  prompts,
   selectedKey,
   onSelect,
 }: AnswerPickerProps): ReactNode {
   const { t } = useTranslation();
   const printOptions = usePrintOptions();
-  const options = answers.map(({ key, label, symbol }) => {
-    const message = symbol ? createMessage('check.answerName', { label, symbol }) : label;
-    return {
-      id: key,
-      message,
-      label: printOptions.translate(message),
-      accessibilityLabel: speakMessage(message, printOptions),
-    };
-  });
+  if (prompts.length === 1) return <Sentence weight="semiBold" message={prompts[0].name} />;
+
+  const options = prompts.map(({ key, name }) => ({
+    id: key,
+    message: name,
+    label: printOptions.translate(name),
+    accessibilityLabel: speakMessage(name, printOptions),
+  }));
   return (
     <ChipSection
       accessibilityLabel={t('check.whichAnswer')}

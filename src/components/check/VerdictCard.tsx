@@ -75,8 +75,13 @@ export function VerdictCard({
 }
 
 const styles = StyleSheet.create({
-  card: { borderWidth: 2, gap: SPACING.sm },
-  messages: { gap: SPACING.sm, marginBottom: SPACING.sm },
+  card: {
+    marginHorizontal: SPACING.md,
+    marginBottom: SPACING.sm,
+    borderWidth: 2,
+    gap: SPACING.xs,
+  },
+  messages: { gap: SPACING.xs, marginBottom: SPACING.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   headingText: { flex: 1 },
 });

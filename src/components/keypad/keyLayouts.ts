@@ -1,8 +1,15 @@
 import type { DecimalMark } from '@/services/math/reader/numberSpelling';
 import { createCharacterKey, KEYS, type Key, type KeypadPage } from './keyTable';
 
-/** `angle` is `number` with a degree sign. `answer` adds the signs of sets and intervals. */
-export type KeypadLayout = 'number' | 'angle' | 'equation' | 'inequality' | 'answer';
+/** `angle` is `number` with a degree sign. */
+type FieldLayout = 'number' | 'angle' | 'equation' | 'inequality';
+
+const ANSWER_PREFIX = 'answer:';
+
+/** Has the signs of sets and intervals, and a key for each letter after the prefix. */
+type AnswerLayout = `${typeof ANSWER_PREFIX}${string}`;
+
+export type KeypadLayout = FieldLayout | AnswerLayout;
 
 type KeyName = keyof typeof KEYS;
 
@@ -19,10 +26,12 @@ interface VariableKeys {
   readonly recentLetter: string;
 }
 
-/** The main key ends the last row. */
-type Grid = readonly (readonly (KeyName | Character | keyof VariableKeys)[])[];
+type Cell = Key | KeyName | Character | keyof VariableKeys;
 
-const DIGIT_GRIDS: Readonly<Record<KeypadLayout, Grid>> = {
+/** The main key ends the last row. */
+type Grid = readonly (readonly Cell[])[];
+
+const DIGIT_GRIDS: Readonly<Record<FieldLayout, Grid>> = {
   number: createNumberGrid('cubeRoot'),
   angle: createNumberGrid('degree'),
   equation: [
@@ -38,13 +47,6 @@ const DIGIT_GRIDS: Readonly<Record<KeypadLayout, Grid>> = {
     ['4', '5', '6', 'times', 'less', 'greater'],
     ['1', '2', '3', 'plus', 'openRound', 'closeRound'],
     ['minus', '0', 'decimalMark', 'square'],
-  ],
-  answer: [
-    ['symbols', 'x', 'recentLetter', 'left', 'right', 'close'],
-    ['7', '8', '9', 'divide', 'separator', 'backspace'],
-    ['4', '5', '6', 'times', 'root', 'equals'],
-    ['1', '2', '3', 'plus', 'openRound', 'closeRound'],
-    ['minus', '0', 'decimalMark', 'next'],
   ],
 };
 
@@ -72,12 +74,17 @@ const LETTER_GRID: Grid = [
   ['x', 'y', 'z'],
 ];
 
+/** `letters` are the one or two letters that the answer is written in, if any. */
+export function createAnswerLayout(letters: readonly string[]): KeypadLayout {
+  return `${ANSWER_PREFIX}${letters.join('')}`;
+}
+
 export function getKeyRows(
   layout: KeypadLayout,
   page: KeypadPage,
   variableKeys: VariableKeys
 ): Key[][] {
-  return getGrid(layout, page).map((row) => row.map((name) => getKey(name, variableKeys)));
+  return getGrid(layout, page).map((row) => row.map((cell) => getKey(cell, variableKeys)));
 }
 
 function createNumberGrid(extraKey: KeyName): Grid {
@@ -90,16 +97,34 @@ function createNumberGrid(extraKey: KeyName): Grid {
   ];
 }
 
-function getGrid(layout: KeypadLayout, page: KeypadPage): Grid {
-  if (page === 'digits') return DIGIT_GRIDS[layout];
-  if (page === 'letters') return LETTER_GRID;
-  return layout === 'answer' ? ANSWER_SYMBOL_GRID : EQUATION_SYMBOL_GRID;
+function createAnswerGrid(layout: AnswerLayout): Grid {
+  const letterKeys = Array.from(layout.slice(ANSWER_PREFIX.length), createCharacterKey);
+  const [firstKey = KEYS.pi, secondKey = KEYS.power] = letterKeys;
+  return [
+    ['symbols', firstKey, secondKey, 'left', 'right', 'close'],
+    ['7', '8', '9', 'divide', 'separator', 'backspace'],
+    ['4', '5', '6', 'times', 'root', 'equals'],
+    ['1', '2', '3', 'plus', 'openRound', 'closeRound'],
+    ['minus', '0', 'decimalMark', 'next'],
+  ];
 }
 
-function getKey(name: Grid[number][number], { decimalMark, recentLetter }: VariableKeys): Key {
-  if (name === 'recentLetter') return createCharacterKey(recentLetter);
-  if (name === 'decimalMark') return decimalMark === ',' ? KEYS.decimalComma : KEYS.decimalPoint;
-  return isCharacter(name) ? createCharacterKey(name) : KEYS[name];
+function getGrid(layout: KeypadLayout, page: KeypadPage): Grid {
+  if (page === 'letters') return LETTER_GRID;
+  if (isAnswerLayout(layout))
+    return page === 'digits' ? createAnswerGrid(layout) : ANSWER_SYMBOL_GRID;
+  return page === 'digits' ? DIGIT_GRIDS[layout] : EQUATION_SYMBOL_GRID;
+}
+
+function isAnswerLayout(layout: KeypadLayout): layout is AnswerLayout {
+  return layout.startsWith(ANSWER_PREFIX);
+}
+
+function getKey(cell: Cell, { decimalMark, recentLetter }: VariableKeys): Key {
+  if (typeof cell !== 'string') return cell;
+  if (cell === 'recentLetter') return createCharacterKey(recentLetter);
+  if (cell === 'decimalMark') return decimalMark === ',' ? KEYS.decimalComma : KEYS.decimalPoint;
+  return isCharacter(cell) ? createCharacterKey(cell) : KEYS[cell];
 }
 
 function isCharacter(name: KeyName | Character): name is Character {

@@ -18,17 +18,31 @@ export const tutor: Translation<typeof english> = {
     'Gib alle Lösungen in beliebiger Reihenfolge ein, getrennt durch Semikolons.',
   'check.format.tuple': 'Gib die Koordinaten in der Form {{example}} ein.',
   'check.format.points': 'Gib jeden Punkt in der Form {{example}} ein. Die Reihenfolge ist egal.',
-  'check.format.equation': 'Gib eine Gleichung mit x und y in beliebiger Form ein.',
+  'check.format.equation': 'Gib eine Gleichung mit {{x}} und {{y}} in beliebiger Form ein.',
+  'check.format.template': 'Gib dein Ergebnis in der Form {{example}} ein.',
   'check.format.set':
     'Gib Intervalle ein oder eine Ungleichung, in der die Variable allein auf einer Seite steht.',
   'check.format.factors': 'Gib ein Produkt aus Primzahlen ein.',
   'check.format.expression': 'Gib einen Term ein, der nur die Variable {{variable}} enthält.',
+  'check.issue.unsolved': 'Forme weiter um, bis die Variable allein auf einer Seite steht.',
+  'check.issue.endOrder':
+    'Die untere Grenze muss kleiner sein als die obere. Prüfe Reihenfolge und Vorzeichen.',
+  'check.issue.closedInfinity':
+    'Unendlich ist keine Zahl, deshalb ist das Intervall dort immer offen.',
   'check.match.exact': 'Dein Ergebnis stimmt genau. Gut gemacht!',
   'check.match.rounded': 'Dein Ergebnis stimmt auf alle Stellen, die du eingegeben hast.',
+  'check.match.wrongForm':
+    'Das ist gleichwertig, steht aber noch nicht in dieser Form. Forme weiter um.',
+  'check.match.wrongUnit':
+    'Die Zahl sieht richtig aus, aber die Einheit passt nicht dazu. Prüfe die Einheit.',
+  'check.match.overRounded': 'Ganz knapp, aber du hast zu stark gerundet. Gib den exakten Wert an.',
+  'check.match.nearMiss': 'Ganz knapp. Berechne den exakten Wert.',
   'check.match.roundingError': 'Ganz knapp. Schau nach, wie du die letzte Stelle gerundet hast.',
   'check.match.wrongSign':
     'Fast: Die Zahlen stimmen, aber ein Vorzeichen nicht. Prüfe jedes Minus.',
   'check.match.swappedOrder': 'Die Zahlen stimmen, aber ihre Reihenfolge nicht.',
+  'check.match.wrongConjunction':
+    'Jeder Teil stimmt. Muss eine Lösung beide Bedingungen erfüllen („und“) oder nur eine („oder“)?',
   'check.match.wrongEnds': 'Fast geschafft. Prüfe, welche Grenzen zur Menge gehören.',
   'check.match.oppositeSet':
     'Die Grenzen stimmen, aber du hast die falsche Seite gewählt. Prüfe, wohin das Ungleichheitszeichen zeigt.',

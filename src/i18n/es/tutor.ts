@@ -18,16 +18,31 @@ export const tutor: Translation<typeof english> = {
     'Escribe todas las soluciones, en cualquier orden, separadas por punto y coma.',
   'check.format.tuple': 'Escribe las coordenadas así: {{example}}.',
   'check.format.points': 'Escribe cada punto como {{example}}, en cualquier orden.',
-  'check.format.equation': 'Escribe una ecuación en x e y, en cualquier forma.',
+  'check.format.equation':
+    'Escribe una ecuación con las variables {{x}}, {{y}}, en cualquier forma.',
+  'check.format.template': 'Escribe tu respuesta en la forma {{example}}.',
   'check.format.set': 'Escribe intervalos o una desigualdad con la incógnita despejada.',
   'check.format.factors': 'Escribe un producto de primos.',
   'check.format.expression': 'Escribe una expresión cuya única letra sea {{variable}}.',
+  'check.issue.unsolved': 'Sigue hasta que la incógnita quede despejada.',
+  'check.issue.endOrder':
+    'El extremo inferior debe ser menor que el superior. Revisa el orden y los signos.',
+  'check.issue.closedInfinity':
+    'El infinito no es un número, así que ese extremo siempre es abierto.',
   'check.match.exact': 'Tu respuesta coincide exactamente. ¡Muy bien!',
   'check.match.rounded': 'Tu respuesta es correcta con las cifras que escribiste.',
+  'check.match.wrongForm':
+    'Es equivalente a la respuesta, pero aún no está en esta forma. Sigue transformando.',
+  'check.match.wrongUnit':
+    'El número parece correcto, pero la unidad no le corresponde. Revisa la unidad.',
+  'check.match.overRounded': 'Muy cerca, pero redondeaste demasiado. Escribe el valor exacto.',
+  'check.match.nearMiss': 'Muy cerca. Calcula el valor exacto.',
   'check.match.roundingError': 'Muy cerca. Fíjate en cómo redondeaste la última cifra.',
   'check.match.wrongSign':
     'Casi: los números están bien, pero un signo no. Revisa cada signo menos.',
   'check.match.swappedOrder': 'Tienes los números correctos, pero en otro orden.',
+  'check.match.wrongConjunction':
+    'Cada parte está bien. ¿Una solución debe cumplir las dos condiciones («y») o basta con una («o»)?',
   'check.match.wrongEnds': 'Ya casi. Revisa qué extremos pertenecen al conjunto.',
   'check.match.oppositeSet':
     'Los extremos están bien, pero tomaste el lado contrario. Revisa el sentido de la desigualdad.',

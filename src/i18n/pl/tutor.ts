@@ -17,15 +17,30 @@ export const tutor: Translation<typeof english> = {
   'check.format.roots': 'Wpisz wszystkie rozwiązania w dowolnej kolejności, oddzielone średnikami.',
   'check.format.tuple': 'Wpisz współrzędne w postaci {{example}}.',
   'check.format.points': 'Wpisz każdy punkt w postaci {{example}}, w dowolnej kolejności.',
-  'check.format.equation': 'Wpisz równanie z x i y w dowolnej postaci.',
+  'check.format.equation': 'Wpisz równanie z {{x}} i {{y}} w dowolnej postaci.',
+  'check.format.template': 'Wpisz wynik w postaci {{example}}.',
   'check.format.set': 'Wpisz przedziały albo nierówność z samą niewiadomą po jednej stronie.',
   'check.format.factors': 'Wpisz iloczyn liczb pierwszych.',
   'check.format.expression': 'Wpisz wyrażenie, w którym jedyną literą jest {{variable}}.',
+  'check.issue.unsolved': 'Przekształcaj dalej, aż po jednej stronie zostanie sama niewiadoma.',
+  'check.issue.endOrder':
+    'Lewy koniec przedziału musi być mniejszy od prawego. Sprawdź kolejność i znaki.',
+  'check.issue.closedInfinity':
+    'Nieskończoność nie jest liczbą, więc przedział jest z tej strony zawsze otwarty.',
   'check.match.exact': 'Twój wynik zgadza się dokładnie. Brawo!',
   'check.match.rounded': 'Twój wynik zgadza się z dokładnością do wpisanych cyfr.',
+  'check.match.wrongForm':
+    'To zapis równoważny, ale jeszcze nie w tej postaci. Przekształcaj dalej.',
+  'check.match.wrongUnit':
+    'Liczba wygląda dobrze, ale jednostka do niej nie pasuje. Sprawdź jednostkę.',
+  'check.match.overRounded':
+    'Bardzo blisko, ale to zbyt duże zaokrąglenie. Podaj dokładną wartość.',
+  'check.match.nearMiss': 'Bardzo blisko. Oblicz dokładną wartość.',
   'check.match.roundingError': 'Bardzo blisko. Sprawdź zaokrąglenie ostatniej cyfry.',
   'check.match.wrongSign': 'Prawie: liczby się zgadzają, ale znak nie. Sprawdź każdy minus.',
   'check.match.swappedOrder': 'Liczby są dobre, ale w złej kolejności.',
+  'check.match.wrongConjunction':
+    'Każda część się zgadza. Czy rozwiązanie musi spełniać oba warunki („i”), czy wystarczy jeden („lub”)?',
   'check.match.wrongEnds': 'Już prawie. Sprawdź, które końce przedziałów należą do zbioru.',
   'check.match.oppositeSet':
     'Końce przedziałów są dobre, ale zbiór leży po ich drugiej stronie. Sprawdź zwrot nierówności.',

@@ -1,9 +1,11 @@
 import { createMessage, formula, type Expr, type Message } from '@/services/math';
 import type { PrintOptions } from '@/services/math/printing/notation';
-import type { ReadIssue } from '@/services/math/reader/readError';
+import { ReadError, type ReadIssue } from '@/services/math/reader/readError';
 import { prepareText } from '@/services/math/reader/readText';
 import type {
+  Answer,
   AnswerData,
+  ChoiceOption,
   MathSettings,
   PiApproximation,
   Solution,
@@ -12,18 +14,20 @@ import type {
 import { getInputIssue } from '@/services/solver/core/readFields';
 import { solveRequest } from '@/services/solver/solve';
 import { isCorrectMatch, selectBestMatch, type Match } from './match';
-import { matchText } from './matchText';
+import { matchText, type ExpectedAnswer } from './matchText';
+import { findRequiredForm } from './requiredForms';
+import { isEmptySetText } from './typedSets';
 
 /** What the user claims the answer is. */
 export type Attempt =
   | { readonly kind: 'text'; readonly text: string }
-  | { readonly kind: 'choice'; readonly id: string }
+  | { readonly kind: 'choice'; readonly option: ChoiceOption }
   | { readonly kind: 'noSolution' | 'infinite' };
 
 export interface Question {
   readonly request: SolveRequest;
-  /** Null for a problem whose Solution has no answers. */
-  readonly answerKey: string | null;
+  /** A Solution whose status is not `ok` may have no answer with this key. */
+  readonly answerKey: string;
   readonly settings: MathSettings;
 }
 
@@ -36,7 +40,7 @@ const PI_APPROXIMATIONS: readonly PiApproximation[] = ['exact', '3.14', '22/7'];
 /** Judges `attempt` without revealing the answer. */
 export function checkAnswer(question: Question, attempt: Attempt, options: PrintOptions): Verdict {
   try {
-    return judgeAttempt(question, attempt, options);
+    return judgeAttempt(question, readAttempt(attempt), options);
   } catch (error) {
     return { kind: 'unreadable', issue: restateIssue(getInputIssue(error), attempt) };
   }
@@ -55,13 +59,24 @@ function restateIssue({ message, interpretations }: ReadIssue, attempt: Attempt)
   };
 }
 
-function judgeAttempt(
-  { request, answerKey, settings }: Question,
-  attempt: Attempt,
-  options: PrintOptions
-): Verdict {
+/** A typed empty set is the claim that there is no solution. */
+function readAttempt(attempt: Attempt): Attempt {
+  if (attempt.kind !== 'text') return attempt;
+  const text = prepareText(attempt.text).trim();
+  if (text === '') throw new ReadError({ message: createMessage('reader.empty') });
+  return isEmptySetText(text) ? { kind: 'noSolution' } : { kind: 'text', text };
+}
+
+function judgeAttempt(question: Question, attempt: Attempt, options: PrintOptions): Verdict {
+  const { request, settings } = question;
+  const matchSolution = (pi: PiApproximation): Match[] =>
+    matchBranches(solveRequest(request, { ...settings, pi }), question, attempt, options);
+  const truePiMatches = matchSolution('exact');
+  // A decimal that is short only because π was approximated, such as 452.16, may be rounded.
+  const allowRounding = (match: Match): Match =>
+    match === 'overRounded' && !truePiMatches.includes(match) ? 'rounded' : match;
   const matchWithPi = (pi: PiApproximation): Match[] =>
-    matchBranches(solveRequest(request, { ...settings, pi }), answerKey, attempt, options);
+    pi === 'exact' ? truePiMatches : matchSolution(pi).map(allowRounding);
   const branchMatches = matchWithPi(settings.pi);
   const match = selectBestMatch(branchMatches);
   // 154 for 49π is both a rounding and the exact result with 22/7, which explains it better.
@@ -76,37 +91,54 @@ function judgeAttempt(
   }
   const messages = [createMessage(`check.match.${match}`)];
   if (!isCorrectMatch(match)) return { kind: 'incorrect', messages };
+  if (attempt.kind === 'choice') return { kind: 'correct', messages: [attempt.option.label] };
   if (!branchMatches.every(isCorrectMatch)) messages.push(createMessage('check.otherSolution'));
   return { kind: 'correct', messages };
 }
 
 function matchBranches(
   { status, branches }: Solution,
-  answerKey: string | null,
+  { request, answerKey }: Question,
   attempt: Attempt,
   options: PrintOptions
 ): Match[] {
-  const isMainAnswer = answerKey === (branches[0]?.answers[0]?.key ?? null);
-  if (isMainAnswer && attempt.kind === status) return ['exact'];
-  const answers = branches
-    .flatMap((branch) => branch.answers)
-    .filter((answer) => answer.key === answerKey);
+  const form = findRequiredForm(request.solverId, answerKey);
+  const candidates = branches.flatMap(({ answers }) =>
+    answers.map((answer) => ({ answer, branchAnswers: answers, form }))
+  );
+  const expectedAnswers = candidates.filter(({ answer }) => answer.key === answerKey);
+  const isMissing = expectedAnswers.length === 0;
+  if (attempt.kind === status && (isMissing || expectedAnswers[0] === candidates[0]))
+    return ['exact'];
   // An identity lists no roots because every number is one.
   if (status === 'infinite' && attempt.kind === 'noSolution') return ['wrong'];
-  return answers.map(({ data }) => matchAttempt(attempt, data, options));
+  const comparedAnswers =
+    isMissing && status === 'infinite'
+      ? candidates.filter(({ answer }) => describesAllSolutions(attempt, answer))
+      : expectedAnswers;
+  return comparedAnswers.map((expected) => matchAttempt(attempt, expected, options));
 }
 
-function matchAttempt(attempt: Attempt, data: AnswerData, options: PrintOptions): Match {
+/** Infinitely many solutions can also be typed, as a set or as the equation of a line. */
+function describesAllSolutions(attempt: Attempt, { data }: Answer): boolean {
+  if (attempt.kind !== 'text') return false;
+  return data.kind === 'line' ? attempt.text.split('=').length === 2 : data.kind === 'set';
+}
+
+function matchAttempt(attempt: Attempt, expected: ExpectedAnswer, options: PrintOptions): Match {
+  const { key, data } = expected.answer;
+  // Common points are undefined where two curves coincide.
+  const hasEveryPoint = key === 'points' && data.kind === 'undefined';
   switch (attempt.kind) {
     case 'text':
-      if (attempt.text.trim() === '∅') return matchAttempt({ kind: 'noSolution' }, data, options);
-      return matchText(prepareText(attempt.text), data, options);
+      return matchText(attempt.text, expected, options);
     case 'choice':
-      return data.kind === 'choice' && data.id === attempt.id ? 'exact' : 'wrong';
+      return data.kind === 'choice' && data.id === attempt.option.id ? 'exact' : 'wrong';
     case 'noSolution':
-      return isEmptyAnswer(data) ? 'exact' : 'wrong';
+      return isEmptyAnswer(data) && !hasEveryPoint ? 'exact' : 'wrong';
     case 'infinite':
-      return data.kind === 'set' ? matchText('ℝ', data, options) : 'wrong';
+      if (data.kind === 'set') return matchText('ℝ', expected, options);
+      return hasEveryPoint ? 'exact' : 'wrong';
   }
 }
 

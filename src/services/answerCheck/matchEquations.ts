@@ -3,11 +3,13 @@ import {
   compute,
   computeRoot,
   createMessage,
+  createSymbol,
   createValue,
   evaluateExpr,
   isZero,
   areValuesEqual,
   ONE,
+  substituteSymbols,
   type Expr,
   type Value,
 } from '@/services/math';
@@ -15,8 +17,12 @@ import { createTerm, getCoefficient, type Polynomial } from '@/services/math/pol
 import type { PrintOptions } from '@/services/math/printing/notation';
 import { ReadError } from '@/services/math/reader/readError';
 import { readEquation } from '@/services/math/reader/readText';
-import type { Coordinates, LineCoefficients } from '@/services/solver/core';
-import { expandTypedEquation } from '@/services/solver/equations/input/planeEquation';
+import type { Answer, AnswerData, Coordinates, LineCoefficients } from '@/services/solver/core';
+import {
+  expandTypedEquation,
+  findPlaneEquation,
+} from '@/services/solver/equations/input/planeEquation';
+import { DEFAULT_AXES, type Axes } from '@/services/solver/equations/shared/axes';
 import { isCorrectMatch, selectWorstMatch, type Match } from './match';
 import { matchNumber } from './matchNumbers';
 import { collectValues, restoreRoundedNumbers } from './restoreRoundedNumbers';
@@ -25,19 +31,48 @@ import { countTypedPlaces, removeNamePrefix } from './typedValues';
 /** Positive integers, so that a term index is valid, and large enough to miss a textbook's poles. */
 const SAMPLE_ARGUMENTS = [17, 22, 23, 29, 38];
 
-export function matchLine(text: string, [a, b, c]: LineCoefficients, options: PrintOptions): Match {
+/** The name in "k: y = 2x + 1". */
+const CURVE_NAME_PATTERN = /^ *[a-w] *:/i;
+
+type FormulaData = Extract<
+  AnswerData,
+  { kind: 'line' | 'circle' | 'generalCircle' | 'expression' }
+>;
+
+/** The letters of a line or a circle, which are the user's own if the problem was typed in them. */
+export function getCurveAxes({ lines }: Answer): Axes {
+  return findPlaneEquation(lines[0])?.axes ?? DEFAULT_AXES;
+}
+
+/** Reads an expression without its name, or the equation of a curve with its axes as x and y. */
+export function readTypedFormula(text: string, answer: Answer, options: PrintOptions): Expr {
+  if (answer.data.kind === 'expression') return readEquation(removeNamePrefix(text), options);
+  const equation = readEquation(text.replace(CURVE_NAME_PATTERN, '').replace('≈', '='), options);
+  const [x, y] = getCurveAxes(answer);
+  return substituteSymbols(equation, { [x]: createSymbol('x'), [y]: createSymbol('y') });
+}
+
+export function matchFormula(typed: Expr, data: FormulaData): Match {
+  switch (data.kind) {
+    case 'line':
+      return matchLine(typed, data.coefficients);
+    case 'circle':
+      return matchCircle(typed, data.center, data.radiusSquared);
+    case 'generalCircle':
+      return matchGeneralCircle(typed, data.coefficients);
+    case 'expression':
+      return matchExpression(typed, data.variable, data.expr);
+  }
+}
+
+function matchLine(typed: Expr, [a, b, c]: LineCoefficients): Match {
   const terms = [createTerm(b, 'y'), createTerm(a, 'x'), createTerm(c)];
-  return matchAllowingRounding(readTypedEquation(text, options), [a, b, c], (equation) =>
+  return matchAllowingRounding(typed, [a, b, c], (equation) =>
     matchCurve(equation, terms, 'parallelLine')
   );
 }
 
-export function matchCircle(
-  text: string,
-  [a, b]: Coordinates,
-  radiusSquared: Value,
-  options: PrintOptions
-): Match {
+function matchCircle(typed: Expr, [a, b]: Coordinates, radiusSquared: Value): Match {
   const terms = [
     createTerm(ONE, 'xx'),
     createTerm(ONE, 'yy'),
@@ -46,29 +81,19 @@ export function matchCircle(
     createTerm(compute`${a}^2 + ${b}^2 - ${radiusSquared}`),
   ];
   return matchAllowingRounding(
-    readTypedEquation(text, options),
+    typed,
     [a, b, radiusSquared, computeRoot(radiusSquared)],
     (equation) => matchCurve(equation, terms, 'wrongRadius')
   );
 }
 
-export function matchGeneralCircle(
-  text: string,
-  [d, e, f]: readonly Value[],
-  options: PrintOptions
-): Match {
+function matchGeneralCircle(typed: Expr, [d, e, f]: readonly Value[]): Match {
   const center = [compute`-${d} / 2`, compute`-${e} / 2`];
-  return matchCircle(text, center, compute`(${d}^2 + ${e}^2) / 4 - ${f}`, options);
+  return matchCircle(typed, center, compute`(${d}^2 + ${e}^2) / 4 - ${f}`);
 }
 
 /** Two expressions in `variable` match if they agree at every sample argument. */
-export function matchExpression(
-  text: string,
-  variable: string,
-  expected: Expr,
-  options: PrintOptions
-): Match {
-  const typed = readEquation(removeNamePrefix(text), options);
+function matchExpression(typed: Expr, variable: string, expected: Expr): Match {
   const names = collectSymbolNames(typed);
   if (
     typed.kind === 'relation' ||
@@ -83,10 +108,6 @@ export function matchExpression(
     });
     return agreesEverywhere ? 'exact' : 'wrong';
   });
-}
-
-function readTypedEquation(text: string, options: PrintOptions): Expr {
-  return readEquation(text.replace('≈', '='), options);
 }
 
 /** Expanding (x − 0.33)² spreads its rounding error, so roundings are undone before the match. */

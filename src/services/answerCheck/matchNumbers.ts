@@ -1,9 +1,20 @@
-import { areValuesEqual, compareValues, compute, negateValue, type Value } from '@/services/math';
+import {
+  areValuesEqual,
+  compareValues,
+  compute,
+  countDecimalPlaces,
+  getRational,
+  negateValue,
+  type Value,
+} from '@/services/math';
 import { isCorrectMatch, selectBestMatch, selectWorstMatch, type Match } from './match';
 import type { TypedValue } from './typedValues';
 
 /** 3.5 is a rounding of 2√3, but 3 has too few significant digits to count as one. */
 const MIN_SIGNIFICANT_DIGITS = 2;
+
+/** A decimal that terminates within this many places, such as 12.25, is not to be rounded. */
+const MAX_UNROUNDED_PLACES = 2;
 
 export function matchNumber(typed: TypedValue, expected: Value): Match {
   const match = matchIgnoringSignErrors(typed, expected);
@@ -13,12 +24,20 @@ export function matchNumber(typed: TypedValue, expected: Value): Match {
 }
 
 export function matchTuple(typed: readonly TypedValue[], expected: readonly Value[]): Match {
+  return matchOrdered(typed, expected, matchNumber);
+}
+
+export function matchOrdered<Typed, Expected>(
+  typed: readonly Typed[],
+  expected: readonly Expected[],
+  matchItem: (typed: Typed, expected: Expected) => Match
+): Match {
   if (typed.length !== expected.length) return 'wrong';
-  const matches = typed.map((item, index) => matchNumber(item, expected[index]));
+  const matches = typed.map((item, index) => matchItem(item, expected[index]));
   const match = selectWorstMatch(matches);
   if (match !== 'wrong') return match;
   const isReversed = typed.every((item, index) =>
-    isCorrectMatch(matchNumber(item, expected[expected.length - 1 - index]))
+    isCorrectMatch(matchItem(item, expected[expected.length - 1 - index]))
   );
   if (isReversed) return 'swappedOrder';
   return matches.some(isCorrectMatch) ? 'partlyRight' : 'wrong';
@@ -52,7 +71,16 @@ function matchIgnoringSignErrors({ value, placeCount }: TypedValue, expected: Va
 
   // In units of the last typed place, and positive if the typed value is further from zero.
   const error = compute`(${value} - ${expected}) ${scale} ${Math.sign(value.double)}`;
-  if (compareValues(error, compute`-1/2`) > 0 && compareValues(error, compute`1/2`) <= 0)
-    return 'rounded';
-  return Math.abs(error.double) < 1 ? 'roundingError' : 'wrong';
+  if (Math.abs(error.double) >= 1) return 'wrong';
+  const isNearest =
+    compareValues(error, compute`-1/2`) > 0 && compareValues(error, compute`1/2`) <= 0;
+  if (!allowsRounding(expected, placeCount)) return isNearest ? 'overRounded' : 'nearMiss';
+  return isNearest ? 'rounded' : 'roundingError';
+}
+
+/** A fraction may be rounded if its decimal is long, but never to a whole number. */
+function allowsRounding(expected: Value, placeCount: number): boolean {
+  const rational = getRational(expected);
+  if (rational === null) return true;
+  return placeCount > 0 && (countDecimalPlaces(rational) ?? Infinity) > MAX_UNROUNDED_PLACES;
 }

@@ -1,15 +1,27 @@
 import type { Value } from '@/services/math';
+import type { PrintOptions } from '@/services/math/printing/notation';
 import type { Interval } from '@/services/solver/core';
 import { isCorrectMatch, selectBestMatch, selectWorstMatch, type Match } from './match';
 import { matchNumber } from './matchNumbers';
-import type { TypedInterval } from './typedSets';
+import type { TypedSet } from './typedIntervals';
+import { readTypedSet } from './typedSets';
 import type { TypedValue } from './typedValues';
 
-/** Two sets are equal if they agree at every interval end, and between and beyond the ends. */
 export function matchSet(
-  typedIntervals: readonly TypedInterval[],
-  expected: readonly Interval[]
+  text: string,
+  expected: readonly Interval[],
+  options: PrintOptions
 ): Match {
+  const matchReading = (reading: string): Match =>
+    matchIntervals(readTypedSet(reading, options), expected);
+  const match = matchReading(text);
+  if (isCorrectMatch(match) || expected.length === 0) return match;
+  const swappedText = text.replace(/[∨∧]/g, (sign) => (sign === '∨' ? '∧' : '∨'));
+  return isCorrectMatch(matchReading(swappedText)) ? 'wrongConjunction' : match;
+}
+
+/** Two sets are equal if they agree at every interval end, and between and beyond the ends. */
+function matchIntervals(typedIntervals: TypedSet, expected: readonly Interval[]): Match {
   const expectedEnds = listFiniteEnds(expected);
   const restoreRoundedEnd = (end: TypedValue | null): Value | null =>
     end &&
@@ -35,7 +47,16 @@ export function matchSet(
   }
   if (expectedEnds.length > 0 && !innerSamples.some(agreesAt)) return 'oppositeSet';
   const endMatch = selectWorstMatch(endMatches);
-  return isCorrectMatch(endMatch) ? 'wrong' : endMatch;
+  if (!isCorrectMatch(endMatch) && endMatch !== 'wrong') return endMatch;
+  const hasRightBound = typed.some((left) => expected.some((right) => sharesBound(left, right)));
+  return hasRightBound ? 'partlyRight' : 'wrong';
+}
+
+/** True if both intervals start, or both end, at the same finite value. */
+function sharesBound(left: Interval, right: Interval): boolean {
+  return (['low', 'high'] as const).some(
+    (side) => left[side] !== null && left[side].double === right[side]?.double
+  );
 }
 
 function listFiniteEnds<End>(intervals: readonly { low: End | null; high: End | null }[]): End[] {

@@ -1,28 +1,40 @@
-import { convertFromDegrees, convertToDegrees, createValue, type Value } from '@/services/math';
 import type { PrintOptions } from '@/services/math/printing/notation';
-import type { AnswerData } from '@/services/solver/core';
-import { selectBestMatch, type Match } from './match';
-import { matchCircle, matchExpression, matchGeneralCircle, matchLine } from './matchEquations';
+import type { Answer } from '@/services/solver/core';
+import { normalizeAnswerText } from './answerSpelling';
+import { isCorrectMatch, type Match } from './match';
+import { matchFormula, readTypedFormula } from './matchEquations';
 import { matchFactorization } from './matchFactorization';
 import { matchNumber, matchTuple, matchUnordered } from './matchNumbers';
+import { matchQuantities } from './matchQuantities';
 import { matchSet } from './matchSet';
-import { readTypedSet } from './typedSets';
-import { readTypedPoints, readTypedTuple, readTypedValue, readTypedValues } from './typedValues';
+import { isInForm, type RequiredForm } from './requiredForms';
+import { readTypedPoints, readTypedRoots, readTypedTuple } from './typedValues';
+
+export interface ExpectedAnswer {
+  readonly answer: Answer;
+  /** Every answer of the branch that `answer` belongs to. */
+  readonly branchAnswers: readonly Answer[];
+  readonly form: RequiredForm | undefined;
+}
 
 /** Compares typed text with an answer of any kind. Throws if the text cannot be read. */
-export function matchText(text: string, data: AnswerData, options: PrintOptions): Match {
+export function matchText(
+  typedText: string,
+  { answer, branchAnswers, form }: ExpectedAnswer,
+  options: PrintOptions
+): Match {
+  const { data } = answer;
+  const text = normalizeAnswerText(typedText, options);
   switch (data.kind) {
     case 'number':
-      return matchNumber(readTypedValue(text, options), data.value);
     case 'integer':
-      return matchNumber(readTypedValue(text, options), createValue(BigInt(data.digits)));
     case 'angle':
-      return matchAngle(text, convertToDegrees(data.value, data.unit), options);
+      return matchQuantities(text, answer, branchAnswers, options);
     case 'factors':
       return matchFactorization(text, data.primePowers, options);
     case 'roots':
       return matchUnordered(
-        readTypedValues(text, data.values.length, options),
+        readTypedRoots(text, data.values.length, options),
         data.values,
         matchNumber
       );
@@ -30,25 +42,19 @@ export function matchText(text: string, data: AnswerData, options: PrintOptions)
       return matchTuple(readTypedTuple(text, data.values.length, options), data.values);
     case 'points':
       return matchUnordered(readTypedPoints(text, options), data.points, matchTuple);
-    case 'line':
-      return matchLine(text, data.coefficients, options);
-    case 'circle':
-      return matchCircle(text, data.center, data.radiusSquared, options);
-    case 'generalCircle':
-      return matchGeneralCircle(text, data.coefficients, options);
     case 'set':
-      return matchSet(readTypedSet(text, options), data.intervals);
-    case 'expression':
-      return matchExpression(text, data.variable, data.expr, options);
+      return matchSet(text, data.intervals, options);
+    case 'line':
+    case 'circle':
+    case 'generalCircle':
+    case 'expression': {
+      // A formula has no conjunctions, and its "+-" adds a negative term.
+      const typed = readTypedFormula(typedText, answer, options);
+      const match = matchFormula(typed, data);
+      return form && isCorrectMatch(match) && !isInForm(typed, form) ? 'wrongForm' : match;
+    }
     case 'choice':
     case 'undefined':
       return 'wrong';
   }
-}
-
-/** An angle counts in either unit, unless it was typed with a degree sign. */
-function matchAngle(text: string, degrees: Value, options: PrintOptions): Match {
-  const typed = readTypedValue(text, options);
-  const candidates = text.includes('°') ? [degrees] : [degrees, convertFromDegrees(degrees, 'rad')];
-  return selectBestMatch(candidates.map((angle) => matchNumber(typed, angle)));
 }

@@ -1,7 +1,9 @@
 import { splitValues } from '@/services/input/pastedValues';
 import { createMessage, getChildren, type Expr, type Value } from '@/services/math';
 import type { PrintOptions } from '@/services/math/printing/notation';
+import { ReadError } from '@/services/math/reader/readError';
 import { readNumber } from '@/services/math/reader/readText';
+import { splitUnitSuffix, type TypedUnit } from './typedUnits';
 
 /** A number in a user's answer. */
 export interface TypedValue {
@@ -10,23 +12,39 @@ export interface TypedValue {
   readonly placeCount: number | null;
 }
 
+export interface TypedQuantity extends TypedValue {
+  /** The "V" of "V = 12π". Empty if the value stands alone. */
+  readonly name: string;
+  readonly unit: TypedUnit | null;
+}
+
 const NAME_PREFIX_PATTERN = /^.*[=≈]/;
-const TUPLE_NAME_PATTERN = /^.*[=≈] *(?=[([⟨])/;
-const NEXT_POINT_PATTERN = /^ *[,;]? *(?=[A-Z(])/;
-const UNIT_SUFFIX_PATTERN = /(?:°|rad|(?:[kdcm]?m|in|ft|yd|mi)(?:\^?[23²³])?) *$/i;
+const INDEXED_LETTER_PATTERN = /^[a-zα-ορ-ω][_\d₀-₉]*$/i;
+/** The start of "x ∈ {1, 2}", "L = {1; 2}", "u + v = (1, 2)" and "P₁(1, 2)". */
+const LIST_NAME_PATTERN =
+  /^(?:[^∈]*∈|[^;∨∧]*[=≈](?= *[([{⟨][^=≈]*[,;|][^=≈]*$)|[A-Z] *=(?= *\{)|[A-Z][₀-₉]+(?= *\())/;
+/** The index of "x₁,₂ = 1 ± √2". */
+const DOUBLE_INDEX_PATTERN = /^([a-z])_?[1₁] *[,;/] *[2₂](?= *=)/i;
+/** A coefficient, a sign or an operator beside the unknown, as in "2x" or "x²". */
+const UNSOLVED_SIDE_PATTERN = /[-+*\d] *[a-z](?![a-z])|^[a-z] *[-+*/^²]/i;
+/** German books also separate coordinates with a slash: S(1/3). */
+const SLASHED_POINT_PATTERN = /^[A-Z]? *\(([^/;|]+)\/([^/;|]+)\)$/;
+const NEXT_POINT_PATTERN = /^ *[,;∨∧]? *(?=[A-Z(])/;
 
 /** Drops the "V =" before an answer. */
 export function removeNamePrefix(text: string): string {
   return text.replace(NAME_PREFIX_PATTERN, '');
 }
 
-/** Reads "V = 12π cm³" as 12π. */
-export function readTypedValue(text: string, { decimalMark }: PrintOptions): TypedValue {
-  const { expr, value } = readNumber(removeNamePrefix(text).replace(UNIT_SUFFIX_PATTERN, ''), {
-    decimalMark,
-  });
+/** Reads "V = 12π cm³" and "5/2 = x". Of a chain of equal values, it reads the last. */
+export function readTypedValue(text: string, { decimalMark }: PrintOptions): TypedQuantity {
+  const sides = text.split(/[=≈]/).map((side) => side.trim());
+  if (INDEXED_LETTER_PATTERN.test(sides[sides.length - 1])) sides.reverse();
+  const { amountText, unit } = splitUnitSuffix(sides[sides.length - 1]);
+  const { expr, value } = readNumber(amountText, { decimalMark });
   const magnitude = expr.kind === 'negation' ? expr.operand : expr;
-  return { value, placeCount: magnitude.kind === 'number' ? countTypedPlaces(magnitude) : null };
+  const placeCount = magnitude.kind === 'number' ? countTypedPlaces(magnitude) : null;
+  return { value, placeCount, unit, name: sides.length > 1 ? sides[0] : '' };
 }
 
 /** The most decimal places of any number typed in `expr`. */
@@ -35,47 +53,63 @@ export function countTypedPlaces(expr: Expr): number {
   return Math.max(0, ...getChildren(expr).map(countTypedPlaces));
 }
 
-/** Reads "(1, 2)", "{1; 2}", "x = 1 or x = 2" and "1 ± √2". */
+/** Reads "(1, 2)", "x ∈ {1; 2}", "x = 1 ∨ x = 2" and "1 ± √2". */
 export function readTypedValues(
   text: string,
   expectedCount: number,
   options: PrintOptions
-): TypedValue[] {
-  const items = splitValues(replaceConjunctions(text, ';', options), {
-    decimalMark: options.decimalMark,
-    angleUnit: 'deg',
-  });
-  // Where the comma is not the decimal mark and several values are expected, "1,2" is two values.
-  const isCommaList = items.length === 1 && expectedCount > 1 && options.decimalMark === '.';
-  return (isCommaList ? items[0].split(',') : items)
+): TypedQuantity[] {
+  const list = text.replace(LIST_NAME_PATTERN, '').replace(/[∨∧]/g, ';').trim();
+  return splitList(list, expectedCount, options)
     .flatMap(expandPlusMinus)
     .map((item) => readTypedValue(item, options));
 }
 
-/** Reads "u + v = (1, 2)" and "x = 1; y = 2". */
+/** Throws ReadError for "2x = 4", whose right side is not the root. */
+export function readTypedRoots(
+  text: string,
+  expectedCount: number,
+  options: PrintOptions
+): TypedValue[] {
+  const roots = readTypedValues(text.replace(DOUBLE_INDEX_PATTERN, '$1'), expectedCount, options);
+  if (roots.some(({ name }) => UNSOLVED_SIDE_PATTERN.test(name)))
+    throw new ReadError({ message: createMessage('check.issue.unsolved') });
+  return roots;
+}
+
+/** Reads "u + v = (1, 2)", "S(1|2)" and "y = 2; x = 1". */
 export function readTypedTuple(
   text: string,
   expectedCount: number,
   options: PrintOptions
 ): TypedValue[] {
-  return readTypedValues(text.replace(TUPLE_NAME_PATTERN, ''), expectedCount, options);
+  const hasSeparator = text.includes(options.decimalMark === '.' ? ',' : ', ');
+  const list = hasSeparator ? text : text.replace(SLASHED_POINT_PATTERN, '$1;$2');
+  const coordinates = readTypedValues(list, expectedCount, options);
+  const isNamedByAxes = coordinates.every(({ name }) => /^[xyz]$/i.test(name));
+  if (isNamedByAxes) coordinates.sort((left, right) => left.name.localeCompare(right.name));
+  return coordinates;
 }
 
-/** Reads "(1, 2), (3, 4)" and "A = (1, 2) and B = (3, 4)". */
+/** Reads "(1, 2), (3, 4)" and "A = (1, 2) ∧ B = (3, 4)". */
 export function readTypedPoints(text: string, options: PrintOptions): TypedValue[][] {
-  return splitPoints(replaceConjunctions(text, ';', options)).map((point) =>
-    readTypedTuple(point, 2, options)
-  );
+  return splitPoints(removeBraces(text)).map((point) => readTypedTuple(point, 2, options));
 }
 
-/** Replaces the words for "or" and "and" in the user's language with `separator`. */
-export function replaceConjunctions(
-  text: string,
-  separator: string,
-  { translate }: PrintOptions
-): string {
-  const words = [createMessage('math.or'), createMessage('math.and')].map(translate);
-  return text.replace(new RegExp(` (?:${words.join('|')}) |∨`, 'gi'), separator);
+/** `expectedCount` decides whether a bare comma, as in "{1,2}", separates two values. */
+function splitList(text: string, expectedCount: number, { decimalMark }: PrintOptions): string[] {
+  const prefersDecimalComma = expectedCount === 1 && decimalMark === ',';
+  const items = splitValues(prefersDecimalComma ? removeBraces(text) : text, {
+    decimalMark,
+    angleUnit: 'deg',
+  });
+  if (items.length > 1) return items;
+  const item = removeBraces(text);
+  return expectedCount > 1 && decimalMark === '.' ? item.split(',') : [item];
+}
+
+function removeBraces(text: string): string {
+  return text.replace(/^\{(.*)\}$/, '$1');
 }
 
 function expandPlusMinus(text: string): string[] {

@@ -1,23 +1,9 @@
 import { checkAnswer } from '@/services/answerCheck/checkAnswer';
 import { getSolver } from '@/services/solver/catalog/registry';
 import { SOLVER_IDS } from '@/services/solver/catalog/sections';
-import { DEFAULT_MATH_SETTINGS, solveRequest } from '@/services/solver/solve';
+import { solveRequest } from '@/services/solver/solve';
 import { ENGLISH, printExpr } from '@test/support/printing';
-
-function createQuestion(solverId, mode, inputs, answerKey, settings = {}) {
-  return {
-    request: { solverId, mode, method: null, inputs },
-    answerKey,
-    settings: { ...DEFAULT_MATH_SETTINGS, ...settings },
-  };
-}
-
-/** The last segment of the key of each message of the verdict. */
-function getFeedback(question, text, options = ENGLISH) {
-  const verdict = checkAnswer(question, { kind: 'text', text }, options);
-  const messages = verdict.messages ?? [verdict.issue.message];
-  return messages.map(({ key }) => key.split('.').pop()).join(' ');
-}
+import { createQuestion, getFeedback } from './questions';
 
 describe('a number', () => {
   const question = createQuestion('equilateral-triangle', 'a', { a: 4 }, 'h');
@@ -39,6 +25,141 @@ describe('a number', () => {
   });
 });
 
+describe('a unit', () => {
+  test.each([
+    ['h', '3.46 cm', 'rounded'],
+    ['h', '34.6 mm', 'rounded'],
+    ['h', 'h = 0.02√3 m = 2√3cm', 'exact'],
+    ['h', '3.46 m', 'wrongUnit'],
+    ['h', '3.46 cm²', 'wrongUnit'],
+    ['h', '3.46°', 'wrongUnit'],
+    ['h', '7 m', 'wrong'],
+    ['area', '400√3 mm^2', 'exact'],
+    ['area', '6.93 CM2', 'rounded'],
+    ['area', '6.93 cm', 'wrongUnit'],
+  ])('for %s in centimeters, %j is %s', (answerKey, text, expected) => {
+    const question = createQuestion(
+      'equilateral-triangle',
+      'a',
+      { a: 4, unit: 'centimeter' },
+      answerKey
+    );
+    expect(getFeedback(question, text)).toBe(expected);
+  });
+});
+
+describe('rounding a rational value', () => {
+  test.each([
+    ['2x=25', '13', 'overRounded'],
+    ['2x=25', '12', 'nearMiss'],
+    ['4x=49', '12.3', 'overRounded'],
+    ['3x=38', '13', 'overRounded'],
+    ['3x=38', '12.7', 'rounded'],
+    ['16x=1', '0.063', 'rounded'],
+  ])('for %s, %j is %s', (equation, text, expected) => {
+    const question = createQuestion('linear-equation', 'text', { text: equation }, 'roots');
+    expect(getFeedback(question, text)).toBe(expected);
+  });
+
+  test('rejects a rounded interval end', () => {
+    const question = createQuestion('linear-inequality', 'text', { text: '2x<25' }, 'set');
+    expect(getFeedback(question, 'x<13')).toBe('overRounded');
+  });
+
+  test('rejects rounded coordinates', () => {
+    const question = createQuestion(
+      'midpoint',
+      'coordinates',
+      { A: [0, 0], B: [21, 23] },
+      'midpoint'
+    );
+    expect(getFeedback(question, '(11,12)')).toBe('overRounded');
+  });
+});
+
+describe('the first unknown of a system', () => {
+  test.each([
+    ['x+y=3', 'x-y=1', 'x=2, y=1', 'exact'],
+    ['x+y=3', 'x-y=1', 'y=1,x=2', 'exact'],
+    ['x+y=3', 'x-y=1', '(2,1)', 'exact'],
+    ['x+y=3', 'x-y=1', '(x, y) = (2, 1)', 'exact'],
+    ['x+y=3', 'x-y=1', '(1,2)', 'swappedOrder'],
+    ['x+y=3', 'x-y=1', 'x=2 and y=5', 'partlyRight'],
+    ['x+y=3', 'x-y=1', 'y=1', 'exact'],
+    ['x+y=3', 'x-y=1', 'y=2', 'wrong'],
+    ['a+b=3', 'a-b=1', 'b=1 a=2', 'exact'],
+    ['x+y=3', 'x+y=1', '∅', 'exact'],
+    ['x+y=3', 'x+y=1', '(2,1)', 'wrong'],
+    ['x+y=3', 'x+y=1', '', 'empty'],
+    ['a+b=3', '2a+2b=6', 'b=3-a', 'exact'],
+    ['a+b=3', '2a+2b=6', '(2,1)', 'wrong'],
+  ])('for %s and %s, %j is %s', (first, second, text, expected) => {
+    const question = createQuestion('linear-system', 'text', { first, second }, 'x');
+    expect(getFeedback(question, text)).toBe(expected);
+  });
+});
+
+describe('a required form', () => {
+  test.each([
+    ['vertexForm', 'y=x²-4x+3', 'wrongForm'],
+    ['vertexForm', 'y=(x-1)(x-3)', 'wrongForm'],
+    ['vertexForm', 'f(x)=-1+(x-2)²', 'exact'],
+    ['vertexForm', '(x-2)^2+-1', 'exact'],
+    ['factoredForm', 'y=x²-4x+3', 'wrongForm'],
+    ['factoredForm', '1(x²-4x+3)', 'wrongForm'],
+    ['factoredForm', '(x-3)(x-1)', 'exact'],
+    ['standardForm', 'x(x-4)+3', 'wrongForm'],
+    ['standardForm', 'x²-x-3x+3', 'wrongForm'],
+    ['standardForm', '3-4x+x²', 'exact'],
+  ])('for the %s of a parabola, %j is %s', (answerKey, text, expected) => {
+    const question = createQuestion(
+      'quadratic-standard-form',
+      'text',
+      { text: 'y=x^2-4x+3' },
+      answerKey
+    );
+    expect(getFeedback(question, text)).toBe(expected);
+  });
+
+  test.each([
+    ['general', '(x-1)²+y²=9', 'wrongForm'],
+    ['general', 'x²-2x+y²-8=0', 'exact'],
+    ['circle', 'x²-2x+y²-8=0', 'wrongForm'],
+    ['circle', '3²=y²+(x-1)²', 'exact'],
+  ])('for the answer %s of a circle equation, %j is %s', (answerKey, text, expected) => {
+    const question = createQuestion(
+      'circle-standard-form',
+      'coordinates',
+      { circle: [1, 0, 3] },
+      answerKey
+    );
+    expect(getFeedback(question, text)).toBe(expected);
+  });
+});
+
+test.each([
+  ['yIntercept', '(0, -4)', 'exact'],
+  ['xIntercept', '(2, 0)', 'exact'],
+  ['xIntercept', '(0, 2)', 'swappedOrder'],
+])('%s given as the point %j is %s', (answerKey, text, expected) => {
+  const question = createQuestion(
+    'linear-slope-intercept',
+    'coefficients',
+    { m: 2, b: -4 },
+    answerKey
+  );
+  expect(getFeedback(question, text)).toBe(expected);
+});
+
+test.each([
+  ['infinite', 'correct'],
+  ['noSolution', 'incorrect'],
+])('for the common points of identical circles, the claim %s is %s', (kind, expected) => {
+  const inputs = { first: [0, 0, 1], second: [0, 0, 1] };
+  const question = createQuestion('two-circles-position', 'coordinates', inputs, 'points');
+  expect(checkAnswer(question, { kind }, ENGLISH).kind).toBe(expected);
+});
+
 describe('an angle', () => {
   const question = createQuestion('right-triangle', 'a+b', { a: 2, b: 2 }, 'alpha');
 
@@ -47,7 +168,10 @@ describe('an angle', () => {
     ['45°', 'exact'],
     ['π/4', 'exact'],
     ['0.79 rad', 'rounded'],
-    ['0.79°', 'wrong'],
+    ['0.79°', 'wrongUnit'],
+    ['45 rad', 'wrongUnit'],
+    ['45 cm', 'wrongUnit'],
+    ['α = 45 degrees', 'exact'],
   ])('%j is %s', (text, expected) => {
     expect(getFeedback(question, text)).toBe(expected);
   });
@@ -66,6 +190,8 @@ describe('roots', () => {
     ['1±√2; 0', 'extraItem'],
     ['-1±√2', 'wrongSign'],
     ['1+√2; 7', 'partlyRight'],
+    ['2x = 1±√2', 'unsolved'],
+    ['x-1 = ±√2', 'unsolved'],
   ])('%j is %s', (text, expected) => {
     expect(getFeedback(question, text)).toBe(expected);
   });
@@ -92,6 +218,7 @@ describe('a point', () => {
   test.each([
     ['(3/2, 4)', 'exact'],
     ['M = (1.5; 4)', 'exact'],
+    ['y = 4, x = 1.5', 'exact'],
     ['(4, 1.5)', 'swappedOrder'],
     ['(1.5, -4)', 'wrongSign'],
     ['(1.5, 9)', 'partlyRight'],
@@ -147,7 +274,20 @@ describe('a set', () => {
     ['x^2>=4', 'x <= -2 or 2 <= x', 'exact'],
     ['x^2>=4', 'x<-2; x>2', 'wrongEnds'],
     ['x^2>=4', '-2 ≤ x ≤ 2', 'oppositeSet'],
-    ['x^2>=4', 'x ≥ 2', 'wrong'],
+    ['x^2>=4', 'x ≥ 2', 'partlyRight'],
+    ['x^2>4', 'x>2 or x<-3', 'partlyRight'],
+    ['x^2>4', 'x>-2', 'wrong'],
+    ['x^2>4', 'x<-2 and x>2', 'wrongConjunction'],
+    ['x^2>4', '(-∞,-2) and (2,∞)', 'exact'],
+    ['x^2>4', '2<x<-2', 'endOrder'],
+    ['x^2>4', '(∞,-2)∪(2,∞)', 'endOrder'],
+    ['x^2>=4', '(-∞,-2]∪[2,∞]', 'closedInfinity'],
+    ['x^2-4x+3<0', 'x>1 and x<3', 'exact'],
+    ['x^2-4x+3<0', 'x>1, x<3', 'exact'],
+    ['x^2-4x+3<0', 'x≥1 and x<3', 'wrongEnds'],
+    ['x^2-4x+3<0', '(1,∞) ∩ (-∞,3)', 'exact'],
+    ['x^2-4x+3<0', 'x>1 or x<3', 'wrongConjunction'],
+    ['x^2<0', '(3,1)', 'endOrder'],
     ['x^2<2', '(-1.41, 1.41)', 'rounded'],
     ['x^2>0', 'x ≠ 0', 'exact'],
     ['x^2>0', 'R \\ {0}', 'exact'],
@@ -182,6 +322,7 @@ describe('the value of π', () => {
     ['exact', '154.00', 'otherPi'],
     ['exact', '154', 'otherPi'],
     ['3.14', '153.86', 'exact'],
+    ['3.14', '153.9', 'rounded'],
     ['3.14', '49π', 'otherPi'],
   ])('with π set to %s, %j is %s', (pi, text, expected) => {
     expect(getFeedback(createQuestion('circle', 'r', { r: 7 }, 'area', { pi }), text)).toBe(
@@ -208,10 +349,8 @@ test.each([
   ['x+1=1+x', 'noSolution', 'incorrect'],
   ['x+1=2', 'noSolution', 'incorrect'],
 ])('for %s, the claim %s is %s', (text, kind, expected) => {
-  const question = createQuestion('linear-equation', 'text', { text }, null);
-  const answerKey =
-    solveRequest(question.request, question.settings).branches[0]?.answers[0]?.key ?? null;
-  expect(checkAnswer({ ...question, answerKey }, { kind }, ENGLISH).kind).toBe(expected);
+  const question = createQuestion('linear-equation', 'text', { text }, 'roots');
+  expect(checkAnswer(question, { kind }, ENGLISH).kind).toBe(expected);
 });
 
 test.each(SOLVER_IDS)('%s accepts each of its own answers as it prints them', (solverId) => {
