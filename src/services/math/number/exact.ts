@@ -126,7 +126,8 @@ function multiplyTerms(left: ExactTerm, right: ExactTerm): ExactTerm {
 }
 
 function invertTerm({ coefficient, radicand, piPower }: ExactTerm): ExactTerm {
-  return { coefficient: coefficient.mul(radicand).inverse(), radicand, piPower: 0 - piPower };
+  const divisor = radicand === 1n ? coefficient : coefficient.mul(radicand);
+  return { coefficient: divisor.inverse(), radicand, piPower: 0 - piPower };
 }
 
 function compareTermOrder(left: ExactTerm, right: ExactTerm): number {

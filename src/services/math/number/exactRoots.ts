@@ -2,6 +2,7 @@ import {
   addExact,
   convertExactToRational,
   createExact,
+  MAX_COEFFICIENT_DIGITS,
   multiplyExact,
   negateExact,
   type Exact,
@@ -9,9 +10,6 @@ import {
 } from './exact';
 import { findPerfectRoot, splitSquareFactor } from './integerRoots';
 import { createRational, type Rational } from './rational';
-
-/** Above this degree, (√n)^degree passes the size cap for every n > 1. */
-const MAX_RADICAL_ROOT_DEGREE = 3000;
 
 /** The `degree`-th root of a non-negative `exact`, or null if it has no exact form. */
 export function findExactRoot(exact: Exact, degree: number): Exact | null {
@@ -53,7 +51,9 @@ function denestRoot(rationalPart: Rational, { coefficient, radicand }: ExactTerm
 
 /** Inverts (c√n)^degree = c^degree · n^((degree − 1)/2) · √n. */
 function findOddRoot({ coefficient, radicand, piPower }: ExactTerm, degree: number): Exact | null {
-  if (piPower % degree !== 0 || (radicand > 1n && degree > MAX_RADICAL_ROOT_DEGREE)) return null;
+  // A longer power cannot give a coefficient within the size cap, and Hermes limits a BigInt's size.
+  const powerDigitCount = (Math.log10(Number(radicand)) * (degree - 1)) / 2;
+  if (piPower % degree !== 0 || powerDigitCount > 2 * MAX_COEFFICIENT_DIGITS) return null;
   const power = radicand > 1n ? coefficient.div(radicand ** BigInt((degree - 1) / 2)) : coefficient;
   const numerator = findPerfectRoot(power.n, degree);
   const denominator = findPerfectRoot(power.d, degree);

@@ -1,7 +1,8 @@
 import { createPower, createQuotient } from '../expression/builders';
 import type { Expr, NumberExpr } from '../expression/types';
 import { createMessage } from '../message';
-import { parseDecimal } from '../number/rational';
+import { createExact } from '../number/exact';
+import { createRational, parseDecimal } from '../number/rational';
 import { createRationalValue, MIN_MAGNITUDE, type NumberStyle } from '../number/value';
 import { ReadError } from './readError';
 
@@ -11,6 +12,12 @@ export function createLiteral(literal: string, integerStyle: NumberStyle): Numbe
   const rational = parseDecimal(literal);
   const style = rational.d === 1n ? integerStyle : 'decimal';
   return { kind: 'number', value: createRationalValue(rational, style), literal };
+}
+
+/** `literal` is the digits of a safe integer. */
+export function createIntegerLiteral(literal: string, style: NumberStyle): NumberExpr {
+  const exact = createExact(createRational(BigInt(literal)));
+  return { kind: 'number', value: { double: Number(literal), exact, style }, literal };
 }
 
 /** significand · 10^exponent. */

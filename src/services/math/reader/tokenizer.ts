@@ -1,7 +1,12 @@
 import { createNegation, createSymbol } from '../expression/builders';
 import type { Expr } from '../expression/types';
 import type { NumberStyle } from '../number/value';
-import { createFractionLiteral, createLiteral, createScientificLiteral } from './numberLiteral';
+import {
+  createFractionLiteral,
+  createIntegerLiteral,
+  createLiteral,
+  createScientificLiteral,
+} from './numberLiteral';
 import { NUMBER_SPELLING_SOURCE, readNumberSpelling, type DecimalMark } from './numberSpelling';
 import { createTokenError } from './readError';
 import { convertRepeatingDecimal, REPEATING_DECIMAL_SOURCE } from './repeatingDecimal';
@@ -42,6 +47,8 @@ const CANONICAL_SIGNS: Readonly<Record<string, string | undefined>> = {
 
 /** The first rule that matches at an index wins. */
 const RULES: readonly Rule[] = [
+  // The most common token comes first, for speed. A later rule would read it the same.
+  { pattern: /[1-9]\d{0,14}(?=[-+*/()=x]|$)/y, createTokens: createIntegerTokens },
   { pattern: / +/y, createTokens: () => [] },
   // LaTeX writes the degree of a root in square brackets.
   { pattern: /(?:sqrt|√)\[\d+\](?= *[\d({])/iy, createTokens: rejectFunction },
@@ -116,6 +123,10 @@ function createOperandToken({ text, range }: Lexeme, expr: Expr): Token {
 
 function createSignTokens({ text, range }: Lexeme): Token[] {
   return [{ kind: 'sign', sign: CANONICAL_SIGNS[text.toLowerCase()] ?? text, text, range }];
+}
+
+function createIntegerTokens(lexeme: Lexeme, options: TokenizerOptions): Token[] {
+  return [createOperandToken(lexeme, createIntegerLiteral(lexeme.text, options.integerStyle))];
 }
 
 function createNumberTokens(lexeme: Lexeme, options: TokenizerOptions): Token[] {
