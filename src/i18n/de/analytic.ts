@@ -14,6 +14,7 @@ export const analytic: Translation<typeof english> = {
   'analytic.label.circle': 'Kreis',
   'analytic.label.firstCircle': 'Erster Kreis',
   'analytic.label.secondCircle': 'Zweiter Kreis',
+  'analytic.label.midpoint': 'Mittelpunkt',
   'analytic.label.center': 'Mittelpunkt',
   'analytic.label.radius': 'Radius',
   'analytic.label.vertex': 'Scheitel',

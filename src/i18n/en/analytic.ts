@@ -11,6 +11,7 @@ export const analytic = {
   'analytic.label.circle': 'Circle',
   'analytic.label.firstCircle': 'First circle',
   'analytic.label.secondCircle': 'Second circle',
+  'analytic.label.midpoint': 'Midpoint',
   'analytic.label.center': 'Center',
   'analytic.label.radius': 'Radius',
   'analytic.label.vertex': 'Vertex',

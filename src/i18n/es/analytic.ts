@@ -14,6 +14,7 @@ export const analytic: Translation<typeof english> = {
   'analytic.label.circle': 'Circunferencia',
   'analytic.label.firstCircle': 'Primera circunferencia',
   'analytic.label.secondCircle': 'Segunda circunferencia',
+  'analytic.label.midpoint': 'Punto medio',
   'analytic.label.center': 'Centro',
   'analytic.label.radius': 'Radio',
   'analytic.label.vertex': 'Vértice',

@@ -14,6 +14,7 @@ export const analytic: Translation<typeof english> = {
   'analytic.label.circle': 'Cercle',
   'analytic.label.firstCircle': 'Premier cercle',
   'analytic.label.secondCircle': 'Second cercle',
+  'analytic.label.midpoint': 'Milieu',
   'analytic.label.center': 'Centre',
   'analytic.label.radius': 'Rayon',
   'analytic.label.vertex': 'Sommet',

@@ -14,6 +14,7 @@ export const analytic: Translation<typeof english> = {
   'analytic.label.circle': 'Okrąg',
   'analytic.label.firstCircle': 'Pierwszy okrąg',
   'analytic.label.secondCircle': 'Drugi okrąg',
+  'analytic.label.midpoint': 'Środek odcinka',
   'analytic.label.center': 'Środek',
   'analytic.label.radius': 'Promień',
   'analytic.label.vertex': 'Wierzchołek',

@@ -14,6 +14,7 @@ export const analytic: Translation<typeof english> = {
   'analytic.label.circle': 'Circunferência',
   'analytic.label.firstCircle': 'Primeira circunferência',
   'analytic.label.secondCircle': 'Segunda circunferência',
+  'analytic.label.midpoint': 'Ponto médio',
   'analytic.label.center': 'Centro',
   'analytic.label.radius': 'Raio',
   'analytic.label.vertex': 'Vértice',

@@ -91,3 +91,13 @@ test('working that two answers share is shown once', () => {
   );
   expect(new Set(steps).size).toBe(steps.length);
 });
+
+test('an intersection divides its quadratic by the common factor', () => {
+  const solution = solve('circle-tangent', null, null, { circle: [0, 0, 5], P: [5, 10] });
+  expect(printFormulas(solution)).toContain('x² − 2x − 15 = 0');
+});
+
+test('the foot of a perpendicular does not restate the slope form', () => {
+  const solution = solve('point-line-distance', null, null, { k: [2, -1, 1], P: [5, 1] });
+  expect(printSteps(solution).join()).not.toContain('already stands alone');
+});

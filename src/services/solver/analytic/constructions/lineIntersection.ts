@@ -46,10 +46,13 @@ function substituteSlopeForm(lines: readonly Line[]): Derivation<SystemOutcome> 
     createMessage('equations.system.fromLines'),
     createList('system', equations)
   );
-  const { result, steps } = solveBySubstitution({
-    equations: equations.map(startRewriting),
-    axes: DEFAULT_AXES,
-  });
+  const { result, steps } = solveBySubstitution(
+    {
+      equations: equations.map(startRewriting),
+      axes: DEFAULT_AXES,
+    },
+    { omitsAlreadySolvedStep: true }
+  );
   const givesBothCoordinates =
     lines.every((line) => line.isInSlopeForm) && lines.some(isVertical) && lines.some(isHorizontal);
   return { result, steps: givesBothCoordinates ? [systemStep] : [systemStep, ...steps] };

@@ -120,7 +120,7 @@ function solvePerpendicularBisector(problem: Problem): Working {
   return {
     ...assembleWorking([
       presentLine('solver.perpendicular-bisector', bisector),
-      presentTuple(createHeading('midpoint', 'solver.midpoint'), bisector.midpoint),
+      presentTuple(createHeading('midpoint', 'analytic.label.midpoint'), bisector.midpoint),
     ]),
     graph: createPlaneGraph([
       plotRightAngle(end, bisector.result),

@@ -42,7 +42,7 @@ export const SEGMENT_SOLVERS: readonly Solver[] = [
         id: 'endpoint',
         label: createMessage('analytic.mode.endpoint'),
         template: MIDPOINT_TEMPLATE,
-        fields: [createPointField('A'), createPointField('M', 'solver.midpoint')],
+        fields: [createPointField('A'), createPointField('M', 'analytic.label.midpoint')],
         example: { A: [-2, 1], M: [1, 3] },
       },
     ],
@@ -73,7 +73,9 @@ function solveMidpoint(problem: Problem): Working {
   const end = readPoint(problem, 'B');
   const midpoint = deriveMidpoint(start, end, namePoint('M'));
   return {
-    ...assembleWorking([presentTuple(createHeading('midpoint', 'solver.midpoint'), midpoint)]),
+    ...assembleWorking([
+      presentTuple(createHeading('midpoint', 'analytic.label.midpoint'), midpoint),
+    ]),
     graph: createPlaneGraph([
       plotSegment(start, end, 'given'),
       plotPoint(start, 'given'),

@@ -1,4 +1,4 @@
-import { createMessage, formula } from '@/services/math';
+import { formula } from '@/services/math';
 import type { Problem, Solver, Working } from '../../core';
 import { createCoefficientFields, createCoefficientsMode, createTextMode } from '../input/fields';
 import {
@@ -35,19 +35,18 @@ export const LINEAR_EQUATION: Solver = {
 function solveLinearEquation(problem: Problem): Working {
   const { statement, unknown, rewriting } = readGivenLinear(problem, 'equation');
   const { result, steps } = solveForUnknown(simplifyRelation(rewriting), unknown);
-  const label = createMessage('equations.label.solution');
   if (containsUnknown(result, unknown)) {
     const roots = [getRightConstant(result)];
     return {
       statement,
       steps: [...steps, ...checkRoots(statement, unknown, roots)],
-      branches: [{ answers: [{ ...createRootsAnswer(unknown, roots), label }] }],
+      branches: [{ answers: [createRootsAnswer('equations.label.solution', unknown, roots)] }],
     };
   }
   const isIdentity = isTrueStatement(result);
   const answer = isIdentity
     ? createSolutionSetAnswer(unknown, ALL_REALS)
-    : { ...createRootsAnswer(unknown, []), label };
+    : createRootsAnswer('equations.label.solution', unknown, []);
   return {
     ...describeSolutionSet(isIdentity ? ALL_REALS : []),
     statement,

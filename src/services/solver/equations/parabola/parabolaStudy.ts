@@ -67,7 +67,7 @@ export function studyParabola(
     ...behavior.steps,
   ];
   const answers = [
-    createRootsAnswer(x, roots),
+    createRootsAnswer('equations.label.zeros', x, roots),
     createVertexAnswer(vertex),
     createFormAnswer('standardForm', standardForm, axes),
     createFormAnswer('vertexForm', createVertexForm(a, vertex, x), axes),

@@ -1,4 +1,12 @@
-import { createChain, createMessage, formula, type Expr } from '@/services/math';
+import {
+  createChain,
+  createMessage,
+  createRelation,
+  createSymbol,
+  formula,
+  type Expr,
+  type Value,
+} from '@/services/math';
 import {
   convertTermsToExpr,
   expandDifference,
@@ -18,11 +26,13 @@ import {
 import { createCoefficientFields, createCoefficientsMode, createTextMode } from '../input/fields';
 import { containsUnknown, separateUnknown } from '../moves/isolation';
 import { createSignChart } from '../shared/polynomialRoots';
+import { joinStatements } from '../shared/roots';
 import { createClosedInterval, createMembership } from '../shared/sets';
 import { selectIntervals, sortDistinctValues } from '../shared/signChart';
 import { readParameterEquation } from './givenParameterEquation';
 import {
   createCaseAnswer,
+  createCaseLine,
   createParameterMessage,
   createZerosStep,
   deriveLinearCase,
@@ -98,22 +108,32 @@ function splitByCoefficient(
         ];
   const regularValues = selectIntervals([chart], ([sign]) => sign !== 0);
   const answers = [
-    createCaseAnswer('one', parameter, regularValues, [formula`x = ${solution}`]),
+    createCaseAnswer('one', parameter, regularValues, []),
+    createFormulaAnswer(solution, parameter, zeros),
     createCaseAnswer('none', parameter, selectCases('none')),
     createCaseAnswer('infinite', parameter, selectCases('infinite')),
-    createFormulaAnswer(solution, parameter),
   ];
   return { result: answers, steps };
 }
 
-/** Repeats x apart from its case, so that a user's own formula can be checked against it. */
-function createFormulaAnswer(solution: Expr, parameter: string): Answer {
+/** x in terms of the parameter, for every value of it except `excludedValues`. */
+function createFormulaAnswer(
+  solution: Expr,
+  parameter: string,
+  excludedValues: readonly Value[]
+): Answer {
+  const conditions = excludedValues.map((value) =>
+    createRelation(createSymbol(parameter), '≠', value)
+  );
   return {
     key: 'x',
     label: createMessage('equations.label.solution'),
-    isSecondary: true,
     data: { kind: 'expression', variable: parameter, expr: solution },
-    lines: [formula`x = ${solution}`],
+    lines: [
+      conditions.length > 0
+        ? createCaseLine(joinStatements(conditions, 'and'), solution)
+        : formula`x = ${solution}`,
+    ],
   };
 }
 

@@ -15,6 +15,7 @@ import {
 } from '@/services/math';
 import { computeStep, createStep, type ComputedStep, type Derivation, type Step } from '../../core';
 import { prependSteps } from '../moves/rewriting';
+import { scaleToWholeNumbers } from '../moves/scaling';
 import { simplifyRelation } from '../moves/simplification';
 import { startRewriting } from '../moves/termArithmetic';
 import { createRootSymbol } from '../shared/roots';
@@ -27,7 +28,8 @@ const CANCELLATION_RATIO = 1e-3;
 
 /** Multiplies out an equation of degree 2 and solves it. The roots are ascending and distinct. */
 export function solveQuadratic(equation: RelationExpr, unknown: string): Derivation<Value[]> {
-  const { result, steps } = moveToStandardForm(simplifyRelation(startRewriting(equation)));
+  const standardForm = moveToStandardForm(simplifyRelation(startRewriting(equation)));
+  const { result, steps } = scaleToWholeNumbers(standardForm);
   return prependSteps(steps, solveByDiscriminant(createQuadratic(result.sides[0], unknown)));
 }
 

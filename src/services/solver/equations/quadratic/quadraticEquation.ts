@@ -61,7 +61,7 @@ function solveQuadraticEquation(problem: Problem): Working {
   const vertex = computeVertex(quadratic);
   const { result: roots, steps } = applyMethod(problem.method, given, vertex);
   const answers = [
-    createRootsAnswer(unknown, roots),
+    createRootsAnswer('equations.label.solutions', unknown, roots),
     createDiscriminantAnswer(quadratic),
     createVertexAnswer(vertex),
   ];

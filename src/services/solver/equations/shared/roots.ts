@@ -5,6 +5,7 @@ import {
   createPhrase,
   createSymbol,
   type Expr,
+  type MessageKey,
   type RelationExpr,
   type Value,
 } from '@/services/math';
@@ -23,10 +24,15 @@ function createRootLines(unknown: string, roots: readonly Value[]): Expr[] {
   );
 }
 
-export function createRootsAnswer(unknown: string, roots: readonly Value[]): Answer {
+/** The label does not depend on the number of roots, which it would reveal in Check my answer. */
+export function createRootsAnswer(
+  labelKey: MessageKey,
+  unknown: string,
+  roots: readonly Value[]
+): Answer {
   return {
     key: 'roots',
-    label: createMessage(roots.length === 1 ? 'equations.label.root' : 'equations.label.roots'),
+    label: createMessage(labelKey),
     data: { kind: 'roots', values: roots },
     lines: roots.length > 0 ? createRootLines(unknown, roots) : [createMembership(unknown, [])],
   };

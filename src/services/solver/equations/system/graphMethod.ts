@@ -31,10 +31,13 @@ export function solveByGraph({ equations, axes }: System): Derivation<SystemOutc
   const drawingSteps = slopeForms.flatMap(({ result, steps }, index) =>
     labelEquationSteps([...steps, createPlotStep(convertEquationToLine(result, axes))], index)
   );
-  const calculation = solveBySubstitution({
-    equations: slopeForms.map(({ result }) => createRewriting(result)),
-    axes,
-  });
+  const calculation = solveBySubstitution(
+    {
+      equations: slopeForms.map(({ result }) => createRewriting(result)),
+      axes,
+    },
+    { omitsAlreadySolvedStep: true }
+  );
   return prependSteps(drawingSteps, readCrossing(calculation));
 }
 
@@ -64,9 +67,8 @@ function readCrossing({ result, steps }: Derivation<SystemOutcome>): Derivation<
   if (result.point.every((coordinate) => getInteger(coordinate) !== null)) {
     return { result, steps: [createStep(createMessage('equations.graph.read'), crossing)] };
   }
-  // The first step of the calculation only points out that an unknown stands alone.
   return {
     result,
-    steps: [createStep(createMessage('equations.graph.offGrid')), ...steps.slice(1)],
+    steps: [createStep(createMessage('equations.graph.offGrid')), ...steps],
   };
 }

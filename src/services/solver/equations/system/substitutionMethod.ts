@@ -43,7 +43,11 @@ interface Pivot {
 
 const EFFORT = { alreadyAlone: 0, onlyUnknown: 1, noDivision: 2, wholeQuotients: 3, fractions: 4 };
 
-export function solveBySubstitution({ equations, axes }: System): Derivation<SystemOutcome> {
+/** `omitsAlreadySolvedStep` is for a working that has just isolated the unknown itself. */
+export function solveBySubstitution(
+  { equations, axes }: System,
+  { omitsAlreadySolvedStep = false } = {}
+): Derivation<SystemOutcome> {
   // Clearing the fractions of y = x/2 + 1 would undo the form that this method needs.
   const prepared = equations.map((equation) =>
     axes.some((letter) => isSolvedFor(equation.result, letter))
@@ -67,9 +71,10 @@ export function solveBySubstitution({ equations, axes }: System): Derivation<Sys
     ),
     convertRelationToExpr(relations[equationIndex])
   );
+  const omitsChoice = omitsAlreadySolvedStep && effort === EFFORT.alreadyAlone;
   const steps = [
     ...prepared.flatMap((equation, index) => labelEquationSteps(equation.steps, index)),
-    ...labelEquationSteps([choice], equationIndex),
+    ...labelEquationSteps(omitsChoice ? [] : [choice], equationIndex),
     ...isolated.steps,
     ...solved.steps,
   ];
