@@ -60,7 +60,7 @@ export function ScreenFrame({
             size={hasLargeTitle ? 'xxl' : 'lg'}
             weight={isTab ? 'bold' : 'semiBold'}
             maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-            style={styles.title}
+            style={[styles.title, !isTab && styles.stackTitle]}
           >
             {title}
           </ThemedText>
@@ -79,4 +79,6 @@ const useStyles = createStylesHook((palette) => ({
   tabHeader: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   largeHeader: { paddingTop: SPACING.lg },
   title: { flex: 1, minWidth: 0 },
+  // One line stays within the height of the back button, so only a wrapped title gains space.
+  stackTitle: { paddingVertical: SPACING.sm },
 }));
