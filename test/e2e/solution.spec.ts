@@ -124,13 +124,13 @@ test.describe('x² − 2x − 1 = 0', () => {
 
   test('Copy answer gives the exact roots beside their decimals', async ({ page }) => {
     expect(await copyText(page, 'Copy answer')).toMatch(
-      /^Roots: x₁ = 1 − √2 ≈ −0\.4142; x₂ = 1 \+ √2 ≈ 2\.4142\n/
+      /^Solutions: x₁ = 1 − √2 ≈ −0\.4142; x₂ = 1 \+ √2 ≈ 2\.4142\n/
     );
   });
 
   test('Copy the whole working gives the problem, the steps and the answers', async ({ page }) => {
     expect(await copyText(page, 'Copy the whole working')).toMatch(
-      /^x² − 2x − 1 = 0\n\n1\. .*Δ = b² − 4ac.*\n\nRoots: /s
+      /^x² − 2x − 1 = 0\n\n1\. .*Δ = b² − 4ac.*\n\nSolutions: /s
     );
   });
 

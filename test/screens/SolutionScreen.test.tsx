@@ -102,7 +102,7 @@ describe('Copy', () => {
     await user.press(getButton('Copy'));
     await user.press(getButton('Copy answer'));
     expect(setStringAsync).toHaveBeenLastCalledWith(
-      expect.stringMatching(/^Roots: x₁ = 1; x₂ = 2/)
+      expect.stringMatching(/^Solutions: x₁ = 1; x₂ = 2/)
     );
   });
 
