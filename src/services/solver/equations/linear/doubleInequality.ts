@@ -1,4 +1,4 @@
-import { createMessage } from '@/services/math';
+import { createMessage, satisfiesOperator } from '@/services/math';
 import { expandTerms, getDegree, isConstantTerm } from '@/services/math/polynomial';
 import { createStep, type Step } from '../../core';
 import { isolateUnknown } from '../moves/isolation';
@@ -8,7 +8,6 @@ import {
   createRewriting,
   labelSteps,
   reverseRelation,
-  satisfiesOperator,
   splitRelation,
   type Rewriting,
 } from '../moves/rewriting';

@@ -1,4 +1,4 @@
-import { createMessage, formula } from '@/services/math';
+import { createMessage, formula, satisfiesOperator } from '@/services/math';
 import { expandDifference } from '@/services/math/polynomial';
 import {
   createGraph,
@@ -16,12 +16,7 @@ import {
   RELATION_FIELD,
 } from '../input/fields';
 import { containsUnknown, isolateUnknown } from '../moves/isolation';
-import {
-  satisfiesOperator,
-  splitRelation,
-  type Relation,
-  type Rewriting,
-} from '../moves/rewriting';
+import { splitRelation, type Relation, type Rewriting } from '../moves/rewriting';
 import { simplifyRelation } from '../moves/simplification';
 import { createAxisPointObject, createIntervalObject } from '../shared/graphObjects';
 import { createSignChart } from '../shared/polynomialRoots';

@@ -4,6 +4,7 @@ import {
   createMessage,
   createSymbol,
   ONE,
+  satisfiesOperator,
   type Value,
 } from '@/services/math';
 import {
@@ -13,7 +14,7 @@ import {
   isConstantTerm,
   type Sum,
 } from '@/services/math/polynomial';
-import { appendMove, satisfiesOperator, type Relation, type Rewriting } from './rewriting';
+import { appendMove, type Relation, type Rewriting } from './rewriting';
 import { divideByCoefficient } from './scaling';
 import { moveTerms } from './transposition';
 

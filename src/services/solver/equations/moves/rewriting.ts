@@ -5,7 +5,6 @@ import {
   type MessageKey,
   type RelationExpr,
   type RelationOperator,
-  type Sign,
   type Substitutions,
 } from '@/services/math';
 import { convertTermsToExpr, type Sum } from '@/services/math/polynomial';
@@ -61,12 +60,6 @@ export function splitRelation({ sides, operators }: Relation): Relation[] {
     sides: sides.slice(index, index + 2),
     operators: [operator],
   }));
-}
-
-/** True if `left operator right` holds, where `sign` is that of `left − right`. */
-export function satisfiesOperator(sign: Sign, operator: RelationOperator): boolean {
-  if (sign === 0) return operator === '=' || operator === '≤' || operator === '≥';
-  return sign < 0 ? operator === '<' || operator === '≤' : operator === '>' || operator === '≥';
 }
 
 export function convertRelationToExpr({ sides, operators }: Relation): RelationExpr {

@@ -1,4 +1,10 @@
-import { createMessage, formula, type MessageKey, type RelationOperator } from '@/services/math';
+import {
+  createMessage,
+  formula,
+  satisfiesOperator,
+  type MessageKey,
+  type RelationOperator,
+} from '@/services/math';
 import { expandTerms } from '@/services/math/polynomial';
 import { createGraph, createStep, type Problem, type Solver, type Working } from '../../core';
 import {
@@ -7,7 +13,7 @@ import {
   createTextMode,
   RELATION_FIELD,
 } from '../input/fields';
-import { convertRelationToExpr, createEquation, satisfiesOperator } from '../moves/rewriting';
+import { convertRelationToExpr, createEquation } from '../moves/rewriting';
 import { createAxisPointObject, createIntervalObject } from '../shared/graphObjects';
 import { createMembership } from '../shared/sets';
 import { selectIntervals } from '../shared/signChart';
