@@ -46,6 +46,8 @@ export const sequences: Translation<typeof english> = {
   'sequences.error.noRatio':
     'Kein reeller Quotient passt: Glieder, deren Indizes sich um eine gerade Zahl unterscheiden, müssen dasselbe Vorzeichen haben.',
   'sequences.error.notATerm': 'Dieser Wert ist kein Glied der Folge: Er gehört zu keinem Index.',
+  'sequences.error.noPosition':
+    'Die Position muss eine ganze Zahl ab 1 sein, die genau diesen Wert samt Vorzeichen liefert. Eine solche gibt es nicht.',
   'sequences.error.repeatedTerm':
     'Dieser Wert kehrt in der Folge immer wieder und hat deshalb keinen eindeutigen Index.',
   'sequences.error.samePosition':

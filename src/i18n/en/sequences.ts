@@ -39,6 +39,8 @@ export const sequences = {
   'sequences.error.noRatio':
     'No real ratio fits: terms that are an even number of positions apart must have the same sign.',
   'sequences.error.notATerm': 'This value is not a term of the progression: no position gives it.',
+  'sequences.error.noPosition':
+    'The position must be a whole number, 1 or greater, that gives exactly this value with its sign. There is none.',
   'sequences.error.repeatedTerm':
     'This progression repeats that value forever, so it has no single position.',
   'sequences.error.samePosition':

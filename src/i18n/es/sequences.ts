@@ -46,6 +46,8 @@ export const sequences: Translation<typeof english> = {
     'Ninguna razón real sirve: dos términos separados por un número par de posiciones deben tener el mismo signo.',
   'sequences.error.notATerm':
     'Este valor no es un término de la progresión: no aparece en ninguna posición.',
+  'sequences.error.noPosition':
+    'La posición debe ser un número entero mayor o igual que 1 que dé exactamente este valor, con su signo. No hay ninguno.',
   'sequences.error.repeatedTerm':
     'Esta progresión repite ese valor sin fin, así que no tiene una posición única.',
   'sequences.error.samePosition':

@@ -45,6 +45,8 @@ export const sequences: Translation<typeof english> = {
     'Aucune raison réelle ne convient\u00a0: deux termes dont les rangs diffèrent d’un nombre pair doivent avoir le même signe.',
   'sequences.error.notATerm':
     'Cette valeur n’est pas un terme de la suite\u00a0: aucun rang ne la donne.',
+  'sequences.error.noPosition':
+    'Le rang doit être un entier supérieur ou égal à 1 qui donne exactement cette valeur, avec son signe. Il n’y en a aucun.',
   'sequences.error.repeatedTerm':
     'Cette suite répète cette valeur indéfiniment, donc son rang n’est pas unique.',
   'sequences.error.samePosition':

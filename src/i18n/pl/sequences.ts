@@ -45,6 +45,8 @@ export const sequences: Translation<typeof english> = {
   'sequences.error.noRatio':
     'Żaden rzeczywisty iloraz nie pasuje: wyrazy, których numery różnią się o liczbę parzystą, muszą mieć ten sam znak.',
   'sequences.error.notATerm': 'Ta liczba nie jest wyrazem ciągu: nie odpowiada jej żaden numer.',
+  'sequences.error.noPosition':
+    'Numer wyrazu musi być liczbą całkowitą nie mniejszą niż 1, która daje dokładnie tę wartość wraz z jej znakiem. Takiej liczby nie ma.',
   'sequences.error.repeatedTerm':
     'Ta wartość powtarza się w ciągu bez końca, więc nie ma jednego numeru.',
   'sequences.error.samePosition': 'Jeden wyraz nie wyznacza ciągu. Podaj dwa różne numery wyrazów.',

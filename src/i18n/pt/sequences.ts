@@ -43,6 +43,8 @@ export const sequences: Translation<typeof english> = {
     'Nenhuma razão real serve: termos separados por um número par de posições devem ter o mesmo sinal.',
   'sequences.error.notATerm':
     'Este valor não é termo da progressão: ele não aparece em nenhuma posição.',
+  'sequences.error.noPosition':
+    'A posição deve ser um número inteiro maior ou igual a 1 que dê exatamente este valor, com seu sinal. Não existe nenhum.',
   'sequences.error.repeatedTerm':
     'Esta progressão repete esse valor sem parar, então ele não tem uma posição única.',
   'sequences.error.samePosition':

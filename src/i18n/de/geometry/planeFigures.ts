@@ -2,6 +2,10 @@ import type { planeFigures as english } from '../../en/geometry/planeFigures';
 import type { Translation } from '../../types';
 
 export const planeFigures: Translation<typeof english> = {
+  'geometry.define.run':
+    'Sei {{symbol}} die Projektion der Seite {{side}}: das Stück der Grundseite von dieser Seite bis zum Fußpunkt der Höhe. Sie ist negativ, wenn die Seite nach außen geneigt ist.',
+  'geometry.define.axisPart':
+    'Sei {{symbol}} der Teil der Längsdiagonale von der Querdiagonale bis zur Ecke zwischen den Seiten {{side}}.',
   'geometry.why.perimeter': 'Der Umfang ist die Summe aller Seitenlängen.',
   'geometry.why.equalSidesPerimeter':
     'Alle Seiten sind gleich lang, also ist der Umfang ihre Anzahl mal die Seitenlänge.',
@@ -16,6 +20,10 @@ export const planeFigures: Translation<typeof english> = {
   'geometry.why.lawOfCosines': 'Der Kosinussatz verknüpft die drei Seiten mit einem Winkel.',
   'geometry.why.halfAngleLaw':
     'Schreibe den Kosinussatz mit dem halben Winkel. Diese Form bleibt auch bei sehr schmalen Dreiecken genau.',
+  'geometry.why.projections':
+    'Eine Seite ist die Summe der Projektionen der beiden anderen Seiten auf sie.',
+  'geometry.why.equalHeights':
+    'Zwei rechtwinklige Dreiecke haben dieselbe Höhe. Der Satz des Pythagoras liefert deshalb {{equation}}. Multipliziere die Klammer aus und vereinfache.',
   'geometry.why.heron':
     'Die Formel von Heron liefert den Flächeninhalt eines Dreiecks aus seinen drei Seiten.',
   'geometry.why.triangleArea':
@@ -96,8 +104,6 @@ export const planeFigures: Translation<typeof english> = {
   'geometry.why.quadrilateralAngleSum':
     'Die Winkel eines Vierecks ergeben zusammen einen Vollwinkel.',
   'geometry.why.kiteAxis': 'Die Querdiagonale teilt die Längsdiagonale in zwei Teile.',
-  'geometry.why.kiteAxisPart':
-    'Die Querdiagonale teilt die Längsdiagonale in zwei Teile. Stelle für beide den Satz des Pythagoras auf und subtrahiere die Gleichungen.',
   'geometry.why.kiteTriangle':
     'Eine Seite, die halbe Querdiagonale und ein Teil der Längsdiagonale bilden ein rechtwinkliges Dreieck.',
   'geometry.why.kiteHalfAngle': 'Die Symmetrieachse halbiert den Winkel und die Querdiagonale.',
@@ -108,8 +114,6 @@ export const planeFigures: Translation<typeof english> = {
     'Im Umfang ergeben die beiden Grundseiten zusammen die doppelte Mittellinie.',
   'geometry.why.trapezoidBase':
     'Die Grundseiten unterscheiden sich um die Projektionen der beiden Schenkel. Eine Projektion zählt negativ, wenn ihr Schenkel nach außen geneigt ist.',
-  'geometry.why.trapezoidOffset':
-    'Beide Schenkel erreichen dieselbe Höhe. Stelle für beide den Satz des Pythagoras auf und subtrahiere. Übrig bleibt nur die Projektion des ersten Schenkels auf die Grundseite.',
   'geometry.why.trapezoidLeg':
     'Ein Schenkel, seine Projektion auf die Grundseite und die Höhe bilden ein rechtwinkliges Dreieck.',
   'geometry.why.diagonalByHeight':

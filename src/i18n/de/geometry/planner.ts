@@ -12,6 +12,10 @@ export const planner: Translation<typeof english> = {
   'planner.step.obtuseSine':
     'Ein Winkel und sein Nebenwinkel haben denselben Sinus. Nimm den stumpfen.',
   'planner.step.obtuseTangent': 'Der Tangens ist negativ, also ist der Winkel stumpf.',
+  'planner.step.cofunction':
+    'Die Quadrate von Sinus und Kosinus ergeben zusammen 1. Damit bleibt der Wert exakt.',
+  'planner.step.obtuseCosine':
+    'Die Quadrate von Sinus und Kosinus ergeben zusammen 1. Der Winkel ist stumpf, also ist sein Kosinus negativ.',
   'planner.step.putInValues': 'Setze die bekannten Werte ein. Unbekannt ist nur noch {{symbol}}.',
   'planner.step.putInAll':
     'Setze alles ein, was du schon hast, sodass nur noch {{symbol}} unbekannt ist.',

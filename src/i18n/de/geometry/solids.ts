@@ -2,6 +2,14 @@ import type { solids as english } from '../../en/geometry/solids';
 import type { Translation } from '../../types';
 
 export const solids: Translation<typeof english> = {
+  'geometry.define.baseInradius':
+    'Sei {{symbol}} der Abstand vom Mittelpunkt der Grundfläche zu einer Seite.',
+  'geometry.define.baseCircumradius':
+    'Sei {{symbol}} der Abstand vom Mittelpunkt der Grundfläche zu einer Ecke.',
+  'geometry.define.cutOffset':
+    'Sei {{symbol}} der Abstand vom Kugelmittelpunkt zum Schnitt mit dem Radius {{side}}. Er ist negativ, wenn der Schnitt unter dem Mittelpunkt liegt.',
+  'geometry.define.meanRadius': 'Sei {{symbol}} der Mittelwert der beiden Radien.',
+  'geometry.define.radiusDifference': 'Sei {{symbol}} die Differenz der beiden Radien.',
   'geometry.why.circularBase': 'Die Grundfläche ist ein Kreis.',
   'geometry.why.surfaceWithOneBase': 'Die Oberfläche besteht aus Grundfläche und Mantelfläche.',
   'geometry.why.surfaceWithTwoBases':

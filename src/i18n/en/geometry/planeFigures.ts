@@ -1,4 +1,8 @@
 export const planeFigures = {
+  'geometry.define.run':
+    'Let {{symbol}} be the run of the side {{side}}: the stretch of the base from that side to the foot of the height. It is negative if the side leans outward.',
+  'geometry.define.axisPart':
+    'Let {{symbol}} be the part of the axis from the cross diagonal to the corner between the sides {{side}}.',
   'geometry.why.perimeter': 'The perimeter is the sum of all the sides.',
   'geometry.why.equalSidesPerimeter':
     'All sides are equal, so the perimeter is their number times one side.',
@@ -11,6 +15,10 @@ export const planeFigures = {
   'geometry.why.lawOfCosines': 'The law of cosines links the three sides with one angle.',
   'geometry.why.halfAngleLaw':
     'Write the law of cosines with half the angle. This form stays accurate for a very thin triangle.',
+  'geometry.why.projections':
+    'A side is the sum of the projections of the other two sides onto it.',
+  'geometry.why.equalHeights':
+    'Two right triangles have the same height, so the Pythagorean theorem gives {{equation}}. Multiply out the bracket and simplify.',
   'geometry.why.heron': 'Heron’s formula gives the area of a triangle from its three sides.',
   'geometry.why.triangleArea': 'The area of a triangle is half a side times the height onto it.',
   'geometry.why.triangleAreaBySine':
@@ -87,8 +95,6 @@ export const planeFigures = {
     'The inscribed circle touches two opposite sides, so its diameter is the height.',
   'geometry.why.quadrilateralAngleSum': 'The angles of a quadrilateral add up to a full turn.',
   'geometry.why.kiteAxis': 'The cross diagonal cuts the axis into two parts.',
-  'geometry.why.kiteAxisPart':
-    'The cross diagonal cuts the axis into two parts. Subtracting the Pythagorean theorem for one part from that for the other gives this.',
   'geometry.why.kiteTriangle':
     'A side, half the cross diagonal and one part of the axis form a right triangle.',
   'geometry.why.kiteHalfAngle': 'The axis halves both the angle and the cross diagonal.',
@@ -98,8 +104,6 @@ export const planeFigures = {
   'geometry.why.perimeterByMidline': 'In the perimeter, the two bases add up to twice the midline.',
   'geometry.why.trapezoidBase':
     'The bases differ by the runs of the two legs. A run is negative if its leg leans outward.',
-  'geometry.why.trapezoidOffset':
-    'Both legs rise to the same height. Subtracting the Pythagorean theorem for one from that for the other leaves only the first leg’s run along the base.',
   'geometry.why.trapezoidLeg':
     'A leg, the height and the leg’s run along the base form a right triangle.',
   'geometry.why.diagonalByHeight':

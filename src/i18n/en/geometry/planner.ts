@@ -8,6 +8,10 @@ export const planner = {
   'planner.step.angleFromRatio': 'Find the angle from the value of {{ratio}}.',
   'planner.step.obtuseSine': 'An angle and its supplement have the same sine. Take the obtuse one.',
   'planner.step.obtuseTangent': 'The tangent is negative, so the angle is obtuse.',
+  'planner.step.cofunction':
+    'The squares of the sine and the cosine add up to 1. Use that to keep the value exact.',
+  'planner.step.obtuseCosine':
+    'The squares of the sine and the cosine add up to 1. The angle is obtuse, so its cosine is negative.',
   'planner.step.putInValues': 'Put in the known values. Only {{symbol}} is left to find.',
   'planner.step.putInAll': 'Put in what you have so far, so that only {{symbol}} is left to find.',
   'planner.step.isolate': 'Simplify the equation until {{symbol}} stands alone.',

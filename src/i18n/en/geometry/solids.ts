@@ -1,4 +1,12 @@
 export const solids = {
+  'geometry.define.baseInradius':
+    'Let {{symbol}} be the distance from the center of the base to a side.',
+  'geometry.define.baseCircumradius':
+    'Let {{symbol}} be the distance from the center of the base to a corner.',
+  'geometry.define.cutOffset':
+    'Let {{symbol}} be the distance from the center of the sphere to the cut with radius {{side}}. It is negative if the cut lies below the center.',
+  'geometry.define.meanRadius': 'Let {{symbol}} be the mean of the two radii.',
+  'geometry.define.radiusDifference': 'Let {{symbol}} be the difference of the two radii.',
   'geometry.why.circularBase': 'The base is a circle.',
   'geometry.why.surfaceWithOneBase': 'The whole surface is the base and the lateral area together.',
   'geometry.why.surfaceWithTwoBases':

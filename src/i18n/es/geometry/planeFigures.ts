@@ -2,6 +2,10 @@ import type { planeFigures as english } from '../../en/geometry/planeFigures';
 import type { Translation } from '../../types';
 
 export const planeFigures: Translation<typeof english> = {
+  'geometry.define.run':
+    'Sea {{symbol}} la proyección del lado {{side}}: el tramo de la base desde ese lado hasta el pie de la altura. Es negativa si el lado se inclina hacia fuera.',
+  'geometry.define.axisPart':
+    'Sea {{symbol}} la parte del eje desde la diagonal transversal hasta el vértice entre los lados {{side}}.',
   'geometry.why.perimeter': 'El perímetro es la suma de todos los lados.',
   'geometry.why.equalSidesPerimeter':
     'Todos los lados son iguales, así que el perímetro es el número de lados por la longitud de uno.',
@@ -15,6 +19,9 @@ export const planeFigures: Translation<typeof english> = {
   'geometry.why.lawOfCosines': 'La ley de los cosenos relaciona los tres lados con un ángulo.',
   'geometry.why.halfAngleLaw':
     'Escribe la ley de los cosenos con el ángulo mitad. Así no se pierde precisión en un triángulo muy estrecho.',
+  'geometry.why.projections': 'Un lado es la suma de las proyecciones de los otros dos sobre él.',
+  'geometry.why.equalHeights':
+    'Dos triángulos rectángulos tienen la misma altura, así que el teorema de Pitágoras da {{equation}}. Desarrolla el paréntesis y simplifica.',
   'geometry.why.heron':
     'La fórmula de Herón da el área de un triángulo a partir de sus tres lados.',
   'geometry.why.triangleArea':
@@ -97,8 +104,6 @@ export const planeFigures: Translation<typeof english> = {
     'La circunferencia inscrita toca dos lados opuestos, así que su diámetro es la altura.',
   'geometry.why.quadrilateralAngleSum': 'Los ángulos de un cuadrilátero suman una vuelta completa.',
   'geometry.why.kiteAxis': 'La diagonal transversal divide el eje en dos partes.',
-  'geometry.why.kiteAxisPart':
-    'La diagonal transversal divide el eje en dos partes. Al aplicar el teorema de Pitágoras a cada una y restar, se obtiene esto.',
   'geometry.why.kiteTriangle':
     'Un lado, la mitad de la diagonal transversal y una parte del eje forman un triángulo rectángulo.',
   'geometry.why.kiteHalfAngle': 'El eje divide por la mitad el ángulo y la diagonal transversal.',
@@ -108,8 +113,6 @@ export const planeFigures: Translation<typeof english> = {
     'En el perímetro, las dos bases suman el doble de la base media.',
   'geometry.why.trapezoidBase':
     'La diferencia de las bases es la suma de las proyecciones de los lados no paralelos. Una proyección es negativa si su lado se inclina hacia fuera.',
-  'geometry.why.trapezoidOffset':
-    'Los dos lados no paralelos llegan a la misma altura. Al aplicar el teorema de Pitágoras a cada uno y restar, solo queda la proyección del primero sobre la base.',
   'geometry.why.trapezoidLeg':
     'Un lado oblicuo, la altura y la proyección de ese lado sobre la base forman un triángulo rectángulo.',
   'geometry.why.diagonalByHeight':

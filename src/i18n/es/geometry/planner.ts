@@ -11,6 +11,10 @@ export const planner: Translation<typeof english> = {
   'planner.step.angleFromRatio': 'Halla el ángulo a partir del valor de {{ratio}}.',
   'planner.step.obtuseSine': 'Un ángulo y su suplementario tienen el mismo seno. Toma el obtuso.',
   'planner.step.obtuseTangent': 'La tangente es negativa, así que el ángulo es obtuso.',
+  'planner.step.cofunction':
+    'Los cuadrados del seno y del coseno suman 1. Úsalo para mantener el valor exacto.',
+  'planner.step.obtuseCosine':
+    'Los cuadrados del seno y del coseno suman 1. El ángulo es obtuso, así que su coseno es negativo.',
   'planner.step.putInValues': 'Sustituye los valores conocidos. Solo falta hallar {{symbol}}.',
   'planner.step.putInAll': 'Sustituye lo que ya tienes, de modo que solo falte hallar {{symbol}}.',
   'planner.step.isolate': 'Simplifica la ecuación hasta despejar {{symbol}}.',

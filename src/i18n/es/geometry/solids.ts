@@ -2,6 +2,13 @@ import type { solids as english } from '../../en/geometry/solids';
 import type { Translation } from '../../types';
 
 export const solids: Translation<typeof english> = {
+  'geometry.define.baseInradius': 'Sea {{symbol}} la distancia del centro de la base a un lado.',
+  'geometry.define.baseCircumradius':
+    'Sea {{symbol}} la distancia del centro de la base a un vértice.',
+  'geometry.define.cutOffset':
+    'Sea {{symbol}} la distancia del centro de la esfera al corte de radio {{side}}. Es negativa si el corte queda por debajo del centro.',
+  'geometry.define.meanRadius': 'Sea {{symbol}} la media de los dos radios.',
+  'geometry.define.radiusDifference': 'Sea {{symbol}} la diferencia de los dos radios.',
   'geometry.why.circularBase': 'La base es un círculo.',
   'geometry.why.surfaceWithOneBase': 'El área total es el área de la base más el área lateral.',
   'geometry.why.surfaceWithTwoBases':

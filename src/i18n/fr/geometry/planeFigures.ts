@@ -2,6 +2,10 @@ import type { planeFigures as english } from '../../en/geometry/planeFigures';
 import type { Translation } from '../../types';
 
 export const planeFigures: Translation<typeof english> = {
+  'geometry.define.run':
+    'Soit {{symbol}} la projection du côté {{side}}\u00a0: la partie de la base entre ce côté et le pied de la hauteur. Elle est négative si le côté penche vers l’extérieur.',
+  'geometry.define.axisPart':
+    'Soit {{symbol}} la partie de l’axe entre la diagonale transversale et le sommet commun aux côtés {{side}}.',
   'geometry.why.perimeter': 'Le périmètre est la somme des longueurs des côtés.',
   'geometry.why.equalSidesPerimeter':
     'Tous les côtés sont égaux, donc le périmètre est leur nombre multiplié par la longueur d’un côté.',
@@ -15,6 +19,9 @@ export const planeFigures: Translation<typeof english> = {
     'Le théorème d’Al-Kashi (loi des cosinus) relie les trois côtés et un angle.',
   'geometry.why.halfAngleLaw':
     'Écris le théorème d’Al-Kashi avec l’angle moitié. Cette forme reste précise pour un triangle très aplati.',
+  'geometry.why.projections': 'Un côté est la somme des projections des deux autres côtés sur lui.',
+  'geometry.why.equalHeights':
+    'Deux triangles rectangles ont la même hauteur, donc le théorème de Pythagore donne {{equation}}. Développe la parenthèse et simplifie.',
   'geometry.why.heron':
     'La formule de Héron donne l’aire d’un triangle à partir de ses trois côtés.',
   'geometry.why.triangleArea':
@@ -99,8 +106,6 @@ export const planeFigures: Translation<typeof english> = {
   'geometry.why.quadrilateralAngleSum':
     'La somme des angles d’un quadrilatère est un tour complet.',
   'geometry.why.kiteAxis': 'La diagonale transversale coupe l’axe en deux parties.',
-  'geometry.why.kiteAxisPart':
-    'La diagonale transversale coupe l’axe en deux parties. Applique le théorème de Pythagore à chacune, puis soustrais.',
   'geometry.why.kiteTriangle':
     'Un côté, la moitié de la diagonale transversale et une partie de l’axe forment un triangle rectangle.',
   'geometry.why.kiteHalfAngle':
@@ -112,8 +117,6 @@ export const planeFigures: Translation<typeof english> = {
     'Dans le périmètre, la somme des deux bases est le double de la base moyenne.',
   'geometry.why.trapezoidBase':
     'La différence des bases est la somme des projections des côtés obliques. Une projection est négative si son côté penche vers l’extérieur.',
-  'geometry.why.trapezoidOffset':
-    'Les deux côtés obliques montent à la même hauteur. Applique le théorème de Pythagore à chacun, puis soustrais\u00a0: il ne reste que la projection du premier sur la base.',
   'geometry.why.trapezoidLeg':
     'Un côté oblique, la hauteur et la projection de ce côté sur la base forment un triangle rectangle.',
   'geometry.why.diagonalByHeight':

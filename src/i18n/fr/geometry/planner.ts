@@ -12,6 +12,10 @@ export const planner: Translation<typeof english> = {
   'planner.step.obtuseSine':
     'Un angle et son supplémentaire ont le même sinus. Prends l’angle obtus.',
   'planner.step.obtuseTangent': 'La tangente est négative, donc l’angle est obtus.',
+  'planner.step.cofunction':
+    'La somme des carrés du sinus et du cosinus vaut 1. Utilise-la pour garder la valeur exacte.',
+  'planner.step.obtuseCosine':
+    'La somme des carrés du sinus et du cosinus vaut 1. L’angle est obtus, donc son cosinus est négatif.',
   'planner.step.putInValues': 'Reporte les valeurs connues. Il ne reste que {{symbol}} à trouver.',
   'planner.step.putInAll':
     'Reporte ce que tu as déjà obtenu, pour qu’il ne reste que {{symbol}} à trouver.',

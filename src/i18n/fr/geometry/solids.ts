@@ -2,6 +2,13 @@ import type { solids as english } from '../../en/geometry/solids';
 import type { Translation } from '../../types';
 
 export const solids: Translation<typeof english> = {
+  'geometry.define.baseInradius': 'Soit {{symbol}} la distance du centre de la base à un côté.',
+  'geometry.define.baseCircumradius':
+    'Soit {{symbol}} la distance du centre de la base à un sommet.',
+  'geometry.define.cutOffset':
+    'Soit {{symbol}} la distance du centre de la sphère à la section de rayon {{side}}. Elle est négative si la section est sous le centre.',
+  'geometry.define.meanRadius': 'Soit {{symbol}} la moyenne des deux rayons.',
+  'geometry.define.radiusDifference': 'Soit {{symbol}} la différence des deux rayons.',
   'geometry.why.circularBase': 'La base est un disque.',
   'geometry.why.surfaceWithOneBase':
     'L’aire totale est la somme de l’aire de la base et de l’aire latérale.',

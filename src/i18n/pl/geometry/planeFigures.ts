@@ -2,6 +2,10 @@ import type { planeFigures as english } from '../../en/geometry/planeFigures';
 import type { Translation } from '../../types';
 
 export const planeFigures: Translation<typeof english> = {
+  'geometry.define.run':
+    'Niech {{symbol}} oznacza rzut boku {{side}}, czyli odcinek podstawy od tego boku do spodka wysokości. Bierzemy go ze znakiem minus, gdy bok jest odchylony na zewnątrz.',
+  'geometry.define.axisPart':
+    'Niech {{symbol}} oznacza część osi od przekątnej poprzecznej do wierzchołka między bokami {{side}}.',
   'geometry.why.perimeter': 'Obwód to suma długości wszystkich boków.',
   'geometry.why.equalSidesPerimeter':
     'Wszystkie boki są równe, więc obwód to ich liczba razy długość boku.',
@@ -14,6 +18,9 @@ export const planeFigures: Translation<typeof english> = {
   'geometry.why.lawOfCosines': 'Twierdzenie cosinusów wiąże trzy boki z jednym kątem.',
   'geometry.why.halfAngleLaw':
     'Zapisz twierdzenie cosinusów za pomocą połowy kąta. Ta postać jest dokładna także dla bardzo wąskiego trójkąta.',
+  'geometry.why.projections': 'Bok jest sumą rzutów dwóch pozostałych boków na ten bok.',
+  'geometry.why.equalHeights':
+    'Dwa trójkąty prostokątne mają tę samą wysokość, więc z twierdzenia Pitagorasa {{equation}}. Wymnóż nawias i uprość.',
   'geometry.why.heron': 'Wzór Herona pozwala obliczyć pole trójkąta z długości trzech boków.',
   'geometry.why.triangleArea':
     'Pole trójkąta to połowa iloczynu boku i opuszczonej na niego wysokości.',
@@ -92,8 +99,6 @@ export const planeFigures: Translation<typeof english> = {
     'Okrąg wpisany jest styczny do przeciwległych boków, więc jego średnica jest równa wysokości.',
   'geometry.why.quadrilateralAngleSum': 'Kąty czworokąta dają w sumie kąt pełny.',
   'geometry.why.kiteAxis': 'Przekątna poprzeczna dzieli przekątną na osi na dwie części.',
-  'geometry.why.kiteAxisPart':
-    'Przekątna poprzeczna dzieli drugą przekątną na dwie części. Zapisz twierdzenie Pitagorasa dla każdej z nich i odejmij równania stronami.',
   'geometry.why.kiteTriangle':
     'Bok, połowa przekątnej poprzecznej i część drugiej przekątnej tworzą trójkąt prostokątny.',
   'geometry.why.kiteHalfAngle':
@@ -103,8 +108,6 @@ export const planeFigures: Translation<typeof english> = {
   'geometry.why.perimeterByMidline': 'W obwodzie suma podstaw to podwojona linia środkowa.',
   'geometry.why.trapezoidBase':
     'Podstawy różnią się o sumę rzutów obu ramion. Rzut bierzemy ze znakiem minus, gdy ramię jest odchylone na zewnątrz.',
-  'geometry.why.trapezoidOffset':
-    'Oba ramiona sięgają tej samej wysokości. Zapisz dla każdego twierdzenie Pitagorasa i odejmij równania stronami. Zostanie tylko rzut pierwszego ramienia na podstawę.',
   'geometry.why.trapezoidLeg':
     'Ramię, jego rzut na podstawę i wysokość tworzą trójkąt prostokątny.',
   'geometry.why.diagonalByHeight':

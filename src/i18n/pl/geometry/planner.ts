@@ -11,6 +11,10 @@ export const planner: Translation<typeof english> = {
   'planner.step.angleFromRatio': 'Wyznacz kąt, znając wartość {{ratio}}.',
   'planner.step.obtuseSine': 'Kąty przyległe mają ten sam sinus. Wybierz kąt rozwarty.',
   'planner.step.obtuseTangent': 'Tangens jest ujemny, więc kąt jest rozwarty.',
+  'planner.step.cofunction':
+    'Kwadraty sinusa i cosinusa dają w sumie 1. Dzięki temu wartość pozostaje dokładna.',
+  'planner.step.obtuseCosine':
+    'Kwadraty sinusa i cosinusa dają w sumie 1. Kąt jest rozwarty, więc jego cosinus jest ujemny.',
   'planner.step.putInValues': 'Podstaw dane. Jedyną niewiadomą zostaje {{symbol}}.',
   'planner.step.putInAll':
     'Podstaw wszystko, co już masz, tak aby jedyną niewiadomą zostało {{symbol}}.',

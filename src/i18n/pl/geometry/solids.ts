@@ -2,6 +2,13 @@ import type { solids as english } from '../../en/geometry/solids';
 import type { Translation } from '../../types';
 
 export const solids: Translation<typeof english> = {
+  'geometry.define.baseInradius': 'Niech {{symbol}} oznacza odległość środka podstawy od jej boku.',
+  'geometry.define.baseCircumradius':
+    'Niech {{symbol}} oznacza odległość środka podstawy od jej wierzchołka.',
+  'geometry.define.cutOffset':
+    'Niech {{symbol}} oznacza odległość środka kuli od przekroju o promieniu {{side}}. Bierzemy ją ze znakiem minus, gdy przekrój leży poniżej środka.',
+  'geometry.define.meanRadius': 'Niech {{symbol}} oznacza średnią obu promieni.',
+  'geometry.define.radiusDifference': 'Niech {{symbol}} oznacza różnicę obu promieni.',
   'geometry.why.circularBase': 'Podstawą jest koło.',
   'geometry.why.surfaceWithOneBase':
     'Pole powierzchni całkowitej to suma pola podstawy i pola bocznego.',

@@ -2,6 +2,10 @@ import type { planeFigures as english } from '../../en/geometry/planeFigures';
 import type { Translation } from '../../types';
 
 export const planeFigures: Translation<typeof english> = {
+  'geometry.define.run':
+    'Seja {{symbol}} a projeção do lado {{side}}: o trecho da base desse lado até o pé da altura. Ela é negativa se o lado se inclina para fora.',
+  'geometry.define.axisPart':
+    'Seja {{symbol}} a parte do eixo que vai da diagonal transversal até o vértice entre os lados {{side}}.',
   'geometry.why.perimeter': 'O perímetro é a soma de todos os lados.',
   'geometry.why.equalSidesPerimeter':
     'Todos os lados são iguais, então o perímetro é o número de lados vezes a medida de um deles.',
@@ -14,6 +18,9 @@ export const planeFigures: Translation<typeof english> = {
   'geometry.why.lawOfCosines': 'A lei dos cossenos relaciona os três lados com um ângulo.',
   'geometry.why.halfAngleLaw':
     'Escreva a lei dos cossenos com a metade do ângulo. Assim ela não perde precisão em um triângulo muito estreito.',
+  'geometry.why.projections': 'Um lado é a soma das projeções dos outros dois sobre ele.',
+  'geometry.why.equalHeights':
+    'Dois triângulos retângulos têm a mesma altura, então o teorema de Pitágoras dá {{equation}}. Desenvolva os parênteses e simplifique.',
   'geometry.why.heron': 'A fórmula de Heron dá a área de um triângulo a partir dos três lados.',
   'geometry.why.triangleArea':
     'A área de um triângulo é a metade de um lado vezes a altura relativa a ele.',
@@ -96,8 +103,6 @@ export const planeFigures: Translation<typeof english> = {
   'geometry.why.quadrilateralAngleSum':
     'A soma dos ângulos de um quadrilátero é uma volta completa.',
   'geometry.why.kiteAxis': 'A diagonal transversal divide o eixo em duas partes.',
-  'geometry.why.kiteAxisPart':
-    'A diagonal transversal divide o eixo em duas partes. Aplicando o teorema de Pitágoras a cada uma e subtraindo, você obtém isto.',
   'geometry.why.kiteTriangle':
     'Um lado, metade da diagonal transversal e uma parte do eixo formam um triângulo retângulo.',
   'geometry.why.kiteHalfAngle': 'O eixo divide ao meio o ângulo e a diagonal transversal.',
@@ -106,8 +111,6 @@ export const planeFigures: Translation<typeof english> = {
   'geometry.why.perimeterByMidline': 'No perímetro, as duas bases somam o dobro da base média.',
   'geometry.why.trapezoidBase':
     'A diferença das bases é a soma das projeções dos lados não paralelos. Uma projeção é negativa se o lado se inclina para fora.',
-  'geometry.why.trapezoidOffset':
-    'Os dois lados não paralelos chegam à mesma altura. Aplicando o teorema de Pitágoras a cada um e subtraindo, sobra só a projeção do primeiro sobre a base.',
   'geometry.why.trapezoidLeg':
     'Um lado oblíquo, a altura e a projeção desse lado sobre a base formam um triângulo retângulo.',
   'geometry.why.diagonalByHeight':

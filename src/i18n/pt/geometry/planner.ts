@@ -9,6 +9,10 @@ export const planner: Translation<typeof english> = {
   'planner.step.angleFromRatio': 'Encontre o ângulo a partir do valor de {{ratio}}.',
   'planner.step.obtuseSine': 'Um ângulo e seu suplemento têm o mesmo seno. Use o obtuso.',
   'planner.step.obtuseTangent': 'A tangente é negativa, então o ângulo é obtuso.',
+  'planner.step.cofunction':
+    'Os quadrados do seno e do cosseno somam 1. Use isso para manter o valor exato.',
+  'planner.step.obtuseCosine':
+    'Os quadrados do seno e do cosseno somam 1. O ângulo é obtuso, então seu cosseno é negativo.',
   'planner.step.putInValues': 'Substitua os valores conhecidos. Só falta encontrar {{symbol}}.',
   'planner.step.putInAll':
     'Substitua o que você já tem, de modo que só falte encontrar {{symbol}}.',

@@ -2,6 +2,12 @@ import type { solids as english } from '../../en/geometry/solids';
 import type { Translation } from '../../types';
 
 export const solids: Translation<typeof english> = {
+  'geometry.define.baseInradius': 'Seja {{symbol}} a distância do centro da base a um lado.',
+  'geometry.define.baseCircumradius': 'Seja {{symbol}} a distância do centro da base a um vértice.',
+  'geometry.define.cutOffset':
+    'Seja {{symbol}} a distância do centro da esfera ao corte de raio {{side}}. Ela é negativa se o corte fica abaixo do centro.',
+  'geometry.define.meanRadius': 'Seja {{symbol}} a média dos dois raios.',
+  'geometry.define.radiusDifference': 'Seja {{symbol}} a diferença dos dois raios.',
   'geometry.why.circularBase': 'A base é um círculo.',
   'geometry.why.surfaceWithOneBase': 'A área total é a área da base mais a área lateral.',
   'geometry.why.surfaceWithTwoBases': 'A área total é a área das duas bases mais a área lateral.',

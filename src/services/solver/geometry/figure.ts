@@ -1,4 +1,4 @@
-import type { MessageKey } from '@/services/math';
+import { createMessage, createSymbol, type MessageKey } from '@/services/math';
 import type { SolverId } from '../catalog/sections';
 import type { Method } from '../core';
 import type { QuantityDeclaration, RuleDeclaration, Sample, SystemDeclaration } from '../planner';
@@ -12,8 +12,9 @@ export interface Figure extends SystemDeclaration {
   readonly methods?: readonly Method[];
 }
 
-type RemovePrefix<Key> = Key extends `quantity.${infer Name}` ? Name : never;
-type QuantityName = RemovePrefix<MessageKey>;
+type RemovePrefix<Key, Prefix extends string> = Key extends `${Prefix}${infer Name}` ? Name : never;
+type QuantityName = RemovePrefix<MessageKey, 'quantity.'>;
+type DefinitionName = RemovePrefix<MessageKey, 'geometry.define.'>;
 
 export function defineLength(name: QuantityName): QuantityDeclaration {
   return { labelKey: `quantity.${name}`, domain: 'positive', dimension: 1 };
@@ -27,8 +28,25 @@ export function defineAngle(name: QuantityName, maxDegrees: number): QuantityDec
   return { ...defineLength(name), dimension: 0, maxDegrees };
 }
 
-export const AUXILIARY_LENGTH: QuantityDeclaration = { domain: 'positive', dimension: 1 };
-export const AUXILIARY_OFFSET: QuantityDeclaration = { domain: 'real', dimension: 1 };
+/** A length that appears only in steps. Its sentence names `symbol`, and may name `side`. */
+export function defineAuxiliaryLength(
+  name: DefinitionName,
+  symbol: string,
+  side?: string
+): QuantityDeclaration {
+  const params = { symbol: createSymbol(symbol), ...(side && { side: createSymbol(side) }) };
+  const definition = createMessage(`geometry.define.${name}`, params);
+  return { definition, domain: 'positive', dimension: 1 };
+}
+
+/** An auxiliary length that can be 0 or negative. */
+export function defineAuxiliaryOffset(
+  name: DefinitionName,
+  symbol: string,
+  side: string
+): QuantityDeclaration {
+  return { ...defineAuxiliaryLength(name, symbol, side), domain: 'real' };
+}
 
 export const SIDE = defineLength('side');
 export const HEIGHT = defineLength('height');

@@ -1,5 +1,5 @@
 import {
-  createAngle,
+  createAngleWithUnit,
   createList,
   createMessage,
   createNumber,
@@ -100,7 +100,7 @@ function listRoundingNotes(state: State, givens: readonly Given[]): Message[] {
 function createStatement(problem: Problem, givens: readonly Given[]): Expr {
   const unitSymbol = getUnitSymbol(problem);
   const displayGiven = ({ quantity, value, typed }: Given): Expr => {
-    if (isAngle(quantity)) return createAngle(value, problem.settings.angleUnit);
+    if (isAngle(quantity)) return createAngleWithUnit(value, problem.settings.angleUnit);
     const unit = getUnitLabel(quantity, unitSymbol);
     return unit ? { kind: 'measure', operand: typed.expr, unit } : typed.expr;
   };

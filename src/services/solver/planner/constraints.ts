@@ -107,15 +107,17 @@ function compareToMaximum(value: Value, { maxDegrees }: Quantity, { angleUnit }:
   return compareValues(value, createConstantAngle(maxDegrees, angleUnit).value);
 }
 
-/** A rounded angle may tie with its maximum, for the reason given at `isRuleBroken`. */
+/**
+ * A rounded angle may tie with its maximum, for the reason given at `isRuleBroken`. A full turn may
+ * not, because no other quantity leaves its domain there.
+ */
 function isKnownInDomain(state: State, quantity: Quantity): boolean {
   const { model } = state;
   const known = getKnown(state, quantity.symbol);
   if (known.move === null) return isInDomain(known.value, { ...quantity, canVanish: false }, model);
-  return (
-    isInDomain(known.value, quantity, model) ||
-    (isRounded(known) && compareToMaximum(known.value, quantity, model) === 0)
-  );
+  if (isInDomain(known.value, quantity, model)) return true;
+  const canTie = isRounded(known) && quantity.maxDegrees !== 360;
+  return canTie && compareToMaximum(known.value, quantity, model) === 0;
 }
 
 function describeDomain(state: State, symbol: string): Message {

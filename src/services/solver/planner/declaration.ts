@@ -1,4 +1,4 @@
-import type { Bindings, MessageKey, Value } from '@/services/math';
+import type { Bindings, Message, MessageKey, Value } from '@/services/math';
 import type { SolverId } from '../catalog/sections';
 
 /** A `count` is a positive integer. */
@@ -7,6 +7,8 @@ export type Domain = 'positive' | 'real' | 'count';
 export interface QuantityDeclaration {
   /** Absent for an auxiliary quantity, which appears only in steps. */
   readonly labelKey?: MessageKey;
+  /** Introduces an auxiliary quantity before the first step that uses it. */
+  readonly definition?: Message;
   /** The name in formulas. The default comes from the quantity's key. */
   readonly symbol?: string;
   readonly domain: Domain;
@@ -20,11 +22,15 @@ export interface QuantityDeclaration {
   readonly canVanish?: boolean;
   /** Replaces the generic message when no value of the domain can be derived. */
   readonly failureKey?: MessageKey;
+  /** If no value can be derived, the status is `noSolution` with this message. */
+  readonly noSolutionKey?: MessageKey;
 }
 
 export interface RelationOptions {
   /** A comparison that must be known to hold, or be the condition of the current case. */
   readonly condition?: string;
+  /** The equation that the relation is simplified from, which its sentence shows. */
+  readonly origin?: string;
   /** The id of the only method that uses the relation. */
   readonly method?: string;
   /** Used for a quantity only if no other relation gives that quantity accurately. */
@@ -77,6 +83,8 @@ export interface SystemDeclaration {
   readonly quantities: Readonly<Record<string, QuantityDeclaration>>;
   /** In the order in which a textbook applies them. */
   readonly relations: readonly RelationDeclaration[];
+  /** Further formulas for their left sides, used only where they avoid a rounded result. */
+  readonly exactFormulas?: readonly RelationDeclaration[];
   readonly rules?: readonly RuleDeclaration[];
   /** Each case is solved separately, and their solutions are merged. */
   readonly cases?: readonly CaseDeclaration[];

@@ -2,7 +2,8 @@ import { evaluateExpr, MathError, substituteSymbols, type Expr } from '@/service
 import { isolateSymbol } from './algebra/isolateSymbol';
 import { catchMathError, isRangeError } from './catchMathError';
 import { isActive, isInDomain } from './constraints';
-import { createDirectMove, type Candidate, type Root } from './directSteps';
+import { createDirectMove, findRatioFormula, type Candidate, type Root } from './directSteps';
+import { hasExactOperands, insertRatios, isSimpleValue, selectRatios } from './exactRatios';
 import { isAngle, type Relation } from './model';
 import { confirmExactRoot } from './numeric/confirmExactRoot';
 import { createEstimate, estimateExpr } from './numeric/estimateExpr';
@@ -48,17 +49,26 @@ function selectFormula(state: State, first: Candidate): Candidate {
     .filter((relation) => relation.symbols.includes(symbol) && findOnlyUnknown(state, relation))
     .filter((relation) => relation === first.relation || !relation.isFallback)
     .sort((left, right) => getCost(state, left, symbol) - getCost(state, right, symbol));
-  const isInexact = (name: string): boolean => state.knowns.get(name)?.value.exact === null;
   let cheapest: Candidate | null = null;
   for (const relation of relations) {
-    if (cheapest && relation.symbols.some(isInexact)) continue;
+    if (cheapest && !hasExactOperands(state, relation)) continue;
     const candidate = relation === first.relation ? first : solveRelation(state, relation);
     if (candidate === null || candidate instanceof MathError) continue;
     if (candidate.roots.length !== 1 || !isAccurate(candidate)) continue;
     if (candidate.roots[0].value.exact !== null) return candidate;
     cheapest ??= candidate;
   }
-  return cheapest ?? first;
+  return findExactCandidate(state, symbol) ?? cheapest ?? first;
+}
+
+function findExactCandidate(state: State, symbol: string): Candidate | null {
+  for (const relation of state.model.exactFormulas) {
+    if (relation.symbols[0] !== symbol || !hasExactOperands(state, relation)) continue;
+    const candidate = solveRelation(state, relation);
+    if (candidate === null || candidate instanceof MathError) continue;
+    if (candidate.roots.some(({ value }) => isSimpleValue(value))) return candidate;
+  }
+  return null;
 }
 
 /** A derived operand costs 1, or 2 if it is rounded. A sum of angles is free. */
@@ -87,14 +97,19 @@ function solveRelation(state: State, relation: Relation): Candidate | MathError 
   const formulas = isolateSymbol(relation, { symbol, model, values: scope.values });
   if (formulas.length === 0) return null;
 
+  const [principalFormula] = formulas;
+  const ratioFormula = relation.hasTrigonometry ? findRatioFormula(principalFormula) : undefined;
+  const ratios = selectRatios(state, relation, ratioFormula ?? principalFormula, scope.values);
   const realRoots: Root[] = [];
   for (const expr of formulas) {
-    const root = catchMathError(() => evaluateRoot(state, relation, symbol, expr, scope));
+    const root = catchMathError(() =>
+      evaluateRoot(state, relation, symbol, insertRatios(expr, ratios), scope)
+    );
     if (root instanceof MathError) {
       if (isRangeError(root)) return root;
       if (root.reason === 'divisionByZero') return null;
     } else if (!realRoots.some((other) => isSameRoot(other.value.double, root.value.double))) {
-      realRoots.push(root);
+      realRoots.push({ ...root, expr });
     }
   }
   const roots = realRoots.filter(({ value }) => isInDomain(value, model.quantities[symbol], model));
@@ -103,7 +118,8 @@ function solveRelation(state: State, relation: Relation): Candidate | MathError 
     relation,
     symbol,
     scope,
-    principalFormula: formulas[0],
+    principalFormula,
+    ratios,
     roots: roots.length > 0 ? roots : realRoots.slice(0, 1),
   };
 }
@@ -114,18 +130,18 @@ function evaluateRoot(
   symbol: string,
   expr: Expr,
   { values, estimates, substitutions }: Scope
-): Root {
+): Omit<Root, 'expr'> {
   let value = relation.compute ? relation.compute(values) : evaluateExpr(expr, values, angleUnit);
   if (value.exact === null && quantities[symbol].domain === 'count') {
     const operands = relation.expr.operands.map((side) => substituteSymbols(side, substitutions));
     value = confirmExactRoot(value, { ...relation.expr, operands }, quantities[symbol], angleUnit);
   }
   if (value.exact !== null || relation.compute) {
-    return { expr, value, error: createEstimate(value.double).error };
+    return { value, error: createEstimate(value.double).error };
   }
   const estimate = estimateExpr(expr, estimates, angleUnit);
   const error = estimate.error + Math.abs(estimate.double - value.double);
-  return { expr, value, error: Number.isNaN(error) ? Infinity : error };
+  return { value, error: Number.isNaN(error) ? Infinity : error };
 }
 
 /** An inexact zero has no correct digit. */

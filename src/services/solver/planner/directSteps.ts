@@ -4,16 +4,18 @@ import {
   createNumber,
   createRelation,
   createSymbol,
+  evaluateExpr,
   mapChildren,
   substituteSymbols,
   type Expr,
   type Value,
 } from '@/services/math';
-import { computeStep, type ComputedStep, type Step } from '../core';
+import type { ComputedStep, Step } from '../core';
 import { containsSymbol, listNodes } from './algebra/searchExpr';
+import { computeWithRatios, insertRatios, isSimpleValue, listRatios } from './exactRatios';
 import { deferCreation } from './memoize';
-import { isAngle, type Relation } from './model';
-import type { Move, Scope, State } from './state';
+import { createConstantAngle, isAngle, type Relation } from './model';
+import type { ExactRatio, Move, Outcome, Scope, State } from './state';
 import {
   computeWorking,
   describeRearrangement,
@@ -35,48 +37,95 @@ export interface Candidate {
   readonly scope: Scope;
   readonly principalFormula: Expr;
   readonly roots: readonly Root[];
+  /** Put in for the functions of rounded angles. */
+  readonly ratios: readonly ExactRatio[];
 }
 
 type CallExpr = Extract<Expr, { kind: 'call' }>;
 
-/** An angle takes two steps, as in a textbook: its sine, cosine or tangent, and then the angle. */
 export function createDirectMove(state: State, candidate: Candidate): Move {
-  const { relation, symbol, principalFormula, roots } = candidate;
-  const isForAngle = isAngle(state.model.quantities[symbol]);
-  const inverseCall = isForAngle ? listNodes(principalFormula).find(isInverseCall) : undefined;
-  const getRatioStep =
-    inverseCall && deferCreation(() => createRatioStep(state, candidate, inverseCall.operand));
-  const createSteps = (root: Root): Step[] =>
-    getRatioStep
-      ? [getRatioStep(), createAngleStep(state, candidate, root, getRatioStep().value)]
-      : [createValueStep(state, candidate, root)];
+  const { relation, symbol, principalFormula, roots, ratios } = candidate;
+  const ratioFormula = findRatioFormula(principalFormula);
+  if (ratioFormula) return createAngleMove(state, candidate, ratioFormula);
+  const createSteps = (root: Root): Step[] => [
+    ...ratios.flatMap((ratio) => ratio.getSteps()),
+    createValueStep(state, candidate, root),
+  ];
   return {
     symbol,
     relations: [relation],
-    noSolutionKey: isForAngle ? relation.noSolutionKey : undefined,
     outcomes: roots.map((root) => ({ ...root, getSteps: deferCreation(() => createSteps(root)) })),
-    explainFailure: () => {
-      if (!getRatioStep) return explainMissingRoot(symbol, relation);
-      const result = createRelation(findRatio(candidate), '=', getRatioStep().value);
-      return { message: createMessage('planner.error.ratio', { result }), steps: [getRatioStep()] };
-    },
+    explainFailure: () => explainMissingRoot(symbol, relation),
+    noSolutionKey: isAngle(state.model.quantities[symbol]) ? relation.noSolutionKey : undefined,
   };
 }
 
+/** The operand of the inverse trigonometric function in `expr`, if there is one. */
+export function findRatioFormula(expr: Expr): Expr | undefined {
+  return listNodes(expr).find(isInverseCall)?.operand;
+}
+
+/** An angle takes two steps, as in a textbook: its sine, cosine or tangent, and then the angle. */
+function createAngleMove(state: State, candidate: Candidate, ratioFormula: Expr): Move {
+  const { relation, symbol, scope, roots, ratios } = candidate;
+  const ratioValue = evaluateExpr(
+    insertRatios(ratioFormula, ratios),
+    scope.values,
+    state.model.angleUnit
+  );
+  const getRatioSteps = deferCreation(() => [
+    ...ratios.flatMap((ratio) => ratio.getSteps()),
+    createRatioStep(state, candidate, ratioFormula),
+  ]);
+  return {
+    symbol,
+    relations: [relation],
+    outcomes: roots.map((root) => ({
+      ...root,
+      getSteps: deferCreation(() => [
+        ...getRatioSteps(),
+        createAngleStep(state, candidate, root, ratioValue),
+      ]),
+      getRatios: deferRatios(state, candidate, root.value, ratioValue),
+    })),
+    explainFailure: () => {
+      const result = createRelation(findRatio(candidate), '=', ratioValue);
+      return { message: createMessage('planner.error.ratio', { result }), steps: getRatioSteps() };
+    },
+    noSolutionKey: relation.noSolutionKey,
+  };
+}
+
+function deferRatios(
+  { model }: State,
+  candidate: Candidate,
+  angle: Value,
+  value: Value
+): Outcome['getRatios'] {
+  if (angle.exact !== null || !isSimpleValue(value)) return undefined;
+  const { name, operand } = findRatio(candidate);
+  if (operand.kind !== 'symbol' || (name !== 'sin' && name !== 'cos')) return undefined;
+  return deferCreation(() => {
+    const isObtuse = angle.double > createConstantAngle(90, model.angleUnit).value.double;
+    return listRatios({ name, symbol: operand.name, value, getSteps: () => [] }, isObtuse);
+  });
+}
+
 function createValueStep(state: State, candidate: Candidate, root: Root): Step {
-  const { relation, symbol, scope, principalFormula, roots } = candidate;
+  const { relation, symbol, scope, principalFormula, roots, ratios } = candidate;
   const { explanation } = relation;
   const { value } = root;
   const subject = createSymbol(symbol);
-  const formula = createRelation(subject, '=', root.expr);
   if (relation.compute) {
+    const formula = createRelation(subject, '=', root.expr);
     return { explanation, formula, substituted: createChain([subject, value]), value };
   }
   const signKey =
     root.expr === principalFormula ? 'planner.step.positiveRoot' : 'planner.step.negativeRoot';
-  const step = computeStep(
+  const step = computeWithRatios(
     explanation,
-    formula,
+    [subject, root.expr],
+    ratios,
     scope.substitutions,
     getComputeOptions(state, symbol)
   );
@@ -90,29 +139,30 @@ function createValueStep(state: State, candidate: Candidate, root: Root): Step {
 }
 
 function createRatioStep({ model }: State, candidate: Candidate, expr: Expr): ComputedStep {
-  const { relation, scope } = candidate;
+  const { relation, scope, ratios } = candidate;
   const ratio = findRatio(candidate);
-  const formula = createRelation(ratio, '=', expr);
   const { angleUnit } = model;
   return {
-    ...computeStep(relation.explanation, formula, scope.substitutions, { angleUnit }),
+    ...computeWithRatios(relation.explanation, [ratio, expr], ratios, scope.substitutions, {
+      angleUnit,
+    }),
     ...describeRearrangement(relation, ratio),
   };
 }
 
 function createAngleStep(state: State, candidate: Candidate, root: Root, ratioValue: Value): Step {
   const { symbol, principalFormula } = candidate;
-  const insertRatio = (node: Expr): Expr =>
+  const insertValue = (node: Expr): Expr =>
     isInverseCall(node)
       ? { ...node, operand: createNumber(ratioValue) }
-      : mapChildren(node, insertRatio);
+      : mapChildren(node, insertValue);
   const ratio = findRatio(candidate);
   const obtuseKey = ratio.name === 'sin' ? 'planner.step.obtuseSine' : 'planner.step.obtuseTangent';
   const explanation =
     root.expr === principalFormula
       ? createMessage('planner.step.angleFromRatio', { ratio })
       : createMessage(obtuseKey);
-  const formula = createRelation(createSymbol(symbol), '=', insertRatio(root.expr));
+  const formula = createRelation(createSymbol(symbol), '=', insertValue(root.expr));
   return computeWorking(explanation, formula, {}, getComputeOptions(state, symbol));
 }
 

@@ -2,7 +2,7 @@ export { catchMathError } from './catchMathError';
 export type * from './declaration';
 export { findDerivableSymbols } from './derivableSymbols';
 export { readGivens, type Given } from './givens';
-export { getModels, isAngle, listQuantities } from './model';
+export { createConstantAngle, getModels, isAngle, listQuantities } from './model';
 export { createFields, createKnownsMode } from './modes';
 export { isPiUsed } from './piUsage';
 export { describeFigure } from './presentSolutions';

@@ -56,6 +56,7 @@ export interface Model {
   /** By symbol. */
   readonly quantities: Readonly<Record<string, Quantity>>;
   readonly relations: readonly Relation[];
+  readonly exactFormulas: readonly Relation[];
   readonly rules: readonly Rule[];
   readonly assumption: Comparison | null;
   readonly sample?: Sample;
@@ -111,6 +112,9 @@ function parseModel(
     relations: system.relations
       .filter(([, , options]) => (options?.method ?? method) === method)
       .map((relation) => parseRelation(relation, condition, angleUnit)),
+    exactFormulas: (system.exactFormulas ?? []).map((relation) =>
+      parseRelation(relation, condition, angleUnit)
+    ),
     rules: (system.rules ?? []).map(([source, messageKey, options]) => ({
       ...options,
       ...parseComparison(source, angleUnit),
@@ -126,11 +130,14 @@ function parseRelation(
   assumption: string | undefined,
   angleUnit: AngleUnit
 ): Relation {
-  const { condition } = options;
+  const { condition, origin } = options;
   return {
     ...options,
     ...parseComparison(source, angleUnit),
-    explanation: createMessage(explanationKey),
+    explanation: createMessage(
+      explanationKey,
+      origin ? { equation: parseFormula(origin) } : undefined
+    ),
     condition: condition && condition !== assumption ? parseComparison(condition, angleUnit) : null,
     hasAngleFactor: hasAngleFactor(source),
     hasTrigonometry: /sin|cos|tan/.test(source),

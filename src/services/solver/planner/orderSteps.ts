@@ -1,7 +1,11 @@
 import { createMessage, type Message, type Value } from '@/services/math';
 import { createStep, type Step } from '../core';
+import { memoizeByObject } from './memoize';
 import type { Leaf } from './search';
 import { createAssignment, getKnown, type Known, type State } from './state';
+
+/** Steps are compared by identity, so a definition that several moves need is shown once. */
+const getDefinitionStep = memoizeByObject((definition: Message) => createStep(definition));
 
 /** `targets` and the symbols that they were derived from, in the order of derivation. */
 export function listRequiredSymbols(state: State, targets: readonly string[]): string[] {
@@ -33,7 +37,11 @@ export function collectSteps(
       const dropSteps = values
         .filter((value) => isLastKept && !kept.includes(value))
         .map((value) => createStep(explainDrop(solution, symbol, value, leaves)));
-      stepsByKnown.set(known, [...known.getSteps(), ...dropSteps]);
+      stepsByKnown.set(known, [
+        ...listDefinitionSteps(solution, known),
+        ...known.getSteps(),
+        ...dropSteps,
+      ]);
     }
   }
   return stepsByKnown;
@@ -56,6 +64,13 @@ export function mergeBranchSteps(stepLists: readonly (readonly Step[])[]): {
     return new Map(list.map((step, index) => [step, index < sharedCount ? index : index + offset]));
   });
   return { steps, indexMaps };
+}
+
+function listDefinitionSteps({ model }: State, { move }: Known): Step[] {
+  return (move?.relations ?? [])
+    .flatMap(({ symbols }) => symbols)
+    .flatMap((symbol) => model.quantities[symbol].definition ?? [])
+    .map((definition) => getDefinitionStep(definition));
 }
 
 function explainDrop(state: State, symbol: string, value: Value, leaves: readonly Leaf[]): Message {

@@ -31,10 +31,13 @@ export function presentSolutions(
 ): Pick<Working, 'steps' | 'branches'> {
   const givenSymbols = givens.map(({ quantity }) => quantity.symbol);
   const stepsByKnown = collectSteps(solutions, leaves);
-  const listSteps = (state: State, symbols: readonly string[]): Step[] =>
-    listRequiredSymbols(state, symbols).flatMap(
-      (symbol) => stepsByKnown.get(getKnown(state, symbol)) ?? []
-    );
+  const listSteps = (state: State, symbols: readonly string[]): Step[] => [
+    ...new Set(
+      listRequiredSymbols(state, symbols).flatMap(
+        (symbol) => stepsByKnown.get(getKnown(state, symbol)) ?? []
+      )
+    ),
+  ];
   const groupLists = solutions.map((state) => groupAnswers(system, state, givenSymbols));
   const { steps, indexMaps } = mergeBranchSteps(
     solutions.map((state, index) => {

@@ -20,6 +20,9 @@ interface GivensSplit {
 
 const RELATIVE_TOLERANCE = 1e-9;
 
+/** A small whole number is meant exactly: 6 is no rounding of √41. */
+const MAX_WHOLE_NUMBER_ERROR = 0.01;
+
 /**
  * Solves from the first `givens` that are independent, and checks the others. A clash can come
  * from solving with a rounded value, so it is retried with the rounded values checked instead.
@@ -83,20 +86,26 @@ function hasDecimalPlaces({ typed: { expr } }: Given): boolean {
 
 /** Whether `derived` rounds to what was typed. A fraction, a root or π must agree exactly. */
 function agreesWithGiven(derived: Value, given: Given): boolean {
-  const { value, typed } = given;
-  const halfUnit = (getRoundingUnit(given) / 2) * Math.abs(value.double / typed.value.double);
-  const tolerance = halfUnit + RELATIVE_TOLERANCE * Math.abs(value.double);
-  return Math.abs(derived.double - value.double) <= tolerance;
+  const deviation = Math.abs(derived.double / given.value.double - 1);
+  return deviation <= getRelativeRoundingError(given) + RELATIVE_TOLERANCE;
 }
 
 function countTypedPlaces(literal: string | undefined): number {
   return literal?.split('.')[1]?.length ?? 0;
 }
 
-/** One unit in the last typed place. An angle typed in radians is stored as a multiple of 180/π. */
-function getRoundingUnit({ quantity, typed: { expr, value } }: Given): number {
-  if (expr.kind === 'number') return 10 ** -countTypedPlaces(expr.literal);
-  const radians = isAngle(quantity) ? getRational(convertFromDegrees(value, 'rad')) : null;
-  const placeCount = radians && countDecimalPlaces(radians);
-  return placeCount === null ? 0 : 10 ** -placeCount / convertFromDegrees(ONE, 'rad').double;
+/** An angle typed in radians is stored as a multiple of 180/π. */
+function getRelativeRoundingError({ quantity, typed: { expr, value } }: Given): number {
+  if (expr.kind === 'number') return computeRoundingError(value, countTypedPlaces(expr.literal));
+  if (!isAngle(quantity)) return 0;
+  const radians = convertFromDegrees(value, 'rad');
+  const rational = getRational(radians);
+  const placeCount = rational && countDecimalPlaces(rational);
+  return placeCount === null ? 0 : computeRoundingError(radians, placeCount);
+}
+
+/** Half a unit in the last of `placeCount` places, relative to `value`. */
+function computeRoundingError(value: Value, placeCount: number): number {
+  const error = (0.5 * 10 ** -placeCount) / value.double;
+  return placeCount === 0 ? Math.min(error, MAX_WHOLE_NUMBER_ERROR) : error;
 }

@@ -29,8 +29,10 @@ export function reportFailure(failures: readonly Failure[], inputs: Inputs): Wor
   const knowns = listRequiredSymbols(state, violation.symbols).map((symbol) =>
     getKnown(state, symbol)
   );
-  const moves = [failedMove, ...knowns.map(({ move }) => move)];
-  const noSolutionKey = moves.find((move) => move?.noSolutionKey)?.noSolutionKey;
+  const moves = [failedMove, ...knowns.map(({ move }) => move)].flatMap((move) => move ?? []);
+  // A derived value that breaks a rule, such as a size limit, does exist.
+  const quantities = rule ? [] : moves.map(({ symbol }) => state.model.quantities[symbol]);
+  const [noSolutionKey] = [...moves, ...quantities].flatMap((source) => source.noSolutionKey ?? []);
   if (!noSolutionKey && !rule?.isNoSolution) throw createInputError(failure, inputs);
 
   const negation = rule ? negateRule(rule) : null;
@@ -39,7 +41,7 @@ export function reportFailure(failures: readonly Failure[], inputs: Inputs): Wor
     status: 'noSolution',
     message: noSolutionKey ? createMessage(noSolutionKey) : message,
     steps: [
-      ...knowns.flatMap((known) => known.getSteps()),
+      ...new Set(knowns.flatMap((known) => known.getSteps())),
       ...(failedMove?.explainFailure().steps ?? []),
       createStep(message, negation, negation && substituteSymbols(negation, substitutions)),
     ],

@@ -1,12 +1,13 @@
 import {
-  convertToDegrees,
   createAngle,
   createChain,
   createNumber,
   createSymbol,
+  createWeightedTerm,
+  divideValues,
   evaluateExpr,
-  formula,
   PI,
+  setNumberStyle,
   substituteSymbols,
   type Expr,
   type Message,
@@ -15,9 +16,17 @@ import {
   type Value,
 } from '@/services/math';
 import type { Step } from '../core';
-import { tidyExpr } from './algebra/tidyExpr';
 import { isAngle, type Model, type Quantity, type Relation } from './model';
 import { createEstimate, type Estimate } from './numeric/estimateExpr';
+
+/** The sine or the cosine of the rounded angle `symbol`. It keeps later results exact. */
+export interface ExactRatio {
+  readonly name: 'sin' | 'cos';
+  readonly symbol: string;
+  readonly value: Value;
+  /** Empty for the ratio from which the angle was found. */
+  readonly getSteps: () => readonly Step[];
+}
 
 /** One value that a Move gives for its unknown. */
 export interface Outcome {
@@ -26,6 +35,8 @@ export interface Outcome {
   readonly error: number;
   /** Deferred, because most outcomes are discarded. Outcomes share the steps they have in common. */
   readonly getSteps: () => readonly Step[];
+  /** Set for a rounded angle that was found from an exact sine or cosine. */
+  readonly getRatios?: () => readonly ExactRatio[];
 }
 
 /** Why a Move has no outcome, and the working that shows it. */
@@ -113,9 +124,10 @@ export function hasApproximatedPi({ model, pi, knowns }: State, symbol: string):
   return knowns.get(symbol)?.value.exact?.every(({ piPower }) => piPower === 1) ?? false;
 }
 
-/** π/3 becomes 3.14/3. */
+/** π/3 becomes (1/3)·3.14, which the working multiplies out in one line. */
 function replacePi(radians: Value, pi: Value): Expr {
-  return substituteSymbols(tidyExpr(formula`${convertToDegrees(radians, 'rad')} pi / 180`), { pi });
+  const multiple = setNumberStyle(divideValues(radians, PI), 'fraction');
+  return substituteSymbols(createWeightedTerm([multiple, createSymbol('pi')]), { pi });
 }
 
 export function displayValue(value: Value, quantity: Quantity, { angleUnit }: Model): Expr {

@@ -45,9 +45,12 @@ export function describeProgression(
   kind: ProgressionKind,
   { working, solutions }: SystemResult
 ): Working {
+  solutions.forEach((state) => validateDetermined(kind, state));
+  const unsolved = solutions.find(({ knowns }) => !knowns.has('n'));
+  if (unsolved) return reportMissingPosition(kind, unsolved);
+
   const steps: Step[] = working.steps.filter(({ branchIndex }) => branchIndex === undefined);
   const branches = solutions.map((state, branchIndex) => {
-    validateDetermined(kind, state);
     const firstTerm = getKnown(state, 'a1').value;
     const change = getKnown(state, kind.changeSymbol).value;
     const generalTerm = kind.createGeneralTerm(firstTerm, change);
@@ -70,7 +73,7 @@ export function describeProgression(
       answers: [
         ...answers,
         { ...createFormulaAnswer(generalTerm), stepIndexes },
-        { ...createTermsAnswer(kind, firstTerm, change), stepIndexes },
+        { ...createTermsAnswer(listFirstTerms(kind, firstTerm, change)), stepIndexes },
       ],
     };
   });
@@ -79,20 +82,33 @@ export function describeProgression(
 
 /** The planner leaves a quantity unknown where its formula divides by zero. */
 function validateDetermined(kind: ProgressionKind, state: State): void {
-  const createError = (key: MessageKey): InputError =>
-    new InputError({ message: createMessage(key) });
   if (!state.knowns.has(kind.changeSymbol)) throw createError('sequences.error.samePosition');
-  const change = getKnown(state, kind.changeSymbol).value;
-  if (!state.knowns.has('a1')) {
-    if (change.double !== -1) throw new MathError('overflow');
-    throw createError('sequences.error.cancellingTerms');
-  }
-  if (state.knowns.has('n')) return;
-  const firstTerm = getKnown(state, 'a1').value;
-  const isTerm = [firstTerm, evaluateExpr(kind.createNextTerm(firstTerm, change))].some((term) =>
-    areValuesEqual(term, getKnown(state, 'a_n').value)
+  if (state.knowns.has('a1')) return;
+  if (getKnown(state, kind.changeSymbol).value.double !== -1) throw new MathError('overflow');
+  throw createError('sequences.error.cancellingTerms');
+}
+
+/** For a progression that repeats its first two terms. Throws InputError if aₙ is one of them. */
+function reportMissingPosition(kind: ProgressionKind, state: State): Working {
+  const terms = listFirstTerms(
+    kind,
+    getKnown(state, 'a1').value,
+    getKnown(state, kind.changeSymbol).value
   );
-  throw createError(isTerm ? 'sequences.error.repeatedTerm' : 'sequences.error.notATerm');
+  if (terms.some((term) => areValuesEqual(term, getKnown(state, 'a_n').value))) {
+    throw createError('sequences.error.repeatedTerm');
+  }
+  const message = createMessage('sequences.error.notATerm');
+  return {
+    status: 'noSolution',
+    message,
+    steps: [createStep(message, displayTerms(terms))],
+    branches: [],
+  };
+}
+
+function createError(key: MessageKey): InputError {
+  return new InputError({ message: createMessage(key) });
 }
 
 /** Writes aₙ as a₁₀, which tells the term apart from the general formula. */
@@ -136,7 +152,7 @@ function createFormulaAnswer(generalTerm: Expr): Answer {
 }
 
 /** The list ends early at a term that overflows. */
-function createTermsAnswer(kind: ProgressionKind, firstTerm: Value, change: Value): Answer {
+function listFirstTerms(kind: ProgressionKind, firstTerm: Value, change: Value): Value[] {
   const terms = [firstTerm];
   while (terms.length < LISTED_TERM_COUNT) {
     const nextTerm = kind.createNextTerm(terms[terms.length - 1], change);
@@ -144,10 +160,18 @@ function createTermsAnswer(kind: ProgressionKind, firstTerm: Value, change: Valu
     if (value instanceof MathError) break;
     terms.push(value);
   }
+  return terms;
+}
+
+function displayTerms(terms: readonly Value[]): Expr {
+  return createList('plain', [...terms, createSymbol('ellipsis')]);
+}
+
+function createTermsAnswer(terms: readonly Value[]): Answer {
   return {
     key: 'firstTerms',
     label: createMessage('sequences.firstTerms'),
     data: { kind: 'tuple', values: terms },
-    lines: [createList('plain', [...terms, createSymbol('ellipsis')])],
+    lines: [displayTerms(terms)],
   };
 }

@@ -25,7 +25,11 @@ const PROGRESSION_QUANTITIES: SystemDeclaration['quantities'] = {
   ...LEADING_TERMS,
   m: POSITION,
   am: { ...TERM, symbol: 'a_m' },
-  n: { ...POSITION, failureKey: 'sequences.error.notATerm' },
+  n: {
+    ...POSITION,
+    failureKey: 'sequences.error.noPosition',
+    noSolutionKey: 'sequences.error.notATerm',
+  },
   an: { ...TERM, symbol: 'a_n' },
   sum: { ...SUM, symbol: 'S_n' },
   k: { ...POSITION, labelKey: 'sequences.extraPosition' },

@@ -88,6 +88,20 @@ test.each([
 });
 
 test.each([
+  ['triangle a=7 b=8 alpha=60', 'c', 'c = 5 or c = 3'],
+  ['triangle a=13 b=15 hc=12', 'c', 'c = 14 or c = 4'],
+  ['triangle a=5 b=5 hc=4', 'c', 'c = 6'],
+  ['triangle a=4 b=4 gamma=45', 'alpha', 'α = 67.5°'],
+  ['law-of-sines a=7 b=5 alpha=60', 'c', 'c = 8'],
+  ['isosceles-triangle b=2 beta=45', 'area', 'A = √2 ≈ 1.4142'],
+  ['rhombus a=5 h=4.8', 'e', 'e = 8'],
+  ['parallelogram a=6 b=5 ha=4', 'f', 'f = 5'],
+  ['parallelogram a=14 b=13 e=15', 'area', 'A = 168'],
+])('%s keeps %s exact although an angle or a ratio is rounded', (request, key, expected) => {
+  expect(printBranchAnswers(solveKnowns(request), key)).toBe(expected);
+});
+
+test.each([
   ['elliptic', 'V = 45π ≈ 141.3717'],
   ['parabolic', 'V = 43π ≈ 135.0885'],
 ])('a barrel with %s staves', (method, expected) => {

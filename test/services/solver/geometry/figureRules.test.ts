@@ -63,6 +63,10 @@ test.each([
     'No such figure exists. With these values, no possible r satisfies l² = r² + h².',
   ],
   ['truncated-cone R=2 r=3 h=1', 'The top radius must be smaller than the bottom radius.'],
+  [
+    'spherical-wedge lateral=8 surface=10',
+    'No such figure exists. These values give α ≈ 360.0000°, but that angle must lie between 0° and 360°.',
+  ],
   ['spherical-cap R=2 h=5', 'The height cannot be more than the diameter of the sphere.'],
   [
     'square-pyramid a=10 l=4',
@@ -71,6 +75,7 @@ test.each([
   ['cube a=1e150', 'A number here is too large. The limit is about 10^308.'],
   ['cube a=1e-150', 'A number here is too close to zero. The limit is about 10^−308.'],
   ['triangle a=3', 'Not enough is known. Fill in more of the values.'],
+  ['triangle a=5 b=6', 'Not enough is known. Add one of these: c, α, β, γ, P, A.'],
   ['rectangle a=3', 'Not enough is known. Add one of these: b, d, P, A, R.'],
   ['hexagon', 'Not enough is known. Add one of these: a, P, A, r, R, d.'],
   [
@@ -86,6 +91,8 @@ test.each([
   ['triangle a=1 b=5 c=0', 'c'],
   ['regular-polygon n=2 a=1', 'n'],
   ['cone r=3 h=4 volume=50', 'volume'],
+  ['right-triangle a=4 b=5 c=6', 'c'],
+  ['square a=1 d=1', 'd'],
   ['triangle a=1 b=2 c=7', undefined],
 ])('the issue of %s is at the field %s', (request, expected) => {
   expect(solveKnowns(request).issues[0].fieldKey).toBe(expected);

@@ -32,6 +32,7 @@ test.each([
   ['law-of-sines a=6 alpha=40 beta=65', 'γ, b, c'],
   ['law-of-cosines a=8 b=5 gamma=50', 'c, cos α, α, β'],
   ['square-pyramid a=6 h=4', 'B, V, r, l, L, S, R, e'],
+  ['trigonometry alpha=75', 'sin 75°, cos 75°, tan α, cot α'],
   ['kite a=13 b=20 e=21', 'x, f, A, P, sin (α/2), α, sin (γ/2), γ, β'],
 ])('%s takes the route %s', (request, expected) => {
   expect(listSubjects(solveKnowns(request).steps).join(', ')).toBe(expected);
@@ -58,6 +59,17 @@ test('a quadratic equation keeps the root that names the longer side a', () => {
     'Use the quadratic formula with the plus sign. | a = (7 + √1)/(2·1) = (7 + 1)/2 = 8/2 = 4',
     'The other value, a = 3, gives the same figure with its names swapped.',
   ]);
+});
+
+test('an auxiliary length is defined once, before its first use', () => {
+  const definition = 'Let R be the distance from the center of the base to a corner.';
+  expect(printSteps(solveKnowns('square-pyramid a=6 e=5')).lastIndexOf(definition)).toBe(1);
+});
+
+test('an obtuse angle gets the negative cosine for its sine', () => {
+  expect(printSteps(solveKnowns('triangle a=7 b=8 alpha=60'))).toContainEqual(
+    expect.stringContaining('cos β = −√(1 − sin²β)')
+  );
 });
 
 test('a numeric solution says that it is one', () => {

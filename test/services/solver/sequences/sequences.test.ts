@@ -35,17 +35,12 @@ test.each([
 test.each([
   ['arithmetic-progression a1=1 d=2 n=-1', 'planner.error.count'],
   ['arithmetic-progression a1=1 d=2 n=1e16', 'sequences.error.positionLimit'],
-  ['arithmetic-progression a1=1 d=2 an=8', 'sequences.error.notATerm'],
-  ['arithmetic-progression a1=1 d=2 an=-1', 'sequences.error.notATerm'],
-  ['arithmetic-progression a1=1 d=0 an=2', 'sequences.error.notATerm'],
   ['arithmetic-progression a1=1 d=0 an=1', 'sequences.error.repeatedTerm'],
   ['arithmetic-progression m=3 am=1 n=3 an=2', 'sequences.error.samePosition'],
   ['arithmetic-progression terms=1;3;6 n=4', 'sequences.error.notArithmetic'],
   ['geometric-progression a1=2 q=0 n=3', 'sequences.error.zero'],
   ['geometric-progression a1=2 q=3 an=0', 'sequences.error.zero'],
   ['geometric-progression a1=2 n=5 an=-32', 'sequences.error.noRatio'],
-  ['geometric-progression a1=1 q=-2 an=8', 'sequences.error.notATerm'],
-  ['geometric-progression a1=1 q=2 an=2^50+1', 'sequences.error.notATerm'],
   ['geometric-progression a1=1 q=-1 an=-1', 'sequences.error.repeatedTerm'],
   ['geometric-progression q=-1 n=4 sum=3', 'sequences.error.cancellingTerms'],
   ['geometric-progression a1=1 q=2 n=1000000000', 'math.error.overflow'],
@@ -54,6 +49,25 @@ test.each([
   ['geometric-series a1=2 sum=0', 'sequences.error.zeroSum'],
 ])('%s is refused with %s', (request, key) => {
   expect(solveKnowns(request)).toMatchObject({ status: 'invalid', message: { key } });
+});
+
+test.each([
+  'arithmetic-progression a1=1 d=2 an=8',
+  'arithmetic-progression a1=1 d=2 an=-1',
+  'arithmetic-progression a1=1 d=0 an=2',
+  'geometric-progression a1=1 q=-2 an=8',
+  'geometric-progression a1=1 q=2 an=2^50+1',
+])('%s has no position for the value', (request) => {
+  expect(solveKnowns(request)).toMatchObject({
+    status: 'noSolution',
+    message: { key: 'sequences.error.notATerm' },
+  });
+});
+
+test('the working shows the position that is not whole', () => {
+  expect(solveKnowns('arithmetic-progression a1=5 d=3 an=100').steps[0].value.double).toBeCloseTo(
+    98 / 3
+  );
 });
 
 test.each(['a1=3 q=1', 'a1=3 q=-1.5', 'a1=3 sum=1', 'terms=1;3;9'])(

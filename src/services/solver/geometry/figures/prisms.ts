@@ -1,6 +1,5 @@
 import type { RelationDeclaration } from '../../planner';
 import {
-  AUXILIARY_LENGTH,
   defineLength,
   HEIGHT,
   SOLID_MEASURES,
@@ -16,7 +15,7 @@ import {
   SQUARE_SHAPE,
   type RegularShape,
 } from './regularShapes';
-import { HERON_FORMULA, TRIANGLE_INEQUALITIES } from './triangleRelations';
+import { HERON_FORMULA, SEMIPERIMETER, TRIANGLE_INEQUALITIES } from './triangleRelations';
 
 const BASE_EDGE = defineLength('baseEdge');
 const DIAGONALS = {
@@ -132,7 +131,7 @@ const TRIANGULAR_PRISM: Figure = {
     c: BASE_EDGE,
     h: HEIGHT,
     ...SOLID_MEASURES,
-    s: AUXILIARY_LENGTH,
+    s: SEMIPERIMETER,
   },
   mainKeys: ['a', 'b', 'c', 'h', 'volume', 'surface'],
   relations: [

@@ -1,5 +1,5 @@
 import {
-  AUXILIARY_LENGTH,
+  defineAuxiliaryLength,
   defineLength,
   HEIGHT,
   SOLID_MEASURES,
@@ -55,8 +55,8 @@ function defineRegularPyramid(
       l: FACE_HEIGHT,
       e: defineLength('lateralEdge'),
       ...SOLID_MEASURES,
-      r: AUXILIARY_LENGTH,
-      R: AUXILIARY_LENGTH,
+      r: defineAuxiliaryLength('baseInradius', 'r'),
+      R: defineAuxiliaryLength('baseCircumradius', 'R'),
     },
     mainKeys: ['a', 'h', 'volume', 'surface', 'l'],
     relations: [

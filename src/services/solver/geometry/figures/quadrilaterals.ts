@@ -1,9 +1,9 @@
 import type { RuleDeclaration } from '../../planner';
 import {
   ANGLE,
-  AUXILIARY_LENGTH,
-  AUXILIARY_OFFSET,
   CIRCLE_RADII,
+  defineAuxiliaryLength,
+  defineAuxiliaryOffset,
   defineLength,
   DIAGONAL,
   HEIGHT,
@@ -104,6 +104,7 @@ const RHOMBUS: Figure = {
     ['r = h / 2', 'geometry.why.rhombusInradius'],
     ['1 / h^2 = 1 / e^2 + 1 / f^2', 'geometry.why.inversePythagoras', { isFallback: true }],
   ],
+  exactFormulas: [['e^2 = 2 a^2 + 2 a^2 cos alpha', 'geometry.why.diagonalByCosines']],
   rules: [
     ['e < 2 a', 'geometry.rule.diagonalTriangle'],
     ['f < 2 a', 'geometry.rule.diagonalTriangle'],
@@ -135,7 +136,7 @@ const PARALLELOGRAM: Figure = {
     e: DIAGONAL,
     f: DIAGONAL,
     ...PERIMETER_AND_AREA,
-    x: AUXILIARY_OFFSET,
+    x: defineAuxiliaryOffset('run', 'x', 'b'),
   },
   mainKeys: ['a', 'b', 'area', 'perimeter', 'alpha'],
   relations: [
@@ -154,6 +155,10 @@ const PARALLELOGRAM: Figure = {
     ['f^2 = (a - x)^2 + h_a^2', 'geometry.why.diagonalByHeight', { isFallback: true }],
     ['e^2 = (a - b)^2 + 4 a b sin(beta / 2)^2', 'geometry.why.halfAngleLaw', { isFallback: true }],
     ['f^2 = (a - b)^2 + 4 a b sin(alpha / 2)^2', 'geometry.why.halfAngleLaw', { isFallback: true }],
+  ],
+  exactFormulas: [
+    ['h_a = b sin beta', 'geometry.why.heightBySine'],
+    ['e^2 = a^2 + b^2 + 2 a b cos alpha', 'geometry.why.diagonalByCosines'],
   ],
   rules: [
     ['h_a <= b', 'geometry.rule.heightOverSide'],
@@ -187,8 +192,8 @@ const KITE: Figure = {
     beta: ANGLE,
     gamma: ANGLE,
     ...PERIMETER_AND_AREA,
-    x: AUXILIARY_LENGTH,
-    y: AUXILIARY_LENGTH,
+    x: defineAuxiliaryLength('axisPart', 'x', 'a'),
+    y: defineAuxiliaryLength('axisPart', 'y', 'b'),
   },
   mainKeys: ['a', 'b', 'area', 'perimeter', 'e', 'f'],
   relations: [
@@ -198,7 +203,11 @@ const KITE: Figure = {
     ['b^2 = y^2 + (f / 2)^2', 'geometry.why.kiteTriangle'],
     ['A = e f / 2', 'geometry.why.areaByDiagonals'],
     ['A = a b sin beta', 'geometry.why.doubleTriangleArea'],
-    ['b^2 = a^2 + e^2 - 2 e x', 'geometry.why.kiteAxisPart'],
+    [
+      'b^2 = a^2 + e^2 - 2 e x',
+      'geometry.why.equalHeights',
+      { origin: 'a^2 - x^2 = b^2 - (e - x)^2' },
+    ],
     PAIRED_SIDES_PERIMETER,
     ['sin(alpha / 2) = f / (2 a)', 'geometry.why.kiteHalfAngle'],
     ['sin(gamma / 2) = f / (2 b)', 'geometry.why.kiteHalfAngle'],

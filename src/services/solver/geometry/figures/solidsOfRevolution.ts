@@ -1,6 +1,6 @@
 import {
-  AUXILIARY_LENGTH,
   defineAngle,
+  defineAuxiliaryLength,
   defineLength,
   DIAMETER,
   HEIGHT,
@@ -90,7 +90,6 @@ const CONE: Figure = {
   anyExample: { l: 10, lateral: '60π' },
 };
 
-/** m is the mean of the radii, and x is their difference. */
 const TRUNCATED_CONE: Figure = {
   id: 'truncated-cone',
   quantities: {
@@ -100,8 +99,8 @@ const TRUNCATED_CONE: Figure = {
     l: SLANT,
     lateral: SOLID_MEASURES.lateral,
     ...SURFACE_AND_VOLUME,
-    m: AUXILIARY_LENGTH,
-    x: AUXILIARY_LENGTH,
+    m: defineAuxiliaryLength('meanRadius', 'm'),
+    x: defineAuxiliaryLength('radiusDifference', 'x'),
   },
   mainKeys: ['R', 'r', 'h', 'volume', 'surface', 'l'],
   relations: [

@@ -1,10 +1,10 @@
 import type { RelationDeclaration, RuleDeclaration } from '../../planner';
 import {
   AREA,
-  AUXILIARY_LENGTH,
-  AUXILIARY_OFFSET,
   CENTRAL_ANGLE,
   defineArea,
+  defineAuxiliaryLength,
+  defineAuxiliaryOffset,
   defineLength,
   HEIGHT,
   SOLID_MEASURES,
@@ -18,7 +18,7 @@ const CAP_QUANTITIES = {
   R: SPHERE_RADIUS,
   h: HEIGHT,
   a: { ...defineLength('capRadius'), canVanish: true },
-  x: AUXILIARY_OFFSET,
+  x: defineAuxiliaryOffset('cutOffset', 'x', 'a'),
 };
 const CAP_MAIN_KEYS = ['R', 'h', 'volume', 'surface', 'a'];
 const ZONE_AREA = ['L = 2 pi R h', 'geometry.why.zoneArea'] as const;
@@ -130,8 +130,8 @@ const SPHERICAL_SEGMENT: Figure = {
     h: HEIGHT,
     R: SPHERE_RADIUS,
     ...CURVED_MEASURES,
-    x: AUXILIARY_OFFSET,
-    y: AUXILIARY_LENGTH,
+    x: defineAuxiliaryOffset('cutOffset', 'x', 'a'),
+    y: defineAuxiliaryLength('cutOffset', 'y', 'b'),
   },
   mainKeys: ['a', 'b', 'h', 'volume', 'surface', 'R', 'lateral'],
   relations: [

@@ -1,6 +1,7 @@
 import { defineLength, DIAMETER, type Figure } from '../figure';
 import {
   ANGLE_RELATIONS,
+  EXACT_TRIANGLE_FORMULAS,
   HALF_ANGLE_LAW,
   HYPOTENUSE_RULES,
   LAW_OF_COSINES,
@@ -52,6 +53,7 @@ export const THEOREMS = [
     id: 'law-of-sines',
     quantities: SIDES_AND_ANGLES,
     relations: [...ANGLE_RELATIONS, ...LAW_OF_SINES],
+    exactFormulas: EXACT_TRIANGLE_FORMULAS,
     rules: TRIANGLE_RULES,
     modes: [
       { a: 6, alpha: 30, beta: 45 },
@@ -69,6 +71,7 @@ export const THEOREMS = [
         ([source, explanationKey]) => [source, explanationKey, { isFallback: true }] as const
       ),
     ],
+    exactFormulas: EXACT_TRIANGLE_FORMULAS,
     rules: TRIANGLE_RULES,
     modes: [
       { a: 8, b: 5, gamma: 60 },

@@ -1,7 +1,7 @@
 import type { RelationDeclaration, RuleDeclaration } from '../../planner';
 import {
   ANGLE,
-  AUXILIARY_OFFSET,
+  defineAuxiliaryOffset,
   defineLength,
   DIAGONAL,
   HEIGHT,
@@ -53,13 +53,17 @@ const TRAPEZOID: Figure = {
     e: { ...DIAGONAL, isResultOnly: true },
     f: { ...DIAGONAL, isResultOnly: true },
     ...PERIMETER_AND_AREA,
-    x: AUXILIARY_OFFSET,
-    y: AUXILIARY_OFFSET,
+    x: defineAuxiliaryOffset('run', 'x', 'c'),
+    y: defineAuxiliaryOffset('run', 'y', 'd'),
   },
   mainKeys: ['a', 'b', 'c', 'd', 'area', 'perimeter', 'h'],
   relations: [
     ['a = b + x + y', 'geometry.why.trapezoidBase'],
-    ['d^2 = c^2 + (a - b)^2 - 2 (a - b) x', 'geometry.why.trapezoidOffset'],
+    [
+      'd^2 = c^2 + (a - b)^2 - 2 (a - b) x',
+      'geometry.why.equalHeights',
+      { origin: 'c^2 - x^2 = d^2 - (a - b - x)^2' },
+    ],
     ['c^2 = h^2 + x^2', 'geometry.why.trapezoidLeg'],
     ['d^2 = h^2 + y^2', 'geometry.why.trapezoidLeg'],
     ...AREA_RELATIONS,

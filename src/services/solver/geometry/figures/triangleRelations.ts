@@ -1,4 +1,4 @@
-import type { RelationDeclaration, RuleDeclaration } from '../../planner';
+import type { QuantityDeclaration, RelationDeclaration, RuleDeclaration } from '../../planner';
 
 /** The symbols of a triangle, starting from one of its sides. */
 type Rotation = Readonly<Record<'a' | 'b' | 'c' | 'alpha' | 'beta' | 'gamma', string>>;
@@ -45,6 +45,18 @@ export const HALF_ANGLE_LAW: readonly RelationDeclaration[] = mapRotations(({ a,
   'geometry.why.halfAngleLaw',
   { isFallback: true },
 ]);
+
+export const EXACT_TRIANGLE_FORMULAS: readonly RelationDeclaration[] = ROTATIONS.flatMap(
+  ({ a, b, c, alpha, beta, gamma }): RelationDeclaration[] => [
+    [`${a} = ${b} cos ${gamma} + ${c} cos ${beta}`, 'geometry.why.projections'],
+    [`${a} = 2 ${b} cos ${beta}`, 'geometry.why.isoscelesHeight', { condition: `${b} = ${c}` }],
+    [`${a} = 2 ${b} cos ${gamma}`, 'geometry.why.isoscelesHeight', { condition: `${b} = ${c}` }],
+    [`${beta} = (180° - ${alpha}) / 2`, 'geometry.why.equalSides', { condition: `${b} = ${c}` }],
+  ]
+);
+
+/** The sentences of its relations define it. */
+export const SEMIPERIMETER: QuantityDeclaration = { domain: 'positive', dimension: 1 };
 
 export const HERON_FORMULA = 'sqrt(s (s - a) (s - b) (s - c))';
 

@@ -1,6 +1,5 @@
 import {
   ANGLE,
-  AUXILIARY_LENGTH,
   CIRCLE_RADII,
   defineAngle,
   defineLength,
@@ -12,6 +11,7 @@ import {
 import { EQUILATERAL_TRIANGLE_SHAPE } from './regularShapes';
 import {
   ANGLE_RELATIONS,
+  EXACT_TRIANGLE_FORMULAS,
   HALF_ANGLE_LAW,
   HERON_FORMULA,
   HYPOTENUSE_RULES,
@@ -19,6 +19,7 @@ import {
   LAW_OF_SINES,
   mapRotations,
   PYTHAGOREAN_THEOREM,
+  SEMIPERIMETER,
   TRIANGLE_RULES,
 } from './triangleRelations';
 
@@ -47,7 +48,7 @@ const TRIANGLE: Figure = {
     hb: HEIGHT,
     hc: HEIGHT,
     ...TRIANGLE_MEASURES,
-    s: AUXILIARY_LENGTH,
+    s: SEMIPERIMETER,
   },
   mainKeys: ['a', 'b', 'c', 'alpha', 'beta', 'gamma', 'area', 'perimeter'],
   relations: [
@@ -77,6 +78,7 @@ const TRIANGLE: Figure = {
     ]),
     ...HALF_ANGLE_LAW,
   ],
+  exactFormulas: EXACT_TRIANGLE_FORMULAS,
   rules: [
     ...TRIANGLE_RULES,
     ...mapRotations(({ a }) => [`P > 2 ${a}`, 'geometry.rule.perimeterTooShort']),
@@ -190,6 +192,10 @@ const ISOSCELES_TRIANGLE: Figure = {
     ['A = P r / 2', 'geometry.why.triangleInradius'],
     ['R = b^2 / (2 h)', 'geometry.why.isoscelesCircumradius'],
     ['a^2 (h - 2 r) = 4 r^2 h', 'geometry.why.isoscelesInradius', { isFallback: true }],
+  ],
+  exactFormulas: [
+    ['A = 1 / 2 b^2 sin beta', 'geometry.why.triangleAreaBySine'],
+    ['R = a / (2 sin beta)', 'geometry.why.circumdiameter'],
   ],
   rules: [
     ['2 b > a', 'geometry.rule.triangleInequality'],

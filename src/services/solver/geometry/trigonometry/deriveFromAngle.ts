@@ -25,15 +25,9 @@ import {
   type Message,
   type Value,
 } from '@/services/math';
-import { computeStep, type Step } from '../../core';
-import { computeWorking } from '../../planner';
-import {
-  computeQuotientStep,
-  createRatio,
-  displayDegrees,
-  QUADRANTS,
-  type AngleDerivation,
-} from './ratios';
+import { computeStep, type ComputedStep, type Step } from '../../core';
+import { computeWorking, createConstantAngle } from '../../planner';
+import { computeQuotientStep, createRatio, QUADRANTS, type AngleDerivation } from './ratios';
 
 /** Removes whole turns to get θ, finds the reference angle φ, and reads the unit circle. */
 export function deriveFromAngle(degrees: Value, angleUnit: AngleUnit): AngleDerivation {
@@ -65,13 +59,19 @@ export function deriveFromAngle(degrees: Value, angleUnit: AngleUnit): AngleDeri
   ).length;
   const { numeral, signs, axisDegrees } = QUADRANTS[isOnAxis ? 0 : quadrantIndex];
   if (axisDegrees > 0) {
-    const axis = displayDegrees(axisDegrees, angleUnit);
+    const axis = createConstantAngle(axisDegrees, angleUnit);
     const expr = signs.tan > 0 ? formula`${reduced} - ${axis}` : formula`${axis} - ${reduced}`;
     reduceAngle(createMessage('trigonometry.why.referenceAngle', { numeral }), 'phi', expr);
   }
-  steps.push(...listCompoundAngleSteps(compute`abs(${coterminal} - ${axisDegrees})`, angleUnit));
+  const compoundSteps = listCompoundAngleSteps(
+    compute`abs(${coterminal} - ${axisDegrees})`,
+    angleUnit
+  );
+  const isReduced = reduced.name !== 'alpha';
+  if (isReduced) steps.push(...compoundSteps);
 
-  const [sinStep, cosStep] = (['sin', 'cos'] as const).map((name) => {
+  const [sinStep, cosStep] = (['sin', 'cos'] as const).map((name, index): ComputedStep => {
+    if (!isReduced && compoundSteps.length > 0) return compoundSteps[index];
     const ratio = createRatio(name, reduced);
     const subject = createRatio(name);
     const expr = signs[name] < 0 ? createNegation(ratio) : ratio;
@@ -80,7 +80,7 @@ export function deriveFromAngle(degrees: Value, angleUnit: AngleUnit): AngleDeri
     const value = setNumberStyle(evaluateExpr(withValues, {}, angleUnit), 'fraction');
     return {
       explanation: createMessage(`trigonometry.why.${name}`),
-      formula: reduced.name === 'alpha' ? null : createRelation(subject, '=', expr),
+      formula: isReduced ? createRelation(subject, '=', expr) : null,
       substituted: createChain([subject, withValues, value]),
       value,
     };
@@ -101,15 +101,17 @@ export function deriveFromAngle(degrees: Value, angleUnit: AngleUnit): AngleDeri
 }
 
 function createTurns(count: Value, angleUnit: AngleUnit): Expr {
-  const fullTurn = displayDegrees(360, angleUnit);
+  const fullTurn = createConstantAngle(360, angleUnit);
   return count.double === 1 ? fullTurn : formula`${count} * ${fullTurn}`;
 }
 
 /** Shows where the exact values at 15° and 75° come from. Other angles need no such steps. */
-function listCompoundAngleSteps(referenceDegrees: Value, angleUnit: AngleUnit): Step[] {
+function listCompoundAngleSteps(referenceDegrees: Value, angleUnit: AngleUnit): ComputedStep[] {
   const degrees = Number(getInteger(referenceDegrees));
   if (degrees !== 15 && degrees !== 75) return [];
-  const [angle, first, second] = [degrees, 45, 30].map((size) => displayDegrees(size, angleUnit));
+  const [angle, first, second] = [degrees, 45, 30].map((size) =>
+    createConstantAngle(size, angleUnit)
+  );
   const applySign = (term: Expr, isAdded: boolean): Expr => (isAdded ? term : createNegation(term));
   const isSum = degrees === 75;
   const split = formula`${angle} = ${first} + ${applySign(second, isSum)}`;

@@ -13,12 +13,11 @@ import {
   type Value,
 } from '@/services/math';
 import { computeStep, InputError, type ComputedStep, type Step } from '../../core';
-import { computeWorking } from '../../planner';
+import { computeWorking, createConstantAngle } from '../../planner';
 import {
   computeQuotientStep,
   computeRatioStep,
   createRatio,
-  displayDegrees,
   type AngleDerivation,
   type Quadrant,
   type RatioName,
@@ -131,7 +130,7 @@ function listAngleSteps(
     options
   );
   if (axisDegrees === 0) return [acuteStep];
-  const axis = displayDegrees(axisDegrees, angleUnit);
+  const axis = createConstantAngle(axisDegrees, angleUnit);
   return [
     acuteStep,
     computeStep(

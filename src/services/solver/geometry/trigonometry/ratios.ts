@@ -1,14 +1,10 @@
 import {
-  convertFromDegrees,
-  createAngle,
   createMessage,
   createRelation,
   createSymbol,
-  createValue,
   formula,
   isZero,
   mapChildren,
-  type AngleUnit,
   type Expr,
   type Message,
   type Substitutions,
@@ -54,10 +50,6 @@ export const QUADRANTS: readonly Quadrant[] = [
 
 export function createRatio(name: RatioName, angle: Expr = createSymbol('alpha')): Expr {
   return { kind: 'call', name, operand: angle };
-}
-
-export function displayDegrees(degrees: number, angleUnit: AngleUnit): Expr {
-  return createAngle(convertFromDegrees(createValue(degrees), angleUnit), angleUnit);
 }
 
 /** Works out the function `name` of α from `expr`, in which the functions of α have `values`. */
