@@ -59,3 +59,9 @@ test.each([
 ])('%s %j has the status %s', (mode, inputs, status) => {
   expect(solve('parabola-from-points', mode, null, inputs).status).toBe(status);
 });
+
+test('an inexact vertex form far from the y-axis keeps its vertex', () => {
+  const solution = solve('quadratic-vertex-form', null, null, { a: '√π', p: 2e7, q: 5 });
+  const vertex = solution.branches[0].answers.find(({ key }) => key === 'vertex');
+  expect(vertex.data.values[1].double).toBeCloseTo(5, 12);
+});

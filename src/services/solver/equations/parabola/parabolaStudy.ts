@@ -33,7 +33,7 @@ import { createPointObject, removeCoincidentPoints } from '../shared/graphObject
 import { createRootsAnswer } from '../shared/roots';
 import { deriveBehavior } from './parabolaBehavior';
 import { createFactoredForm, createVertexForm } from './parabolaForms';
-import { deriveVertex, deriveZeros } from './zerosAndVertex';
+import { deriveVertex, deriveZeros, refineDiscriminant } from './zerosAndVertex';
 
 /** Marking a y-intercept further from the vertex than this would flatten the graph. */
 const MAX_INTERCEPT_HEIGHT_RATIO = 9;
@@ -49,7 +49,7 @@ export function studyParabola(
   const [, standardForm] = expanded.result.sides;
   const [givenLeft, givenRight] = given.result.sides;
   const givenRule = isLoneLetter(givenLeft, y) ? givenRight : standardForm;
-  const quadratic = createQuadratic(standardForm, x);
+  const quadratic = refineDiscriminant(createQuadratic(standardForm, x), givenRule);
   const { a, c } = quadratic;
 
   const { result: roots, steps: rootSteps } = deriveZeros(quadratic, givenRule, y);

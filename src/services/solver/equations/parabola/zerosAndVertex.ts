@@ -1,4 +1,5 @@
 import {
+  compute,
   createChain,
   createList,
   createMessage,
@@ -9,7 +10,7 @@ import {
   type MessageKey,
   type Value,
 } from '@/services/math';
-import { convertTermsToExpr, type Sum } from '@/services/math/polynomial';
+import { convertTermsToExpr, isConstantTerm, type Sum } from '@/services/math/polynomial';
 import { createStep, type Derivation, type Step } from '../../core';
 import { prependSteps } from '../moves/rewriting';
 import {
@@ -22,6 +23,14 @@ import { avoidLetter, computeVertex, type Quadratic } from '../quadratic/quadrat
 import { findProductZeros } from '../quadratic/zeroProduct';
 import type { Point } from '../shared/axes';
 import { createFactoredForm, createVertexForm, isVertexForm } from './parabolaForms';
+
+/** In doubles, b² − 4ac cancels if the vertex is far from the y-axis. Its equal −4aq does not. */
+export function refineDiscriminant(quadratic: Quadratic, givenRule: Sum): Quadratic {
+  const { a, discriminant, unknown } = quadratic;
+  if (discriminant.exact !== null || !isVertexForm(givenRule, unknown)) return quadratic;
+  const q = convertTermsToExpr(givenRule.filter(isConstantTerm));
+  return { ...quadratic, discriminant: compute`-4 ${a} ${q}` };
+}
 
 /**
  * A `givenRule` in factored form shows its zeros. Any other leads to that form through the
