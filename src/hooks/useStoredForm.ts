@@ -1,4 +1,5 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { createFormStore, type FormStore } from '@/components/input/formStore';
 import type { StackScreenProps } from '@/navigation/types';
 import { createForm, createRequest, loadContent, setConventions } from '@/services/input/form';
@@ -33,12 +34,15 @@ export function useStoredForm({ route, navigation }: StackScreenProps<'SolverInp
   }, [formStore, decimalMark, angleUnit]);
 
   // The route's inputs become the last inputs and leave the route, so a reload keeps later edits.
-  useEffect(() => {
-    if (!routeContent) return;
-    formStore.getState().editForm((form) => loadContent(form, routeContent));
-    formStore.setState(({ form }) => ({ issues: validateForm(form, settings) }));
-    navigation.replaceParams({ solverId });
-  }, [formStore, routeContent, settings, navigation, solverId]);
+  // That waits for the focus, because a link also mounts this screen under its Solution.
+  useFocusEffect(
+    useCallback(() => {
+      if (!routeContent) return;
+      formStore.getState().editForm((form) => loadContent(form, routeContent));
+      formStore.setState(({ form }) => ({ issues: validateForm(form, settings) }));
+      navigation.replaceParams({ solverId });
+    }, [formStore, routeContent, settings, navigation, solverId])
+  );
 
   useEffect(() => {
     if (!lastRequest || formStore.getState().isEdited) return;

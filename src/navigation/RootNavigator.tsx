@@ -14,7 +14,6 @@ import { SolutionScreen } from '@/screens/SolutionScreen';
 import { SolverInputScreen } from '@/screens/SolverInputScreen';
 import { WalkThroughScreen } from '@/screens/WalkThroughScreen';
 import type { SolverId } from '@/services/solver/catalog/sections';
-import type { SolveRequest } from '@/services/solver/core';
 import { useActiveColorScheme } from '@/theme';
 import { createNavigationTheme } from '@/theme/navigationTheme';
 import { LINKING } from './linking';
@@ -74,13 +73,11 @@ export function RootNavigator(): ReactNode {
           />
           <Stack.Screen
             name="WalkThrough"
-            getId={getRequestId}
             getComponent={() => WalkThroughScreen}
             options={getSolverOptions}
           />
           <Stack.Screen
             name="CheckAnswer"
-            getId={getRequestId}
             getComponent={() => CheckAnswerScreen}
             options={getSolverOptions}
           />
@@ -94,9 +91,4 @@ export function RootNavigator(): ReactNode {
       </Stack.Navigator>
     </NavigationContainer>
   );
-}
-
-/** A deep link to another request then pushes a screen, instead of reusing the open one's state. */
-function getRequestId({ params }: { params: SolveRequest }): string {
-  return JSON.stringify(params);
 }

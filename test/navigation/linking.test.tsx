@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { LINKING } from '@/navigation/linking';
 import { getRequestPath } from '@test/support/paths';
-import { renderApp } from '@test/support/renderApp';
+import { advanceTimers, renderApp } from '@test/support/renderApp';
 
 function getTopRoute(path) {
   const { name, params } = LINKING.getStateFromPath(path, LINKING.config).routes.at(-1);
@@ -89,4 +89,12 @@ test('a damaged link to Units opens its defaults', async () => {
   await renderApp({ path: '/units?category=unknown&from=celsius&amount=2&amount=3' });
 
   expect(screen.getByRole('button', { name: 'Copy result: 100' })).toBeOnTheScreen();
+});
+
+test("a linked Solution does not overwrite its solver's last inputs", async () => {
+  const { storage } = await renderApp({ path: getRequestPath('solution', CONE) });
+
+  await advanceTimers(1000);
+
+  expect(storage.readJson('lastInputs')).toBeNull();
 });

@@ -15,8 +15,9 @@ import { ConversionOffer } from './ConversionOffer';
 import { SectionBadge } from './SectionBadge';
 import { SolverRow, type SolverRowProps } from './SolverRow';
 
-/** About the rows that fit above the system keyboard. The others render after the key press. */
-const INITIAL_ROW_COUNT = 6;
+/** The rows that fill a phone's screen render at once, and the others in short later batches. */
+const INITIAL_ROW_COUNT = 9;
+const BATCH_ROW_COUNT = 3;
 
 interface SearchResultsProps extends TopicMatches {
   onChangeQuery: (query: string) => void;
@@ -68,7 +69,7 @@ export const SearchResults = memo(function SearchResults({
         )
       }
       initialNumToRender={INITIAL_ROW_COUNT}
-      maxToRenderPerBatch={INITIAL_ROW_COUNT}
+      maxToRenderPerBatch={BATCH_ROW_COUNT}
       windowSize={2}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -9,7 +9,6 @@ export const common: Translation<typeof english> = {
   'common.copied': 'Kopiert',
   'common.copyFailed': 'Kopieren fehlgeschlagen',
   'common.dismissDialog': 'Dialog schließen',
-  'common.search': 'Suchen',
   'common.clearSearch': 'Suche löschen',
   'screenError.title': 'Diese Seite konnte nicht angezeigt werden',
   'screenError.text':

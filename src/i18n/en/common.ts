@@ -6,7 +6,6 @@ export const common = {
   'common.copied': 'Copied',
   'common.copyFailed': 'Could not copy',
   'common.dismissDialog': 'Dismiss',
-  'common.search': 'Search',
   'common.clearSearch': 'Clear search',
   'screenError.title': 'This screen could not be shown',
   'screenError.text': 'Your saved solutions are safe. Try again, or open another screen.',

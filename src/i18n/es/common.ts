@@ -9,7 +9,6 @@ export const common: Translation<typeof english> = {
   'common.copied': 'Copiado',
   'common.copyFailed': 'No se pudo copiar',
   'common.dismissDialog': 'Cerrar el diálogo',
-  'common.search': 'Buscar',
   'common.clearSearch': 'Borrar la búsqueda',
   'screenError.title': 'No se pudo mostrar esta pantalla',
   'screenError.text':

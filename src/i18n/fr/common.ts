@@ -9,7 +9,6 @@ export const common: Translation<typeof english> = {
   'common.copied': 'Copié',
   'common.copyFailed': 'Copie impossible',
   'common.dismissDialog': 'Fermer la fenêtre',
-  'common.search': 'Rechercher',
   'common.clearSearch': 'Effacer la recherche',
   'screenError.title': 'Impossible d’afficher cet écran',
   'screenError.text': 'Tes solutions enregistrées sont intactes. Réessaie ou ouvre un autre écran.',

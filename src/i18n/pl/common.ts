@@ -9,7 +9,6 @@ export const common: Translation<typeof english> = {
   'common.copied': 'Skopiowano',
   'common.copyFailed': 'Nie udało się skopiować',
   'common.dismissDialog': 'Zamknij okno',
-  'common.search': 'Szukaj',
   'common.clearSearch': 'Wyczyść wyszukiwanie',
   'screenError.title': 'Nie udało się wyświetlić tego ekranu',
   'screenError.text':

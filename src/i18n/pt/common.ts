@@ -9,7 +9,6 @@ export const common: Translation<typeof english> = {
   'common.copied': 'Copiado',
   'common.copyFailed': 'Não foi possível copiar',
   'common.dismissDialog': 'Fechar a janela',
-  'common.search': 'Buscar',
   'common.clearSearch': 'Limpar a busca',
   'screenError.title': 'Não foi possível mostrar esta tela',
   'screenError.text': 'Suas soluções salvas estão seguras. Tente de novo ou abra outra tela.',

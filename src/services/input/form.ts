@@ -83,7 +83,7 @@ export function spreadTypedValues(form: Form): Form {
       cells[0].syntax,
       form.conventions
     );
-    return issue ? spreadCellValues(result, field, cells[0].id) : result;
+    return issue || field.kind === 'list' ? spreadCellValues(result, field, cells[0].id) : result;
   }, form);
 }
 

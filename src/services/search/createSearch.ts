@@ -1,4 +1,4 @@
-import { createTermMatcher, type TermMatch } from './termMatcher';
+import { createTermMatcher } from './termMatcher';
 import { splitIntoWords } from './words';
 
 export interface SearchDocument<Id> {
@@ -15,6 +15,9 @@ interface IndexedDocument<Id> {
   readonly nameWordCount: number;
   readonly termWeights: ReadonlyMap<string, number>;
 }
+
+/** How well each matching term fits one word of the query. */
+type TermQualities = ReadonlyMap<string, number>;
 
 /** In ascending order, so that a term in several fields keeps its highest weight. */
 const FIELD_WEIGHTS = [
@@ -42,18 +45,22 @@ export function createSearch<Id>(
   const terms = new Set(indexedDocuments.flatMap(({ termWeights }) => [...termWeights.keys()]));
   const matchTerms = createTermMatcher([...terms]);
 
+  function getTermQualities(word: string): TermQualities {
+    return new Map(matchTerms(word).map(({ term, quality }) => [term, quality]));
+  }
+
   return function searchDocuments(query) {
     const allWords = splitIntoWords(query).slice(0, MAX_QUERY_WORD_COUNT);
     const contentWords = allWords.filter((word) => !stopWords.has(word));
     const words = contentWords.length > 0 ? contentWords : allWords;
-    const matchesByWord = new Map(words.map((word) => [word, matchTerms(word)]));
+    const qualitiesByWord = new Map(words.map((word) => [word, getTermQualities(word)]));
     const results = indexedDocuments
-      .map((document) => ({ ...document, score: scoreDocument(document, matchesByWord) }))
+      .map((document) => ({ document, score: scoreDocument(document, qualitiesByWord) }))
       .filter(({ score }) => score > 0)
-      .sort((a, b) => b.score - a.score || a.nameWordCount - b.nameWordCount);
+      .sort((a, b) => b.score - a.score || a.document.nameWordCount - b.document.nameWordCount);
     return results
       .filter(({ score }) => score >= results[0].score * MIN_RELATIVE_SCORE)
-      .map(({ id }) => id);
+      .map(({ document }) => document.id);
   };
 }
 
@@ -68,12 +75,15 @@ function indexDocument<Id>(document: SearchDocument<Id>): IndexedDocument<Id> {
 /** Each word counts by its length, since a longer word is more specific. */
 function scoreDocument(
   { termWeights }: IndexedDocument<unknown>,
-  matchesByWord: ReadonlyMap<string, readonly TermMatch[]>
+  qualitiesByWord: ReadonlyMap<string, TermQualities>
 ): number {
   let score = 0;
-  for (const [word, matches] of matchesByWord) {
-    const matchScores = matches.map(({ term, quality }) => quality * (termWeights.get(term) ?? 0));
-    score += word.length * Math.max(0, ...matchScores);
+  for (const [word, qualities] of qualitiesByWord) {
+    let bestMatchScore = 0;
+    termWeights.forEach((weight, term) => {
+      bestMatchScore = Math.max(bestMatchScore, weight * (qualities.get(term) ?? 0));
+    });
+    score += word.length * bestMatchScore;
   }
   return score;
 }

@@ -130,6 +130,7 @@ describe('values that are typed key by key', () => {
     ['vector-length', 'u', 'u.x', '(1, 2)', ['1', '2']],
     ['vector-length', 'u', 'u.x', '(1,5)', ['(1,5)', '']],
     ['gcd-lcm', 'numbers', 'numbers.0', '12, 18, 24', ['12', '18', '24']],
+    ['gcd-lcm', 'numbers', 'numbers.0', '48 180', ['48', '180']],
   ])(
     'in %s (%s, %s) turn "%s" into %j on submission',
     (solverId, fieldKey, cellId, text, expected) => {
