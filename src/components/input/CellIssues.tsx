@@ -44,7 +44,8 @@ export function CellIssues({ cells }: { cells: readonly Cell[] }): ReactNode {
 
 function addCellName(issue: FormIssue, form: Form): FormIssue {
   const name = issue.cellIds.length === 1 && findCellName(form, issue.cellIds[0]);
-  if (!name) return issue;
+  // A redirect concerns the whole problem.
+  if (!name || issue.redirect) return issue;
   return { ...issue, message: createMessage('input.namedIssue', { name, issue: issue.message }) };
 }
 
