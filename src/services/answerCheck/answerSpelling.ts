@@ -7,6 +7,9 @@ const UNION_LETTER_PATTERN = /([)[\]}>⟩]) *u *(?=[([\]{<⟨])/gi;
 /** The name |AB|, whose bars would be read as the separator of (1|3). */
 const LENGTH_NAME_PATTERN = /^\|([^|]+)\|(?= *[=≈])/;
 
+/** The name gcd(48, 180), whose arguments would be read as a list. */
+const FUNCTION_NAME_PATTERN = /^([a-z]+) *\([^()]*[,;][^()]*\)(?= *[=≈])/i;
+
 /** A relation and its value, followed by the name that starts another, as in "x=1 x=2". */
 const ADJACENT_RELATION_PATTERN =
   /([=≈≠<>≤≥][^=≈≠<>≤≥;]*[\d)π°])[ ,]+(?=([a-zα-ορ-ω])[_\d₀-₉]* *[=≈≠<>≤≥])/gi;
@@ -17,11 +20,13 @@ export function normalizeAnswerText(text: string, { translate }: PrintOptions): 
   const andWords = [translate(createMessage('math.and')), '&'];
   return separateRelations(
     text
+      .replace(/~=?/g, '≈')
       .replace(/<=|=</g, '≤')
       .replace(/>=|=>/g, '≥')
       .replace(/!=|=\/=|<>/g, '≠')
       .replace(/\+\/?-/g, '±')
       .replace(LENGTH_NAME_PATTERN, '$1')
+      .replace(FUNCTION_NAME_PATTERN, '$1')
       .replace(UNION_LETTER_PATTERN, '$1∪')
       .replace(createConjunctionPattern(orWords), '$1∨')
       .replace(createConjunctionPattern(andWords), '$1∧')

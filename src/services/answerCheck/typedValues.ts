@@ -20,13 +20,16 @@ export interface TypedQuantity extends TypedValue {
 
 const NAME_PREFIX_PATTERN = /^.*[=≈]/;
 const INDEXED_LETTER_PATTERN = /^[a-zα-ορ-ω][_\d₀-₉]*$/i;
-/** The start of "x ∈ {1, 2}", "L = {1; 2}", "u + v = (1, 2)" and "P₁(1, 2)". */
-const LIST_NAME_PATTERN =
-  /^(?:[^∈]*∈|[^;∨∧]*[=≈](?= *[([{⟨][^=≈]*[,;|][^=≈]*$)|[A-Z] *=(?= *\{)|[A-Z][₀-₉]+(?= *\())/;
+/** The start of "x ∈ {1, 2}", "L = {1}" and "P₁(1, 2)". */
+const LIST_NAME_PATTERN = /^(?:[^∈]*∈|[A-Z] *=(?= *\{)|[A-Z][₀-₉]+(?= *\())/;
+/** All before the last bracketed list of a chain such as "u + v = (1/2; 2) = (0.5; 2)". */
+const LIST_CHAIN_PATTERN = /^.*[=≈](?= *[([{⟨][^=≈]*[,;|][^=≈]*[)\]}⟩]$)/;
+/** "2 -2", which is a subtraction only if a single value is expected. */
+const SPACED_NEGATIVE_PATTERN = /^([^ ]*\d) (-[\d./]+)$/;
 /** The index of "x₁,₂ = 1 ± √2". */
 const DOUBLE_INDEX_PATTERN = /^([a-z])_?[1₁] *[,;/] *[2₂](?= *=)/i;
 /** A coefficient, a sign or an operator beside the unknown, as in "2x" or "x²". */
-const UNSOLVED_SIDE_PATTERN = /[-+*\d] *[a-z](?![a-z])|^[a-z] *[-+*/^²]/i;
+const UNSOLVED_SIDE_PATTERN = /[-+*\d] *[a-z](?![a-z])|^[a-z] *[-+*/^²(]/i;
 /** German books also separate coordinates with a slash: S(1/3). */
 const SLASHED_POINT_PATTERN = /^[A-Z]? *\(([^/;|]+)\/([^/;|]+)\)$/;
 const NEXT_POINT_PATTERN = /^ *[,;∨∧]? *(?=[A-Z(])/;
@@ -59,7 +62,11 @@ export function readTypedValues(
   expectedCount: number,
   options: PrintOptions
 ): TypedQuantity[] {
-  const list = text.replace(LIST_NAME_PATTERN, '').replace(/[∨∧]/g, ';').trim();
+  const list = text
+    .replace(LIST_CHAIN_PATTERN, '')
+    .replace(LIST_NAME_PATTERN, '')
+    .replace(/[∨∧]/g, ';')
+    .trim();
   return splitList(list, expectedCount, options)
     .flatMap(expandPlusMinus)
     .map((item) => readTypedValue(item, options));
@@ -93,7 +100,9 @@ export function readTypedTuple(
 
 /** Reads "(1, 2), (3, 4)" and "A = (1, 2) ∧ B = (3, 4)". */
 export function readTypedPoints(text: string, options: PrintOptions): TypedValue[][] {
-  return splitPoints(removeBraces(text)).map((point) => readTypedTuple(point, 2, options));
+  return splitPoints(removeBraces(text))
+    .flatMap(expandPlusMinus)
+    .map((point) => readTypedTuple(point, 2, options));
 }
 
 /** `expectedCount` decides whether a bare comma, as in "{1,2}", separates two values. */
@@ -105,7 +114,10 @@ function splitList(text: string, expectedCount: number, { decimalMark }: PrintOp
   });
   if (items.length > 1) return items;
   const item = removeBraces(text);
-  return expectedCount > 1 && decimalMark === '.' ? item.split(',') : [item];
+  if (expectedCount <= 1) return [item];
+  const spacedPair = SPACED_NEGATIVE_PATTERN.exec(item);
+  if (spacedPair) return spacedPair.slice(1);
+  return decimalMark === '.' ? item.split(',') : [item];
 }
 
 function removeBraces(text: string): string {

@@ -15,6 +15,7 @@ test.each([
   ['en', 'x^2-3x+2=0', 'x = 1, 2'],
   ['en', 'm^2-3m+2=0', 'm=1 m=2'],
   ['en', 'x^2=4', '2 or -2'],
+  ['en', 'x^2=4', '2 -2'],
   ['en', 'x^2-2x-1=0', '1+-√2'],
   ['en', 'x^2-2x-1=0', '1 +/- sqrt(2)'],
   ['en', 'x^2-x-1=0', 'x=(1+√5)/2, x=(1-√5)/2'],
@@ -76,9 +77,21 @@ test.each([
   ['de', '(1|3)'],
   ['de', 'S₁(1 | 3)'],
   ['de', 'M(1/3)'],
+  ['de', 'M = (2/2; 6/2) = (1; 3)'],
   ['pl', 'S=(1,3)'],
   ['es', 'x = 1, y = 3'],
 ])('in %s, reads a point from %j', (language, text) => {
   const question = createQuestion('midpoint', 'coordinates', { A: [0, 0], B: [2, 6] }, 'midpoint');
   expect(getFeedback(question, text, createOptions(language))).toBe('exact');
+});
+
+test.each(['gcd(48, 180) = 12', 'ggT(48;180)=12', '~12'])('reads a number from %j', (text) => {
+  const question = createQuestion('gcd-lcm', 'numbers', { numbers: [48, 180] }, 'gcd');
+  expect(getFeedback(question, text)).toBe('exact');
+});
+
+test.each(['(3,±4)', '{(3,4),(3,-4)}', '(3|4) and (3|-4)'])('reads two points from %j', (text) => {
+  const inputs = { circle: [0, 0, 5], k: [1, 0, -3] };
+  const question = createQuestion('circle-line-position', 'general', inputs, 'points');
+  expect(getFeedback(question, text)).toBe('exact');
 });
