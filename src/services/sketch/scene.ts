@@ -32,6 +32,8 @@ export interface AngleMark extends Construction {
   readonly corner: Corner;
   /** Before any projection. */
   readonly degrees: number;
+  /** For an angle that the projection makes too narrow for a label between its arms. */
+  readonly isLabeledOutside?: boolean;
 }
 
 /** A quantity of a whole region: its area, its volume, its perimeter or its side count. */

@@ -104,8 +104,12 @@ function getAdjacentAnchors(
       );
       return createAnchorsAlong(convertLineToScreen(mark.line, viewport), fractions, interior);
     }
-    case 'angle':
-      return createAnchorsInsideAngle(getScreenAngle(mark, viewport), size);
+    case 'angle': {
+      const angle = getScreenAngle(mark, viewport);
+      return mark.isLabeledOutside
+        ? createAnchorsOutsideAngle(angle)
+        : createAnchorsInsideAngle(angle, size);
+    }
     case 'region':
       return convertLineToScreen(mark.labelPoints ?? [], viewport).map(createCenteredAnchor);
   }

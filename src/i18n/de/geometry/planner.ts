@@ -34,6 +34,8 @@ export const planner: Translation<typeof english> = {
     'Mit den üblichen Formeln lässt sich diese Gleichung nicht lösen. Löse sie näherungsweise: Grenze den Wert ein, bis beide Seiten übereinstimmen.',
   'planner.step.numericExact':
     'Mit den üblichen Formeln lässt sich diese Gleichung nicht lösen. Löse sie näherungsweise. Die Probe zeigt, dass der Wert sogar exakt ist.',
+  'planner.step.roundCount':
+    'Die gegebenen Werte sind gerundet. Nimm deshalb die nächstliegende ganze Zahl.',
   'planner.step.drop': 'Der andere Wert, {{result}}, passt nicht zur Aufgabe und entfällt.',
   'planner.step.dropByRule': 'Der andere Wert, {{result}}, entfällt. {{reason}}',
   'planner.step.dropSwapped':

@@ -27,6 +27,7 @@ export const planner = {
     'The usual formulas do not solve this equation, so solve it numerically: narrow down the value until both sides agree.',
   'planner.step.numericExact':
     'The usual formulas do not solve this equation, so solve it numerically. Putting the value back in shows that it is exact.',
+  'planner.step.roundCount': 'The given values are rounded, so take the nearest whole number.',
   'planner.step.drop': 'The other value, {{result}}, does not fit the problem, so drop it.',
   'planner.step.dropByRule': 'Drop the other value, {{result}}. {{reason}}',
   'planner.step.dropSwapped':

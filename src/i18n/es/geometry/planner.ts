@@ -32,6 +32,8 @@ export const planner: Translation<typeof english> = {
     'Las fórmulas habituales no resuelven esta ecuación, así que resuélvela numéricamente: ajusta el valor hasta que los dos lados coincidan.',
   'planner.step.numericExact':
     'Las fórmulas habituales no resuelven esta ecuación, así que resuélvela numéricamente. Al sustituir el valor se ve que es exacto.',
+  'planner.step.roundCount':
+    'Los datos están redondeados, así que toma el número entero más cercano.',
   'planner.step.drop':
     'El otro valor, {{result}}, no tiene sentido en el problema, así que descártalo.',
   'planner.step.dropByRule': 'Descarta el otro valor, {{result}}. {{reason}}',

@@ -35,6 +35,7 @@ export const planner: Translation<typeof english> = {
     'Les formules habituelles ne résolvent pas cette équation. Résous-la numériquement\u00a0: affine la valeur jusqu’à ce que les deux membres soient égaux.',
   'planner.step.numericExact':
     'Les formules habituelles ne résolvent pas cette équation. Résous-la numériquement\u00a0: en reportant la valeur, tu vois qu’elle est exacte.',
+  'planner.step.roundCount': 'Les données sont arrondies, donc prends l’entier le plus proche.',
   'planner.step.drop': 'L’autre valeur, {{result}}, ne convient pas au problème\u00a0: écarte-la.',
   'planner.step.dropByRule': 'Écarte l’autre valeur, {{result}}. {{reason}}',
   'planner.step.dropSwapped':

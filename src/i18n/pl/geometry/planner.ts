@@ -36,6 +36,7 @@ export const planner: Translation<typeof english> = {
     'Tego równania nie da się rozwiązać zwykłymi wzorami, więc rozwiąż je numerycznie: przybliżaj wartość, aż obie strony będą równe.',
   'planner.step.numericExact':
     'Tego równania nie da się rozwiązać zwykłymi wzorami, więc rozwiąż je numerycznie. Podstawienie pokazuje, że wynik jest dokładny.',
+  'planner.step.roundCount': 'Dane są zaokrąglone, więc weź najbliższą liczbę całkowitą.',
   'planner.step.drop': 'Druga wartość, {{result}}, nie spełnia warunków zadania, więc ją odrzuć.',
   'planner.step.dropByRule': 'Odrzuć drugą wartość, {{result}}. {{reason}}',
   'planner.step.dropSwapped':

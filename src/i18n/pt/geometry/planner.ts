@@ -31,6 +31,8 @@ export const planner: Translation<typeof english> = {
     'As fórmulas usuais não resolvem esta equação, então resolva-a numericamente: ajuste o valor até os dois lados coincidirem.',
   'planner.step.numericExact':
     'As fórmulas usuais não resolvem esta equação, então resolva-a numericamente. Substituindo o valor, você vê que ele é exato.',
+  'planner.step.roundCount':
+    'Os dados estão arredondados, então use o número inteiro mais próximo.',
   'planner.step.drop': 'O outro valor, {{result}}, não convém ao problema, então descarte-o.',
   'planner.step.dropByRule': 'Descarte o outro valor, {{result}}. {{reason}}',
   'planner.step.dropSwapped': 'O outro valor, {{result}}, dá a mesma figura com os nomes trocados.',

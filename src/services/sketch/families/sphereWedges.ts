@@ -11,7 +11,7 @@ import {
 } from '@/services/drawing/plane';
 import type { FigureQuantities } from '@/services/solver/core';
 import { easeCentralAngle, getSize } from '../proportions';
-import type { Marks, Scene, Sketch } from '../scene';
+import type { AngleMark, Scene, Sketch } from '../scene';
 import {
   ELEVATION_COSINE,
   ELEVATION_SINE,
@@ -55,7 +55,7 @@ function buildWedge(figure: FigureQuantities): Scene {
     hiddenEdges: isEndFaceVisible ? [] : [endMeridian.hidden],
     surfaceLines: [SPHERE_OUTLINE],
     marks: {
-      ...markDihedralAngle(start, sweep),
+      alpha: { ...markDihedralAngle(start, sweep), isLabeledOutside: sweep < 90 },
       R: { ...markSpaceLength(CENTER, getAxisPoint(1)), dots: [ORIGIN] },
       lateral: { kind: 'region', faces: [getConvexHull(faces.flat()), ...flatFaceHoles] },
       surface: { kind: 'region', faces, borders: edges },
@@ -78,7 +78,7 @@ function buildLune(figure: FigureQuantities): Scene {
     hiddenEdges: meridians.map((meridian) => meridian.hidden),
     surfaceLines: [equator.visible],
     marks: {
-      ...markDihedralAngle(start, sweep),
+      alpha: markDihedralAngle(start, sweep),
       R: { ...markSpaceLength([-1, 0, 0], CENTER), dots: [ORIGIN] },
       area: { kind: 'region', faces },
     },
@@ -86,14 +86,14 @@ function buildLune(figure: FigureQuantities): Scene {
 }
 
 /** The angle between the meridians, in the plane of the equator. */
-function markDihedralAngle(start: number, sweep: number): Marks {
+function markDihedralAngle(start: number, sweep: number): AngleMark {
   const corner = projectCorner(
     CENTER,
     getRingPoint(1, 0, start),
     getRingPoint(1, 0, start + sweep)
   );
   const [vertex, from, to] = corner;
-  return { alpha: { kind: 'angle', corner, degrees: sweep, guides: [[from, vertex, to]] } };
+  return { kind: 'angle', corner, degrees: sweep, guides: [[from, vertex, to]] };
 }
 
 /** The projection of the wedge, as two halves, because only a wedge of up to 180° is convex. */

@@ -1,12 +1,12 @@
 export { catchMathError } from './catchMathError';
 export type * from './declaration';
-export { findDerivableSymbols } from './derivableSymbols';
 export { readGivens, type Given } from './givens';
 export { createConstantAngle, getModels, isAngle, listQuantities } from './model';
 export { createFields, createKnownsMode } from './modes';
-export { isPiUsed } from './piUsage';
-export { describeFigure } from './presentSolutions';
+export { isPiUsed } from './presentation/piUsage';
+export { describeFigure } from './presentation/presentSolutions';
+export { computeWorking, createEqualities } from './presentation/stepParts';
 export { getQuantitySymbol, getSymbolName } from './quantitySymbol';
+export { findDerivableSymbols } from './search/derivableSymbols';
 export { ANY_MODE_ID, getUnitSymbol, solveSystem, type SystemResult } from './solveSystem';
 export { createAssignment, getKnown, getUnitLabel, type State } from './state';
-export { computeWorking, createEqualities } from './stepParts';

@@ -1,14 +1,15 @@
 import { findUnit } from '@/services/units/unitTable';
 import { getChoiceInput, hasInput, InputError, type Problem, type Working } from '../core';
-import { findViolation } from './constraints';
 import type { SystemDeclaration } from './declaration';
-import { selectDistinctSolutions } from './distinctSolutions';
 import { getPiValue, type Given } from './givens';
 import { getModels } from './model';
-import { presentSolutions } from './presentSolutions';
-import { searchWithRedundancy } from './redundantGivens';
-import { reportFailure } from './reportFailure';
-import { isFailure, searchSolutions } from './search';
+import { presentSolutions } from './presentation/presentSolutions';
+import { reportFailure } from './presentation/reportFailure';
+import { findViolation } from './search/constraints';
+import { selectDistinctSolutions } from './search/distinctSolutions';
+import { searchWithRedundancy } from './search/redundantGivens';
+import { searchWithRoundedCount } from './search/roundedCount';
+import { isFailure, searchSolutions, type Leaf } from './search/searchSolutions';
 import { addKnown, createGiven, type State } from './state';
 
 export const ANY_MODE_ID = 'any';
@@ -37,7 +38,7 @@ export function solveSystem(
   validateDomains(starts[0], givens);
   const leaves =
     mode.id === ANY_MODE_ID
-      ? searchWithRedundancy(starts, givens)
+      ? searchFromAnyGivens(starts, givens)
       : starts.flatMap((start) => searchSolutions(start, givens));
   const solutions = selectDistinctSolutions(
     leaves.filter((leaf) => !isFailure(leaf)).map(({ state }) => state),
@@ -52,6 +53,11 @@ export function solveSystem(
 
 export function getUnitSymbol(problem: Problem): string | undefined {
   return hasInput(problem, 'unit') ? findUnit(getChoiceInput(problem, 'unit'))?.symbol : undefined;
+}
+
+function searchFromAnyGivens(starts: readonly State[], givens: readonly Given[]): Leaf[] {
+  const leaves = searchWithRedundancy(starts, givens);
+  return [...leaves, ...leaves.flatMap((leaf) => searchWithRoundedCount(leaf, givens))];
 }
 
 /** A value that is wrong by itself is reported before any conflict between values. */

@@ -110,7 +110,7 @@ export function createScope(
       hasAngleFactor && hasApproximatedPi(state, symbol)
         ? replacePi(known.value, pi)
         : displayValue(known.value, model.quantities[symbol], model);
-    const value = evaluateExpr(display);
+    const value = display.kind === 'number' ? display.value : evaluateExpr(display);
     scope.values[symbol] = value;
     scope.estimates[symbol] = { double: value.double, error: known.error };
     scope.substitutions[symbol] = display;

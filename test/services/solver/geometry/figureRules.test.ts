@@ -51,6 +51,10 @@ test.each([
     'regular-polygon a=2 perimeter=9',
     'No such figure exists. These values give n = 4.5, but that must be a whole number.',
   ],
+  [
+    'regular-polygon r=9.9 R=10',
+    'No such figure exists. These values give n ≈ 22.1959, but that must be a whole number.',
+  ],
   ['circle-sector r=1 alpha=360', 'Enter an angle greater than 0° and less than 360°.'],
   ['circle-sector r=1 arc=7', 'The arc must be shorter than the whole circle.'],
   ['circle-sector arc=3 chord=4', 'The chord must be shorter than its arc.'],

@@ -142,6 +142,7 @@ const ANNULUS: Figure = {
     RING_WIDTH,
     ['P = 2 pi (R + r)', 'geometry.why.ringPerimeter'],
     ['A = pi (R^2 - r^2)', 'geometry.why.ringArea'],
+    ['A = pi (R + r) w', 'geometry.why.ringSectorAreaByArcs', { isFallback: true }],
   ],
   rules: RING_RULES,
   modes: [

@@ -74,6 +74,8 @@ const TRAPEZOID: Figure = {
     ['h = d sin beta', 'geometry.why.heightBySine'],
     ['e^2 = (a - y)^2 + h^2', 'geometry.why.diagonalByHeight'],
     ['f^2 = (a - x)^2 + h^2', 'geometry.why.diagonalByHeight'],
+    ['e^2 = (b + x)^2 + h^2', 'geometry.why.diagonalByHeight', { isFallback: true }],
+    ['f^2 = (b + y)^2 + h^2', 'geometry.why.diagonalByHeight', { isFallback: true }],
     ['P = 2 m + c + d', 'geometry.why.perimeterByMidline', { isFallback: true }],
   ],
   rules: [

@@ -20,6 +20,7 @@ import { tidyExpr } from './tidyExpr';
 /** Works out every part of `expr` that does not contain `unknown`: 36/2 − (a + 3) becomes 15 − a. */
 export function foldConstants(expr: Expr, unknown: string, angleUnit: AngleUnit): Expr {
   const foldNode = (node: Expr): Expr => {
+    if (node.kind === 'number' && node.value.double >= 0) return { ...node, isSubstituted: false };
     if (!containsSymbol(node, unknown)) return evaluateConstant(node, angleUnit);
     const folded = mapChildren(node, foldNode);
     if (!containsSymbol(folded, unknown)) return evaluateConstant(folded, angleUnit);

@@ -1,8 +1,8 @@
 import { createMessage, type Message, type Value } from '@/services/math';
-import { createStep, type Step } from '../core';
-import { memoizeByObject } from './memoize';
-import type { Leaf } from './search';
-import { createAssignment, getKnown, type Known, type State } from './state';
+import { createStep, type Step } from '../../core';
+import { memoizeByObject } from '../memoize';
+import type { Leaf } from '../search/searchSolutions';
+import { createAssignment, getKnown, type Known, type State } from '../state';
 
 /** Steps are compared by identity, so a definition that several moves need is shown once. */
 const getDefinitionStep = memoizeByObject((definition: Message) => createStep(definition));

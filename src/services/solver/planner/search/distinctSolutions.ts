@@ -1,7 +1,7 @@
-import type { SystemDeclaration } from './declaration';
-import { isSameRoot } from './numeric/isSameRoot';
-import { getSymbolName } from './quantitySymbol';
-import type { State } from './state';
+import type { SystemDeclaration } from '../declaration';
+import { isSameRoot } from '../numeric/isSameRoot';
+import { getSymbolName } from '../quantitySymbol';
+import type { State } from '../state';
 
 /** `solutions` without repeats, and with one of each set that differs only in its names. */
 export function selectDistinctSolutions(

@@ -7,13 +7,13 @@ import {
   type FigureQuantities,
   type Step,
   type Working,
-} from '../core';
-import type { SystemDeclaration } from './declaration';
-import type { Given } from './givens';
-import { isAngle, type Quantity } from './model';
+} from '../../core';
+import type { SystemDeclaration } from '../declaration';
+import type { Given } from '../givens';
+import { isAngle, type Quantity } from '../model';
+import type { Leaf } from '../search/searchSolutions';
+import { displayValue, getKnown, getUnitLabel, type State } from '../state';
 import { collectSteps, listRequiredSymbols, mergeBranchSteps } from './orderSteps';
-import type { Leaf } from './search';
-import { displayValue, getKnown, getUnitLabel, type State } from './state';
 
 type LabeledQuantity = Quantity & { readonly labelKey: MessageKey };
 

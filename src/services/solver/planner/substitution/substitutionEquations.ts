@@ -7,15 +7,15 @@ import {
   type Expr,
   type RelationExpr,
 } from '@/services/math';
-import { createStep, type Step } from '../core';
-import { foldConstants } from './algebra/foldConstants';
-import { isolateSymbol } from './algebra/isolateSymbol';
-import { findQuadraticForm, type QuadraticForm } from './algebra/quadraticForm';
-import { listNodes } from './algebra/searchExpr';
-import { catchMathError } from './catchMathError';
-import type { Relation } from './model';
-import { createScope, type State } from './state';
-import { createEqualities, describeRearrangement } from './stepParts';
+import { createStep, type Step } from '../../core';
+import { foldConstants } from '../algebra/foldConstants';
+import { isolateSymbol } from '../algebra/isolateSymbol';
+import { findQuadraticForm, type QuadraticForm } from '../algebra/quadraticForm';
+import { listNodes } from '../algebra/searchExpr';
+import { catchMathError } from '../catchMathError';
+import type { Relation } from '../model';
+import { createEqualities, describeRearrangement } from '../presentation/stepParts';
+import { createScope, type State } from '../state';
 import type { Link, SubstitutionPlan } from './substitutionPlan';
 
 /** One formula of a link. A link with two formulas forks the plan into two equations. */

@@ -1,5 +1,5 @@
-import type { Model } from './model';
-import { findPlans, listParameters } from './substitutionPlan';
+import type { Model } from '../model';
+import { findPlannableSymbol } from '../substitution/substitutionPlan';
 
 /** `symbols` and all that the planner derives from them for general values. */
 export function findDerivableSymbols(model: Model, symbols: Iterable<string>): Set<string> {
@@ -16,7 +16,5 @@ function findNextSymbol(model: Model, known: ReadonlySet<string>): string | unde
     const unknowns = symbols.filter(isUnknown);
     if (unknowns.length === 1 && !condition?.symbols.some(isUnknown)) return unknowns[0];
   }
-  return listParameters(model, known).find(
-    (parameter) => findPlans(model, known, parameter).length > 0
-  );
+  return findPlannableSymbol(model, known);
 }

@@ -3,14 +3,13 @@ import {
   countDecimalPlaces,
   createMessage,
   getRational,
-  ONE,
   type Value,
 } from '@/services/math';
+import type { Given } from '../givens';
+import { isAngle } from '../model';
+import { createAssignment, type State } from '../state';
 import { findDerivableSymbols } from './derivableSymbols';
-import type { Given } from './givens';
-import { isAngle, type Model } from './model';
-import { isFailure, searchSolutions, type Leaf } from './search';
-import { createAssignment, type State } from './state';
+import { isFailure, searchSolutions, type Leaf } from './searchSolutions';
 
 /** The `redundant` values follow from the `independent` ones, and are only checked. */
 interface GivensSplit {
@@ -28,9 +27,11 @@ const MAX_WHOLE_NUMBER_ERROR = 0.01;
  * from solving with a rounded value, so it is retried with the rounded values checked instead.
  */
 export function searchWithRedundancy(starts: readonly State[], givens: readonly Given[]): Leaf[] {
-  const [{ model }] = starts;
-  const split = splitGivens(model, givens);
-  const leaves = searchSplit(starts, split);
+  const split = splitGivens(starts[0], givens);
+  const leaves = checkGivens(
+    starts.flatMap((start) => searchSolutions(start, split.independent)),
+    split.redundant
+  );
   if (split.redundant.length === 0 || !leaves.every(isFailure)) return leaves;
 
   const suspectSets = [
@@ -39,18 +40,24 @@ export function searchWithRedundancy(starts: readonly State[], givens: readonly 
   ];
   for (const suspects of suspectSets) {
     const trusted = givens.filter((given) => !suspects.includes(given));
-    const otherSplit = splitGivens(model, [...trusted, ...suspects]);
-    if (otherSplit.independent.every((given) => split.independent.includes(given))) continue;
-    const otherLeaves = searchSplit(starts, otherSplit);
+    const { independent, redundant } = splitGivens(starts[0], [...trusted, ...suspects]);
+    if (independent.every((given) => split.independent.includes(given))) continue;
+    // The failures of a retry are not reported, so its paths end at their first clash.
+    const hasClash = (state: State): boolean =>
+      redundant.some((given) => clashesWithState(given, state));
+    const otherLeaves = checkGivens(
+      starts.flatMap((start) => searchSolutions(start, independent, hasClash)),
+      redundant
+    );
     if (!otherLeaves.every(isFailure)) return otherLeaves;
   }
   return leaves;
 }
 
 /** Each given is redundant if it follows from those before it. */
-function splitGivens(model: Model, givens: readonly Given[]): GivensSplit {
+function splitGivens({ model, knowns }: State, givens: readonly Given[]): GivensSplit {
   const independent: Given[] = [];
-  let derivable = new Set<string>();
+  let derivable = new Set(knowns.keys());
   givens.forEach((given, index) => {
     const { symbol } = given.quantity;
     if (derivable.has(symbol)) return;
@@ -60,10 +67,11 @@ function splitGivens(model: Model, givens: readonly Given[]): GivensSplit {
   return { independent, redundant: givens.filter((given) => !independent.includes(given)) };
 }
 
-function searchSplit(starts: readonly State[], { independent, redundant }: GivensSplit): Leaf[] {
+function checkGivens(leaves: Leaf[], redundant: readonly Given[]): Leaf[] {
   return redundant.reduce(
-    (leaves, given) => leaves.flatMap((leaf) => (isFailure(leaf) ? leaf : checkGiven(leaf, given))),
-    starts.flatMap((start) => searchSolutions(start, independent))
+    (checked, given) =>
+      checked.flatMap((leaf) => (isFailure(leaf) ? leaf : checkGiven(leaf, given))),
+    leaves
   );
 }
 
@@ -73,7 +81,7 @@ function checkGiven(leaf: Leaf, given: Given): Leaf[] {
   const derived = state.knowns.get(symbol)?.value;
   // A value that is redundant in general can still be needed for special values of the others.
   if (!derived) return searchSolutions(state, [given]);
-  if (agreesWithGiven(derived, given)) return [leaf];
+  if (!clashesWithState(given, state)) return [leaf];
   const result = createAssignment(state, symbol, derived);
   const message = createMessage('planner.error.clash', { result });
   return [{ state, violation: { kind: 'clash', message, symbols: [symbol] } }];
@@ -84,10 +92,12 @@ function hasDecimalPlaces({ typed: { expr } }: Given): boolean {
   return expr.kind === 'number' && countTypedPlaces(expr.literal) > 0;
 }
 
-/** Whether `derived` rounds to what was typed. A fraction, a root or π must agree exactly. */
-function agreesWithGiven(derived: Value, given: Given): boolean {
+/** True if the derived value does not round to the typed one. A fraction, a root or π is exact. */
+function clashesWithState(given: Given, { knowns }: State): boolean {
+  const derived = knowns.get(given.quantity.symbol)?.value;
+  if (!derived) return false;
   const deviation = Math.abs(derived.double / given.value.double - 1);
-  return deviation <= getRelativeRoundingError(given) + RELATIVE_TOLERANCE;
+  return deviation > getRelativeRoundingError(given) + RELATIVE_TOLERANCE;
 }
 
 function countTypedPlaces(literal: string | undefined): number {

@@ -4,13 +4,13 @@ import {
   type Expr,
   type RelationOperator,
 } from '@/services/math';
-import { createStep, InputError, type Inputs, type SolveRequest, type Working } from '../core';
-import { isBlank } from '../core/readFields';
-import { VIOLATION_KINDS } from './constraints';
-import type { Rule } from './model';
+import { createStep, InputError, type Inputs, type SolveRequest, type Working } from '../../core';
+import { isBlank } from '../../core/readFields';
+import type { Rule } from '../model';
+import { VIOLATION_KINDS } from '../search/constraints';
+import type { Failure } from '../search/searchSolutions';
+import { createScope, getKnown } from '../state';
 import { listRequiredSymbols } from './orderSteps';
-import type { Failure } from './search';
-import { createScope, getKnown } from './state';
 
 const NEGATED_OPERATORS: Partial<Record<RelationOperator, RelationOperator>> = {
   '<': '≥',

@@ -1,16 +1,19 @@
 import { createInexactValue, isZero, MathError } from '@/services/math';
-import type { Step } from '../core';
-import { listNodes } from './algebra/searchExpr';
-import { catchMathError, isRangeError } from './catchMathError';
+import type { Step } from '../../core';
+import { listNodes } from '../algebra/searchExpr';
+import { catchMathError, isRangeError } from '../catchMathError';
+import { deferCreation } from '../memoize';
+import { isAngle, type Relation } from '../model';
+import { createEstimate } from '../numeric/estimateExpr';
+import { isSameRoot } from '../numeric/isSameRoot';
+import { explainMissingRoot } from '../presentation/stepParts';
+import type { Move, Outcome, State } from '../state';
 import { solveNumerically, solveQuadraticForm } from './equationRoots';
-import { deferCreation } from './memoize';
-import { isAngle, type Relation } from './model';
-import { createEstimate } from './numeric/estimateExpr';
-import { isSameRoot } from './numeric/isSameRoot';
-import type { Move, Outcome, State } from './state';
-import { explainMissingRoot } from './stepParts';
 import { createEquationSteps, listEquations, type Equation } from './substitutionEquations';
-import { findPlans, listParameters, type SubstitutionPlan } from './substitutionPlan';
+import { listPlans, type SubstitutionPlan } from './substitutionPlan';
+
+/** By the list of known symbols. The branches of one search take the same route where they can. */
+export type SelectedPlans = Map<string, SubstitutionPlan>;
 
 interface RatedPlan {
   readonly plan: SubstitutionPlan;
@@ -28,9 +31,16 @@ const NUMERIC_DIFFICULTY = 100;
 const ROOT_DIFFICULTY = 3;
 
 /** Puts relations into each other until one unknown is left, and solves for it. */
-export function findSubstitutionMove(state: State): Move | null {
+export function findSubstitutionMove(state: State, selectedPlans: SelectedPlans): Move | null {
+  const knownSymbols = [...state.knowns.keys()].sort().join();
+  const sharedPlan = selectedPlans.get(knownSymbols);
+  const sharedMove = sharedPlan && catchMathError(() => createMove(state, sharedPlan));
+  if (sharedMove && !(sharedMove instanceof MathError)) return sharedMove;
+
   const plan = selectPlan(removeExactForms(state));
-  return plan && createMove(state, plan);
+  if (plan === null) return null;
+  selectedPlans.set(knownSymbols, plan);
+  return createMove(state, plan);
 }
 
 /** Plans are compared in doubles, which is several times as fast as exact arithmetic. */
@@ -44,9 +54,7 @@ function removeExactForms(state: State): State {
 
 /** Of the shortest plans, the one with the easiest equation. Throws MathError if none fits doubles. */
 function selectPlan(state: State): SubstitutionPlan | null {
-  const { model, knowns } = state;
-  const shortest = listParameters(model, knowns)
-    .flatMap((parameter) => findPlans(model, knowns, parameter))
+  const shortest = listPlans(state.model, state.knowns)
     .map((plan) => ({ plan, cost: getPlanCost(plan) }))
     .sort((left, right) => left.cost - right.cost)
     .slice(0, MAX_ATTEMPT_COUNT);

@@ -21,13 +21,13 @@ import {
   type UnitLabel,
   type Value,
 } from '@/services/math';
-import { createStep, type ComputedStep, type Step } from '../core';
-import type { QuadraticForm } from './algebra/quadraticForm';
-import { confirmExactRoot } from './numeric/confirmExactRoot';
-import { createSearchGrid } from './numeric/createSearchGrid';
-import { findRoots } from './numeric/findRoots';
-import { displayValue, type State } from './state';
-import { computeWorking, getComputeOptions } from './stepParts';
+import { createStep, type ComputedStep, type Step } from '../../core';
+import type { QuadraticForm } from '../algebra/quadraticForm';
+import { confirmExactRoot } from '../numeric/confirmExactRoot';
+import { createSearchGrid } from '../numeric/createSearchGrid';
+import { findRoots } from '../numeric/findRoots';
+import { computeWorking, getComputeOptions } from '../presentation/stepParts';
+import { displayValue, type State } from '../state';
 
 /** The roots of an equation in one unknown. `steps` precede the steps of each root. */
 interface EquationRoots {

@@ -1,6 +1,6 @@
-import { containsSymbol, countOccurrences, listNodes } from './algebra/searchExpr';
-import { memoizeByObject } from './memoize';
-import type { Model, Relation } from './model';
+import { containsSymbol, countOccurrences, listNodes } from '../algebra/searchExpr';
+import { memoizeByObject } from '../memoize';
+import type { Model, Relation } from '../model';
 import { getSensitivities } from './sensitivities';
 
 /** A relation that expresses `symbol` in terms of the parameter and earlier links. */
@@ -35,6 +35,9 @@ interface OpenRelation {
   readonly unknowns: readonly string[];
 }
 
+/** Dividing by a difference gives the equation a pole, beside which roots crowd together. */
+const POLE_COST = 8;
+
 /** Roots and trigonometric functions keep an equation from being a polynomial. */
 const ROOT_COST = 10;
 const TRIGONOMETRY_COST = 100;
@@ -49,31 +52,54 @@ const getIsolationCosts = memoizeByObject((relation: Relation) =>
   )
 );
 
-/** The unknowns that an equation may be written in. Only roots above 0 are found. */
-export function listParameters({ quantities }: Model, knownSymbols: SymbolSet): string[] {
+/** The ways to reach an equation that fixes one unknown. They depend on no value. */
+export function listPlans(model: Model, knownSymbols: SymbolSet): SubstitutionPlan[] {
+  const openRelations = listOpenRelations(model, knownSymbols);
+  return listParameters(model, openRelations).flatMap((parameter) =>
+    findPlans(model, openRelations, parameter)
+  );
+}
+
+/** The first unknown that has a plan. */
+export function findPlannableSymbol(model: Model, knownSymbols: SymbolSet): string | undefined {
+  const openRelations = listOpenRelations(model, knownSymbols);
+  return listParameters(model, openRelations).find(
+    (parameter) => findPlans(model, openRelations, parameter).length > 0
+  );
+}
+
+function listOpenRelations({ relations, sample }: Model, knownSymbols: SymbolSet): OpenRelation[] {
+  if (!sample) return [];
+  return relations
+    .filter(({ condition, compute }) => !condition && !compute)
+    .map((relation) => ({
+      relation,
+      unknowns: relation.symbols.filter((symbol) => !knownSymbols.has(symbol)),
+    }))
+    .filter(({ unknowns }) => unknowns.length > 0);
+}
+
+/** A plan starts at a relation with at most two unknowns, and finds only roots above 0. */
+function listParameters({ quantities }: Model, openRelations: readonly OpenRelation[]): string[] {
+  const startSymbols = openRelations.flatMap(({ unknowns }) =>
+    unknowns.length <= 2 ? unknowns : []
+  );
   return Object.values(quantities)
     .filter(
       ({ isResultOnly, domain, canVanish }) => !isResultOnly && domain !== 'real' && !canVanish
     )
     .map(({ symbol }) => symbol)
-    .filter((symbol) => !knownSymbols.has(symbol));
+    .filter((symbol) => startSymbols.includes(symbol));
 }
 
-/** The ways to reach an equation that fixes `parameter`. They depend on no value. */
-export function findPlans(
+/** Expresses one unknown after another in terms of `parameter`. The unused relations close a plan. */
+function findPlans(
   model: Model,
-  knownSymbols: SymbolSet,
+  allRelations: readonly OpenRelation[],
   parameter: string
 ): SubstitutionPlan[] {
-  if (!model.sample) return [];
   const dependents: Dependents = { [parameter]: { links: [], elasticity: 1 } };
-  let openRelations = model.relations
-    .filter(({ condition, compute }) => !condition && !compute)
-    .map((relation): OpenRelation => ({
-      relation,
-      unknowns: relation.symbols.filter((name) => name !== parameter && !knownSymbols.has(name)),
-    }));
-
+  let openRelations = removeUnknown(allRelations, parameter);
   let link = findCheapestLink(openRelations, dependents);
   while (link) {
     const { symbol, relation } = link;
@@ -82,7 +108,10 @@ export function findPlans(
       links: [...collectLinks(relation, dependents), link],
       elasticity: -derivative / getSensitivities(relation, model)[symbol],
     };
-    openRelations = removeLink(openRelations, link);
+    openRelations = removeUnknown(
+      openRelations.filter((open) => open.relation !== relation),
+      symbol
+    );
     link = findCheapestLink(openRelations, dependents);
   }
   return openRelations
@@ -117,18 +146,12 @@ function findCheapestLink(
   return cheapest;
 }
 
-/** `openRelations` without the relation of `link`, and without its symbol among the unknowns. */
-function removeLink(openRelations: readonly OpenRelation[], link: Link): OpenRelation[] {
-  return openRelations
-    .filter(({ relation }) => relation !== link.relation)
-    .map((open) =>
-      open.unknowns.includes(link.symbol)
-        ? {
-            relation: open.relation,
-            unknowns: open.unknowns.filter((name) => name !== link.symbol),
-          }
-        : open
-    );
+function removeUnknown(openRelations: readonly OpenRelation[], symbol: string): OpenRelation[] {
+  return openRelations.map((open) =>
+    open.unknowns.includes(symbol)
+      ? { relation: open.relation, unknowns: open.unknowns.filter((name) => name !== symbol) }
+      : open
+  );
 }
 
 function computeIsolationCost({ expr, symbols }: Relation, symbol: string): number {
@@ -141,7 +164,13 @@ function computeIsolationCost({ expr, symbols }: Relation, symbol: string): numb
   const keepsRoot = nodes
     .filter((node) => node.kind === 'root' && !containsSymbol(node, symbol))
     .some((root) => symbols.some((name) => containsSymbol(root, name)));
-  return isInPower || keepsRoot ? ROOT_COST : 0;
+  if (isInPower || keepsRoot) return ROOT_COST;
+  const divisors = nodes
+    .flatMap((node) =>
+      node.kind === 'product' && containsSymbol(node, symbol) ? node.factors : []
+    )
+    .filter((factor) => !containsSymbol(factor, symbol));
+  return divisors.flatMap(listNodes).some(({ kind }) => kind === 'negation') ? POLE_COST : 0;
 }
 
 function collectLinks({ symbols }: Relation, dependents: Dependents): Link[] {

@@ -1,9 +1,9 @@
 import { convertFromDegrees, createInexactValue, createValue, PI } from '@/services/math';
-import { findDirectMove } from './directMove';
-import { memoizeByObject } from './memoize';
-import { isAngle, type Model, type Relation } from './model';
-import { compileExpr, type Doubles } from './numeric/doubleOperations';
-import { addKnown, createGiven, type State } from './state';
+import { findDirectMove } from '../direct/directMove';
+import { memoizeByObject } from '../memoize';
+import { isAngle, type Model, type Relation } from '../model';
+import { compileExpr, type Doubles } from '../numeric/doubleOperations';
+import { addKnown, createGiven, type State } from '../state';
 
 const RELATIVE_STEP = 1e-5;
 

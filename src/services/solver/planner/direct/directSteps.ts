@@ -10,18 +10,18 @@ import {
   type Expr,
   type Value,
 } from '@/services/math';
-import type { ComputedStep, Step } from '../core';
-import { containsSymbol, listNodes } from './algebra/searchExpr';
-import { computeWithRatios, insertRatios, isSimpleValue, listRatios } from './exactRatios';
-import { deferCreation } from './memoize';
-import { createConstantAngle, isAngle, type Relation } from './model';
-import type { ExactRatio, Move, Outcome, Scope, State } from './state';
+import type { ComputedStep, Step } from '../../core';
+import { containsSymbol, listNodes } from '../algebra/searchExpr';
+import { deferCreation } from '../memoize';
+import { createConstantAngle, isAngle, type Relation } from '../model';
 import {
   computeWorking,
   describeRearrangement,
   explainMissingRoot,
   getComputeOptions,
-} from './stepParts';
+} from '../presentation/stepParts';
+import type { ExactRatio, Move, Outcome, Scope, State } from '../state';
+import { computeWithRatios, insertRatios, isSimpleValue, listRatios } from './exactRatios';
 
 export interface Root {
   /** The right side of the rearranged relation. */
@@ -45,7 +45,8 @@ type CallExpr = Extract<Expr, { kind: 'call' }>;
 
 export function createDirectMove(state: State, candidate: Candidate): Move {
   const { relation, symbol, principalFormula, roots, ratios } = candidate;
-  const ratioFormula = findRatioFormula(principalFormula);
+  const isForAngle = isAngle(state.model.quantities[symbol]);
+  const ratioFormula = isForAngle && findRatioFormula(principalFormula);
   if (ratioFormula) return createAngleMove(state, candidate, ratioFormula);
   const createSteps = (root: Root): Step[] => [
     ...ratios.flatMap((ratio) => ratio.getSteps()),
@@ -56,7 +57,7 @@ export function createDirectMove(state: State, candidate: Candidate): Move {
     relations: [relation],
     outcomes: roots.map((root) => ({ ...root, getSteps: deferCreation(() => createSteps(root)) })),
     explainFailure: () => explainMissingRoot(symbol, relation),
-    noSolutionKey: isAngle(state.model.quantities[symbol]) ? relation.noSolutionKey : undefined,
+    noSolutionKey: isForAngle ? relation.noSolutionKey : undefined,
   };
 }
 

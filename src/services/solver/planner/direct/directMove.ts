@@ -1,14 +1,14 @@
 import { evaluateExpr, MathError, substituteSymbols, type Expr } from '@/services/math';
-import { isolateSymbol } from './algebra/isolateSymbol';
-import { catchMathError, isRangeError } from './catchMathError';
-import { isActive, isInDomain } from './constraints';
+import { isolateSymbol } from '../algebra/isolateSymbol';
+import { catchMathError, isRangeError } from '../catchMathError';
+import { isAngle, type Relation } from '../model';
+import { confirmExactRoot } from '../numeric/confirmExactRoot';
+import { createEstimate, estimateExpr } from '../numeric/estimateExpr';
+import { isSameRoot } from '../numeric/isSameRoot';
+import { isActive, isInDomain } from '../search/constraints';
+import { createScope, getKnown, type Move, type Scope, type State } from '../state';
 import { createDirectMove, findRatioFormula, type Candidate, type Root } from './directSteps';
 import { hasExactOperands, insertRatios, isSimpleValue, selectRatios } from './exactRatios';
-import { isAngle, type Relation } from './model';
-import { confirmExactRoot } from './numeric/confirmExactRoot';
-import { createEstimate, estimateExpr } from './numeric/estimateExpr';
-import { isSameRoot } from './numeric/isSameRoot';
-import { createScope, getKnown, type Move, type Scope, type State } from './state';
 
 /** A formula that loses more than this to cancellation gives way to another one. */
 const MAX_RELATIVE_ERROR = 1e-10;

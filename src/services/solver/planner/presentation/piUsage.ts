@@ -1,7 +1,7 @@
-import { containsSymbol } from './algebra/searchExpr';
-import type { Given } from './givens';
-import type { Relation } from './model';
-import { hasApproximatedPi, type State } from './state';
+import { containsSymbol } from '../algebra/searchExpr';
+import type { Given } from '../givens';
+import type { Relation } from '../model';
+import { hasApproximatedPi, type State } from '../state';
 
 /** Whether `state.pi` entered a length, an area or a volume of the solution `state`. */
 export function isPiUsed(state: State, givens: readonly Given[]): boolean {

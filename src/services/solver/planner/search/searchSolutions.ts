@@ -1,9 +1,9 @@
 import { createMessage } from '@/services/math';
+import { findDirectMove } from '../direct/directMove';
+import type { Given } from '../givens';
+import { addKnown, createGiven, type Known, type Move, type State } from '../state';
+import { findSubstitutionMove, type SelectedPlans } from '../substitution/substitutionMove';
 import { findViolation, type Violation } from './constraints';
-import { findDirectMove } from './directMove';
-import type { Given } from './givens';
-import { addKnown, createGiven, type Known, type Move, type State } from './state';
-import { findSubstitutionMove } from './substitutionMove';
 
 /** The end of one path of the search: a solution, or a Failure. */
 export interface Leaf {
@@ -17,23 +17,37 @@ export interface Failure extends Leaf {
   readonly violation: Violation;
 }
 
+/** What all paths of one search share. */
+interface Search {
+  readonly selectedPlans: SelectedPlans;
+  readonly isPruned: (state: State) => boolean;
+}
+
 export function isFailure(leaf: Leaf): leaf is Failure {
   return leaf.violation !== null;
 }
 
-/** Adds `givens` to `start` and derives all that follows, forking at several outcomes. */
-export function searchSolutions(start: State, givens: readonly Given[]): Leaf[] {
+/**
+ * Adds `givens` to `start` and derives all that follows, forking at several outcomes. A path whose
+ * state `isPruned` gives no leaf.
+ */
+export function searchSolutions(
+  start: State,
+  givens: readonly Given[],
+  isPruned: Search['isPruned'] = () => false
+): Leaf[] {
   let state = start;
   for (const { quantity, value } of givens) {
     state = addKnown(state, quantity.symbol, createGiven(value));
     const violation = findViolation(state, quantity.symbol);
     if (violation) return [{ state, violation }];
   }
-  return expandState(state);
+  return expandState(state, { selectedPlans: new Map(), isPruned });
 }
 
-function expandState(state: State): Leaf[] {
-  const move = findDirectMove(state) ?? findSubstitutionMove(state);
+function expandState(state: State, search: Search): Leaf[] {
+  if (search.isPruned(state)) return [];
+  const move = findDirectMove(state) ?? findSubstitutionMove(state, search.selectedPlans);
   if (move === null) return [{ state, violation: null }];
   const { symbol, relations, outcomes } = move;
   const sources = relations
@@ -48,6 +62,6 @@ function expandState(state: State): Leaf[] {
     const known: Known = { ...outcome, move, sources };
     const next = addKnown(state, symbol, known);
     const violation = findViolation(next, symbol);
-    return violation ? [{ state: next, violation }] : expandState(next);
+    return violation ? [{ state: next, violation }] : expandState(next, search);
   });
 }

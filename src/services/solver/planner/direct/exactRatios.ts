@@ -16,12 +16,12 @@ import {
   type Substitutions,
   type Value,
 } from '@/services/math';
-import { computeStep, type ComputedStep, type ComputeOptions } from '../core';
-import { listNodes } from './algebra/searchExpr';
-import { catchMathError } from './catchMathError';
-import { deferCreation } from './memoize';
-import type { Relation } from './model';
-import type { ExactRatio, State } from './state';
+import { computeStep, type ComputedStep, type ComputeOptions } from '../../core';
+import { listNodes } from '../algebra/searchExpr';
+import { catchMathError } from '../catchMathError';
+import { deferCreation } from '../memoize';
+import type { Relation } from '../model';
+import type { ExactRatio, State } from '../state';
 
 /** True for a value such as 7/2 or 10√3, for which a textbook would avoid a rounded angle. */
 export function isSimpleValue(value: Value): boolean {

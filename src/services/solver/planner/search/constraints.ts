@@ -5,12 +5,12 @@ import {
   getInteger,
   getSign,
   MathError,
+  satisfiesOperator,
   type Message,
-  type RelationOperator,
   type Sign,
   type Value,
 } from '@/services/math';
-import { catchMathError } from './catchMathError';
+import { catchMathError } from '../catchMathError';
 import {
   createConstantAngle,
   type Comparison,
@@ -18,9 +18,9 @@ import {
   type Quantity,
   type Relation,
   type Rule,
-} from './model';
-import { estimateExpr } from './numeric/estimateExpr';
-import { createAssignment, createScope, getKnown, type Known, type State } from './state';
+} from '../model';
+import { estimateExpr } from '../numeric/estimateExpr';
+import { createAssignment, createScope, getKnown, type Known, type State } from '../state';
 
 /** In descending order of how well the message names the cause. */
 export const VIOLATION_KINDS = [
@@ -39,16 +39,6 @@ export interface Violation {
   readonly symbols: readonly string[];
   readonly rule?: Rule;
 }
-
-/** The results of `compareValues` that satisfy each operator. */
-const SATISFYING_SIGNS: Partial<Record<RelationOperator, readonly Sign[]>> = {
-  '=': [0],
-  '≠': [-1, 1],
-  '<': [-1],
-  '≤': [-1, 0],
-  '>': [1],
-  '≥': [0, 1],
-};
 
 const RELATION_TOLERANCE = 1e-9;
 
@@ -157,12 +147,8 @@ function compareSides(state: State, comparison: Comparison): Sign {
   return compareValues(left, right);
 }
 
-function isSatisfyingSign(sign: Sign, { expr }: Comparison): boolean {
-  return SATISFYING_SIGNS[expr.operators[0]]?.includes(sign) ?? false;
-}
-
 function isSatisfied(state: State, comparison: Comparison): boolean {
-  return isSatisfyingSign(compareSides(state, comparison), comparison);
+  return satisfiesOperator(compareSides(state, comparison), comparison.expr.operators[0]);
 }
 
 /**
@@ -172,10 +158,11 @@ function isSatisfied(state: State, comparison: Comparison): boolean {
 function isRuleBroken(state: State, rule: Rule): boolean {
   const operands = rule.symbols.map((symbol) => getKnown(state, symbol));
   if (rule.isForGivensOnly && operands.some(({ move }) => move !== null)) return false;
+  const [operator] = rule.expr.operators;
   const sign = catchMathError(() => compareSides(state, rule));
-  if (sign instanceof MathError || isSatisfyingSign(sign, rule)) return false;
+  if (sign instanceof MathError || satisfiesOperator(sign, operator)) return false;
   if (operands.some(hasUnderflow)) return false;
-  const needsDistinctValues = rule.expr.operators[0] === '≠' && rule.symbols.length > 1;
+  const needsDistinctValues = operator === '≠' && rule.symbols.length > 1;
   return sign !== 0 || needsDistinctValues || !hasRoundedOperand(state, rule);
 }
 

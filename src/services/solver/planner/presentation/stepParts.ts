@@ -1,7 +1,7 @@
 import { createMessage, createSymbol, type Expr, type MessageKey } from '@/services/math';
-import { computeStep, type ComputedStep, type ComputeOptions, type Step } from '../core';
-import { isAngle, type Relation } from './model';
-import { getUnitLabel, type FailureExplanation, type State } from './state';
+import { computeStep, type ComputedStep, type ComputeOptions, type Step } from '../../core';
+import { isAngle, type Relation } from '../model';
+import { getUnitLabel, type FailureExplanation, type State } from '../state';
 
 /** a = b = c. Unlike a chain, it does not end in a number. */
 export function createEqualities(operands: readonly Expr[]): Expr {

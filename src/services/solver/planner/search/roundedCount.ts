@@ -1,0 +1,39 @@
+import { createMessage, createValue } from '@/services/math';
+import { createStep } from '../../core';
+import type { Given } from '../givens';
+import { listRequiredSymbols } from '../presentation/orderSteps';
+import { addKnown, createAssignment, getKnown, type Known } from '../state';
+import { findViolation } from './constraints';
+import { searchWithRedundancy } from './redundantGivens';
+import { isFailure, type Leaf } from './searchSolutions';
+
+/**
+ * Rounded lengths give a count such as n ≈ 9.004. If `leaf` failed for that reason, solves again
+ * from the nearest integer. Empty unless `givens` agree with it and with neither of its neighbors.
+ */
+export function searchWithRoundedCount(leaf: Leaf, givens: readonly Given[]): Leaf[] {
+  const { state, violation } = leaf;
+  if (violation?.kind !== 'domain') return [];
+  const [symbol] = violation.symbols;
+  if (state.model.quantities[symbol].domain !== 'count') return [];
+
+  const unrounded = getKnown(state, symbol);
+  const derivation = listRequiredSymbols(state, [symbol]).flatMap((source) =>
+    getKnown(state, source).getSteps()
+  );
+  const searchFromCount = (count: number): Leaf[] => {
+    const value = createValue(count);
+    const explanation = createMessage('planner.step.roundCount');
+    const steps = [
+      ...derivation,
+      createStep(explanation, null, createAssignment(state, symbol, value)),
+    ];
+    const known: Known = { ...unrounded, value, error: 0, sources: [], getSteps: () => steps };
+    const start = addKnown({ ...state, knowns: new Map() }, symbol, known);
+    if (findViolation(start, symbol)) return [];
+    return searchWithRedundancy([start], givens).filter((result) => !isFailure(result));
+  };
+  const nearest = Math.round(unrounded.value.double);
+  const isAmbiguous = [nearest - 1, nearest + 1].some((count) => searchFromCount(count).length > 0);
+  return isAmbiguous ? [] : searchFromCount(nearest);
+}
