@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { TextColorName } from '@/components/shared/ThemedText';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
 import type { Expr } from '@/services/math';
-import { speakExpr } from '@/services/math/printing/speech';
 import { typesetFormula, type Alignment } from '@/services/typesetting';
 import { SPACING, type FontSizeName } from '@/theme';
 import { useContentWidth } from './contentWidth';
@@ -37,7 +36,6 @@ export const Formula = memo(function Formula({
   const options = usePrintOptions();
   const scale = useFormulaScale(size);
   const maxWidth = (useContentWidth() - inset - 2 * FORMULA_PADDING) / scale;
-  const speech = useMemo(() => speakExpr(expr, options), [expr, options]);
   const formula = useMemo(() => {
     const typeset = typesetFormula(expr, options, maxWidth, align);
     const ascent = Math.max(typeset.ascent, MIN_ASCENT);
@@ -48,14 +46,14 @@ export const Formula = memo(function Formula({
   if (shrinkFactor < MIN_SHRINK_FACTOR) {
     return (
       <ScrollView horizontal persistentScrollbar tabIndex={0} style={styles.scroller}>
-        <View accessible role="img" aria-label={speech} style={styles.scrolledContent}>
+        <View accessible role="img" aria-label={formula.speech} style={styles.scrolledContent}>
           <FormulaImage formula={formula} scale={scale} color={color} />
         </View>
       </ScrollView>
     );
   }
   return (
-    <View accessible role="img" aria-label={speech} style={styles[align]}>
+    <View accessible role="img" aria-label={formula.speech} style={styles[align]}>
       <FormulaImage
         formula={formula}
         scale={scale * shrinkFactor}

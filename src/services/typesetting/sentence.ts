@@ -3,7 +3,7 @@ import { convertToNotation } from '@/services/math/printing/convertToNotation';
 import { replaceFormulas } from '@/services/math/printing/messageFormulas';
 import type { Notation, PrintOptions } from '@/services/math/printing/notation';
 import { printNotationAsText } from '@/services/math/printing/plainText';
-import { speakExpr } from '@/services/math/printing/speech';
+import { speakNotation } from '@/services/math/printing/speech';
 import { UNITS_PER_EM } from './box';
 import { layoutRow } from './layout';
 import { breakLines } from './lineBreaking';
@@ -38,7 +38,7 @@ export function typesetSentence(message: Message, options: PrintOptions): Senten
       const notation = convertToNotation(expr, options);
       const plainText = printNotationAsText(notation);
       if (PLAIN_NUMBER_PATTERN.test(plainText)) return plainText;
-      formulas.push(typesetInline(notation, speakExpr(expr, options)));
+      formulas.push(typesetInline(notation, speakNotation(notation, options)));
       return `\ufffc${formulas.length - 1}\ufffc`;
     })
   );

@@ -1,6 +1,7 @@
 import type { Expr } from '@/services/math';
 import { convertToNotation } from '@/services/math/printing/convertToNotation';
 import type { PrintOptions } from '@/services/math/printing/notation';
+import { speakNotation } from '@/services/math/printing/speech';
 import type { Extent } from './box';
 import { layoutBox, layoutParagraph, type Alignment } from './layout';
 import { paintBox, type TypesetFormula } from './painting';
@@ -16,9 +17,10 @@ export function typesetFormula(
   options: PrintOptions,
   maxWidth: number = Infinity,
   align: Alignment = 'left'
-): TypesetFormula {
+): TypesetFormula & { readonly speech: string } {
   const notation = convertToNotation(expr, options);
-  return paintBox(layoutParagraph(notation, createStyle('display', maxWidth), align));
+  const box = layoutParagraph(notation, createStyle('display', maxWidth), align);
+  return { ...paintBox(box), speech: speakNotation(notation, options) };
 }
 
 /** One line with small fractions as a single path, for a drawing. `expr` must contain no words. */

@@ -63,7 +63,7 @@ const INTERVAL_KEYS: Readonly<Record<string, MessageKey>> = {
 
 /** `expr` in words for a screen reader, with its numbers rounded as they are printed. */
 export function speakExpr(expr: Expr, options: PrintOptions): string {
-  return speakNode(convertToNotation(expr, options), options);
+  return speakNotation(convertToNotation(expr, options), options);
 }
 
 /** The sentence of `message` with its formulas in words. */
@@ -71,8 +71,8 @@ export function speakMessage(message: Message, options: PrintOptions): string {
   return options.translate(replaceFormulas(message, (expr) => speakExpr(expr, options)));
 }
 
-function speakNode(notation: Notation, options: PrintOptions): string {
-  const speakChild = (child: Notation): string => speakNode(child, options);
+export function speakNotation(notation: Notation, options: PrintOptions): string {
+  const speakChild = (child: Notation): string => speakNotation(child, options);
   const translateKey = (key: MessageKey, params?: MessageParams): string =>
     options.translate({ key, params });
   switch (notation.kind) {
@@ -134,10 +134,11 @@ function speakNode(notation: Notation, options: PrintOptions): string {
 function speakRow(items: readonly Notation[], options: PrintOptions): string {
   const phrases = items.map((item, index) => {
     const impliedKey = index > 0 ? findImpliedOperator(items[index - 1], item) : undefined;
-    if (impliedKey) return ` ${options.translate({ key: impliedKey })} ${speakNode(item, options)}`;
-    if (item.kind !== 'operator') return ` ${speakNode(item, options)}`;
+    if (impliedKey)
+      return ` ${options.translate({ key: impliedKey })} ${speakNotation(item, options)}`;
+    if (item.kind !== 'operator') return ` ${speakNotation(item, options)}`;
     if (item.role === 'separator' || item.text === ':') return item.text;
-    if (item.text !== '°') return ` ${speakNode(item, options)}`;
+    if (item.text !== '°') return ` ${speakNotation(item, options)}`;
     const amount = items[index - 1];
     const count = amount.kind === 'digits' ? Number(amount.text.replace(',', '.')) : 0;
     return ` ${options.translate({ key: 'speech.degrees', params: { count } })}`;
@@ -160,15 +161,15 @@ function speakInterval({ open, close, body }: FenceNotation, options: PrintOptio
   const separatorIndex = items.findIndex(
     (item) => item.kind === 'operator' && item.role === 'separator'
   );
-  const low = speakNode(createRow(items.slice(0, separatorIndex)), options);
-  const high = speakNode(createRow(items.slice(separatorIndex + 1)), options);
+  const low = speakNotation(createRow(items.slice(0, separatorIndex)), options);
+  const high = speakNotation(createRow(items.slice(separatorIndex + 1)), options);
   const brackets = (open === '[' ? '[' : '(') + (close === ']' ? ']' : ')');
   return options.translate({ key: INTERVAL_KEYS[brackets], params: { low, high } });
 }
 
 function speakTable({ style, rows }: TableNotation, options: PrintOptions): string {
   const spokenRows = rows.map((row, index) => {
-    const cells = row.map((cell) => speakNode(cell, options)).filter((cell) => cell !== '');
+    const cells = row.map((cell) => speakNotation(cell, options)).filter((cell) => cell !== '');
     if (style === 'grid') {
       const params = { number: index + 1, cells: cells.join(', ') };
       return options.translate({ key: 'speech.tableRow', params });
