@@ -5,7 +5,6 @@ import type { KeypadController } from '@/components/keypad/keypadController';
 import { createRequest, spreadTypedValues } from '@/services/input/form';
 import { validateForm } from '@/services/input/formValidation';
 import { useStoreSelector } from '@/store/StoreProvider';
-import { useSettings } from './useSettings';
 
 export type SubmitForm = (destination: 'Solution' | 'WalkThrough' | 'CheckAnswer') => void;
 
@@ -13,7 +12,7 @@ export type SubmitForm = (destination: 'Solution' | 'WalkThrough' | 'CheckAnswer
 export function useFormSubmission(keypad: KeypadController): SubmitForm {
   const navigation = useNavigation();
   const formStore = useFormStore();
-  const settings = useSettings();
+  const submitRequest = useStoreSelector((state) => state.submitRequest);
   const recordSolve = useStoreSelector((state) => state.recordSolve);
 
   return useCallback(
@@ -21,19 +20,19 @@ export function useFormSubmission(keypad: KeypadController): SubmitForm {
       const { form: typedForm, editForm } = formStore.getState();
       const form = spreadTypedValues(typedForm);
       if (form !== typedForm) editForm(() => form);
-      const issues = validateForm(form, settings);
+      const request = createRequest(form);
+      const issues = validateForm(form, () => submitRequest(request));
       formStore.setState({ issues });
       if (issues.length > 0) {
         const [faultyCellId] = issues[0].cellIds;
         if (faultyCellId !== undefined) keypad.focusInput(faultyCellId);
         return;
       }
-      const request = createRequest(form);
       keypad.getActiveHandle()?.blur();
       navigation.navigate(destination, request);
       // A timer that starts in an animation frame fires after that frame is painted.
       requestAnimationFrame(() => setTimeout(() => void recordSolve(request)));
     },
-    [formStore, settings, keypad, navigation, recordSolve]
+    [formStore, submitRequest, keypad, navigation, recordSolve]
   );
 }

@@ -5,6 +5,7 @@ import type { StackScreenProps } from '@/navigation/types';
 import { createForm, createRequest, loadContent, setConventions } from '@/services/input/form';
 import { validateForm } from '@/services/input/formValidation';
 import { getSolver } from '@/services/solver/catalog/registry';
+import { solveRequest } from '@/services/solver/solve';
 import { useStoreSelector } from '@/store/StoreProvider';
 import { usePrintOptions } from './usePrintOptions';
 import { useSettings } from './useSettings';
@@ -39,7 +40,9 @@ export function useStoredForm({ route, navigation }: StackScreenProps<'SolverInp
     useCallback(() => {
       if (!routeContent) return;
       formStore.getState().editForm((form) => loadContent(form, routeContent));
-      formStore.setState(({ form }) => ({ issues: validateForm(form, settings) }));
+      formStore.setState(({ form }) => ({
+        issues: validateForm(form, () => solveRequest(createRequest(form), settings)),
+      }));
       navigation.replaceParams({ solverId });
     }, [formStore, routeContent, settings, navigation, solverId])
   );

@@ -6,6 +6,7 @@ import { createLastInputsSlice } from './slices/lastInputsSlice';
 import { createRecordsSlice } from './slices/recordsSlice';
 import { createSettingsSlice } from './slices/settingsSlice';
 import { createStorageSlice } from './slices/storageSlice';
+import { createSubmissionSlice } from './slices/submissionSlice';
 import type { StoreState } from './types';
 
 /** The store holds defaults until its `loadStoredData` has read `storage`. */
@@ -18,6 +19,7 @@ export function createPersistentStore(storage: Storage): StoreApi<StoreState> {
       ...createLastInputsSlice(context),
       ...createRecordsSlice(context),
       ...createStorageSlice(context),
+      ...createSubmissionSlice(context),
     };
   });
 }

@@ -5,12 +5,14 @@ import type { LastInputsSlice } from './slices/lastInputsSlice';
 import type { RecordsSlice } from './slices/recordsSlice';
 import type { SettingsSlice } from './slices/settingsSlice';
 import type { StorageSlice } from './slices/storageSlice';
+import type { SubmissionSlice } from './slices/submissionSlice';
 
 export type StoreState = SettingsSlice &
   FavoritesSlice &
   LastInputsSlice &
   RecordsSlice &
-  StorageSlice;
+  StorageSlice &
+  SubmissionSlice;
 
 export interface SliceContext {
   readonly set: StoreApi<StoreState>['setState'];

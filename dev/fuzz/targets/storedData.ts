@@ -45,9 +45,12 @@ export const STORED_DATA_TRIALS = createTrials(DAMAGED_ENTRY, async ({ key, text
   assertProperty(favorites.every(isSolverId), 'Favorite is not a solver');
   const options = createEnglishOptions({ decimals: settings.decimals, decimalMark: ',' });
   for (const request of [...records, ...Object.values(lastInputs)]) {
-    verifyText(solveAndVerify(request, settings), options, false);
+    const solution = solveAndVerify(request, settings);
+    verifyText(solution, options, false);
     const form = createForm(getSolver(request.solverId), request, { ...settings, ...options });
-    validateForm(form, settings).forEach(({ message }) => assertIntactMessage(message, options));
+    validateForm(form, () => solution).forEach(({ message }) =>
+      assertIntactMessage(message, options)
+    );
   }
 });
 

@@ -1,10 +1,9 @@
 import { createMessage } from '@/services/math';
 import type { ReadIssue } from '@/services/math/reader/readError';
-import type { Field, InputIssue, MathSettings, SolveRequest } from '@/services/solver/core';
-import { solveRequest } from '@/services/solver/solve';
+import type { Field, InputIssue, Solution, SolveRequest } from '@/services/solver/core';
 import { readCellText } from './cellReading';
 import { getText, hasText, listCells, listInputCells, type Cell } from './drafts';
-import { createRequest, type Form } from './form';
+import type { Form } from './form';
 import { splitValues } from './pastedValues';
 
 export interface FormIssue extends ReadIssue {
@@ -18,12 +17,12 @@ export interface FormIssue extends ReadIssue {
   readonly redirect?: SolveRequest;
 }
 
-/** No issues mean that the form's request has a Solution to show. */
-export function validateForm(form: Form, settings: MathSettings): FormIssue[] {
+/** No issues mean that the form's request has a Solution to show. `solveForm` solves it. */
+export function validateForm(form: Form, solveForm: () => Solution): FormIssue[] {
   // Texts are read as typed first, so that an issue quotes and locates the user's own spelling.
   const readerIssues = form.mode.fields.flatMap((field) => findReaderIssues(field, form));
   if (readerIssues.length > 0) return readerIssues;
-  const { issues, redirect } = solveRequest(createRequest(form), settings);
+  const { issues, redirect } = solveForm();
   return issues.map((issue) => ({
     message: issue.message,
     cellIds: findFaultyCells(issue, form).map((cell) => cell.id),

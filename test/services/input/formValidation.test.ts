@@ -1,9 +1,9 @@
 import { appendListItem } from '@/services/input/drafts';
-import { fillExample, selectMode } from '@/services/input/form';
+import { createRequest, fillExample, selectMode } from '@/services/input/form';
 import { keepUnresolvedIssues, validateForm } from '@/services/input/formValidation';
 import { getSolver } from '@/services/solver/catalog/registry';
 import { SOLVER_IDS } from '@/services/solver/catalog/sections';
-import { DEFAULT_MATH_SETTINGS } from '@/services/solver/solve';
+import { DEFAULT_MATH_SETTINGS, solveRequest } from '@/services/solver/solve';
 import {
   COMMA_RADIANS,
   createFilledForm,
@@ -13,7 +13,7 @@ import {
 } from '@test/support/forms';
 
 function getIssues(form) {
-  return validateForm(form, DEFAULT_MATH_SETTINGS);
+  return validateForm(form, () => solveRequest(createRequest(form), DEFAULT_MATH_SETTINGS));
 }
 
 function summarizeIssues(issues) {
