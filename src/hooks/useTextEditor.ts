@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { startTransition, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Platform, type TextInputProps } from 'react-native';
 import {
   applyEditCommand,
@@ -76,6 +76,12 @@ export function useTextEditor(value: string, onChangeText: (text: string) => voi
       onSelectionChange: ({ nativeEvent: { selection } }) => {
         if (ignoresNextSelectionRef.current) {
           ignoresNextSelectionRef.current = false;
+          return;
+        }
+        const { start, end } = stateRef.current.selection;
+        if (selection.start === start && selection.end === end) {
+          // The event only confirms a command, so its render must not delay the next key press.
+          startTransition(() => setCommandResult(null));
           return;
         }
         stateRef.current = { ...stateRef.current, selection };

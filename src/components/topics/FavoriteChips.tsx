@@ -13,7 +13,6 @@ export function FavoriteChips(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const favorites = useStoreSelector((state) => state.favorites);
-  if (favorites.length === 0) return null;
   return (
     <>
       <SectionHeading>{t('topics.favorites')}</SectionHeading>

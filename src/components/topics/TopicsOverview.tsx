@@ -7,6 +7,7 @@ import { ListRow } from '@/components/shared/ListRow';
 import { RowChevron } from '@/components/shared/RowChevron';
 import { SectionHeading } from '@/components/shared/SectionHeading';
 import { listSolverIds, SECTIONS } from '@/services/solver/catalog/sections';
+import { useStoreSelector } from '@/store/StoreProvider';
 import { SPACING } from '@/theme';
 import { FavoriteChips } from './FavoriteChips';
 import { SectionBadge } from './SectionBadge';
@@ -15,9 +16,11 @@ import { SectionBadge } from './SectionBadge';
 export const TopicsOverview = memo(function TopicsOverview(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // Checked here, so that a launch without favorites does not evaluate Paper's Chip.
+  const hasFavorites = useStoreSelector((state) => state.favorites.length > 0);
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <FavoriteChips />
+      {hasFavorites && <FavoriteChips />}
       <SectionHeading>{t('tab.topics')}</SectionHeading>
       <ListCard>
         {SECTIONS.map((section, index) => (
