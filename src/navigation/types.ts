@@ -17,7 +17,8 @@ export type StackParams = {
   Section: { sectionId: SectionId };
   /** Without `inputs`, the solver's last inputs are restored. */
   SolverInput: Pick<SolveRequest, 'solverId'> & Partial<SolveRequest>;
-  Solution: SolveRequest;
+  /** `isPreloaded` is set while the screen waits out of sight with an example. */
+  Solution: SolveRequest & { isPreloaded?: boolean };
   /** `stageIndex` counts the taps so far. */
   WalkThrough: SolveRequest & { stageIndex?: number };
   CheckAnswer: SolveRequest;

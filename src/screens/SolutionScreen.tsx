@@ -1,6 +1,7 @@
 import Footprints from 'lucide-react-native/icons/footprints';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Formula } from '@/components/formula/Formula';
 import { IconButton } from '@/components/shared/IconButton';
 import { ScreenFrame } from '@/components/shared/ScreenFrame';
@@ -11,20 +12,26 @@ import { SolutionColumns, type ColumnsScroller } from '@/components/solution/Sol
 import { SolutionResults } from '@/components/solution/SolutionResults';
 import { StepFilterNotice } from '@/components/solution/StepFilterNotice';
 import { StepList } from '@/components/solution/StepList';
+import { countVisibleSteps } from '@/components/solution/visibleSteps';
 import { useAnswerSelection } from '@/hooks/useAnswerSelection';
 import { useSolution } from '@/hooks/useSolution';
 import { useSolutionLayout } from '@/hooks/useSolutionLayout';
 import type { StackScreenProps } from '@/navigation/types';
 
-/** The number of steps that can be visible when the screen opens. */
-const INITIAL_STEP_COUNT = { underDrawing: 2, withoutDrawing: 6 };
+export function SolutionScreen(props: StackScreenProps<'Solution'>): ReactNode {
+  const { params } = props.route;
+  // A preloaded screen mounts with new state, in a background render that yields to key presses.
+  const isPending = useDeferredValue<object | null>(params, null) !== params;
+  return params.isPreloaded && isPending ? null : <SolutionContent {...props} />;
+}
 
-export function SolutionScreen({ route, navigation }: StackScreenProps<'Solution'>): ReactNode {
+function SolutionContent({ route, navigation }: StackScreenProps<'Solution'>): ReactNode {
   const request = route.params;
   const { t } = useTranslation();
   const solution = useSolution(request);
   const selection = useAnswerSelection(solution);
   const { hasTwoColumns, frameWidth } = useSolutionLayout();
+  const windowHeight = useWindowDimensions().height;
   const scrollerRef = useRef<ColumnsScroller>(null);
   const selectedAnswer = selection?.selectedAnswer;
 
@@ -38,8 +45,14 @@ export function SolutionScreen({ route, navigation }: StackScreenProps<'Solution
     return <InvalidRequestNotice title={title} issue={solution.issues[0]} onEdit={editInputs} />;
   }
 
-  const hasDrawing = solution.graph !== null || solution.branches.some(({ figure }) => figure);
-  const stepsPosition = hasDrawing && !hasTwoColumns ? 'underDrawing' : 'withoutDrawing';
+  const visibleStepCount = countVisibleSteps({
+    solverId: request.solverId,
+    solution,
+    hasSelectableAnswers: selection !== undefined,
+    hasTwoColumns,
+    frameWidth,
+    windowHeight,
+  });
   return (
     <ScreenFrame
       title={title}
@@ -71,7 +84,8 @@ export function SolutionScreen({ route, navigation }: StackScreenProps<'Solution
             <StepList
               steps={solution.steps}
               stepIndexes={selectedAnswer?.stepIndexes}
-              initialCount={INITIAL_STEP_COUNT[stepsPosition]}
+              initialCount={visibleStepCount}
+              isPreloaded={request.isPreloaded}
             />
           </>
         }

@@ -19,6 +19,7 @@ import { InputSketch } from './InputSketch';
 import { KnownsProvider } from './KnownsProvider';
 import { MethodSelector } from './MethodSelector';
 import { ModeSelector } from './ModeSelector';
+import { SolutionPreloader } from './SolutionPreloader';
 import { TemplateCard } from './TemplateCard';
 import { TutorButtons } from './TutorButtons';
 
@@ -58,6 +59,7 @@ export const SolverForm = memo(function SolverForm({
           <TutorButtons onSubmit={submitForm} />
         </KeypadArea>
       </KnownsProvider>
+      <SolutionPreloader />
     </ScreenFrame>
   );
 });

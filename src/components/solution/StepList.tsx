@@ -10,14 +10,17 @@ interface StepListProps {
   stepIndexes?: readonly number[];
   /** This many steps mount with the screen, and the others in a background render. */
   initialCount: number;
+  /** Postpones the background render until the screen opens. */
+  isPreloaded?: boolean;
 }
 
 export const StepList = memo(function StepList({
   steps,
   stepIndexes = steps.map((_, index) => index),
   initialCount,
+  isPreloaded,
 }: StepListProps): ReactNode {
-  const mountedCount = useDeferredValue(Infinity, initialCount);
+  const mountedCount = Math.max(initialCount, useDeferredValue(isPreloaded ? 0 : Infinity, 0));
   if (stepIndexes.length === 0) return null;
   return (
     <StepsCard>
