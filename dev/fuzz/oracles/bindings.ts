@@ -53,8 +53,8 @@ export function bindInputs(
   const bindings: BallBindings = { pi: createBall(PI_VALUES[pi]), halfTurn, piError };
   for (const field of mode.fields) {
     const entry = entries.get(field.key);
-    if (entry)
-      Object.assign(bindings, bindEntry(field, entry, field.kind === 'angle' ? {} : bindings));
+    const usesTruePi = field.kind === 'angle' || field.key === 'eccentricity';
+    if (entry) Object.assign(bindings, bindEntry(field, entry, usesTruePi ? {} : bindings));
   }
   const equations = [...entries.values()].flatMap((entry) =>
     entry.kind === 'equation' ? [entry.expr] : []
