@@ -9,6 +9,8 @@ import { usePrintOptions } from '@/hooks/usePrintOptions';
 import type { UnitConverter } from '@/hooks/useUnitConverter';
 import { speakAmount } from '@/services/units/amountText';
 import { convertToAllUnits, type Conversion } from '@/services/units/convertAmount';
+import type { RoundedAmount } from '@/services/units/roundedAmount';
+import type { Unit } from '@/services/units/unitTable';
 import { createStylesHook, SPACING } from '@/theme';
 import { AmountText } from './AmountText';
 
@@ -30,42 +32,69 @@ export const ConversionTable = memo(function ConversionTable({
     <View>
       <SectionHeading style={styles.heading}>{t('units.tableHeading')}</SectionHeading>
       <ListCard role="radiogroup" aria-label={t('units.tableHeading')}>
-        {rows.map(({ unit, result }, index) => {
-          const name = t(`unit.${unit.id}`);
-          const speech = result ? speakAmount(result, printOptions) : t('units.tooLarge');
-          const isTarget = unit === to;
-          const color = isTarget ? 'primary' : 'text';
-          return (
-            <TouchTarget
-              key={unit.id}
-              role="radio"
-              aria-checked={isTarget}
-              aria-label={`${name}: ${speech}`}
-              onPress={() => onSelectUnit('to', unit.id)}
-              style={[styles.row, index > 0 && styles.divider]}
-            >
-              <ThemedText
-                size="sm"
-                weight={isTarget ? 'semiBold' : 'regular'}
-                color={color}
-                style={styles.name}
-              >
-                {name}
-              </ThemedText>
-              {result ? (
-                <AmountText amount={result} size="sm" weight="semiBold" color={color} />
-              ) : (
-                <ThemedText size="sm" color="muted">
-                  {speech}
-                </ThemedText>
-              )}
-            </TouchTarget>
-          );
-        })}
+        {rows.map(({ unit, result }, index) => (
+          <ConversionRow
+            key={unit.id}
+            unit={unit}
+            result={result}
+            isTarget={unit === to}
+            hasDivider={index > 0}
+            onSelectUnit={onSelectUnit}
+          />
+        ))}
       </ListCard>
     </View>
   );
 });
+
+interface ConversionRowProps extends Pick<ConversionTableProps, 'onSelectUnit'> {
+  unit: Unit;
+  /** Null if the amount is too large in `unit`. */
+  result: RoundedAmount | null;
+  isTarget: boolean;
+  hasDivider: boolean;
+}
+
+function ConversionRow({
+  unit,
+  result,
+  isTarget,
+  hasDivider,
+  onSelectUnit,
+}: ConversionRowProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const printOptions = usePrintOptions();
+  const name = t(`unit.${unit.id}`);
+  const speech = result ? speakAmount(result, printOptions) : t('units.tooLarge');
+  const color = isTarget ? 'primary' : 'text';
+  return (
+    <TouchTarget
+      key={unit.id}
+      role="radio"
+      aria-checked={isTarget}
+      aria-label={`${name}: ${speech}`}
+      onPress={() => onSelectUnit('to', unit.id)}
+      style={[styles.row, hasDivider && styles.divider]}
+    >
+      <ThemedText
+        size="sm"
+        weight={isTarget ? 'semiBold' : 'regular'}
+        color={color}
+        style={styles.name}
+      >
+        {name}
+      </ThemedText>
+      {result ? (
+        <AmountText amount={result} size="sm" weight="semiBold" color={color} />
+      ) : (
+        <ThemedText size="sm" color="muted">
+          {speech}
+        </ThemedText>
+      )}
+    </TouchTarget>
+  );
+}
 
 const useStyles = createStylesHook((palette) => ({
   heading: { marginTop: SPACING.xs },
