@@ -5,6 +5,7 @@ test.each([
   ['triangle a=3 b=5 gamma=120', 'c', 'c = 7'],
   ['triangle a=7 b=7 alpha=35', 'beta', 'β = 35°'],
   ['triangle ha=20 hb=15 hc=12', 'c', 'c = 25'],
+  ['triangle alpha=60 beta=60 r=1', 'a', 'a = 2√3 ≈ 3.4641'],
   ['equilateral-triangle a=6', 'area', 'A = 9√3 ≈ 15.5885'],
   ['right-triangle a=15 h=12', 'b', 'b = 20'],
   ['right-triangle r=2 R=6.5', 'a', 'a = 12'],

@@ -14,6 +14,8 @@ import { findQuadraticForm, type QuadraticForm } from '../algebra/quadraticForm'
 import { listNodes } from '../algebra/searchExpr';
 import { catchMathError } from '../catchMathError';
 import type { Relation } from '../model';
+import { createSearchGrid } from '../numeric/createSearchGrid';
+import { compileExpr } from '../numeric/doubleOperations';
 import { createEqualities, describeRearrangement } from '../presentation/stepParts';
 import { createScope, type State } from '../state';
 import type { Link, SubstitutionPlan } from './substitutionPlan';
@@ -34,6 +36,8 @@ export interface Equation {
 
 /** A larger expression is unreadable on a phone, so only its formula in symbols is shown. */
 const MAX_DISPLAYED_NODE_COUNT = 45;
+
+const IDENTITY_TOLERANCE = 1e-12;
 
 /** Carries out a plan with the values of `state`. Throws MathError if one does not fit a formula. */
 export function listEquations(
@@ -69,6 +73,21 @@ export function listEquations(
     const form = catchMathError(() => findQuadraticForm(expr));
     return { expr, form: form instanceof MathError ? null : form, solvedLinks };
   });
+}
+
+/** True if special values, such as two equal angles, have made `parameter` drop out. */
+export function isIdentity(state: State, parameter: string, { expr, form }: Equation): boolean {
+  if (form) return false;
+  const { quantities, angleUnit } = state.model;
+  const [computeLeft, computeRight] = expr.operands.map((side) => compileExpr(side, angleUnit));
+  const grid = createSearchGrid(quantities[parameter], state);
+  const centerIndex = Math.floor(grid.length / 2);
+  return grid
+    .slice(centerIndex, centerIndex + 3)
+    .map((double) => ({ [parameter]: double }))
+    .every(
+      (doubles) => Math.abs(computeLeft(doubles) / computeRight(doubles) - 1) <= IDENTITY_TOLERANCE
+    );
 }
 
 /** A step for each link, and one that puts them all into the closing relation. */

@@ -9,7 +9,12 @@ import { isSameRoot } from '../numeric/isSameRoot';
 import { explainMissingRoot } from '../presentation/stepParts';
 import type { Move, Outcome, State } from '../state';
 import { solveNumerically, solveQuadraticForm } from './equationRoots';
-import { createEquationSteps, listEquations, type Equation } from './substitutionEquations';
+import {
+  createEquationSteps,
+  isIdentity,
+  listEquations,
+  type Equation,
+} from './substitutionEquations';
 import { listPlans, type SubstitutionPlan } from './substitutionPlan';
 
 /** By the list of known symbols. The branches of one search take the same route where they can. */
@@ -25,6 +30,9 @@ interface RatedPlan {
 
 /** Bounds the time spent on looking for an equation that can be solved exactly. */
 const MAX_ATTEMPT_COUNT = 8;
+
+/** The bound while every plan has failed, as many do for the equal angles of a regular figure. */
+const MAX_FAILED_ATTEMPT_COUNT = 32;
 
 /** Above the difficulty of every equation that is solved exactly. */
 const NUMERIC_DIFFICULTY = 100;
@@ -57,10 +65,11 @@ function selectPlan(state: State): SubstitutionPlan | null {
   const shortest = listPlans(state.model, state.knowns)
     .map((plan) => ({ plan, cost: getPlanCost(plan) }))
     .sort((left, right) => left.cost - right.cost)
-    .slice(0, MAX_ATTEMPT_COUNT);
+    .slice(0, MAX_FAILED_ATTEMPT_COUNT);
   let best: RatedPlan | null = null;
   let rangeError: MathError | null = null;
-  for (const { plan, cost } of shortest) {
+  for (const [index, { plan, cost }] of shortest.entries()) {
+    if (best && index >= MAX_ATTEMPT_COUNT) break;
     if (best && cost > best.cost && best.difficulty < NUMERIC_DIFFICULTY) break;
     if (best && hasUnknownAngleFunction(state, plan)) continue;
     const equations = catchMathError(() => listEquations(state, plan));
@@ -68,6 +77,7 @@ function selectPlan(state: State): SubstitutionPlan | null {
       if (isRangeError(equations)) rangeError = equations;
       continue;
     }
+    if (equations.some((equation) => isIdentity(state, plan.parameter, equation))) continue;
     const difficulty = Math.max(...equations.map(rateEquation));
     if (best === null || difficulty < best.difficulty) best = { plan, cost, difficulty };
   }
