@@ -113,6 +113,7 @@ describe('settings', () => {
     ['cylinder r=7 h=10', { pi: '22/7' }, 'volume', 'V = 1540'],
     ['circle area=49π', { pi: '3.14' }, 'r', 'r = 7'],
     ['circle-sector r=7 arc=11', { pi: '22/7' }, 'alpha', 'α = 90°'],
+    ['circle-sector r=20 arc=1.4', { pi: '3.14' }, 'segmentArea', 'A_s ≈ 0.0114'],
     ['circle-sector r=9 alpha=2', { pi: '3.14' }, 'arc', 'l = 0.314'],
     ['circle-sector r=9 alpha=60', { pi: '3.14', angleUnit: 'rad' }, 'arc', 'l = 9.42'],
     ['circle-sector r=4 arc=6', { angleUnit: 'rad' }, 'alpha', 'α = 1.5 rad'],

@@ -35,7 +35,7 @@ const CIRCLE: Figure = {
 
 const SEGMENT_AREA = ['A_s = A - 1 / 2 r^2 sin alpha', 'geometry.why.segmentArea'] as const;
 
-/** The series of A·(1 − sin θ/θ) for θ = 2A/r² below 0.1, where the subtraction cancels. */
+/** The series of A·(1 − sin θ/θ) for θ = 2A/r² below 0.25, where the subtraction cancels. */
 function computeNarrowSegmentArea(values: Bindings): Value {
   const square = evaluateExpr(formula`2 A / r^2`, values).double ** 2;
   const share = (square / 6) * (1 - (square / 20) * (1 - (square / 42) * (1 - square / 72)));
@@ -59,12 +59,9 @@ const CIRCLE_SECTOR: Figure = {
     ['A = l r / 2', 'geometry.why.sectorAreaByArc'],
     ['P = 2 r + l', 'geometry.why.sectorPerimeter'],
     ['c = 2 r sin(alpha / 2)', 'geometry.why.chord'],
-    // With π taken as 3.14, a very narrow sector is smaller than its triangle.
-    [...SEGMENT_AREA, { condition: '2 A >= r^2 sin alpha' }],
-    [
-      ...SEGMENT_AREA,
-      { condition: '10 l < r', compute: computeNarrowSegmentArea, isFallback: true },
-    ],
+    // With π taken as 3.14, the error of a narrow sector's area is as large as its segment.
+    [...SEGMENT_AREA, { condition: '4 l >= r' }],
+    [...SEGMENT_AREA, { condition: '4 l < r', compute: computeNarrowSegmentArea }],
   ],
   rules: [
     ['l < 2 pi r', 'geometry.rule.arcOverCircle'],
