@@ -38,7 +38,9 @@ test('acceptance 2: x² − 3x + 2 = 0 gives Δ = 1, roots 1 and 2, steps and ma
   await expect(getFormula(getAnswers(page), 'x sub 1 equals 1')).toBeVisible();
   await expect(getFormula(getAnswers(page), 'x sub 2 equals 2')).toBeVisible();
   await expect(getFormula(getSteps(page), /^delta equals b squared minus 4 a c/)).toBeVisible();
-  await expect(getButton(page, /Parabola.*point 1, 0.*point 2, 0/)).toBeVisible();
+  await expect(
+    getButton(page, /Parabola.*Point x sub 1 equals 1.*Point x sub 2 equals 2/)
+  ).toBeVisible();
 });
 
 test('acceptance 3: x² + 1 = 0 has no real roots and the vertex (0, 1)', async ({ page }) => {

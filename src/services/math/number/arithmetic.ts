@@ -1,6 +1,7 @@
 import { areDoublesClose, getSign, isZero } from './comparison';
 import {
   addExact,
+  createExact,
   divideExact,
   EXACT_ONE,
   multiplyExact,
@@ -10,6 +11,7 @@ import {
 } from './exact';
 import { findExactRoot } from './exactRoots';
 import { MathError } from './mathError';
+import { convertRationalToDouble, isSafeRational } from './rational';
 import {
   createExactValue,
   createInexactValue,
@@ -36,6 +38,8 @@ export function getAbsoluteValue(value: Value): Value {
 
 /** Inexact operands that cancel within the comparison tolerance give 0. */
 export function addValues(left: Value, right: Value): Value {
+  const rationalSum = combineRationals(left, 'add', right);
+  if (rationalSum) return rationalSum;
   const exact = left.exact && right.exact && addExact(left.exact, right.exact);
   const double = areDoublesClose(left.double, -right.double) ? 0 : left.double + right.double;
   return createResult(exact, double, mergeStyles(left, right));
@@ -46,6 +50,8 @@ export function subtractValues(left: Value, right: Value): Value {
 }
 
 export function multiplyValues(left: Value, right: Value): Value {
+  const rationalProduct = combineRationals(left, 'mul', right);
+  if (rationalProduct) return rationalProduct;
   const style = mergeStyles(left, right);
   if (isExactZero(left) || isExactZero(right)) return createExactValue([], style);
   const exact = left.exact && right.exact && multiplyExact(left.exact, right.exact);
@@ -59,6 +65,8 @@ export function multiplyValues(left: Value, right: Value): Value {
 export function divideValues(dividend: Value, divisor: Value): Value {
   if (isZero(divisor)) throw new MathError('divisionByZero');
   if (isExactZero(dividend)) return dividend;
+  const rationalQuotient = combineRationals(dividend, 'div', divisor);
+  if (rationalQuotient) return rationalQuotient;
   const exact = dividend.exact && divisor.exact && divideExact(dividend.exact, divisor.exact);
   const quotient = dividend.double / divisor.double;
   if (exact === null && !isZero(dividend)) {
@@ -120,6 +128,24 @@ function raiseDouble(base: Value, exponent: number): number {
   if (base.exact === null || Math.abs(base.double - 1) > 0.25) return base.double ** exponent;
   const offset = createExactValue(addExact(base.exact, negateExact(EXACT_ONE)));
   return Math.exp(exponent * Math.log1p(offset.double));
+}
+
+/** The fast path for the common case. Null unless both operands are small rationals. */
+function combineRationals(
+  left: Value,
+  operation: 'add' | 'mul' | 'div',
+  right: Value
+): Value | null {
+  const leftRational = getRational(left);
+  const rightRational = getRational(right);
+  if (leftRational === null || rightRational === null) return null;
+  if (!isSafeRational(leftRational) || !isSafeRational(rightRational)) return null;
+  const result = leftRational[operation](rightRational);
+  return {
+    double: convertRationalToDouble(result),
+    exact: createExact(result),
+    style: mergeStyles(left, right),
+  };
 }
 
 function isExactZero(value: Value): boolean {

@@ -31,13 +31,15 @@ export function parseDecimal(text: string): Rational {
     : createRational(significand, getPowerOfTen(-exponent));
 }
 
+/** True if doubles hold the numerator and the denominator exactly. */
+export function isSafeRational(rational: Rational): boolean {
+  return rational.n <= MAX_SAFE_BIGINT && rational.d <= MAX_SAFE_BIGINT;
+}
+
 /** Unlike `Fraction.valueOf`, also correct when the numerator or denominator overflows a double. */
-export function convertRationalToDouble({
-  s: sign,
-  n: numerator,
-  d: denominator,
-}: Rational): number {
-  if (denominator === 1n || (numerator <= MAX_SAFE_BIGINT && denominator <= MAX_SAFE_BIGINT)) {
+export function convertRationalToDouble(rational: Rational): number {
+  const { s: sign, n: numerator, d: denominator } = rational;
+  if (denominator === 1n || isSafeRational(rational)) {
     return Number(sign * numerator) / Number(denominator);
   }
   const shift = DOUBLE_CONVERSION_DIGITS + denominator.toString().length;

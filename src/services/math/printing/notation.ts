@@ -91,6 +91,7 @@ export function getTopLevelItems(notation: Notation): readonly Notation[] {
 }
 
 export function hasTopLevelOperator(notation: Notation, role: OperatorRole): boolean {
+  if (notation.kind !== 'row' && notation.kind !== 'tint') return false;
   return getTopLevelItems(notation).some((item) => item.kind === 'operator' && item.role === role);
 }
 

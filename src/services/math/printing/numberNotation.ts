@@ -3,7 +3,7 @@ import { getSign } from '../number/comparison';
 import type { Exact, ExactTerm } from '../number/exact';
 import { createRational } from '../number/rational';
 import { hasShortExactForm, isShortDecimal, MAX_EXACT_DECIMAL_PLACES } from '../number/shortForm';
-import type { NumberStyle, Value } from '../number/value';
+import { getInteger, type NumberStyle, type Value } from '../number/value';
 import { roundMagnitude, roundToPlaces, type DecimalDigits } from './decimalDigits';
 import {
   createFence,
@@ -62,7 +62,7 @@ export function convertToExactForm(value: Value, options: PrintOptions): Notatio
   };
 }
 
-export function convertDecimalDigits(
+function convertDecimalDigits(
   { digits, exponent }: DecimalDigits,
   options: PrintOptions
 ): Notation {
@@ -80,6 +80,10 @@ function convertToShortExactForm(
   options: PrintOptions
 ): Notation | null {
   if (literal !== undefined) return createDigits(literal, options);
+  // Most numbers are small integers, for which the general path is several times slower.
+  if (Number.isSafeInteger(value.double) && getInteger(value) !== null) {
+    return applySign({ kind: 'digits', text: String(Math.abs(value.double)) }, value.double < 0);
+  }
   return hasShortExactForm(value) ? convertToExactForm(value, options) : null;
 }
 

@@ -179,12 +179,10 @@ class Parser {
 
   /** Consumes the next token if it is one of `signs`. */
   private takeSign<Sign extends string>(signs: readonly Sign[]): Sign | undefined {
-    if (this.index === this.tokens.length) return undefined;
-    const token = this.tokens[this.index];
-    const sign =
-      token.kind === 'sign' ? signs.find((candidate) => candidate === token.sign) : undefined;
-    if (sign) this.index += 1;
-    return sign;
+    const token: Token | undefined = this.tokens[this.index];
+    if (token?.kind !== 'sign' || !signs.includes(token.sign as Sign)) return undefined;
+    this.index += 1;
+    return token.sign as Sign;
   }
 }
 

@@ -83,7 +83,7 @@ export function tokenizeText(text: string, options: TokenizerOptions): Token[] {
   const tokens: Token[] = [];
   let index = 0;
   while (index < text.length) {
-    const [rule, lexeme] = matchRule(text, index, options);
+    const { rule, lexeme } = matchRule(text, index, options);
     const previous = tokens[tokens.length - 1];
     if (previous && isOperatorMissing(previous, lexeme))
       throw createTokenError('reader.missingOperator', lexeme);
@@ -93,13 +93,18 @@ export function tokenizeText(text: string, options: TokenizerOptions): Token[] {
   return tokens;
 }
 
-function matchRule(text: string, start: number, { syntax }: TokenizerOptions): [Rule, Lexeme] {
+function matchRule(
+  text: string,
+  start: number,
+  { syntax }: TokenizerOptions
+): { rule: Rule; lexeme: Lexeme } {
   for (const rule of RULES) {
     if (rule.syntax !== undefined && rule.syntax !== syntax) continue;
     rule.pattern.lastIndex = start;
     const match = rule.pattern.exec(text);
-    if (match)
-      return [rule, { text: match[0], range: { start, end: rule.pattern.lastIndex }, match }];
+    if (!match) continue;
+    const range = { start, end: rule.pattern.lastIndex };
+    return { rule, lexeme: { text: match[0], range, match } };
   }
   const remainder = text.slice(start);
   const word = /^[a-z]+/i.exec(remainder)?.[0];
@@ -111,10 +116,10 @@ function matchRule(text: string, start: number, { syntax }: TokenizerOptions): [
 
 /** "9 9", "x2" and "(x + 1)2" are not read as products: they may be 99, x² and (x + 1)². */
 function isOperatorMissing(previous: Token, lexeme: Lexeme): boolean {
-  if (!/^[\d.,]/.test(lexeme.text)) return false;
+  if (!'0123456789.,'.includes(lexeme.text[0])) return false;
   return previous.kind === 'operand'
     ? !/^(pi|π)$/i.test(previous.text)
-    : /^[)\]}]$/.test(previous.sign);
+    : ')]}'.includes(previous.sign);
 }
 
 function createOperandToken({ text, range }: Lexeme, expr: Expr): Token {

@@ -57,6 +57,9 @@ const MARGIN_RATIO = 0.2;
 /** Keeps the ends of a domain distinct as doubles, far from the origin. */
 const MIN_RELATIVE_SPAN = 1e-9;
 
+/** Keeps the scale from a domain to the screen finite. */
+const MIN_MARGIN = 1e-290;
+
 /** Frames `objects` so that each is in view. Throws MathError if a coordinate is not finite. */
 export function createGraph(objects: readonly GraphObject[], axes: GraphAxes = 'equal'): GraphSpec {
   const boundedPositions = objects.flatMap(getBoundingPositions);
@@ -143,6 +146,6 @@ function createDomain(values: readonly number[], otherSpan: number): Domain {
   const max = Math.max(...values);
   const magnitude = Math.max(Math.abs(min), Math.abs(max));
   const span = max - min || otherSpan || magnitude / MARGIN_RATIO || 1 / MARGIN_RATIO;
-  const margin = Math.max(span * MARGIN_RATIO, magnitude * MIN_RELATIVE_SPAN);
+  const margin = Math.max(span * MARGIN_RATIO, magnitude * MIN_RELATIVE_SPAN, MIN_MARGIN);
   return [min - margin, max + margin];
 }
