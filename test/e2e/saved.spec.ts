@@ -83,6 +83,8 @@ test('two tabs that each save keep both solutions', async ({ page, context }) =>
   await saveSolution(otherPage, 'Second tab');
 
   await pressButton(page, 'Back');
+  await page.getByRole('button', { name: 'Solve', exact: true }).waitFor();
+  await pressButton(page, 'Back');
   await openTab(page, 'Saved');
   await expect(getRow(page, 'First tab')).toBeVisible();
   await expect(getRow(page, 'Second tab')).toBeVisible();
