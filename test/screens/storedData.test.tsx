@@ -22,6 +22,8 @@ function saveSolution(title) {
 async function renderSolution(storage) {
   const { user, openTab } = await renderApp({ path: SOLUTION_PATH, storage });
   return async function openSavedTab() {
+    // A linked Solution has its input screen under it.
+    await user.press(screen.getByRole('button', { name: 'Back' }));
     await user.press(screen.getByRole('button', { name: 'Back' }));
     await openTab(/Saved/);
     await flushWrites();

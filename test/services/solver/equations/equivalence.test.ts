@@ -6,8 +6,8 @@ import {
   createValue,
   evaluateExpr,
   getRational,
+  satisfiesOperator,
 } from '@/services/math';
-import { satisfiesOperator } from '@/services/solver/equations/moves/rewriting';
 import { printExpr } from '@test/support/printing';
 import { createLinearText, createQuadraticText, inequalitySign, joinTexts } from './arbitraries';
 import {
