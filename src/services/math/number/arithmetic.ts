@@ -1,4 +1,4 @@
-import { areDoublesClose, getSign, isZero } from './comparison';
+import { getSign, isZero, subtractDoubles } from './comparison';
 import {
   addExact,
   createExact,
@@ -17,6 +17,7 @@ import {
   createInexactValue,
   getRational,
   MIN_MAGNITUDE,
+  ONE,
   validateNoUnderflow,
   type NumberStyle,
   type Value,
@@ -28,8 +29,15 @@ import {
  */
 const MAX_FORMULA_EXPONENT = 6;
 
-export function negateValue({ double, exact, style }: Value): Value {
-  return { double: 0 - double, exact: exact && negateExact(exact), style };
+const NEAR_ONE_DISTANCE = 0.25;
+
+export function negateValue({ double, exact, style, residual }: Value): Value {
+  return {
+    double: 0 - double,
+    exact: exact && negateExact(exact),
+    style,
+    residual: residual && -residual,
+  };
 }
 
 export function getAbsoluteValue(value: Value): Value {
@@ -41,7 +49,7 @@ export function addValues(left: Value, right: Value): Value {
   const rationalSum = combineRationals(left, 'add', right);
   if (rationalSum) return rationalSum;
   const exact = left.exact && right.exact && addExact(left.exact, right.exact);
-  const double = areDoublesClose(left.double, -right.double) ? 0 : left.double + right.double;
+  const double = subtractDoubles(left, negateValue(right));
   return createResult(exact, double, mergeStyles(left, right));
 }
 
@@ -87,6 +95,7 @@ export function raiseValue(base: Value, exponent: Value): Value {
     return raiseInexactly(base, exponent.double);
   }
   const root = computeRoot(base, Number(rational.d));
+  if (rational.s * rational.n === 1n) return root;
   if (root.exact !== null) return raiseToInteger(root, rational.s * rational.n);
   const magnitude = raiseInexactly(getAbsoluteValue(base), exponent.double);
   return root.double < 0 && rational.n % 2n === 1n ? negateValue(magnitude) : magnitude;
@@ -100,7 +109,10 @@ export function computeRoot(radicand: Value, degree: number = 2): Value {
   }
   const exact = radicand.exact && findExactRoot(radicand.exact, degree);
   if (exact === null && !isZero(radicand)) validateNoUnderflow(radicand.double);
-  return createResult(exact, radicand.double ** (1 / degree), radicand.style);
+  const root = createResult(exact, radicand.double ** (1 / degree), radicand.style);
+  const lostExactForm = radicand.exact !== null && root.exact === null;
+  if (!lostExactForm || Math.abs(root.double - 1) > NEAR_ONE_DISTANCE) return root;
+  return { ...root, residual: Math.expm1(Math.log(radicand.double) / degree) - (root.double - 1) };
 }
 
 function raiseToInteger(base: Value, exponent: bigint): Value {
@@ -125,9 +137,8 @@ function raiseInexactly(base: Value, exponent: number): Value {
 
 /** Near 1, `**` multiplies the rounding error of the base by the exponent; log1p does not. */
 function raiseDouble(base: Value, exponent: number): number {
-  if (base.exact === null || Math.abs(base.double - 1) > 0.25) return base.double ** exponent;
-  const offset = createExactValue(addExact(base.exact, negateExact(EXACT_ONE)));
-  return Math.exp(exponent * Math.log1p(offset.double));
+  if (Math.abs(base.double - 1) > NEAR_ONE_DISTANCE) return base.double ** exponent;
+  return Math.exp(exponent * Math.log1p(subtractValues(base, ONE).double));
 }
 
 /** The fast path for the common case. Null unless both operands are small rationals. */

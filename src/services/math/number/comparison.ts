@@ -11,10 +11,20 @@ export function areDoublesClose(left: number, right: number): boolean {
   return Math.abs(left - right) <= RELATIVE_TOLERANCE * Math.max(Math.abs(left), Math.abs(right));
 }
 
+/** `left − right` in doubles, or 0 within the tolerance. A root with a residual is never 1. */
+export function subtractDoubles(left: Value, right: Value): number {
+  const residual = (left.residual ?? 0) - (right.residual ?? 0);
+  const isRootAgainstOne =
+    residual !== 0 && (Math.abs(left.double) === 1 || Math.abs(right.double) === 1);
+  if (areDoublesClose(left.double, right.double) && !isRootAgainstOne) return 0;
+  return left.double - right.double + residual;
+}
+
 /** The sign of `left − right`: exact if both have an exact form, otherwise within the tolerance. */
 export function compareValues(left: Value, right: Value): Sign {
   if (!areDoublesClose(left.double, right.double)) return left.double < right.double ? -1 : 1;
-  if (left.exact === null || right.exact === null) return 0;
+  if (left.exact === null || right.exact === null)
+    return Math.sign(subtractDoubles(left, right)) as Sign;
   return getExactSign(addExact(left.exact, negateExact(right.exact)));
 }
 

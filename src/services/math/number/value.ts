@@ -14,6 +14,8 @@ export interface Value {
   readonly double: number;
   readonly exact: Exact | null;
   readonly style: NumberStyle;
+  /** For an inexact root near 1, the true value minus `double`. It keeps q − 1 and qⁿ accurate. */
+  readonly residual?: number;
 }
 
 /** The smallest double with full precision. */
@@ -43,7 +45,7 @@ export function createValue(literal: number | bigint): Value {
 }
 
 export function setNumberStyle(value: Value, style: NumberStyle): Value {
-  return { double: value.double, exact: value.exact, style };
+  return { double: value.double, exact: value.exact, style, residual: value.residual };
 }
 
 /** The rational that `value` is known to equal, or null. */

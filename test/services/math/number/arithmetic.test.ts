@@ -48,6 +48,7 @@ test.each([
   ['1+1e-30', '1', 1],
   ['π', '3.14159265358979323847', -1],
   ['(∛2)^3', '2', 0],
+  ['2^(1/10^13)', '1', 1],
   ['∛2*1e-20', '∛3*1e-20', -1],
 ])('compares %s with %s as %d', (left, right, expected) => {
   expect(compareValues(readValue(left), readValue(right))).toBe(expected);
@@ -69,6 +70,10 @@ test.each([110, 220, 800])(
 
 test('a large power of a base near 1 is accurate', () => {
   expect(readValue('1.000000001^1000000000').double).toBeCloseTo(2.718281827099904, 13);
+});
+
+test('a root near 1 keeps its digits when 1 is subtracted', () => {
+  expect(readValue('2^(1/1000000000)-1').double / 6.931471808001718e-10).toBeCloseTo(1, 12);
 });
 
 test('dividing by a sum of roots and multiplying again is exact', () => {
