@@ -1,6 +1,6 @@
 import { addExact, negateExact, type Exact } from './exact';
 import { approximateExact } from './exactApproximation';
-import type { Value } from './value';
+import { getRational, type Value } from './value';
 
 export type Sign = -1 | 0 | 1;
 
@@ -25,6 +25,9 @@ export function compareValues(left: Value, right: Value): Sign {
   if (!areDoublesClose(left.double, right.double)) return left.double < right.double ? -1 : 1;
   if (left.exact === null || right.exact === null)
     return Math.sign(subtractDoubles(left, right)) as Sign;
+  const leftRational = getRational(left);
+  const rightRational = getRational(right);
+  if (leftRational && rightRational) return leftRational.compare(rightRational) as Sign;
   return getExactSign(addExact(left.exact, negateExact(right.exact)));
 }
 

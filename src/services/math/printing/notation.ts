@@ -61,6 +61,7 @@ export type Notation =
 /** Nested rows are flattened, so that a line can break between any two items of the outer row. */
 export function createRow(items: readonly Notation[]): Notation {
   if (items.length === 1) return items[0];
+  if (!items.some((item) => item.kind === 'row')) return { kind: 'row', items };
   const flattened: Notation[] = [];
   for (const item of items) {
     if (item.kind === 'row') flattened.push(...item.items);

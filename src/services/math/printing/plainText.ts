@@ -10,7 +10,8 @@ const SUBSCRIPT_DIGITS = '₀₁₂₃₄₅₆₇₈₉';
 
 /** One line of text for the clipboard. The reader reads an arithmetic expression back unchanged. */
 export function printNotationAsText(notation: Notation): string {
-  return printNode(notation).replace(/ {2,}/g, ' ').trim();
+  const text = printNode(notation).trim();
+  return text.includes('  ') ? text.replace(/ {2,}/g, ' ') : text;
 }
 
 function printNode(notation: Notation): string {
@@ -53,8 +54,9 @@ function printRow(items: readonly Notation[]): string {
   let text = '';
   items.forEach((item, index) => {
     const previous: Notation | undefined = items[index - 1];
-    const isAfterSign = previous?.kind === 'operator' && previous.role !== 'postfix';
-    const itemText = isAfterSign ? printNode(item).trimStart() : printNode(item);
+    const isFunctionAfterSign =
+      item.kind === 'function' && previous?.kind === 'operator' && previous.role !== 'postfix';
+    const itemText = isFunctionAfterSign ? printNode(item).trimStart() : printNode(item);
     text +=
       item.kind === 'fraction' ? separateFraction(itemText, previous, items[index + 1]) : itemText;
   });

@@ -47,8 +47,10 @@ const CANONICAL_SIGNS: Readonly<Record<string, string | undefined>> = {
 
 /** The first rule that matches at an index wins. */
 const RULES: readonly Rule[] = [
-  // The most common token comes first, for speed. A later rule would read it the same.
-  { pattern: /[1-9]\d{0,14}(?=[-+*/()=x]|$)/y, createTokens: createIntegerTokens },
+  // The most common tokens come first, for speed. Later rules would read them the same.
+  { pattern: /[1-9]\d{0,14}(?=[-+*/()=xyz]|$)/y, createTokens: createIntegerTokens },
+  { pattern: /[-+/()]/y, createTokens: createSignTokens },
+  { pattern: /[xyz]/y, syntax: 'equation', createTokens: createLetterTokens },
   { pattern: / +/y, createTokens: () => [] },
   // LaTeX writes the degree of a root in square brackets.
   { pattern: /(?:sqrt|√)\[\d+\](?= *[\d({])/iy, createTokens: rejectFunction },

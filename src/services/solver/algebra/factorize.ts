@@ -1,13 +1,13 @@
 import bigInt, { type BigInteger } from 'big-integer';
 import type { PrimePower } from '../core';
 
-/** Trial division finds the primes below this bound, and Pollard's rho finds the larger ones. */
+/** Trial division finds the primes below this bound. */
 const TRIAL_DIVISION_BOUND = 1000;
 
-/** How many differences are multiplied together before one gcd is taken. */
-const GCD_BATCH_SIZE = 512;
+/** Keeps 4kn exact as a double for n up to 10¹². */
+const MAX_MULTIPLIER = 2000;
 
-/** The ascending prime powers of a positive safe integer. 1 has none. */
+/** The ascending prime powers of an integer from 1 to 10¹². 1 has none. */
 export function factorizeInteger(integer: number): PrimePower[] {
   const primes: number[] = [];
   let remainder = integer;
@@ -25,34 +25,25 @@ export function factorizeInteger(integer: number): PrimePower[] {
 function findLargePrimes(integer: BigInteger): number[] {
   if (integer.isUnit()) return [];
   if (integer.lesser(TRIAL_DIVISION_BOUND ** 2) || integer.isPrime()) return [integer.toJSNumber()];
-  let divisor = integer;
-  for (let increment = bigInt.one; divisor.equals(integer); increment = increment.next()) {
-    divisor = runPollardRho(integer, increment);
-  }
+  const divisor = findDivisor(integer);
   return [...findLargePrimes(divisor), ...findLargePrimes(integer.divide(divisor))];
 }
 
 /**
- * Brent's variant of Pollard's rho over x² + `increment`. Returns a divisor above 1, which is
- * `composite` itself when this increment fails.
+ * Lehman's method: if a² − 4kn is a square b², then a + b shares a proper divisor with n. Where no
+ * such a lies just above √(4kn), n has a divisor below √(n / MAX_MULTIPLIER).
  */
-function runPollardRho(composite: BigInteger, increment: BigInteger): BigInteger {
-  let current = bigInt(2);
-  for (let cycleLength = 1; ; cycleLength *= 2) {
-    const checkpoint = current;
-    let product = bigInt.one;
-    for (let index = 1; index <= cycleLength; index += 1) {
-      current = current.square().add(increment).mod(composite);
-      const nextProduct = product.multiply(current.subtract(checkpoint)).mod(composite);
-      if (nextProduct.isZero()) return findSharedDivisor(product, composite) ?? composite;
-      product = nextProduct;
-      const divisor = index % GCD_BATCH_SIZE === 0 ? findSharedDivisor(product, composite) : null;
-      if (divisor) return divisor;
+function findDivisor(composite: BigInteger): BigInteger {
+  const integer = composite.toJSNumber();
+  for (let multiplier = 1; multiplier <= MAX_MULTIPLIER; multiplier += 1) {
+    const product = 4 * multiplier * integer;
+    const lastRoot = Math.sqrt(product) + Math.sqrt(integer / multiplier) / (4 * MAX_MULTIPLIER);
+    for (let root = Math.ceil(Math.sqrt(product)); root <= lastRoot; root += 1) {
+      const offset = Math.sqrt(root * root - product);
+      if (Number.isInteger(offset)) return bigInt.gcd(root + offset, composite);
     }
   }
-}
-
-function findSharedDivisor(left: BigInteger, right: BigInteger): BigInteger | null {
-  const divisor = bigInt.gcd(left, right);
-  return divisor.isUnit() ? null : divisor;
+  let divisor = TRIAL_DIVISION_BOUND + 1;
+  while (integer % divisor !== 0) divisor += 2;
+  return bigInt(divisor);
 }
