@@ -10,7 +10,7 @@ async function solveExample(page, solverId) {
   await pressButton(page, catalog[`solver.${solverId}`]);
   await pressButton(page, 'Example');
   await pressButton(page, 'Solve');
-  const answers = page.getByRole('group', { name: /^(Answers|Solution 1)$/ });
+  const answers = page.getByRole('group', { name: /^(Answers|Solution 1 of 2)$/ });
   await expect(answers, solverId).toBeVisible();
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
