@@ -21,7 +21,9 @@ test('acceptance 11: every solver works offline and sends no request', async ({
   context,
 }) => {
   test.setTimeout(900_000);
-  await page.goto('/', { waitUntil: 'networkidle' });
+  await page.goto('/');
+  // The first screen shows once the fonts have loaded.
+  await expect(page.getByRole('searchbox')).toBeVisible();
   await context.setOffline(true);
   const requestedUrls = [];
   context.on('request', (request) => requestedUrls.push(request.url()));
