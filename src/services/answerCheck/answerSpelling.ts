@@ -20,6 +20,7 @@ export function normalizeAnswerText(text: string, { translate }: PrintOptions): 
   const andWords = [translate(createMessage('math.and')), '&'];
   return separateRelations(
     text
+      .replace(new RegExp(`(\\d)(${orWords[0]} )`, 'gi'), '$1 $2')
       .replace(/~=?/g, '≈')
       .replace(/<=|=</g, '≤')
       .replace(/>=|=>/g, '≥')

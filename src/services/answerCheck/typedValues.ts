@@ -30,6 +30,8 @@ const SPACED_NEGATIVE_PATTERN = /^([^ ]*\d) (-[\d./]+)$/;
 const DOUBLE_INDEX_PATTERN = /^([a-z])_?[1₁] *[,;/] *[2₂](?= *=)/i;
 /** A coefficient, a sign or an operator beside the unknown, as in "2x" or "x²". */
 const UNSOLVED_SIDE_PATTERN = /[-+*\d] *[a-z](?![a-z])|^[a-z] *[-+*/^²(]/i;
+/** "c²" directly before the value, which is then not the value of c. */
+const POWER_OF_LETTER_PATTERN = /^[a-z] *(?:[²³]|\^ *\d+)$/i;
 /** German books also separate coordinates with a slash: S(1/3). */
 const SLASHED_POINT_PATTERN = /^[A-Z]? *\(([^/;|]+)\/([^/;|]+)\)$/;
 const NEXT_POINT_PATTERN = /^ *[,;∨∧]? *(?=[A-Z(])/;
@@ -43,6 +45,9 @@ export function removeNamePrefix(text: string): string {
 export function readTypedValue(text: string, { decimalMark }: PrintOptions): TypedQuantity {
   const sides = text.split(/[=≈]/).map((side) => side.trim());
   if (INDEXED_LETTER_PATTERN.test(sides[sides.length - 1])) sides.reverse();
+  if (sides.length === 2 && POWER_OF_LETTER_PATTERN.test(sides[0])) {
+    throw new ReadError({ message: createMessage('check.issue.unsolved') });
+  }
   const { amountText, unit } = splitUnitSuffix(sides[sides.length - 1]);
   const { expr, value } = readNumber(amountText, { decimalMark });
   const magnitude = expr.kind === 'negation' ? expr.operand : expr;
