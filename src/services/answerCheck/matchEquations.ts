@@ -1,13 +1,14 @@
 import {
+  areValuesEqual,
   collectSymbolNames,
   compute,
   computeRoot,
+  countTypedPlaces,
   createMessage,
   createSymbol,
   createValue,
   evaluateExpr,
   isZero,
-  areValuesEqual,
   ONE,
   substituteSymbols,
   type Expr,
@@ -26,7 +27,7 @@ import { DEFAULT_AXES, type Axes } from '@/services/solver/equations/shared/axes
 import { isCorrectMatch, selectWorstMatch, type Match } from './match';
 import { matchNumber } from './matchNumbers';
 import { collectValues, restoreRoundedNumbers } from './restoreRoundedNumbers';
-import { countTypedPlaces, removeNamePrefix } from './typedValues';
+import { removeNamePrefix } from './typedValues';
 
 /** Positive integers, so that a term index is valid, and large enough to miss a textbook's poles. */
 const SAMPLE_ARGUMENTS = [17, 22, 23, 29, 38];

@@ -1,4 +1,5 @@
 import {
+  countTypedPlaces,
   createNumber,
   getAbsoluteValue,
   getChildren,
@@ -7,7 +8,6 @@ import {
   type Value,
 } from '@/services/math';
 import { matchNumber } from './matchNumbers';
-import { countTypedPlaces } from './typedValues';
 
 /** `typed` with each decimal that is a rounding of one of `trueValues` replaced by that value. */
 export function restoreRoundedNumbers(typed: Expr, trueValues: readonly Value[]): Expr {

@@ -1,5 +1,5 @@
 import { splitValues } from '@/services/input/pastedValues';
-import { createMessage, getChildren, type Expr, type Value } from '@/services/math';
+import { countTypedPlaces, createMessage, type Value } from '@/services/math';
 import type { PrintOptions } from '@/services/math/printing/notation';
 import { ReadError } from '@/services/math/reader/readError';
 import { readNumber } from '@/services/math/reader/readText';
@@ -53,12 +53,6 @@ export function readTypedValue(text: string, { decimalMark }: PrintOptions): Typ
   const magnitude = expr.kind === 'negation' ? expr.operand : expr;
   const placeCount = magnitude.kind === 'number' ? countTypedPlaces(magnitude) : null;
   return { value, placeCount, unit, name: sides.length > 1 ? sides[0] : '' };
-}
-
-/** The most decimal places of any number typed in `expr`. */
-export function countTypedPlaces(expr: Expr): number {
-  if (expr.kind === 'number') return expr.literal?.split('.')[1]?.length ?? 0;
-  return Math.max(0, ...getChildren(expr).map(countTypedPlaces));
 }
 
 /** Reads "(1, 2)", "x ∈ {1; 2}", "x = 1 ∨ x = 2" and "1 ± √2". */

@@ -71,6 +71,12 @@ export function collectSymbolNames(expr: Expr): string[] {
   return [...names];
 }
 
+/** The most decimal places of any number typed in `expr`. */
+export function countTypedPlaces(expr: Expr): number {
+  if (expr.kind === 'number') return expr.literal?.split('.')[1]?.length ?? 0;
+  return Math.max(0, ...getChildren(expr).map(countTypedPlaces));
+}
+
 /** Replaces symbols. A number that is put in is marked `isSubstituted`. */
 export function substituteSymbols(expr: Expr, substitutions: Substitutions): Expr {
   if (expr.kind !== 'symbol') {

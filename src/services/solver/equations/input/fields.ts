@@ -45,17 +45,6 @@ export function createCoefficientFields(keys: readonly string[]): Field[] {
   return keys.map((key) => createNumberField(key, 'equations.label.coefficient'));
 }
 
-export function createPointField(key: string, labelKey: MessageKey): Field {
-  const components = [createSymbol('x'), createSymbol('y')];
-  return {
-    kind: 'tuple',
-    key,
-    label: createMessage(labelKey),
-    symbol: createSymbol(key),
-    components,
-  };
-}
-
 export function createEquationField(key: string, labelKey: MessageKey): Field {
   return { kind: 'equation', key, label: createMessage(labelKey) };
 }

@@ -9,11 +9,11 @@ import {
   type Solver,
   type Working,
 } from '../../core';
+import { createPointField } from '../../vectors/fields';
 import {
   createCoefficientFields,
   createCoefficientsMode,
   createNumberField,
-  createPointField,
   createTextMode,
   isTextMode,
   listNumberInputs,

@@ -10,7 +10,7 @@ import {
   type Solver,
   type Working,
 } from '../../core';
-import { createPointField } from '../input/fields';
+import { createPointField } from '../../vectors/fields';
 import { appendMove, createEquation } from '../moves/rewriting';
 import { DEFAULT_AXES, type Point } from '../shared/axes';
 import { createPointObject } from '../shared/graphObjects';

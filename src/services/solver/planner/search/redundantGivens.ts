@@ -1,6 +1,7 @@
 import {
   convertFromDegrees,
   countDecimalPlaces,
+  countTypedPlaces,
   createMessage,
   getRational,
   type Value,
@@ -89,7 +90,7 @@ function checkGiven(leaf: Leaf, given: Given): Leaf[] {
 
 /** True for a value typed with decimal places, which may have been rounded. */
 function hasDecimalPlaces({ typed: { expr } }: Given): boolean {
-  return expr.kind === 'number' && countTypedPlaces(expr.literal) > 0;
+  return expr.kind === 'number' && countTypedPlaces(expr) > 0;
 }
 
 /** True if the derived value does not round to the typed one. A fraction, a root or π is exact. */
@@ -100,13 +101,9 @@ function clashesWithState(given: Given, { knowns }: State): boolean {
   return deviation > getRelativeRoundingError(given) + RELATIVE_TOLERANCE;
 }
 
-function countTypedPlaces(literal: string | undefined): number {
-  return literal?.split('.')[1]?.length ?? 0;
-}
-
 /** An angle typed in radians is stored as a multiple of 180/π. */
 function getRelativeRoundingError({ quantity, typed: { expr, value } }: Given): number {
-  if (expr.kind === 'number') return computeRoundingError(value, countTypedPlaces(expr.literal));
+  if (expr.kind === 'number') return computeRoundingError(value, countTypedPlaces(expr));
   if (!isAngle(quantity)) return 0;
   const radians = convertFromDegrees(value, 'rad');
   const rational = getRational(radians);
