@@ -27,7 +27,7 @@ export function multiplySums(left: Sum, right: Sum): Sum {
   return left.flatMap((leftTerm) => right.map((rightTerm) => multiplyTerms(leftTerm, rightTerm)));
 }
 
-function multiplyPolynomials(left: Polynomial, right: Polynomial): Polynomial {
+export function multiplyPolynomials(left: Polynomial, right: Polynomial): Polynomial {
   return collectTerms(multiplySums(left, right));
 }
 

@@ -6,16 +6,16 @@ import {
   type MessageKey,
 } from '@/services/math';
 import type { Answer, Derivation } from '../core';
-import { createLineAnswer } from '../equations/line/lineForms';
-import { plotPoint } from '../vectors/plot';
-import type { Tuple } from '../vectors/tuple';
 import {
   collectSteps,
   createHeading,
+  plotPoint,
   presentQuantity,
   presentTuple,
   type PlottedAnswer,
-} from '../vectors/working';
+  type Tuple,
+} from '../core/coordinates';
+import { createLineAnswer } from '../equations/line/lineForms';
 import {
   createCircleGeneralForm,
   createExpansionSteps,

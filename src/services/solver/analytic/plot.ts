@@ -1,9 +1,15 @@
 import { compute, negateValue } from '@/services/math';
 import type { Coordinates, GraphObject, GraphRole } from '../core';
+import {
+  arePointsEqual,
+  getDisplacement,
+  plotAngleMark,
+  plotPoint,
+  plotSegment,
+  type Quantity,
+  type Tuple,
+} from '../core/coordinates';
 import { createLineObject } from '../equations/shared/graphObjects';
-import { plotAngleMark, plotPoint, plotSegment } from '../vectors/plot';
-import type { Quantity } from '../vectors/quantity';
-import { arePointsEqual, getDisplacement, type Tuple } from '../vectors/tuple';
 import { createStandardForm, type Circle } from './constructions/circleForms';
 import type { Line } from './constructions/lineForms';
 import { projectOnLine } from './constructions/lines';

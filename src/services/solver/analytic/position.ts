@@ -15,9 +15,7 @@ import {
   type Derivation,
   type Step,
 } from '../core';
-import { substituteValues, type Quantity } from '../vectors/quantity';
-import type { Tuple } from '../vectors/tuple';
-import { createHeading } from '../vectors/working';
+import { createHeading, substituteValues, type Quantity, type Tuple } from '../core/coordinates';
 import type { Circle } from './constructions/circleForms';
 import { computeSquaredDistance } from './constructions/points';
 

@@ -1,4 +1,5 @@
-import { MathError, type Expr } from '@/services/math';
+import { createList, MathError, type Expr } from '@/services/math';
+import type { Coordinates } from './answers';
 
 /** A walk-through hides what is `found` or a `construction`. A construction is dashed. */
 export type GraphRole = 'given' | 'found' | 'construction';
@@ -59,6 +60,12 @@ const MIN_RELATIVE_SPAN = 1e-9;
 
 /** Keeps the scale from a domain to the screen finite. */
 const MIN_MARGIN = 1e-290;
+
+export function createPointObject(point: Coordinates, role: GraphRole, name?: Expr): GraphObject {
+  const [x, y] = point;
+  const caption = createList('point', point);
+  return { type: 'point', params: [x.double, y.double], role, name, caption };
+}
 
 /** Frames `objects` so that each is in view. Throws MathError if a coordinate is not finite. */
 export function createGraph(objects: readonly GraphObject[], axes: GraphAxes = 'equal'): GraphSpec {

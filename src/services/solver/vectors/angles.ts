@@ -16,10 +16,14 @@ import {
   type Value,
 } from '@/services/math';
 import { createStep, type Derivation } from '../core';
+import {
+  createQuantity,
+  deriveQuantity,
+  prependDerivations,
+  type Quantity,
+  type Tuple,
+} from '../core/coordinates';
 import { deriveDotProduct, deriveLength } from './arithmetic';
-import { createQuantity, deriveQuantity, type Quantity } from './quantity';
-import type { Tuple } from './tuple';
-import { prependDerivations } from './working';
 
 /** Two vectors with the measures that their angle and their projection are worked from. */
 export interface VectorPair {

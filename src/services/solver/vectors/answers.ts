@@ -6,6 +6,25 @@ import {
   type MessageKey,
 } from '@/services/math';
 import { createStep, createUndefinedAnswer, type AnswerHeading, type Derivation } from '../core';
+import {
+  createHeading,
+  deriveQuantity,
+  isZeroVector,
+  labelAngleMark,
+  ORIGIN,
+  plotAngleMark,
+  plotArrow,
+  plotDirectionMark,
+  plotSegment,
+  plotVector,
+  prependDerivations,
+  presentAngle,
+  presentTuple,
+  stateTuple,
+  type PlottedAnswer,
+  type Quantity,
+  type Tuple,
+} from '../core/coordinates';
 import { deriveAngleBetween, deriveDirection, type VectorPair } from './angles';
 import {
   createSquaredLength,
@@ -15,24 +34,6 @@ import {
   deriveUnitVector,
 } from './arithmetic';
 import { deriveCrossProduct } from './crossProduct';
-import {
-  labelAngleMark,
-  ORIGIN,
-  plotAngleMark,
-  plotArrow,
-  plotDirectionMark,
-  plotSegment,
-  plotVector,
-} from './plot';
-import { deriveQuantity, type Quantity } from './quantity';
-import { isZeroVector, stateTuple, type Tuple } from './tuple';
-import {
-  createHeading,
-  prependDerivations,
-  presentAngle,
-  presentTuple,
-  type PlottedAnswer,
-} from './working';
 
 export function answerUnitVector(vector: Tuple, length: Derivation<Quantity>): PlottedAnswer {
   const heading = createHeading('unit', 'vectors.label.unitVector');

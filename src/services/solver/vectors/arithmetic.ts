@@ -1,8 +1,15 @@
 import { createMessage, createSum, formula, type Expr, type Message } from '@/services/math';
 import type { Derivation } from '../core';
-import { deriveQuantity, type Quantity } from './quantity';
-import { deriveTuple, nameVector, nameVectorExpression, zipComponents, type Tuple } from './tuple';
-import { prependDerivations } from './working';
+import {
+  deriveQuantity,
+  deriveTuple,
+  nameVector,
+  nameVectorExpression,
+  prependDerivations,
+  zipComponents,
+  type Quantity,
+  type Tuple,
+} from '../core/coordinates';
 
 export function deriveSum(first: Tuple, second: Tuple): Derivation<Tuple> {
   return deriveTuple(

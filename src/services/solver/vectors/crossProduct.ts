@@ -7,9 +7,15 @@ import {
   formula,
 } from '@/services/math';
 import { createStep, type Derivation } from '../core';
-import { deriveQuantity, substituteValues } from './quantity';
-import { createTuple, isZeroVector, nameVectorExpression, type Tuple } from './tuple';
-import { collectSteps } from './working';
+import {
+  collectSteps,
+  createTuple,
+  deriveQuantity,
+  isZeroVector,
+  nameVectorExpression,
+  substituteValues,
+  type Tuple,
+} from '../core/coordinates';
 
 /** Expands the determinant of two 3D vectors along its row of unit vectors. */
 export function deriveCrossProduct(first: Tuple, second: Tuple): Derivation<Tuple> {

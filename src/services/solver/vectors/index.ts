@@ -1,7 +1,7 @@
 import { createList, createMessage, createTable, formula } from '@/services/math';
 import type { Field, Mode, Solver } from '../core';
+import { createPointField, createVectorField, type Dimension } from '../core/coordinates';
 import { createNumberField } from '../equations/input/fields';
-import { createPointField, createVectorField, type Dimension } from './fields';
 import {
   solveCrossProduct,
   solveDotProduct,

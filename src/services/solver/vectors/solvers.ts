@@ -18,6 +18,29 @@ import {
   type Problem,
   type Working,
 } from '../core';
+import {
+  assemblePlottedWorking,
+  assembleWorking,
+  collectSteps,
+  createHeading,
+  createQuantity,
+  createTuple,
+  deriveQuantity,
+  labelAngleMark,
+  nameVector,
+  plotArrow,
+  plotComponents,
+  plotDirectionMark,
+  plotPoint,
+  plotVector,
+  prependDerivations,
+  presentQuantity,
+  presentTuple,
+  readPoint,
+  readVector,
+  type PlottedAnswer,
+  type Tuple,
+} from '../core/coordinates';
 import { measureVectorPair } from './angles';
 import {
   answerAngle,
@@ -29,26 +52,6 @@ import {
   answerUnitVector,
 } from './answers';
 import { deriveLength, deriveMultiple, deriveVectorBetween } from './arithmetic';
-import {
-  labelAngleMark,
-  plotArrow,
-  plotComponents,
-  plotDirectionMark,
-  plotPoint,
-  plotVector,
-} from './plot';
-import { createQuantity, deriveQuantity } from './quantity';
-import { createTuple, nameVector, readPoint, readVector, type Tuple } from './tuple';
-import {
-  assemblePlottedWorking,
-  assembleWorking,
-  collectSteps,
-  createHeading,
-  prependDerivations,
-  presentQuantity,
-  presentTuple,
-  type PlottedAnswer,
-} from './working';
 
 /** One of the two vectors that are added, after it was multiplied by its optional factor. */
 interface Summand extends Derivation<Tuple> {

@@ -12,8 +12,12 @@ import {
   type WeightedTerm,
 } from '@/services/math';
 import { createStep, type Coordinates, type Step } from '../../core';
-import { substituteValues, type Quantity } from '../../vectors/quantity';
-import type { Tuple, TupleNotation } from '../../vectors/tuple';
+import {
+  substituteValues,
+  type Quantity,
+  type Tuple,
+  type TupleNotation,
+} from '../../core/coordinates';
 
 export interface Circle {
   readonly center: Tuple;

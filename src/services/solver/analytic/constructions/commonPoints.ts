@@ -18,19 +18,20 @@ import {
   type Value,
 } from '@/services/math';
 import { createStep, type Derivation } from '../../core';
-import { createGeneralForm, createSlopeForm } from '../../equations/line/lineForms';
-import { solveQuadratic } from '../../equations/quadratic/discriminantMethod';
-import { createRootSymbol } from '../../equations/shared/roots';
-import { createQuantity } from '../../vectors/quantity';
 import {
+  collectSteps,
+  createQuantity,
   createTuple,
   deriveTuple,
   namePoint,
+  prependDerivations,
   stateTuple,
   type Tuple,
   type TupleNotation,
-} from '../../vectors/tuple';
-import { collectSteps, prependDerivations } from '../../vectors/working';
+} from '../../core/coordinates';
+import { createGeneralForm, createSlopeForm } from '../../equations/line/lineForms';
+import { solveQuadratic } from '../../equations/quadratic/discriminantMethod';
+import { createRootSymbol } from '../../equations/shared/roots';
 import {
   createCircleGeneralForm,
   createShiftedSquare,

@@ -12,9 +12,8 @@ import {
   type Value,
 } from '@/services/math';
 import { createStep, type Derivation } from '../../core';
+import { collectSteps, deriveQuantity, evaluateFormula } from '../../core/coordinates';
 import { createGeneralForm, isCoordinateAxis } from '../../equations/line/lineForms';
-import { deriveQuantity, evaluateFormula } from '../../vectors/quantity';
-import { collectSteps } from '../../vectors/working';
 import type { GivenLine } from '../inputs/givenLine';
 import { deriveReducedForm, deriveSlopeForm, type Line } from './lineForms';
 import { deriveCoefficients } from './pointAndLine';

@@ -1,13 +1,18 @@
 import { createList, createMessage, type MessageKey } from '@/services/math';
 import { createStep, type Derivation } from '../../core';
+import {
+  createTuple,
+  prependDerivations,
+  stateTuple,
+  type Tuple,
+  type TupleNotation,
+} from '../../core/coordinates';
 import { createGeneralForm, createSlopeForm } from '../../equations/line/lineForms';
 import { startRewriting } from '../../equations/moves/termArithmetic';
 import { DEFAULT_AXES } from '../../equations/shared/axes';
 import { solveLinePair } from '../../equations/system/solveLinePair';
 import { solveBySubstitution } from '../../equations/system/substitutionMethod';
 import type { SystemOutcome } from '../../equations/system/system';
-import { createTuple, stateTuple, type Tuple, type TupleNotation } from '../../vectors/tuple';
-import { prependDerivations } from '../../vectors/working';
 import { isHorizontal, isVertical, type Line } from './lineForms';
 
 /** The system of two lines. A line in slope form is substituted; otherwise it uses elimination. */

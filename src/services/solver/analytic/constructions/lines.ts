@@ -14,16 +14,18 @@ import {
   type SymbolExpr,
 } from '@/services/math';
 import { createStep, type Derivation, type LineCoefficients } from '../../core';
-import { createSlopeForm } from '../../equations/line/lineForms';
 import {
   createQuantity,
+  createTuple,
   deriveQuantity,
+  namePoint,
+  prependDerivations,
   stateQuantity,
   substituteValues,
   type Quantity,
-} from '../../vectors/quantity';
-import { createTuple, namePoint, type Tuple } from '../../vectors/tuple';
-import { prependDerivations } from '../../vectors/working';
+  type Tuple,
+} from '../../core/coordinates';
+import { createSlopeForm } from '../../equations/line/lineForms';
 import type { Line } from './lineForms';
 import { deriveMidpoint, nameSegment } from './points';
 

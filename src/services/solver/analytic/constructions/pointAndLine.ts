@@ -6,15 +6,18 @@ import {
   substituteSymbols,
 } from '@/services/math';
 import { createStep, type Derivation } from '../../core';
-import { createGeneralForm, createSlopeForm } from '../../equations/line/lineForms';
 import {
   createQuantity,
+  createTuple,
   deriveQuantity,
+  namePoint,
+  prependDerivations,
   stateQuantity,
+  stateTuple,
   type Quantity,
-} from '../../vectors/quantity';
-import { createTuple, namePoint, stateTuple, type Tuple } from '../../vectors/tuple';
-import { prependDerivations } from '../../vectors/working';
+  type Tuple,
+} from '../../core/coordinates';
+import { createGeneralForm, createSlopeForm } from '../../equations/line/lineForms';
 import type { GivenLine } from '../inputs/givenLine';
 import { deriveIntersection } from './lineIntersection';
 import { derivePerpendicularLine, isPointOnLine } from './lines';

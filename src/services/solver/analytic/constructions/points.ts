@@ -1,9 +1,16 @@
 import { createMessage, createSymbol, formula, type Expr, type Value } from '@/services/math';
 import type { Derivation } from '../../core';
+import {
+  deriveQuantity,
+  deriveTuple,
+  evaluateFormula,
+  prependDerivations,
+  zipComponents,
+  type Quantity,
+  type Tuple,
+  type TupleNotation,
+} from '../../core/coordinates';
 import { deriveVectorBetween } from '../../vectors/arithmetic';
-import { deriveQuantity, evaluateFormula, type Quantity } from '../../vectors/quantity';
-import { deriveTuple, zipComponents, type Tuple, type TupleNotation } from '../../vectors/tuple';
-import { prependDerivations } from '../../vectors/working';
 
 /** The image P′ = (x′, y′) of the point `name`. */
 export function nameImage(name: string): TupleNotation {

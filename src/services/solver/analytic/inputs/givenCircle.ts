@@ -24,9 +24,14 @@ import {
   type Problem,
   type Step,
 } from '../../core';
+import {
+  createQuantity,
+  createTuple,
+  stateQuantity,
+  stateTuple,
+  type Quantity,
+} from '../../core/coordinates';
 import { expandPlaneEquation } from '../../equations/input/planeEquation';
-import { createQuantity, stateQuantity, type Quantity } from '../../vectors/quantity';
-import { createTuple, stateTuple } from '../../vectors/tuple';
 import {
   createCircle,
   createCircleGeneralForm,

@@ -19,11 +19,16 @@ import {
   type LineCoefficients,
   type Problem,
 } from '../../core';
+import {
+  createQuantity,
+  createTuple,
+  prependDerivations,
+  stateQuantity,
+  stateTuple,
+  type Tuple,
+} from '../../core/coordinates';
 import { expandPlaneEquation } from '../../equations/input/planeEquation';
 import { createGeneralForm, createSlopeForm, getSlope } from '../../equations/line/lineForms';
-import { createQuantity, stateQuantity } from '../../vectors/quantity';
-import { createTuple, stateTuple, type Tuple } from '../../vectors/tuple';
-import { prependDerivations } from '../../vectors/working';
 import {
   deriveCollectedForm,
   deriveGeneralForm,

@@ -1,6 +1,6 @@
 import { createList, type Expr } from '@/services/math';
 import type { GraphObject, Problem } from '../../core';
-import { readPoint, stateTuple, type Tuple } from '../../vectors/tuple';
+import { readPoint, stateTuple, type Tuple } from '../../core/coordinates';
 import { plotGivenLine, plotGivenPoints } from '../plot';
 import { readLine, type GivenLine } from './givenLine';
 

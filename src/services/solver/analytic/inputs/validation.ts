@@ -1,6 +1,6 @@
 import { createMessage, getSign, type MessageKey, type Value } from '@/services/math';
 import { InputError } from '../../core';
-import { arePointsEqual, type Tuple } from '../../vectors/tuple';
+import { arePointsEqual, type Tuple } from '../../core/coordinates';
 
 export function createFieldError(fieldKey: string, messageKey: MessageKey): InputError {
   return new InputError({ message: createMessage(messageKey), fieldKey });

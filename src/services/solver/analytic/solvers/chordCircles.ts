@@ -15,23 +15,23 @@ import {
   type Step,
   type Working,
 } from '../../core';
-import { createPointField } from '../../vectors/fields';
-import { createPlaneGraph, plotSegment } from '../../vectors/plot';
 import {
+  assembleBranches,
+  collectSteps,
+  createPlaneGraph,
+  createPointField,
   createQuantity,
   deriveQuantity,
-  substituteValues,
-  type Quantity,
-} from '../../vectors/quantity';
-import {
   deriveTuple,
   namePoint,
   nameVector,
+  plotSegment,
   readPoint,
+  substituteValues,
   zipComponents,
+  type Quantity,
   type Tuple,
-} from '../../vectors/tuple';
-import { assembleBranches, collectSteps } from '../../vectors/working';
+} from '../../core/coordinates';
 import { presentCenter, presentCircleEquations } from '../answers';
 import { createCircle, nameCenter } from '../constructions/circleForms';
 import {

@@ -7,6 +7,7 @@ import {
   type Solver,
   type Working,
 } from '../../core';
+import { assembleWorking, createPlaneGraph } from '../../core/coordinates';
 import {
   createCoefficientFields,
   createCoefficientsMode,
@@ -15,8 +16,6 @@ import {
   listNumberInputs,
   TEXT_KEY,
 } from '../../equations/input/fields';
-import { createPlaneGraph } from '../../vectors/plot';
-import { assembleWorking } from '../../vectors/working';
 import { presentCenter, presentGeneralForm, presentRadius, presentStandardForm } from '../answers';
 import { createCircleGeneralForm } from '../constructions/circleForms';
 import {

@@ -1,14 +1,16 @@
 import { compareValues, formula } from '@/services/math';
 import type { Problem, Solver, Working } from '../../core';
-import { createPointField } from '../../vectors/fields';
-import { plotPoint, plotSegment } from '../../vectors/plot';
-import { readPoint, stateTuple } from '../../vectors/tuple';
 import {
   assemblePlottedWorking,
   createHeading,
+  createPointField,
+  plotPoint,
+  plotSegment,
   prependDerivations,
   presentQuantity,
-} from '../../vectors/working';
+  readPoint,
+  stateTuple,
+} from '../../core/coordinates';
 import { presentCommonPoints } from '../answers';
 import { deriveCircleLinePoints } from '../constructions/commonPoints';
 import { projectOnLine } from '../constructions/lines';

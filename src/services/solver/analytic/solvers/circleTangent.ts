@@ -6,16 +6,20 @@ import {
   subtractValues,
 } from '@/services/math';
 import { createStep, type Derivation, type Problem, type Solver, type Working } from '../../core';
-import { createPointField } from '../../vectors/fields';
-import { createPlaneGraph, plotPoint } from '../../vectors/plot';
-import { createQuantity, deriveQuantity } from '../../vectors/quantity';
-import { readPoint, stateTuple, type Tuple } from '../../vectors/tuple';
 import {
   assembleBranches,
   createHeading,
+  createPlaneGraph,
+  createPointField,
+  createQuantity,
+  deriveQuantity,
+  plotPoint,
   prependDerivations,
   presentTuple,
-} from '../../vectors/working';
+  readPoint,
+  stateTuple,
+  type Tuple,
+} from '../../core/coordinates';
 import { presentLine } from '../answers';
 import { createStandardForm, type Circle } from '../constructions/circleForms';
 import { deriveCircleCirclePoints } from '../constructions/commonPoints';

@@ -7,10 +7,17 @@ import {
   type Solver,
   type Working,
 } from '../../core';
-import { createPointField } from '../../vectors/fields';
-import { createPlaneGraph, plotPoint, plotSegment } from '../../vectors/plot';
-import { createTuple, readPoint, type Tuple } from '../../vectors/tuple';
-import { assembleWorking, prependDerivations } from '../../vectors/working';
+import {
+  assembleWorking,
+  createPlaneGraph,
+  createPointField,
+  createTuple,
+  plotPoint,
+  plotSegment,
+  prependDerivations,
+  readPoint,
+  type Tuple,
+} from '../../core/coordinates';
 import { presentCenter, presentCircleEquations, presentRadius } from '../answers';
 import { createCircle, nameCenter, type Circle } from '../constructions/circleForms';
 import { deriveIntersection } from '../constructions/lineIntersection';

@@ -9,19 +9,23 @@ import {
   type Expr,
 } from '@/services/math';
 import type { Derivation, GraphObject, Problem, Solver, Working } from '../../core';
-import { createLineAnswer } from '../../equations/line/lineForms';
-import { solveLinePair } from '../../equations/system/solveLinePair';
-import { deriveRightAngle } from '../../vectors/angles';
-import { createPlaneGraph, labelAngleMark, plotAngleMark } from '../../vectors/plot';
-import { deriveExpressionValue, deriveQuantity, type Quantity } from '../../vectors/quantity';
 import {
   assembleBranches,
   assembleWorking,
   collectSteps,
   createHeading,
+  createPlaneGraph,
+  deriveExpressionValue,
+  deriveQuantity,
+  labelAngleMark,
+  plotAngleMark,
   prependDerivations,
   presentAngle,
-} from '../../vectors/working';
+  type Quantity,
+} from '../../core/coordinates';
+import { createLineAnswer } from '../../equations/line/lineForms';
+import { solveLinePair } from '../../equations/system/solveLinePair';
+import { deriveRightAngle } from '../../vectors/angles';
 import { deriveLineBisectors } from '../constructions/lineBisectors';
 import { areParallel, type Line } from '../constructions/lineForms';
 import { deriveCoefficients } from '../constructions/pointAndLine';

@@ -7,18 +7,21 @@ import {
   ZERO,
 } from '@/services/math';
 import { createStep, type Problem, type Solver, type Working } from '../../core';
-import { createPlaneGraph, plotPoint } from '../../vectors/plot';
-import { createQuantity } from '../../vectors/quantity';
-import { createTuple, namePoint, stateTuple } from '../../vectors/tuple';
 import {
   assemblePlottedWorking,
   collectSteps,
   createHeading,
+  createPlaneGraph,
+  createQuantity,
+  createTuple,
+  namePoint,
+  plotPoint,
   prependDerivations,
   presentQuantity,
   presentTuple,
+  stateTuple,
   type PlottedAnswer,
-} from '../../vectors/working';
+} from '../../core/coordinates';
 import {
   areParallel,
   arePerpendicular,

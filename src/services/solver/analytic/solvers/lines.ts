@@ -1,15 +1,17 @@
 import { createMessage, createSymbol, formula } from '@/services/math';
 import type { Problem, Solver, Working } from '../../core';
-import { createSlopeAnswer } from '../../equations/line/lineForms';
-import { createPointField } from '../../vectors/fields';
-import { createPlaneGraph, plotPoint, plotSegment } from '../../vectors/plot';
-import { readPoint } from '../../vectors/tuple';
 import {
   assembleWorking,
   createHeading,
+  createPlaneGraph,
+  createPointField,
+  plotPoint,
+  plotSegment,
   presentQuantity,
   presentTuple,
-} from '../../vectors/working';
+  readPoint,
+} from '../../core/coordinates';
+import { createSlopeAnswer } from '../../equations/line/lineForms';
 import { presentLine } from '../answers';
 import {
   deriveLineWithSlope,

@@ -14,22 +14,22 @@ import {
   type Solver,
   type Working,
 } from '../../core';
-import { createPointField } from '../../vectors/fields';
-import { createPlaneGraph, plotSegment } from '../../vectors/plot';
-import {
-  createQuantity,
-  deriveQuantity,
-  stateQuantity,
-  type Quantity,
-} from '../../vectors/quantity';
-import { readPoint, type Tuple } from '../../vectors/tuple';
 import {
   assembleWorking,
   collectSteps,
   createHeading,
+  createPlaneGraph,
+  createPointField,
+  createQuantity,
+  deriveQuantity,
+  plotSegment,
   prependDerivations,
   presentQuantity,
-} from '../../vectors/working';
+  readPoint,
+  stateQuantity,
+  type Quantity,
+  type Tuple,
+} from '../../core/coordinates';
 import { getIntercept } from '../constructions/lineForms';
 import { deriveAreaDeterminant } from '../constructions/points';
 import type { GivenLine } from '../inputs/givenLine';

@@ -1,14 +1,17 @@
 import { createList, createMessage, formula } from '@/services/math';
 import type { Problem, Solver, Working } from '../../core';
-import { createPointField } from '../../vectors/fields';
-import { createPlaneGraph, plotPoint, plotSegment } from '../../vectors/plot';
-import { namePoint, readPoint } from '../../vectors/tuple';
 import {
   assembleWorking,
   createHeading,
+  createPlaneGraph,
+  createPointField,
+  namePoint,
+  plotPoint,
+  plotSegment,
   presentQuantity,
   presentTuple,
-} from '../../vectors/working';
+  readPoint,
+} from '../../core/coordinates';
 import { deriveDistance, deriveMidpoint, derivePointReflection } from '../constructions/points';
 import { createCoordinatesMode } from '../inputs/modes';
 

@@ -7,22 +7,24 @@ import {
   type Solver,
   type Working,
 } from '../../core';
-import { createPointField, createVectorField } from '../../vectors/fields';
-import { createPlaneGraph, plotArrow, plotPoint, plotSegment } from '../../vectors/plot';
-import {
-  readPoint,
-  readVector,
-  stateTuple,
-  type Tuple,
-  type TupleNotation,
-} from '../../vectors/tuple';
-import { stateQuantity } from '../../vectors/quantity';
 import {
   assembleWorking,
   createHeading,
+  createPlaneGraph,
+  createPointField,
+  createVectorField,
+  plotArrow,
+  plotPoint,
+  plotSegment,
   prependDerivations,
   presentTuple,
-} from '../../vectors/working';
+  readPoint,
+  readVector,
+  stateQuantity,
+  stateTuple,
+  type Tuple,
+  type TupleNotation,
+} from '../../core/coordinates';
 import { presentCenter, presentCircleEquations, presentRadius } from '../answers';
 import { nameCenter } from '../constructions/circleForms';
 import { deriveFoot } from '../constructions/pointAndLine';

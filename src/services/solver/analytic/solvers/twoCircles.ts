@@ -14,17 +14,19 @@ import {
   type Solver,
   type Working,
 } from '../../core';
-import { plotSegment } from '../../vectors/plot';
-import { deriveExpressionValue, type Quantity } from '../../vectors/quantity';
-import { arePointsEqual, type Tuple } from '../../vectors/tuple';
 import {
+  arePointsEqual,
   assemblePlottedWorking,
   collectSteps,
   createHeading,
+  deriveExpressionValue,
+  plotSegment,
   prependDerivations,
   presentQuantity,
   type PlottedAnswer,
-} from '../../vectors/working';
+  type Quantity,
+  type Tuple,
+} from '../../core/coordinates';
 import { presentCommonPoints } from '../answers';
 import type { Circle } from '../constructions/circleForms';
 import { deriveCircleCirclePoints } from '../constructions/commonPoints';

@@ -15,19 +15,28 @@ import {
   type Solver,
   type Working,
 } from '../../core';
-import { deriveAngleBetween, measureVectorPair, type VectorPair } from '../../vectors/angles';
-import { deriveDotProduct, deriveUnitVector, deriveVectorBetween } from '../../vectors/arithmetic';
-import { createPointField } from '../../vectors/fields';
-import { createPlaneGraph, labelAngleMark, plotAngleMark, plotSegment } from '../../vectors/plot';
-import { deriveQuantity, stateQuantity, type Quantity } from '../../vectors/quantity';
-import { deriveTuple, nameVector, readPoint, zipComponents, type Tuple } from '../../vectors/tuple';
 import {
   assembleWorking,
   collectSteps,
   createHeading,
+  createPlaneGraph,
+  createPointField,
+  deriveQuantity,
+  deriveTuple,
+  labelAngleMark,
+  nameVector,
+  plotAngleMark,
+  plotSegment,
   prependDerivations,
   presentAngle,
-} from '../../vectors/working';
+  readPoint,
+  stateQuantity,
+  zipComponents,
+  type Quantity,
+  type Tuple,
+} from '../../core/coordinates';
+import { deriveAngleBetween, measureVectorPair, type VectorPair } from '../../vectors/angles';
+import { deriveDotProduct, deriveUnitVector, deriveVectorBetween } from '../../vectors/arithmetic';
 import { presentLine } from '../answers';
 import { deriveLineWithSlope, type Slope } from '../constructions/lines';
 import { createCoordinatesMode } from '../inputs/modes';

@@ -1,6 +1,7 @@
 import { createMessage, createRelation, createSymbol, formula, isZero } from '@/services/math';
 import { createLetterTerm, createPolynomial, getDegree } from '@/services/math/polynomial';
 import {
+  createPointObject,
   createStep,
   getNumberInput,
   getNumbersInput,
@@ -9,7 +10,7 @@ import {
   type Solver,
   type Working,
 } from '../../core';
-import { createPointField } from '../../vectors/fields';
+import { createPointField } from '../../core/coordinates';
 import {
   createCoefficientFields,
   createCoefficientsMode,
@@ -22,7 +23,6 @@ import { createGivenCurve, readTypedCurve, type GivenCurve } from '../input/give
 import { createEquation, prependSteps, substituteInRelation } from '../moves/rewriting';
 import { startRewriting } from '../moves/termArithmetic';
 import { DEFAULT_AXES } from '../shared/axes';
-import { createPointObject } from '../shared/graphObjects';
 import { createSymbolMessage } from '../shared/symbolMessage';
 import { createStandardEquation } from './lineForms';
 import { studyLine } from './lineStudy';

@@ -13,6 +13,7 @@ import {
   createChoiceAnswer,
   createGraph,
   createNumberAnswer,
+  createPointObject,
   createStep,
   createUndefinedAnswer,
   type Answer,
@@ -23,12 +24,7 @@ import {
 } from '../../core';
 import { convertRelationToExpr, type Rewriting } from '../moves/rewriting';
 import type { Axes } from '../shared/axes';
-import {
-  createLineObject,
-  createPointObject,
-  removeCoincidentPoints,
-  selectLineAxes,
-} from '../shared/graphObjects';
+import { createLineObject, removeCoincidentPoints, selectLineAxes } from '../shared/graphObjects';
 import { deriveBothForms } from './formConversion';
 import {
   convertEquationToLine,

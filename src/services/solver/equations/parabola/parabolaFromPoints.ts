@@ -3,6 +3,7 @@ import { createLetterTerm, getDegree, removeZeroTerms, type Sum } from '@/servic
 import {
   computeStep,
   createGraph,
+  createPointObject,
   getNumbersInput,
   InputError,
   type Derivation,
@@ -10,10 +11,9 @@ import {
   type Solver,
   type Working,
 } from '../../core';
-import { createPointField } from '../../vectors/fields';
+import { createPointField } from '../../core/coordinates';
 import { appendMove, createEquation } from '../moves/rewriting';
 import { DEFAULT_AXES, type Point } from '../shared/axes';
-import { createPointObject } from '../shared/graphObjects';
 import { createSymbolMessage } from '../shared/symbolMessage';
 import { createVertexForm } from './parabolaForms';
 import { studyParabola } from './parabolaStudy';

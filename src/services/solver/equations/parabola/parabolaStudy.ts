@@ -10,6 +10,7 @@ import { convertTermsToExpr, type Sum } from '@/services/math/polynomial';
 import {
   createGraph,
   createNumberAnswer,
+  createPointObject,
   createStep,
   createUndefinedAnswer,
   type Answer,
@@ -29,7 +30,7 @@ import {
 import { createQuadratic, type Quadratic } from '../quadratic/quadratic';
 import { sortByPower } from '../moves/likeTerms';
 import type { Axes, Point } from '../shared/axes';
-import { createPointObject, removeCoincidentPoints } from '../shared/graphObjects';
+import { removeCoincidentPoints } from '../shared/graphObjects';
 import { createRootsAnswer } from '../shared/roots';
 import { deriveBehavior } from './parabolaBehavior';
 import { createFactoredForm, createVertexForm } from './parabolaForms';

@@ -13,6 +13,7 @@ import {
 } from '@/services/math';
 import {
   createGraph,
+  createPointObject,
   createStep,
   type Derivation,
   type Problem,
@@ -22,7 +23,6 @@ import {
 } from '../../core';
 import { createCoefficientFields, createCoefficientsMode, createTextMode } from '../input/fields';
 import type { Point } from '../shared/axes';
-import { createPointObject } from '../shared/graphObjects';
 import { checkRoots, createRootsAnswer } from '../shared/roots';
 import { solveByCompletingSquare } from './completingSquareMethod';
 import { solveByDiscriminant } from './discriminantMethod';

@@ -1,22 +1,9 @@
-import { createList, createNumber, type Expr, type Value } from '@/services/math';
-import type {
-  Coordinates,
-  GraphAxes,
-  GraphObject,
-  GraphRole,
-  Interval,
-  LineCoefficients,
-} from '../../core';
+import { createNumber, type Expr, type Value } from '@/services/math';
+import type { GraphAxes, GraphObject, GraphRole, Interval, LineCoefficients } from '../../core';
 import { createSlopeForm, getSlope } from '../line/lineForms';
 import type { Axes } from './axes';
 
 const MAX_STEEPNESS = 8;
-
-export function createPointObject(point: Coordinates, role: GraphRole, name?: Expr): GraphObject {
-  const [x, y] = point;
-  const caption = createList('point', point);
-  return { type: 'point', params: [x.double, y.double], role, name, caption };
-}
 
 export function createLineObject(
   line: LineCoefficients,

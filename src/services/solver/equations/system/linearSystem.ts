@@ -2,6 +2,7 @@ import { createList, createMessage, createRelation, createSymbol, formula } from
 import {
   createGraph,
   createNumberAnswer,
+  createPointObject,
   type Answer,
   type GraphObject,
   type GraphSpec,
@@ -20,12 +21,7 @@ import {
 import { convertEquationToLine, createSlopeFormAnswer } from '../line/lineForms';
 import type { Axes, Point } from '../shared/axes';
 import { createCheckStep } from '../shared/checkStep';
-import {
-  createLineObject,
-  createPointObject,
-  removeCoincidentPoints,
-  selectLineAxes,
-} from '../shared/graphObjects';
+import { createLineObject, removeCoincidentPoints, selectLineAxes } from '../shared/graphObjects';
 import { createSetExpr } from '../shared/sets';
 import { readGivenSystem, type GivenSystem } from './givenSystem';
 import { listPlotPoints } from './graphMethod';

@@ -14,7 +14,7 @@ import {
   createTerm,
   findWholeNumberScale,
   getCoefficient,
-  multiplySums,
+  multiplyPolynomials,
   negateTerms,
   type Polynomial,
 } from '@/services/math/polynomial';
@@ -129,11 +129,6 @@ function combineFunctions(
   combine: (left: RationalFunction, right: RationalFunction) => RationalFunction
 ): RationalFunction | null {
   return operands.reduce((left, right) => left && right && combine(left, right));
-}
-
-function multiplyPolynomials(left: Polynomial, right: Polynomial): Polynomial {
-  if (left === POLYNOMIAL_ONE) return right;
-  return right === POLYNOMIAL_ONE ? left : collectTerms(multiplySums(left, right));
 }
 
 function negateFunction({ numerator, denominator }: RationalFunction): RationalFunction {

@@ -7,7 +7,7 @@ import {
   type Message,
   type Value,
 } from '@/services/math';
-import { computeStep, type ComputeOptions, type Derivation } from '../core';
+import { computeStep, type ComputeOptions, type Derivation } from '../steps';
 
 /**
  * An expression whose value is known, such as x_A, r² or |AB|. A formula made of quantities prints

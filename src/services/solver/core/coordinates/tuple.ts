@@ -11,13 +11,9 @@ import {
   type Expr,
   type Message,
 } from '@/services/math';
-import {
-  createStep,
-  getNumbersInput,
-  type Coordinates,
-  type Derivation,
-  type Problem,
-} from '../core';
+import type { Coordinates } from '../answers';
+import { getNumbersInput, type Problem } from '../problem';
+import { createStep, type Derivation } from '../steps';
 import { createQuantity, substituteValues, type Quantity } from './quantity';
 
 export const AXIS_NAMES = ['x', 'y', 'z'] as const;

@@ -7,14 +7,14 @@ import {
   ZERO,
   type AngleUnit,
 } from '@/services/math';
+import type { Coordinates } from '../answers';
 import {
   createGraph,
-  type Coordinates,
+  createPointObject,
   type GraphObject,
   type GraphRole,
   type GraphSpec,
-} from '../core';
-import { createPointObject } from '../equations/shared/graphObjects';
+} from '../graph';
 import type { Quantity } from './quantity';
 import { isZeroVector, type Tuple } from './tuple';
 

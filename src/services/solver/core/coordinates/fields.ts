@@ -1,5 +1,5 @@
 import { createMessage, createSymbol, type MessageKey } from '@/services/math';
-import type { TupleField } from '../core';
+import type { TupleField } from '../solverTypes';
 import { AXIS_NAMES, nameVector } from './tuple';
 
 export type Dimension = 2 | 3;

@@ -5,11 +5,10 @@ import {
   createTupleAnswer,
   type Answer,
   type AnswerHeading,
-  type Derivation,
-  type GraphObject,
-  type Step,
-  type Working,
-} from '../core';
+} from '../answers';
+import type { GraphObject } from '../graph';
+import type { Step, Working } from '../solutionTypes';
+import type { Derivation } from '../steps';
 import { createPlaneGraph } from './plot';
 import type { Quantity } from './quantity';
 import type { Tuple } from './tuple';
