@@ -5,6 +5,15 @@ import { getRational, type Value } from '../number/value';
 /** The digits of a double that are not rounding error. */
 const RELIABLE_DIGIT_COUNT = 15;
 
+/** The reliable digits after these are all zero by chance for one double in a million. */
+const SHORT_DIGIT_COUNT = 9;
+
+/** Enough to tell on which side of a half in the reliable digits a double lies. */
+const FULL_DIGIT_COUNT = 25;
+
+/** Bounds the rounding error in the double of an exact form. */
+const MAX_RELATIVE_ERROR = 1e-12;
+
 const MIN_POSITIONAL_EXPONENT = -3;
 
 /** A magnitude as `digits` · 10^`exponent`, with a dot as the decimal mark. */
@@ -25,7 +34,7 @@ export function roundMagnitude(value: Value, decimals: number): DecimalDigits {
   }
   const rational = getRational(value);
   if (rational?.n === 0n) return { digits: '0', exponent: 0, isRounded: false };
-  const approximation = rational ?? approximateIrrational(value, decimals);
+  const approximation = rational ?? approximateValue(value, decimals);
   const isInexact = rational === null;
   if (magnitude >= 10 ** RELIABLE_DIGIT_COUNT)
     return roundToScientific(approximation, decimals, isInexact);
@@ -80,9 +89,24 @@ export function roundToScientific(
   }
 }
 
-function approximateIrrational({ double, exact }: Value, decimals: number): Rational {
-  const isDoubleEnough =
-    double !== 0 && Math.abs(double) < 10 ** (RELIABLE_DIGIT_COUNT - 5 - decimals);
-  if (exact !== null && !isDoubleEnough) return approximateExact(exact);
-  return parseDecimal(double.toPrecision(RELIABLE_DIGIT_COUNT));
+/** A rational that rounds to `decimals` places as `value` does. */
+function approximateValue({ double, exact }: Value, decimals: number): Rational {
+  if (exact === null) return parseDecimal(formatInexactDouble(double));
+  return canRoundDouble(double, decimals) ? parseDecimal(String(double)) : approximateExact(exact);
+}
+
+/** False if `double` is below the last place, or if its rounding error could cross a half. */
+function canRoundDouble(double: number, decimals: number): boolean {
+  const units = Math.abs(double) * 10 ** decimals;
+  return units >= 1 && Math.abs((units % 1) - 0.5) > units * MAX_RELATIVE_ERROR;
+}
+
+/**
+ * The short decimal that `double` stands for, as 1.00499999999999989 does for 1.005, or else all its
+ * digits. Shortening any other double would round it twice.
+ */
+function formatInexactDouble(double: number): string {
+  const shortDecimal = double.toPrecision(SHORT_DIGIT_COUNT);
+  const isShort = Number(shortDecimal) === Number(double.toPrecision(RELIABLE_DIGIT_COUNT));
+  return isShort ? shortDecimal : double.toPrecision(FULL_DIGIT_COUNT);
 }
