@@ -1,4 +1,4 @@
-/** Writes the typesetter's outlines and metrics. Run it with `npx tsx dev/generateGlyphs.ts`. */
+/** Writes the typesetter's outlines and metrics. Run it with `npm run generate:glyphs`. */
 import { readFileSync, writeFileSync } from 'node:fs';
 import { largeop } from '@mathjax/mathjax-tex-font/cjs/svg/largeop.js';
 import { normal } from '@mathjax/mathjax-tex-font/cjs/svg/normal.js';
@@ -8,6 +8,7 @@ import { smallop } from '@mathjax/mathjax-tex-font/cjs/svg/smallop.js';
 import svgpath from 'svgpath';
 import type { Glyph } from '@/services/typesetting/box';
 import { readAdvanceWidths } from './glyphs/advanceWidths';
+import { simplifyPath } from './paths/simplifyPath';
 
 /** Lengths are in em. `p` is a path in thousandths of an em, y up, without its leading M. */
 type SourceGlyph = [height: number, depth: number, width: number, data: { p: string; ic?: number }];
@@ -24,13 +25,16 @@ const OUTPUT_PATH = 'src/services/typesetting/glyphs.generated.ts';
 const LEXEND_PATH = 'node_modules/@expo-google-fonts/lexend/400Regular/Lexend_400Regular.ttf';
 
 const LATIN = listCharacters('A', 'Z') + listCharacters('a', 'z');
-const GREEK_CAPITALS = listCharacters('Α', 'Ρ') + listCharacters('Σ', 'Ω');
+const GREEK_CAPITALS = 'ΓΔΘΛΞΠΣΥΦΨΩ';
 const UPRIGHT_CHARACTERS = `${LATIN}${GREEK_CAPITALS}0123456789.,;:/%+−±×=<>≤≥≠≈∈∉∥⊥⇒∪∞ℝ∅…∠`;
-const ITALIC_CHARACTERS = `${LATIN}${listCharacters('α', 'ω')}µϐϑϕϖϰϱϵ`;
+const ITALIC_CHARACTERS = LATIN + listCharacters('α', 'ω');
 const WORD_CHARACTERS = `${listCharacters('!', '~')}${listCharacters('À', 'ÿ')}ĄąĆćĘęŁłŃńŒœŚśŹźŻż¡¿«»„“”’–−°…\u00a0`;
 
 /** Unicode's mathematical italic alphabets. Their h is the Planck constant. */
 const MATH_ITALICS = Array.from(`${listCharacters('𝐴', '𝑧')}ℎ${listCharacters('𝛼', '𝜔')}`);
+
+/** In thousandths of an em: under half a pixel for a formula beside 32 dp text at 3× density. */
+const OUTLINE_TOLERANCE = 4;
 
 const SUPERSCRIPT: Placement = { scale: 0.7, rise: 363 };
 const SUBSCRIPT: Placement = { scale: 0.7, rise: -150 };
@@ -54,15 +58,14 @@ function convertGlyph(
   if (!source) throw new Error(`Font has no glyph: character=${character}`);
   const [height, depth, width, { p, ic = 0 }] = source;
   const convertLength = (length: number): number => Math.round(1000 * scale * length);
-  // Rounding precedes rel(), so that errors do not accumulate along the outline.
-  const outline = svgpath(`M${p}`).scale(scale, -scale).translate(x, -rise).round(0).rel();
-  return [
-    convertLength(width),
-    convertLength(height) + rise,
-    convertLength(depth) - rise,
-    convertLength(ic),
-    outline.toString().replace(/^M/, 'm'),
-  ];
+  const path = svgpath(`M${p}Z`).scale(scale, -scale).translate(x, -rise);
+  return {
+    width: convertLength(width) + convertLength(ic),
+    ascent: convertLength(height) + rise,
+    descent: convertLength(depth) - rise,
+    italicCorrection: convertLength(ic),
+    outline: path.toString(),
+  };
 }
 
 function convertItalic(character: string): Glyph {
@@ -73,10 +76,14 @@ function convertItalic(character: string): Glyph {
 }
 
 function addAccent(letter: string, accent: string, placement: Placement): Glyph {
-  const [width, , descent, , letterOutline] = convertGlyph(normal, letter);
-  const [, ascent, , , accentOutline] = convertGlyph(normal, accent, placement);
-  const outline = svgpath(letterOutline + accentOutline.replace(/^m/, 'M')).rel();
-  return [width, ascent, descent, 0, outline.toString().replace(/^M/, 'm')];
+  const glyph = convertGlyph(normal, letter);
+  const { ascent, outline } = convertGlyph(normal, accent, placement);
+  return { ...glyph, ascent, outline: glyph.outline + outline };
+}
+
+/** Makes each outline short and relative as it is written. */
+function replaceOutline(key: string, value: unknown): unknown {
+  return key === 'outline' ? simplifyPath(String(value), OUTLINE_TOLERANCE) : value;
 }
 
 function convertCharacters(characters: string, convert: (text: string) => Glyph): GlyphEntry[] {
@@ -84,7 +91,9 @@ function convertCharacters(characters: string, convert: (text: string) => Glyph)
 }
 
 function printTable(name: string, valueType: string, entries: [string, unknown][]): string {
-  const rows = entries.map(([key, value]) => `  ${JSON.stringify(key)}: ${JSON.stringify(value)},`);
+  const rows = entries.map(
+    ([key, value]) => `  ${JSON.stringify(key)}: ${JSON.stringify(value, replaceOutline)},`
+  );
   return [
     '// prettier-ignore',
     `export const ${name}: Readonly<Record<string, ${valueType}>> = {`,
@@ -105,7 +114,7 @@ const uprightGlyphs: GlyphEntry[] = [
   ['₂', convertGlyph(normal, '2', SUBSCRIPT)],
   ['Å', addAccent('A', '˚', { x: 125, rise: 180 })],
   ['é', addAccent('e', 'ˊ', { x: -28 })],
-  [' ', [250, 0, 0, 0, '']],
+  [' ', { width: 250, ascent: 0, descent: 0, italicCorrection: 0, outline: '' }],
 ];
 
 const delimiterGlyphs = Array.from('()[]{}√', (character): [string, Glyph[]] => [

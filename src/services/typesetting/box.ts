@@ -7,15 +7,6 @@ export const AXIS_HEIGHT = 250;
 /** TeX has 40, which is under one pixel on a screen of low density. */
 export const RULE_THICKNESS = 50;
 
-/** `outline` is a relative SVG path that starts at the glyph's origin. */
-export type Glyph = readonly [
-  width: number,
-  ascent: number,
-  descent: number,
-  italicCorrection: number,
-  outline: string,
-];
-
 export interface Extent {
   readonly width: number;
   readonly ascent: number;
@@ -26,12 +17,18 @@ export interface Extent {
 export interface Box extends Extent {
   /** The part of `width` by which a slanted letter overhangs. A subscript moves under it. */
   readonly italicCorrection?: number;
+  /** A relative SVG path that starts at the origin. */
   readonly outline?: string;
   /** Text in the interface font. */
   readonly word?: { readonly text: string; readonly fontSize: number };
   readonly children?: readonly PlacedBox[];
-  /** Applies to the children too. */
+  /** Applies to all descendants. */
   readonly isTinted?: boolean;
+}
+
+export interface Glyph extends Box {
+  readonly italicCorrection: number;
+  readonly outline: string;
 }
 
 /** `x` and `y` lead from the parent's origin to the origin of `box`. */
@@ -50,10 +47,11 @@ export function groupBoxes(children: readonly PlacedBox[], trailingSpace: number
   let width = 0;
   let ascent = 0;
   let descent = 0;
-  for (const { box, x, y } of children) {
-    width = Math.max(width, x + box.width);
-    ascent = Math.max(ascent, box.ascent - y);
-    descent = Math.max(descent, box.descent + y);
+  for (let index = 0; index < children.length; index += 1) {
+    const { box, x, y } = children[index];
+    if (x + box.width > width) width = x + box.width;
+    if (box.ascent - y > ascent) ascent = box.ascent - y;
+    if (box.descent + y > descent) descent = box.descent + y;
   }
   return { width: width + trailingSpace, ascent, descent, children };
 }
@@ -91,8 +89,15 @@ export function centerOnAxis(box: Box, scale: number): Box {
   return groupBoxes([{ box, x: 0, y: (box.ascent - box.descent) / 2 - AXIS_HEIGHT * scale }]);
 }
 
+export function tintBox(box: Box): Box {
+  const { width, ascent, descent, italicCorrection } = box;
+  const children = [{ box, x: 0, y: 0 }];
+  return { width, ascent, descent, italicCorrection, children, isTinted: true };
+}
+
 /** A filled rectangle on the baseline. It winds like the glyphs, so that overlaps stay filled. */
-export function createRule(width: number, height: number): Box {
-  const [dx, dy] = [Math.round(width), Math.round(height)];
-  return { width, ascent: height, descent: 0, outline: `h${dx}v${-dy}h${-dx}z` };
+export function createRule(width: number, height: number): Glyph {
+  const dx = Math.round(width);
+  const outline = `h${dx}v${-Math.round(height)}h${-dx}z`;
+  return { width, ascent: height, descent: 0, italicCorrection: 0, outline };
 }

@@ -10,7 +10,7 @@ import {
   type Extent,
   type PlacedBox,
 } from './box';
-import { layoutCharacters, layoutGlyph } from './characters';
+import { getScaledGlyph, layoutCharacters } from './characters';
 import { DELIMITER_GLYPHS } from './glyphs.generated';
 
 /** A delimiter taller than its largest glyph: `pieces` from top to bottom, joined by a stem. */
@@ -51,9 +51,9 @@ export function layoutDelimiter(character: string, body: Extent, scale: number):
 /** The smallest form of a bracket or of the radical sign that is at least `minHeight` tall. */
 export function stretchGlyph(character: string, minHeight: number, scale: number): Box {
   const glyph = DELIMITER_GLYPHS[character].find(
-    ([, ascent, descent]) => (ascent + descent) * scale >= minHeight
+    (candidate) => getHeight(candidate) * scale >= minHeight
   );
-  if (glyph) return layoutGlyph(glyph, scale);
+  if (glyph) return getScaledGlyph(glyph, scale);
   const assembly = ASSEMBLIES[character];
   const box = assemblePieces(assembly, minHeight, scale);
   // The bar of a root starts at the right edge of the sign, so that edge must be the stem.

@@ -1,22 +1,16 @@
 import type { Notation } from '@/services/math/printing/notation';
-import { joinBoxes, stackBoxes, UNITS_PER_EM, type Box } from './box';
+import { createAtom, joinAtoms, measureAtoms, setSpaces, type Atom, type AtomRole } from './atoms';
+import { joinBoxes, stackBoxes, tintBox, UNITS_PER_EM, type Box } from './box';
 import { layoutCharacters, layoutWord } from './characters';
 import { addArrow, attachScripts, layoutFraction, layoutRoot } from './constructs';
 import { layoutDelimiter } from './delimiters';
 import { breakLines } from './lineBreaking';
 import {
-  joinAtoms,
-  measureAtoms,
-  spaceAtoms,
-  type Atom,
-  type AtomRole,
-  type SpacedAtom,
-} from './spacing';
-import {
   createStyle,
   getCrampedStyle,
   getFractionPartStyle,
   getScriptStyle,
+  isScriptStyle,
   type MathStyle,
 } from './style';
 import { layoutTable } from './tables';
@@ -25,6 +19,15 @@ export type Alignment = 'left' | 'center' | 'right';
 
 type ScriptNotation = Extract<Notation, { script: Notation }>;
 type FenceNotation = Extract<Notation, { kind: 'fence' }>;
+
+/** What is set as one atom: a sign, a name, a fraction, a root, a table or a vector arrow. */
+type AtomNotation = Exclude<
+  Notation,
+  ScriptNotation | FenceNotation | { kind: 'row' | 'digits' | 'words' }
+>;
+
+/** An abbreviation such as "max" is upright. AB is two italic letters. */
+const ABBREVIATION_PATTERN = /^[a-z]{3,}$/;
 
 /** A number with more characters is set in groups of three digits, between which it can wrap. */
 const MAX_UNGROUPED_LENGTH = 16;
@@ -55,7 +58,7 @@ function layoutOperand(notation: Notation, style: MathStyle, align: Alignment): 
   return wrapAtoms(atoms, style.maxWidth - OPERAND_MARGIN, align);
 }
 
-function wrapAtoms(atoms: readonly SpacedAtom[], maxWidth: number, align: Alignment): Box {
+function wrapAtoms(atoms: readonly Atom[], maxWidth: number, align: Alignment): Box {
   const lines = breakLines(atoms, maxWidth);
   if (align === 'left') return stackBoxes(lines.map((line) => joinAtoms(line.atoms, line.indent)));
   const width = Math.max(...lines.map((line) => measureAtoms(line.atoms)));
@@ -65,78 +68,96 @@ function wrapAtoms(atoms: readonly SpacedAtom[], maxWidth: number, align: Alignm
   );
 }
 
-export function layoutRow(notation: Notation, style: MathStyle): SpacedAtom[] {
-  return spaceAtoms(layoutAtoms(notation, style), style);
+export function layoutRow(notation: Notation, style: MathStyle): Atom[] {
+  const atoms: Atom[] = [];
+  appendAtoms(atoms, notation, style);
+  if (!isScriptStyle(style)) setSpaces(atoms);
+  return atoms;
 }
 
 export function layoutBox(notation: Notation, style: MathStyle): Box {
   return joinAtoms(layoutRow(notation, style));
 }
 
-function layoutAtoms(notation: Notation, style: MathStyle): Atom[] {
-  const createUpright = (text: string, role: AtomRole): Atom =>
-    createAtom(layoutCharacters(text, 'upright', style.scale), role);
+function appendAtoms(atoms: Atom[], notation: Notation, style: MathStyle): void {
   switch (notation.kind) {
     case 'row':
-      return notation.items.flatMap((item) => layoutAtoms(item, style));
+      for (const item of notation.items) appendAtoms(atoms, item, style);
+      break;
     case 'digits':
-      return groupDigits(notation.text).map((digits, index) =>
-        createUpright(digits, index === 0 ? 'ordinary' : 'digitGroup')
-      );
-    case 'identifier': {
-      // An abbreviation such as "max" is upright. AB is two italic letters.
-      const slant = /^[a-z]{3,}$/.test(notation.text) ? 'upright' : 'italic';
-      return [createAtom(layoutCharacters(notation.text, slant, style.scale))];
-    }
-    case 'operator':
-      return [createUpright(notation.text, SPECIAL_OPERATOR_ROLES[notation.text] ?? notation.role)];
-    case 'function':
-      return [createUpright(notation.text, 'function')];
-    case 'unit':
-      return [createUpright(notation.unit.symbol + UNIT_POWERS[notation.unit.power], 'unit')];
+      appendDigits(atoms, notation.text, style);
+      break;
+    case 'superscript':
+    case 'subscript':
+      appendScripts(atoms, notation, style);
+      break;
+    case 'fence':
+      appendFence(atoms, notation, style);
+      break;
+    case 'tint':
+      appendTinted(atoms, notation.body, style);
+      break;
     case 'words':
-      return notation.text
-        .split(' ')
-        .map((word) => createAtom(layoutWord(word, style.scale), 'word'));
+      for (const word of notation.text.split(' ')) {
+        atoms.push(createAtom(layoutWord(word, style.scale), 'word'));
+      }
+      break;
+    default:
+      atoms.push(layoutAtom(notation, style));
+  }
+}
+
+function layoutAtom(notation: AtomNotation, style: MathStyle): Atom {
+  switch (notation.kind) {
+    case 'operator': {
+      const role = SPECIAL_OPERATOR_ROLES[notation.text] ?? notation.role;
+      return createUprightAtom(notation.text, role, style);
+    }
+    case 'identifier': {
+      const slant = ABBREVIATION_PATTERN.test(notation.text) ? 'upright' : 'italic';
+      return createAtom(layoutCharacters(notation.text, slant, style.scale));
+    }
+    case 'function':
+      return createUprightAtom(notation.text, 'function', style);
+    case 'unit': {
+      const { symbol, power } = notation.unit;
+      return createUprightAtom(symbol + UNIT_POWERS[power], 'unit', style);
+    }
     case 'fraction': {
       const partStyle = getFractionPartStyle(style);
       const numerator = layoutOperand(notation.numerator, partStyle, 'center');
       const denominator = layoutOperand(notation.denominator, getCrampedStyle(partStyle), 'center');
-      return [createAtom(layoutFraction(numerator, denominator, style))];
+      return createAtom(layoutFraction(numerator, denominator, style));
     }
     case 'root': {
       const radicand = layoutOperand(notation.radicand, getCrampedStyle(style), 'right');
       const degree = notation.degree && layoutBox(notation.degree, createStyle('scriptScript'));
-      return [createAtom(layoutRoot(radicand, degree, style))];
+      return createAtom(layoutRoot(radicand, degree, style));
     }
-    case 'superscript':
-    case 'subscript':
-      return layoutScripts(notation, style);
-    case 'fence':
-      return layoutFence(notation, style);
     case 'table': {
       const rows = notation.rows.map((cells) =>
         cells.map((cell) => layoutParagraph(cell, style, 'left'))
       );
-      return [createAtom(layoutTable(rows, notation.style, style.scale))];
+      return createAtom(layoutTable(rows, notation.style, style.scale));
     }
-    case 'arrow':
-      return [createAtom(addArrow(layoutBox(notation.body, getCrampedStyle(style)), style))];
-    case 'tint':
-      return layoutAtoms(notation.body, style).map((atom) => ({
-        ...atom,
-        box: { ...atom.box, isTinted: true },
-      }));
+    default:
+      return createAtom(addArrow(layoutBox(notation.body, getCrampedStyle(style)), style));
   }
 }
 
-function createAtom(box: Box, role: AtomRole = 'ordinary'): Atom {
-  return { box, role, depth: 0 };
+function createUprightAtom(text: string, role: AtomRole, { scale }: MathStyle): Atom {
+  return createAtom(layoutCharacters(text, 'upright', scale), role);
+}
+
+function appendDigits(atoms: Atom[], text: string, style: MathStyle): void {
+  const groups = text.length > MAX_UNGROUPED_LENGTH ? groupDigits(text) : [text];
+  for (let index = 0; index < groups.length; index += 1) {
+    atoms.push(createUprightAtom(groups[index], index === 0 ? 'ordinary' : 'digitGroup', style));
+  }
 }
 
 /** Groups are counted outward from the decimal mark, which stays with the digits on both sides. */
 function groupDigits(text: string): string[] {
-  if (text.length <= MAX_UNGROUPED_LENGTH) return [text];
   const markIndex = text.search(/[.,]|$/);
   const integerPart = text.slice(0, markIndex).replace(/\B(?=(\d{3})+$)/g, ' ');
   const fractionPart = text.slice(markIndex).replace(/\d{3}\B/g, '$& ');
@@ -144,25 +165,44 @@ function groupDigits(text: string): string[] {
 }
 
 /** Scripts attach to the last atom of the base, so that a bracket with a power can still wrap. */
-function layoutScripts({ kind, base, script }: ScriptNotation, style: MathStyle): Atom[] {
-  const layoutScript = (notation: Notation): Box => layoutBox(notation, getScriptStyle(style));
+function appendScripts(
+  atoms: Atom[],
+  { kind, base, script }: ScriptNotation,
+  style: MathStyle
+): void {
+  const scriptStyle = getScriptStyle(style);
+  const scriptBox = layoutBox(script, scriptStyle);
   const isStacked = kind === 'superscript' && base.kind === 'subscript';
   const scripts = isStacked
-    ? { superscript: layoutScript(script), subscript: layoutScript(base.script) }
-    : { [kind]: layoutScript(script) };
-  const atoms = layoutAtoms(isStacked ? base.base : base, style);
+    ? { superscript: scriptBox, subscript: layoutBox(base.script, scriptStyle) }
+    : { [kind]: scriptBox };
+  appendAtoms(atoms, isStacked ? base.base : base, style);
   const last = atoms[atoms.length - 1];
-  return [...atoms.slice(0, -1), { ...last, box: attachScripts(last.box, scripts, style) }];
+  last.box = attachScripts(last.box, scripts, style);
 }
 
-function layoutFence({ role, open, close, body }: FenceNotation, style: MathStyle): Atom[] {
-  const atoms = layoutAtoms(body, { ...style, maxWidth: style.maxWidth - FENCE_WIDTH });
-  const bodyBox = joinBoxes(atoms.map((atom) => atom.box));
+function appendFence(
+  atoms: Atom[],
+  { role, open, close, body }: FenceNotation,
+  style: MathStyle
+): void {
+  const bodyAtoms: Atom[] = [];
+  appendAtoms(bodyAtoms, body, { ...style, maxWidth: style.maxWidth - FENCE_WIDTH });
+  const bodyBox = joinAtoms(bodyAtoms);
   const opening = layoutDelimiter(open, bodyBox, style.scale);
-  if (role === 'system') return [createAtom(joinBoxes([opening, SPACE_AFTER_BRACE, bodyBox]))];
-  return [
-    createAtom(opening, 'open'),
-    ...atoms.map((atom) => ({ ...atom, depth: atom.depth + 1 })),
-    createAtom(layoutDelimiter(close, bodyBox, style.scale), 'close'),
-  ];
+  if (role === 'system') {
+    atoms.push(createAtom(joinBoxes([opening, SPACE_AFTER_BRACE, bodyBox])));
+    return;
+  }
+  for (const atom of bodyAtoms) atom.depth += 1;
+  const closing = layoutDelimiter(close, bodyBox, style.scale);
+  atoms.push(createAtom(opening, 'open'), ...bodyAtoms, createAtom(closing, 'close'));
+}
+
+function appendTinted(atoms: Atom[], body: Notation, style: MathStyle): void {
+  const startIndex = atoms.length;
+  appendAtoms(atoms, body, style);
+  for (let index = startIndex; index < atoms.length; index += 1) {
+    atoms[index].box = tintBox(atoms[index].box);
+  }
 }

@@ -1,12 +1,13 @@
+import { measureAtoms, prependDot, type Atom } from './atoms';
 import { UNITS_PER_EM } from './box';
-import { BREAK_RANK, measureAtoms, prependDot, type SpacedAtom } from './spacing';
+import { BREAK_RANK, setBreakRanks } from './breakRanks';
 
 /** Consecutive atoms that stay on one line if a line can hold them. */
-type Run = readonly SpacedAtom[];
+type Run = readonly Atom[];
 
 interface Line {
   readonly indent: number;
-  readonly atoms: SpacedAtom[];
+  readonly atoms: Run;
 }
 
 /** The parts of a run that is too wide, and the indent of the lines that continue it. */
@@ -23,29 +24,37 @@ const TERM_INDENT = 1056;
 
 /** Breaks `atoms` into lines of at most `maxWidth`. Only what cannot break exceeds it. */
 export function breakLines(atoms: Run, maxWidth: number): Line[] {
-  const lines: Line[] = [{ indent: 0, atoms: [] }];
+  if (measureAtoms(atoms) <= maxWidth) return [{ indent: 0, atoms }];
+  const lines: Line[] = [];
+  let line: Line = { indent: 0, atoms: [] };
+  let endX = 0;
 
   /** `indent` is where `run` starts if it needs a new line. */
   function addRun(run: Run, indent: number): void {
-    const line = lines[lines.length - 1];
-    if (line.indent + measureAtoms([...line.atoms, ...run]) <= maxWidth) {
-      line.atoms.push(...run);
-    } else if (line.atoms.length > 0) {
-      const isBetweenBrackets = line.atoms.at(-1)?.role === 'close' && run[0].role === 'open';
-      lines.push({ indent, atoms: [] });
+    const lastAtom = line.atoms.at(-1);
+    const runEndX = endX + (lastAtom ? run[0].spaceBefore : 0) + measureAtoms(run);
+    if (runEndX <= maxWidth) {
+      line = { indent: line.indent, atoms: line.atoms.concat(run) };
+      endX = runEndX;
+    } else if (lastAtom) {
+      lines.push(line);
+      line = { indent, atoms: [] };
+      endX = indent;
+      const isBetweenBrackets = lastAtom.role === 'close' && run[0].role === 'open';
       addRun(isBetweenBrackets ? prependDot(run) : run, indent);
     } else if (findLowestRank(run) < Infinity) {
       const split = splitRun(run, line.indent, maxWidth);
       split.parts.forEach((part) => addRun(part, split.indent));
     } else {
       // A run that cannot break gives up as much of its indent as it needs.
-      const freeWidth = Math.max(0, maxWidth - measureAtoms(run));
-      lines[lines.length - 1] = { indent: Math.floor(freeWidth), atoms: [...run] };
+      line = { indent: Math.floor(Math.max(0, maxWidth - measureAtoms(run))), atoms: run };
+      endX = runEndX;
     }
   }
 
+  setBreakRanks(atoms);
   addRun(atoms, 0);
-  return lines;
+  return [...lines, line];
 }
 
 /** Splits `run`, which starts at `startX`, at its best breaks. */
@@ -80,7 +89,11 @@ function groupSides(sides: readonly Run[], startX: number, maxWidth: number): Sp
 }
 
 function findLowestRank(run: Run): number {
-  return Math.min(...run.slice(1).map((atom) => atom.breakRank));
+  let rank = Infinity;
+  for (let index = 1; index < run.length; index += 1) {
+    if (run[index].breakRank < rank) rank = run[index].breakRank;
+  }
+  return rank;
 }
 
 /** The distance from the start of `run` to the atom at `index`. */
@@ -90,7 +103,7 @@ function measureOffset(run: Run, index: number): number {
 
 /** Splits `run` before each atom whose break rank is at most `maxRank`. */
 function splitAtRank(run: Run, maxRank: number): Run[] {
-  const parts: SpacedAtom[][] = [];
+  const parts: Atom[][] = [];
   run.forEach((atom, index) => {
     if (index === 0 || atom.breakRank <= maxRank) parts.push([atom]);
     else parts[parts.length - 1].push(atom);

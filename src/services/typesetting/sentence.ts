@@ -4,11 +4,11 @@ import { replaceFormulas } from '@/services/math/printing/messageFormulas';
 import type { Notation, PrintOptions } from '@/services/math/printing/notation';
 import { printNotationAsText } from '@/services/math/printing/plainText';
 import { speakNotation } from '@/services/math/printing/speech';
+import { joinAtoms } from './atoms';
 import { UNITS_PER_EM } from './box';
 import { layoutRow } from './layout';
 import { breakLines } from './lineBreaking';
 import { paintBox, type TypesetFormula } from './painting';
-import { joinAtoms } from './spacing';
 import { createStyle } from './style';
 
 interface InlineFormula extends TypesetFormula {

@@ -1,5 +1,5 @@
 /** TeX's four styles. `text` is that of a formula in a sentence, or in a displayed fraction. */
-export type StyleLevel = 'display' | 'text' | 'script' | 'scriptScript';
+type StyleLevel = 'display' | 'text' | 'script' | 'scriptScript';
 
 export interface MathStyle {
   readonly level: StyleLevel;

@@ -39,7 +39,7 @@ export function layoutTable(
     });
   }
 
-  const layoutRow = (cells: readonly Box[]): Box => {
+  const alignCells = (cells: readonly Box[]): Box => {
     const children = [STRUT];
     let columnX = margin;
     cells.forEach((box, index) => {
@@ -50,7 +50,7 @@ export function layoutTable(
     return groupBoxes(children, margin);
   };
 
-  const table = stackBoxes(rows.map(layoutRow));
+  const table = stackBoxes(rows.map(alignCells));
   const children: PlacedBox[] = [{ box: table, x: 0, y: 0 }];
   if (tableStyle === 'ladder') {
     const rule = createRule(RULE_THICKNESS, getHeight(table));

@@ -20,7 +20,7 @@ export function typesetFormula(
 ): TypesetFormula & { readonly speech: string } {
   const notation = convertToNotation(expr, options);
   const box = layoutParagraph(notation, createStyle('display', maxWidth), align);
-  return { ...paintBox(box), speech: speakNotation(notation, options) };
+  return Object.assign(paintBox(box), { speech: speakNotation(notation, options) });
 }
 
 /** One line with small fractions as a single path, for a drawing. `expr` must contain no words. */

@@ -20,7 +20,7 @@ const CHARACTERS_BY_OUTLINE = new Map(
     ...Object.entries(UPRIGHT_GLYPHS),
     ...Object.entries(ITALIC_GLYPHS),
     ...Object.entries(DELIMITER_GLYPHS).map(([character, sizes]) => [character, sizes[0]]),
-  ].map(([character, glyph]) => [glyph.at(-1), character])
+  ].map(([character, glyph]) => [glyph.outline, character])
 );
 
 /** Reads the glyphs of full size back from the path of `expr`, wrapped at `emCount`. */
