@@ -49,6 +49,8 @@ export interface GraphSpec {
   readonly axes: GraphAxes;
   readonly xDomain: Domain;
   readonly yDomain: Domain;
+  /** The letters of the horizontal and the vertical axis, where they are not x and y. */
+  readonly axisSymbols?: readonly [horizontal: Expr, vertical?: Expr];
 }
 
 type Position = readonly [x: number, y: number];
@@ -68,7 +70,11 @@ export function createPointObject(point: Coordinates, role: GraphRole, name?: Ex
 }
 
 /** Frames `objects` so that each is in view. Throws MathError if a coordinate is not finite. */
-export function createGraph(objects: readonly GraphObject[], axes: GraphAxes = 'equal'): GraphSpec {
+export function createGraph(
+  objects: readonly GraphObject[],
+  axes: GraphAxes = 'equal',
+  axisSymbols?: GraphSpec['axisSymbols']
+): GraphSpec {
   const boundedPositions = objects.flatMap(getBoundingPositions);
   const anchor = boundedPositions[0] ?? [0, 0];
   const positions = [
@@ -87,7 +93,7 @@ export function createGraph(objects: readonly GraphObject[], axes: GraphAxes = '
   ];
   if (!numbers.every((number) => number === null || Number.isFinite(number)))
     throw new MathError('overflow');
-  return { objects, axes, xDomain, yDomain };
+  return { objects, axes, xDomain, yDomain, axisSymbols };
 }
 
 function getBoundingPositions({ type, params }: GraphObject): Position[] {
