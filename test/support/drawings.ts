@@ -1,10 +1,21 @@
-import { createBox, doBoxesOverlap, doesLineCrossBox, isBoxInBox } from '@/services/drawing/box';
+import { createBox, doBoxesOverlap, isBoxInBox } from '@/services/drawing/box';
+import { doesLineCrossBox } from '@/services/drawing/clipping';
+import { paintLabel, typesetLabel } from '@/services/typesetting';
 import { ENGLISH } from './printing';
 
 export const LABEL_SETTINGS = { printOptions: ENGLISH, fontScale: 1 };
 
 export function filterShapes(shapes, kind) {
   return shapes.filter((shape) => shape.kind === kind);
+}
+
+/** The glyph path of each label, which identifies its text. */
+export function listLabelPaths(shapes) {
+  return filterShapes(shapes, 'label').map(({ text }) => paintLabel(text.formula, 0, 0));
+}
+
+export function paintExpr(expr) {
+  return paintLabel(typesetLabel(expr, ENGLISH), 0, 0);
 }
 
 /** Every point of the strokes, fills and dots among `shapes`. */

@@ -1,141 +1,162 @@
-import {
-  clampPoint,
-  doesLineCrossBox,
-  erasePolyline,
-  expandBox,
-  overlapsAnyBox,
-  type Box,
-  type Size,
-} from './box';
-import {
-  countCrossedLines,
-  createFreeSpace,
-  isBoxFree,
-  LINE_CLEARANCE,
-  occupySpace,
-  type FreeSpace,
-} from './freeSpace';
+import { clampPoint, expandBox, isBoxInBox, type Box } from './box';
+import { doesLineCrossBox, erasePolyline } from './clipping';
 import { getAnchoredBox, type LabelAnchor } from './labelAnchors';
+import type { LabelText } from './labelText';
+import {
+  addLineObstacle,
+  addObstacle,
+  collectObstacles,
+  COVERING_COSTS,
+  getCoveringCost,
+  getCrossingCost,
+  LABEL_CLEARANCE,
+  LINE_CLEARANCE,
+  type ObstacleBands,
+} from './obstacles';
 import { getDistance, getPolarPoint, type Point, type Segment } from './plane';
-import { strokeLines, type DrawingColor, type Label, type LabelText, type Shape } from './shapes';
+import { strokeLines, type DrawingColor, type Shape } from './shapes';
 
-/** One wording of a label, with its anchors in order of preference. */
-export interface LabelVariant {
-  readonly text: LabelText;
-  readonly anchors: readonly LabelAnchor[];
-  /** If no anchor is free, the label may stand up to this far from the first, with a line to it. */
-  readonly maxLeaderLength?: number;
-  /** Areas that only this variant stays clear of. */
-  readonly avoidedBoxes?: readonly Box[];
-  /** Whether this variant may stand on an interruptible stroke, which then gets a gap. */
-  readonly interruptsLines?: boolean;
+export interface LabelStyle {
+  readonly color: DrawingColor;
+  readonly badgeColor?: DrawingColor;
 }
 
 export interface LabelRequest {
-  /** In order of preference. */
-  readonly variants: readonly LabelVariant[];
-  readonly color: DrawingColor;
-  readonly badgeColor?: DrawingColor;
-  /** Replaces the common frame for this label. */
+  readonly text: LabelText;
+  readonly style: LabelStyle;
+  /** In order of preference. They are read only as far as the first free one. */
+  readonly anchors: Iterable<LabelAnchor>;
+  /** The label may stand up to this far from its first anchor, with a line to it. */
+  readonly maxLeaderLength?: number;
+  /** The lines that the label may stand on, which then get a gap. The default is `noLines`. */
+  readonly interrupts?: keyof typeof COST_LIMITS;
+  /** Replaces the placer's frame for this label. */
   readonly frame?: Box;
+  /** True if the label's position was announced with `planLabel`. */
+  readonly isPlanned?: boolean;
+}
+
+/** Adds labels to a drawing one at a time, each clear of its lines, dots and earlier labels. */
+export interface LabelPlacer {
+  /** Keeps all labels out of `box`. */
+  blockBox(box: Box): void;
+  /** Keeps other labels out of `box` where they have another position nearby. */
+  planLabel(box: Box): void;
+  /** Puts a label at its cheapest position. Returns false, and adds nothing, if it has none. */
+  placeLabel(request: LabelRequest): boolean;
+  /** The drawing with its labels. */
+  listShapes(): Shape[];
 }
 
 interface Placement {
-  readonly text: LabelText;
   readonly box: Box;
   readonly leader?: Segment;
+  readonly coveringCost: number;
+  /** Adds the length and the crossings of the leader to `coveringCost`. */
+  readonly totalCost: number;
 }
 
-type Callout = Required<Pick<Placement, 'box' | 'leader'>>;
+/** A position's covering cost must be below this. */
+const COST_LIMITS = {
+  noLines: COVERING_COSTS.minorLine,
+  minorLines: COVERING_COSTS.mainLine,
+  allLines: Infinity,
+};
 
 const LEADER_WIDTH = 0.75;
 const LEADER_LENGTHS = [14, 24, 36, 52, 74, 104];
 
-/** In degrees. A horizontal or vertical leader would read as a line of the figure. */
-const LEADER_ANGLES = [-45, -135, 45, 135, -20, -160, 20, 160, -70, -110, 70, 110];
+/** A horizontal or vertical leader would read as a line of the figure. */
+const LEADER_DIRECTIONS = [-45, -135, 45, 135, -20, -160, 20, 160, -70, -110, 70, 110].map(
+  (angle) => getPolarPoint(angle)
+);
 
-/** The dp of leader length that are as bad as one crossed line. */
-const CROSSING_COST = 24;
+export function createLabelPlacer(shapes: readonly Shape[], frame: Box): LabelPlacer {
+  const obstacles = collectObstacles(shapes);
+  const drawing = [...shapes];
+  const labels: Shape[] = [];
 
-/**
- * Returns `shapes` with labels added. Each request, in order, gets its first position inside
- * `frame` and clear of the strokes and dots of `shapes`, of `reservedBoxes`, and of earlier labels.
- * A request with no such position is left out.
- */
-export function placeLabels(
-  requests: readonly LabelRequest[],
-  frame: Box,
-  shapes: readonly Shape[],
-  reservedBoxes: readonly Box[] = []
-): Shape[] {
-  let space = createFreeSpace(frame, shapes, reservedBoxes);
-  const leaders: Shape[] = [];
-  const labels: Label[] = [];
-  for (const request of requests) {
-    const { variants, color, badgeColor } = request;
-    const placement = findPlacement(variants, { ...space, frame: request.frame ?? frame });
-    if (placement === null) continue;
-    const { text, box, leader } = placement;
+  function placeLabel(request: LabelRequest): boolean {
+    const placement = findPlacement(request, request.frame ?? frame, obstacles);
+    if (placement === undefined) return false;
+    const { box, leader, coveringCost } = placement;
+    const { color, badgeColor } = request.style;
+    if (coveringCost >= COVERING_COSTS.minorLine)
+      eraseLines(drawing, expandBox(box, LINE_CLEARANCE));
     if (leader) {
-      leaders.push(...strokeLines([leader], { color: badgeColor ?? color, width: LEADER_WIDTH }));
+      drawing.push(...strokeLines([leader], { color: badgeColor ?? color, width: LEADER_WIDTH }));
+      addLineObstacle(obstacles, 'mainLine', leader);
     }
-    space = occupySpace(space, box, leader);
-    labels.push({ kind: 'label', text, box, color, badgeColor });
+    if (badgeColor) labels.push({ kind: 'badge', box, color: badgeColor });
+    labels.push({ kind: 'label', text: request.text, box, color, badgeColor });
+    addObstacle(obstacles, 'label', box, LABEL_CLEARANCE);
+    return true;
   }
-  return [...shapes.map((shape) => interruptStroke(shape, labels)), ...leaders, ...labels];
+
+  return {
+    blockBox: (box) => addObstacle(obstacles, 'label', box),
+    planLabel: (box) => addObstacle(obstacles, 'plannedLabel', box),
+    placeLabel,
+    listShapes: () => drawing.concat(labels),
+  };
 }
 
-/** Where the label stands if nothing is in its way. The request must have an anchor. */
-export function getPreferredBox({ variants: [{ anchors, text }] }: LabelRequest): Box {
-  return getAnchoredBox(anchors[0], text);
+/** Replaces each stroke of `drawing` by its parts outside `gap`. */
+function eraseLines(drawing: Shape[], gap: Box): void {
+  drawing.forEach((shape, index) => {
+    if (shape.kind !== 'stroke' || !shape.lines.some((line) => doesLineCrossBox(line, gap))) return;
+    drawing[index] = { ...shape, lines: shape.lines.flatMap((line) => erasePolyline(line, gap)) };
+  });
 }
 
-function interruptStroke(shape: Shape, labels: readonly Label[]): Shape {
-  if (shape.kind !== 'stroke' || !shape.isInterruptible) return shape;
-  let { lines } = shape;
-  for (const { box } of labels) {
-    lines = lines.flatMap((line) => erasePolyline(line, expandBox(box, LINE_CLEARANCE)));
+function findPlacement(
+  request: LabelRequest,
+  frame: Box,
+  obstacles: ObstacleBands
+): Placement | undefined {
+  // A planned label covers its own plan.
+  const freeCost = request.isPlanned ? COVERING_COSTS.plannedLabel : 0;
+  let costLimit = COST_LIMITS[request.interrupts ?? 'noLines'];
+  let best: Placement | undefined;
+  let target: Point | undefined;
+  for (const anchor of request.anchors) {
+    target ??= anchor.point;
+    const box = getAnchoredBox(anchor, request.text);
+    if (!isBoxInBox(box, frame)) continue;
+    const cost = getCoveringCost(obstacles, box, costLimit);
+    if (cost >= costLimit) continue;
+    best = { box, coveringCost: cost, totalCost: cost };
+    if (cost <= freeCost) return best;
+    costLimit = cost;
   }
-  return { ...shape, lines };
+  if (target === undefined || !request.maxLeaderLength) return best;
+  return findCallout(request, target, frame, obstacles, best?.totalCost ?? Infinity) ?? best;
 }
 
-function findPlacement(variants: readonly LabelVariant[], space: FreeSpace): Placement | null {
-  for (const variant of variants) {
-    const { text, anchors, maxLeaderLength = 0, avoidedBoxes = [], interruptsLines } = variant;
-    const variantSpace = interruptsLines
-      ? { ...space, lines: space.lines.filter((line) => !line.isInterruptible) }
-      : space;
-    for (const anchor of anchors) {
-      const box = getAnchoredBox(anchor, text);
-      if (!overlapsAnyBox(box, avoidedBoxes) && isBoxFree(box, variantSpace)) return { text, box };
-    }
-    const callout =
-      anchors.length > 0 && findCallout(anchors[0].point, text, maxLeaderLength, variantSpace);
-    if (callout) return { text, ...callout };
-  }
-  return null;
-}
-
-/** The free box around `target` with the shortest leader, where each crossed line adds length. */
+/** The cheapest position with a leader to `target`, if one costs less than `totalLimit`. */
 function findCallout(
+  { text, maxLeaderLength = 0, interrupts = 'noLines' }: LabelRequest,
   target: Point,
-  size: Size,
-  maxLeaderLength: number,
-  space: FreeSpace
-): Callout | null {
-  let best: Callout | null = null;
-  let bestCost = Infinity;
+  frame: Box,
+  obstacles: ObstacleBands,
+  totalLimit: number
+): Placement | undefined {
+  let best: Placement | undefined;
   for (const length of LEADER_LENGTHS) {
-    if (length > maxLeaderLength || length >= bestCost) break;
-    for (const angle of LEADER_ANGLES) {
-      const box = getAnchoredBox({ point: target, direction: getPolarPoint(angle) }, size, length);
+    for (const direction of LEADER_DIRECTIONS) {
+      const bestCost = best?.totalCost ?? totalLimit;
+      if (length > maxLeaderLength || length - LINE_CLEARANCE >= bestCost) return best;
+      const box = getAnchoredBox({ point: target, direction }, text, length);
       // The wider margin keeps the label from reading as that of a nearby line.
       const paddedBox = expandBox(box, LINE_CLEARANCE);
-      if (!isBoxFree(paddedBox, space)) continue;
+      if (!isBoxInBox(paddedBox, frame)) continue;
+      const coveringCost = getCoveringCost(obstacles, paddedBox, bestCost);
+      if (coveringCost >= COST_LIMITS[interrupts] || coveringCost >= bestCost) continue;
       const leader: Segment = [target, clampPoint(target, paddedBox)];
-      if (space.labelBoxes.some((other) => doesLineCrossBox(leader, other))) continue;
-      const cost = getDistance(...leader) + CROSSING_COST * countCrossedLines(leader, space);
-      if (cost < bestCost) [best, bestCost] = [{ box, leader }, cost];
+      const uncrossedCost = coveringCost + getDistance(target, leader[1]);
+      if (uncrossedCost >= bestCost) continue;
+      const totalCost = uncrossedCost + getCrossingCost(obstacles, leader, bestCost);
+      if (totalCost < bestCost) best = { box, leader, coveringCost, totalCost };
     }
   }
   return best;

@@ -1,12 +1,22 @@
 import { createInexactValue, getRational, mapChildren, type Expr } from '@/services/math';
 import type { PrintOptions } from '@/services/math/printing/notation';
-import { typesetLabel, UNITS_PER_EM } from '@/services/typesetting';
-import type { LabelText } from './shapes';
+import { paintLabel, typesetLabel, UNITS_PER_EM, type TypesetLabel } from '@/services/typesetting';
+import type { Size } from './box';
 
 /** The language, the decimal places and the system font size that labels follow. */
 export interface LabelSettings {
   readonly printOptions: PrintOptions;
   readonly fontScale: number;
+}
+
+/** A typeset formula, with its size in dp. */
+export interface LabelText extends Size {
+  readonly formula: TypesetLabel;
+  /** In dp for each font unit. */
+  readonly scale: number;
+  readonly path: string;
+  readonly pathScale: number;
+  readonly ascent: number;
 }
 
 /** A label gives an idea of a size. The answers give it to the places that the user chose. */
@@ -22,14 +32,17 @@ export function limitDecimals(settings: LabelSettings, maxDecimals: number): Lab
 
 /** `fontSize` is in dp at the default system font size. */
 export function createLabelText(expr: Expr, fontSize: number, settings: LabelSettings): LabelText {
-  const { path, width, ascent, descent } = typesetLabel(expr, settings.printOptions);
-  const pathScale = (fontSize * Math.min(settings.fontScale, MAX_FONT_SCALE)) / UNITS_PER_EM;
+  const formula = typesetLabel(expr, settings.printOptions);
+  const scale = (fontSize * Math.min(settings.fontScale, MAX_FONT_SCALE)) / UNITS_PER_EM;
+  const height = (formula.ascent + formula.descent) * scale;
   return {
-    path,
-    pathScale,
-    width: width * pathScale,
-    height: (ascent + descent) * pathScale,
-    ascent: ascent * pathScale,
+    formula,
+    scale,
+    width: formula.width * scale,
+    height,
+    path: paintLabel(formula, 0, 0),
+    pathScale: scale,
+    ascent: formula.ascent * scale,
   };
 }
 

@@ -1,8 +1,9 @@
-import { expandBox, type Box } from './box';
+import { paintLabel } from '@/services/typesetting';
+import { expandBox } from './box';
 import { formatCircle, formatPolylines, formatRoundedBox } from './pathData';
-import type { DrawingColor, Dot, Fill, Label, Shape, Stroke } from './shapes';
+import type { DrawingColor, Shape, StrokeStyle } from './shapes';
 
-type Palette = Readonly<Record<DrawingColor, string>>;
+export type DrawingPalette = Readonly<Record<DrawingColor, string>>;
 
 /** The props of one SVG Path. */
 export interface PathProps {
@@ -24,28 +25,30 @@ const DOT_BORDER_WIDTH = 1.75;
 const BADGE_PADDING = 3.25;
 const BADGE_RADIUS = 5;
 
-/** The SVG paths that draw `shapes`, from back to front. */
-export function paintShapes(shapes: readonly Shape[], palette: Palette): PathProps[] {
-  return shapes.flatMap((shape) => {
-    switch (shape.kind) {
-      case 'stroke':
-        return paintStroke(shape, palette);
-      case 'fill':
-        return paintFill(shape, palette);
-      case 'dot':
-        return paintDot(shape, palette);
-      case 'label':
-        return paintLabel(shape, palette);
-    }
+/**
+ * The SVG paths that draw `shapes`, from back to front. Each path is a native view, so shapes of
+ * one style share a path, at the depth of the first of them.
+ */
+export function paintShapes(shapes: readonly Shape[], palette: DrawingPalette): PathProps[] {
+  const groups = new Map<string, { firstShape: Shape; data: string }>();
+  shapes.forEach((shape, index) => {
+    const key = getStyleKey(shape, index);
+    const group = groups.get(key);
+    if (group) group.data += formatShape(shape);
+    else groups.set(key, { firstShape: shape, data: formatShape(shape) });
   });
+  return Array.from(groups.values(), ({ firstShape, data }) =>
+    paintPath(data, firstShape, palette)
+  );
 }
 
-function paintStroke(
-  { lines, color, width, opacity, isDashed }: Stroke,
-  palette: Palette
+export function paintStroke(
+  d: string,
+  { color, width, opacity, isDashed }: StrokeStyle,
+  palette: DrawingPalette
 ): PathProps {
   return {
-    d: formatPolylines(lines),
+    d,
     fill: 'none',
     stroke: palette[color],
     strokeWidth: width,
@@ -56,26 +59,53 @@ function paintStroke(
   };
 }
 
-function paintFill({ polygons, color, opacity }: Fill, palette: Palette): PathProps {
-  return { d: formatPolylines(polygons), fill: palette[color], fillOpacity: opacity };
+function getStyleKey(shape: Shape, index: number): string {
+  switch (shape.kind) {
+    case 'label':
+      return `label ${shape.color} ${shape.text.scale}`;
+    case 'stroke':
+      return `stroke ${shape.color} ${shape.width} ${shape.opacity} ${shape.isDashed}`;
+    case 'dot':
+      return `dot ${shape.color} ${shape.borderColor} ${shape.radius}`;
+    case 'fill':
+      // Translucent fills stay apart: they darken each other, and may wind in opposite directions.
+      return `fill ${shape.opacity === undefined ? shape.color : index}`;
+    case 'badge':
+      return `badge ${shape.color}`;
+  }
 }
 
-function paintDot({ center, radius, color, borderColor }: Dot, palette: Palette): PathProps {
-  return {
-    d: formatCircle(center, radius),
-    fill: palette[color],
-    stroke: borderColor && palette[borderColor],
-    strokeWidth: DOT_BORDER_WIDTH,
-  };
+function formatShape(shape: Shape): string {
+  switch (shape.kind) {
+    case 'label': {
+      const { formula, scale } = shape.text;
+      return paintLabel(formula, shape.box.minX / scale, shape.box.minY / scale + formula.ascent);
+    }
+    case 'stroke':
+      return formatPolylines(shape.lines);
+    case 'dot':
+      return formatCircle(shape.center, shape.radius);
+    case 'fill':
+      return formatPolylines(shape.polygons);
+    case 'badge':
+      return formatRoundedBox(expandBox(shape.box, BADGE_PADDING), BADGE_RADIUS);
+  }
 }
 
-function paintLabel({ text, box, color, badgeColor }: Label, palette: Palette): PathProps[] {
-  const glyphs: PathProps = {
-    d: text.path,
-    fill: palette[color],
-    transform: [text.pathScale, 0, 0, text.pathScale, box.minX, box.minY + text.ascent],
-  };
-  if (!badgeColor) return [glyphs];
-  const badge = formatRoundedBox(expandBox(box, BADGE_PADDING), BADGE_RADIUS);
-  return [{ d: badge, fill: palette[badgeColor] }, glyphs];
+function paintPath(d: string, style: Shape, palette: DrawingPalette): PathProps {
+  const fill = palette[style.color];
+  switch (style.kind) {
+    case 'label':
+      return { d, fill, transform: [style.text.scale, 0, 0, style.text.scale, 0, 0] };
+    case 'stroke':
+      return paintStroke(d, style, palette);
+    case 'dot':
+      return style.borderColor
+        ? { d, fill, stroke: palette[style.borderColor], strokeWidth: DOT_BORDER_WIDTH }
+        : { d, fill };
+    case 'fill':
+      return { d, fill, fillOpacity: style.opacity };
+    case 'badge':
+      return { d, fill };
+  }
 }

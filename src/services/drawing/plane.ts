@@ -9,8 +9,8 @@ export const ORIGIN: Point = [0, 0];
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 
-/** A chord of this angle stays within 0.1 dp of a circle with a radius of 100 dp. */
-const ARC_STEP = 5;
+/** A chord of this angle stays within 0.14 dp of a circle with a radius of 100 dp. */
+const ARC_STEP = 6;
 
 export function addPoints(first: Point, second: Point): Point {
   return [first[0] + second[0], first[1] + second[1]];
@@ -25,7 +25,7 @@ export function movePoint(point: Point, direction: Point, distance: number): Poi
 }
 
 export function interpolatePoints(from: Point, to: Point, fraction: number): Point {
-  return movePoint(from, subtractPoints(to, from), fraction);
+  return [from[0] + (to[0] - from[0]) * fraction, from[1] + (to[1] - from[1]) * fraction];
 }
 
 export function getDotProduct(first: Point, second: Point): number {
@@ -75,12 +75,19 @@ export function getOrientation(first: Point, second: Point, third: Point): numbe
   );
 }
 
-export function doSegmentsCross(first: Segment, second: Segment): boolean {
-  return doesLineSeparate(first, second) && doesLineSeparate(second, first);
+export function doesLineCrossSegment(line: Polyline, segment: Segment): boolean {
+  for (let index = 1; index < line.length; index += 1) {
+    const piece: Segment = [line[index - 1], line[index]];
+    if (separatesEnds(segment, piece) && separatesEnds(piece, segment)) return true;
+  }
+  return false;
 }
 
-function doesLineSeparate([from, to]: Segment, ends: Segment): boolean {
-  return getOrientation(from, to, ends[0]) * getOrientation(from, to, ends[1]) <= 0;
+/** Whether the ends of `other` lie on different sides of the line through `segment`. */
+function separatesEnds(segment: Segment, other: Segment): boolean {
+  const from = segment[0];
+  const to = segment[1];
+  return getOrientation(from, to, other[0]) * getOrientation(from, to, other[1]) <= 0;
 }
 
 export function clampNumber(value: number, min: number, max: number): number {
@@ -96,12 +103,42 @@ export function sampleRange(start: number, end: number, stepCount: number): numb
   return values;
 }
 
-export function sampleAngles(start: number, sweep: number): number[] {
-  return sampleRange(start, start + sweep, Math.max(4, Math.ceil(Math.abs(sweep) / ARC_STEP)));
+/** The ellipse of the points center + firstAxis · cos θ + secondAxis · sin θ. */
+export interface Ellipse {
+  readonly center: Point;
+  readonly firstAxis: Point;
+  readonly secondAxis: Point;
 }
 
-export function createArc(center: Point, radius: number, start: number, sweep: number): Point[] {
-  return sampleAngles(start, sweep).map((angle) => getPolarPoint(angle, radius, center));
+/** `stepCount` chords of `ellipse`, for θ from `start` to `start` + `sweep`. */
+export function createEllipticArc(
+  { center, firstAxis, secondAxis }: Ellipse,
+  start: number,
+  sweep: number,
+  stepCount: number = Math.max(4, Math.ceil(Math.abs(sweep) / ARC_STEP))
+): Point[] {
+  const points: Point[] = [];
+  for (let index = 0; index <= stepCount; index += 1) {
+    const radians = (start + (sweep * index) / stepCount) * RADIANS_PER_DEGREE;
+    const cosine = Math.cos(radians);
+    const sine = Math.sin(radians);
+    points.push([
+      center[0] + firstAxis[0] * cosine + secondAxis[0] * sine,
+      center[1] + firstAxis[1] * cosine + secondAxis[1] * sine,
+    ]);
+  }
+  return points;
+}
+
+export function createArc(
+  center: Point,
+  radius: number,
+  start: number,
+  sweep: number,
+  stepCount?: number
+): Point[] {
+  const circle: Ellipse = { center, firstAxis: [radius, 0], secondAxis: [0, radius] };
+  return createEllipticArc(circle, start, sweep, stepCount);
 }
 
 export function createCircle(center: Point, radius: number): Point[] {

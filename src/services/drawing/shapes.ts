@@ -1,7 +1,10 @@
 import type { Box } from './box';
+import type { LabelText } from './labelText';
 import type { Point, Polyline } from './plane';
 
-/** The palette entries that drawings use. Components resolve them for the active theme. */
+export { formatPolylines as createPathData } from './pathData';
+
+/** The palette entries that drawings use. `paintShapes` resolves them for a theme. */
 export type DrawingColor =
   | 'surface'
   | 'tint'
@@ -20,6 +23,8 @@ export interface StrokeStyle {
   readonly isDashed?: boolean;
   /** A minor line, which is interrupted for a label that has no other room. */
   readonly isInterruptible?: boolean;
+  /** The dp from its middle that labels keep free, for a line that needs more than usual. */
+  readonly clearance?: number;
   readonly opacity?: number;
 }
 
@@ -34,7 +39,6 @@ export interface DotStyle {
   readonly borderColor?: DrawingColor;
 }
 
-/** All lines of one style are one shape, and so one SVG node. */
 export interface Stroke extends StrokeStyle {
   readonly kind: 'stroke';
   readonly lines: readonly Polyline[];
@@ -51,28 +55,23 @@ export interface Dot extends DotStyle {
   readonly center: Point;
 }
 
-/** A typeset formula, measured in dp. */
-export interface LabelText {
-  /** Starts at the left end of the baseline, in font units. */
-  readonly path: string;
-  /** In dp for each font unit. */
-  readonly pathScale: number;
-  readonly width: number;
-  readonly height: number;
-  readonly ascent: number;
-}
-
 export interface Label {
   readonly kind: 'label';
   readonly text: LabelText;
-
+  readonly badgeColor?: DrawingColor;
   readonly box: Box;
   readonly color: DrawingColor;
-  readonly badgeColor?: DrawingColor;
+}
+
+/** The background that highlights the label in `box`. */
+interface Badge {
+  readonly kind: 'badge';
+  readonly box: Box;
+  readonly color: DrawingColor;
 }
 
 /** In screen coordinates. A drawing is a list of shapes, from back to front. */
-export type Shape = Stroke | Fill | Dot | Label;
+export type Shape = Stroke | Fill | Dot | Badge | Label;
 
 /** No shape if there are no `lines`, so that results can be spread into a drawing. */
 export function strokeLines(lines: readonly Polyline[], style: StrokeStyle): Shape[] {
@@ -85,12 +84,4 @@ export function fillPolygons(polygons: readonly Polyline[], style: FillStyle): S
 
 export function drawDots(centers: readonly Point[], style: DotStyle): Shape[] {
   return centers.map((center) => ({ kind: 'dot', center, ...style }));
-}
-
-export function createPathData(lines: readonly Polyline[]): string {
-  return lines.map((line) => `M${line.map(formatPoint).join('L')}`).join('');
-}
-
-function formatPoint(point: Point): string {
-  return `${Math.round(point[0] * 100) / 100} ${Math.round(point[1] * 100) / 100}`;
 }

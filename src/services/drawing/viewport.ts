@@ -1,5 +1,5 @@
 import { getBoxCenter, type Box } from './box';
-import type { Point } from './plane';
+import type { Point, Polyline } from './plane';
 
 /** Maps model coordinates, with y up, to screen coordinates in dp, with y down. */
 export interface Viewport {
@@ -30,6 +30,17 @@ export function convertToScreen(point: Point, viewport: Viewport): Point {
     screenCenter[0] + (point[0] - modelCenter[0]) * xScale,
     screenCenter[1] - (point[1] - modelCenter[1]) * yScale,
   ];
+}
+
+export function convertLineToScreen(line: Polyline, viewport: Viewport): Polyline {
+  return line.map((point) => convertToScreen(point, viewport));
+}
+
+export function convertLinesToScreen(
+  lines: readonly Polyline[] | undefined,
+  viewport: Viewport
+): Polyline[] {
+  return lines?.map((line) => convertLineToScreen(line, viewport)) ?? [];
 }
 
 /** The part of the model that is shown in `frame`. */

@@ -1,9 +1,10 @@
 import { createBox, expandBox } from '@/services/drawing/box';
 import type { Polyline } from '@/services/drawing/plane';
 import { fillPolygons, strokeLines, type Shape } from '@/services/drawing/shapes';
-import { fitViewport } from '@/services/drawing/viewport';
+import { convertLineToScreen, fitViewport } from '@/services/drawing/viewport';
 import type { SolverId } from '@/services/solver/catalog/sections';
-import { convertLineToScreen, getSceneBounds, traceRightAngleMarker } from './screenGeometry';
+import { traceRightAngleMarker } from './angleMarkers';
+import { getSceneBounds } from './scene';
 import { getSketch } from './sketchCatalog';
 import { traceMark } from './sketchShapes';
 

@@ -1,9 +1,9 @@
-import { createDecimalForm } from '@/services/drawing/labelText';
+import type { Box } from '@/services/drawing/box';
 import { createAngle, createRelation, createValue, parseFormula, type Expr } from '@/services/math';
 import type { SolverId } from '@/services/solver/catalog/sections';
 import type { FigureQuantities } from '@/services/solver/core';
 import { getQuantitySymbol } from '@/services/solver/planner/quantitySymbol';
-import type { Mark, Scene, Sketch } from './scene';
+import { getSceneBounds, type Mark, type Scene, type Sketch } from './scene';
 import { getSketch } from './sketchCatalog';
 
 export interface SketchRequest {
@@ -27,10 +27,8 @@ export interface Annotation {
   readonly emphasis: Emphasis;
   /** Such as r = 3√2. */
   readonly label: Expr;
-  /** A narrower label that still gives the value: r ≈ 4.24, or an angle without its symbol. */
-  readonly compactLabel?: Expr;
-  /** The symbol alone, for where no value fits. */
-  readonly minimalLabel?: Expr;
+  /** The sides of `label`, if it gives a value. */
+  readonly parts?: { readonly symbol: Expr; readonly value: Expr };
   /** Whether the figure makes room for its label. If not, it keeps its size as the focus moves. */
   readonly reservesSpace: boolean;
 }
@@ -40,6 +38,8 @@ export interface SketchPlan {
   readonly solverId: SolverId;
   readonly scene: Scene;
   readonly annotations: readonly Annotation[];
+  /** Around the scene and the marks of `annotations`, in model coordinates. */
+  readonly bounds: Box;
   /** True if a solved figure was eased, or is not fixed by its knowns. */
   readonly isNotToScale: boolean;
 }
@@ -73,30 +73,20 @@ export function planSketch(request: SketchRequest): SketchPlan {
         key,
         mark,
         emphasis: key === activeKey ? 'active' : emphasis,
-        ...createLabels(symbol, value, mark),
+        label: value ? createRelation(symbol, '=', value) : symbol,
+        parts: value && { symbol, value },
         reservesSpace: figure !== undefined || sketch.mainKeys.includes(key) || isDimensionLine,
       };
     });
+  annotations.push(...annotateFixedAngles(sketch, scene));
+  const marks = annotations.map(({ mark }) => mark);
   return {
     solverId,
     scene,
-    annotations: [...annotations, ...annotateFixedAngles(sketch, scene)],
+    annotations,
+    bounds: getSceneBounds(scene, marks),
     isNotToScale: figure !== undefined && !isToScale(sketch, scene, figure),
   };
-}
-
-function createLabels(
-  symbol: Expr,
-  value: Expr | undefined,
-  mark: Mark
-): Pick<Annotation, 'label' | 'compactLabel' | 'minimalLabel'> {
-  if (value === undefined) return { label: symbol };
-  const label = createRelation(symbol, '=', value);
-  // A rounded angle keeps its symbol, because the ≈ goes with it.
-  const isExactAngle =
-    mark.kind === 'angle' && value.kind === 'number' && value.value.exact !== null;
-  const compactLabel = isExactAngle ? value : createDecimalForm(label);
-  return { label, compactLabel, minimalLabel: symbol };
 }
 
 function annotateFixedAngles({ fixedAngles = {} }: Sketch, scene: Scene): Annotation[] {

@@ -1,3 +1,4 @@
+import { getBoundingBox, type Box } from '@/services/drawing/box';
 import type { Point, Polyline, Segment } from '@/services/drawing/plane';
 import type { FigureQuantities } from '@/services/solver/core';
 
@@ -77,4 +78,15 @@ export interface Sketch {
   readonly thumbnailKeys?: readonly string[];
   /** Replaces the typical figure in the thumbnail. */
   readonly buildThumbnailScene?: () => Scene;
+}
+
+/** The model bounds of the scene together with the given marks. */
+export function getSceneBounds(scene: Scene, marks: readonly Mark[]): Box {
+  return getBoundingBox([
+    ...scene.edges,
+    ...(scene.hiddenEdges ?? []),
+    ...(scene.surfaceLines ?? []),
+    ...[scene, ...marks].flatMap((construction) => construction.guides ?? []),
+    ...marks.flatMap((mark) => (mark.kind === 'length' ? [mark.line] : [])),
+  ]);
 }

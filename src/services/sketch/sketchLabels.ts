@@ -1,31 +1,24 @@
-import type { Box, Size } from '@/services/drawing/box';
+import type { LabelPlacer, LabelRequest, LabelStyle } from '@/services/drawing/labelPlacer';
 import {
-  createAnchorsAlong,
-  createAnchorsAround,
-  createAnchorsInsideAngle,
-  createAnchorsOutsideAngle,
-  createCenteredAnchor,
-  type LabelAnchor,
-} from '@/services/drawing/labelAnchors';
-import type { LabelRequest, LabelVariant } from '@/services/drawing/labelPlacer';
-import {
+  createDecimalForm,
   createLabelText,
-  limitDecimals,
-  MAX_LABEL_DECIMALS,
   type LabelSettings,
+  type LabelText,
 } from '@/services/drawing/labelText';
-import { getCentroid, getDirection, type Point } from '@/services/drawing/plane';
-import type { LabelText } from '@/services/drawing/shapes';
-import { convertToScreen, type Viewport } from '@/services/drawing/viewport';
 import type { Expr } from '@/services/math';
+import {
+  generateMarginAnchors,
+  generateOuterAnchors,
+  getAdjacentAnchors,
+  type SketchView,
+} from './markAnchors';
 import type { Annotation, Emphasis } from './planSketch';
-import type { Mark, Scene } from './scene';
-import { convertLineToScreen, getScreenAngle } from './screenGeometry';
+import type { Mark } from './scene';
 
-export interface TypesetAnnotation extends Annotation {
+/** An annotation with its full label typeset. */
+export interface SketchLabel {
+  readonly annotation: Annotation;
   readonly text: LabelText;
-  readonly compactText?: LabelText;
-  readonly minimalText?: LabelText;
 }
 
 const FONT_SIZE = 15;
@@ -33,110 +26,103 @@ const FONT_SIZE = 15;
 /** A lone letter is set larger, because it would be easy to miss. */
 const SYMBOL_FONT_SIZE = 18;
 
-/** From the preferred position of a label, as fractions of its line. */
-const LABEL_POSITION_OFFSETS = [0, -0.06, 0.06, -0.12, 0.12, -0.18, 0.18, -0.24, 0.24];
-
-const CORNER_INSET = 5;
-
-const LABEL_COLORS: Readonly<Record<Emphasis, Pick<LabelRequest, 'color' | 'badgeColor'>>> = {
+const LABEL_STYLES: Readonly<Record<Emphasis, LabelStyle>> = {
   plain: { color: 'text' },
   given: { color: 'primary' },
   active: { color: 'onPrimary', badgeColor: 'primary' },
 };
 
-export function typesetAnnotations(
-  annotations: readonly Annotation[],
+export function typesetAnnotation(annotation: Annotation, settings: LabelSettings): SketchLabel {
+  return { annotation, text: typesetSketchText(annotation.label, settings) };
+}
+
+/** A value with no room near its mark leaves its symbol there, and moves to the card's margin. */
+export function placeSketchLabels(
+  placer: LabelPlacer,
+  labels: readonly SketchLabel[],
+  view: SketchView,
   settings: LabelSettings
-): TypesetAnnotation[] {
-  const labelSettings = limitDecimals(settings, MAX_LABEL_DECIMALS);
-  const typesetExpr = (expr: Expr): LabelText =>
-    createLabelText(expr, expr.kind === 'symbol' ? SYMBOL_FONT_SIZE : FONT_SIZE, labelSettings);
-  return annotations.map((annotation) => ({
-    ...annotation,
-    text: typesetExpr(annotation.label),
-    compactText: annotation.compactLabel && typesetExpr(annotation.compactLabel),
-    minimalText: annotation.minimalLabel && typesetExpr(annotation.minimalLabel),
-  }));
+): void {
+  const displacedLabels: SketchLabel[] = [];
+  for (const label of labels) {
+    const { mark, emphasis, parts } = label.annotation;
+    const placeAtMark = (texts: Iterable<LabelText>): boolean =>
+      placeFirst(placer, generateMarkRequests(mark, texts, LABEL_STYLES[emphasis], view));
+    if (placeAtMark(generateWordings(label, settings)) || parts === undefined) continue;
+    if (mark.kind !== 'region') placeAtMark([typesetSketchText(parts.symbol, settings)]);
+    displacedLabels.push(label);
+  }
+  for (const label of displacedLabels) {
+    const texts = [...generateWordings(label, settings)];
+    placeFirst(
+      placer,
+      generateMarginRequests(texts, LABEL_STYLES[label.annotation.emphasis], view)
+    );
+  }
 }
 
-/** A value beside its mark is best, then one farther off, and last the symbol alone. */
-export function createLabelRequest(
-  { mark, emphasis, text: fullText, compactText, minimalText }: TypesetAnnotation,
-  scene: Scene,
-  viewport: Viewport,
-  frame: Box
-): LabelRequest {
-  const interior = convertToScreen(getCentroid(scene.faces[0]), viewport);
-  const createVariants = (texts: readonly (LabelText | undefined)[]): LabelVariant[] => {
-    const adjacent = texts
-      .filter((text) => text !== undefined)
-      .map((text) => ({ text, anchors: getAdjacentAnchors(mark, text, viewport, interior) }));
-    const maxLeaderLength = mark.kind === 'region' ? 0 : Infinity;
-    return [
-      ...adjacent.flatMap((variant) => [variant, { ...variant, interruptsLines: true }]),
-      ...adjacent.map(({ text }) => ({
-        text,
-        anchors: getOuterAnchors(mark, text, viewport, frame),
-        interruptsLines: true,
-      })),
-      ...adjacent.map(({ text, anchors }) => ({
-        text,
-        anchors: anchors.slice(0, 1),
-        maxLeaderLength,
-        interruptsLines: true,
-      })),
-    ];
-  };
-  const variants = [...createVariants([fullText, compactText]), ...createVariants([minimalText])];
-  return { variants, ...LABEL_COLORS[emphasis] };
+function placeFirst(placer: LabelPlacer, requests: Iterable<LabelRequest>): boolean {
+  for (const request of requests) {
+    if (placer.placeLabel(request)) return true;
+  }
+  return false;
 }
 
-function getAdjacentAnchors(
+/** Any of `texts` beside the mark is best, then one farther off, and last one with a leader. */
+function* generateMarkRequests(
   mark: Mark,
-  size: Size,
-  viewport: Viewport,
-  interior: Point
-): LabelAnchor[] {
-  switch (mark.kind) {
-    case 'length': {
-      const fractions = LABEL_POSITION_OFFSETS.map(
-        (offset) => (mark.labelPosition ?? 0.5) + offset
-      );
-      return createAnchorsAlong(convertLineToScreen(mark.line, viewport), fractions, interior);
-    }
-    case 'angle': {
-      const angle = getScreenAngle(mark, viewport);
-      return mark.isLabeledOutside
-        ? createAnchorsOutsideAngle(angle)
-        : createAnchorsInsideAngle(angle, size);
-    }
-    case 'region':
-      return convertLineToScreen(mark.labelPoints ?? [], viewport).map(createCenteredAnchor);
+  texts: Iterable<LabelText>,
+  style: LabelStyle,
+  view: SketchView
+): Generator<LabelRequest> {
+  const interrupts = 'minorLines';
+  const triedTexts: LabelText[] = [];
+  for (const text of texts) {
+    yield { text, style, interrupts, anchors: getAdjacentAnchors(mark, text, view) };
+    triedTexts.push(text);
+  }
+  for (const text of triedTexts) {
+    yield { text, style, interrupts, anchors: generateOuterAnchors(mark, text, view) };
+  }
+  if (mark.kind === 'region') return;
+  for (const text of triedTexts) {
+    const [target] = getAdjacentAnchors(mark, text, view);
+    yield { text, style, interrupts, anchors: [target], maxLeaderLength: Infinity };
   }
 }
 
-function getOuterAnchors(mark: Mark, size: Size, viewport: Viewport, frame: Box): LabelAnchor[] {
-  switch (mark.kind) {
-    case 'length': {
-      if (!mark.allowsLabelAtEnd) return [];
-      const [from, to] = convertLineToScreen(mark.line, viewport);
-      return [{ point: to, direction: getDirection(from, to) }, ...createAnchorsAround(to, 0)];
+/** In a full card, a gap in the figure is better than a missing value. */
+function* generateMarginRequests(
+  texts: readonly LabelText[],
+  style: LabelStyle,
+  { frame }: SketchView
+): Generator<LabelRequest> {
+  for (const interrupts of ['minorLines', 'allLines'] as const) {
+    for (const text of texts) {
+      yield { text, style, interrupts, anchors: generateMarginAnchors(text, frame) };
     }
-    case 'angle':
-      return createAnchorsOutsideAngle(getScreenAngle(mark, viewport));
-    case 'region':
-      return createCornerAnchors(size, frame);
   }
 }
 
-/** Rows down from the top left corner of `frame`, then down from the top right one. */
-function createCornerAnchors({ width, height }: Size, frame: Box): LabelAnchor[] {
-  const xInset = CORNER_INSET + width / 2;
-  const rowHeight = height + 2 * CORNER_INSET;
-  const rowCount = Math.floor((frame.maxY - frame.minY) / rowHeight);
-  return [frame.minX + xInset, frame.maxX - xInset].flatMap((x) =>
-    Array.from({ length: rowCount }, (_, row) =>
-      createCenteredAnchor([x, frame.minY + (row + 0.5) * rowHeight])
-    )
-  );
+/** The full label, then a narrower one that still gives the value, if there is one. */
+function* generateWordings(
+  { annotation, text }: SketchLabel,
+  settings: LabelSettings
+): Generator<LabelText> {
+  yield text;
+  const compactLabel = createCompactLabel(annotation);
+  if (compactLabel) yield typesetSketchText(compactLabel, settings);
+}
+
+/** Such as r ≈ 4.24, or an angle without its symbol. */
+function createCompactLabel({ mark, label, parts }: Annotation): Expr | undefined {
+  const value = parts?.value;
+  // A rounded angle keeps its symbol, because the ≈ goes with it.
+  const isExactAngle =
+    mark.kind === 'angle' && value?.kind === 'number' && value.value.exact !== null;
+  return isExactAngle ? value : createDecimalForm(label);
+}
+
+function typesetSketchText(expr: Expr, settings: LabelSettings): LabelText {
+  return createLabelText(expr, expr.kind === 'symbol' ? SYMBOL_FONT_SIZE : FONT_SIZE, settings);
 }

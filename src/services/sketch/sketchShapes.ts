@@ -7,10 +7,15 @@ import {
   type Shape,
   type StrokeStyle,
 } from '@/services/drawing/shapes';
-import { convertToScreen, type Viewport } from '@/services/drawing/viewport';
+import {
+  convertLinesToScreen,
+  convertLineToScreen,
+  convertToScreen,
+  type Viewport,
+} from '@/services/drawing/viewport';
+import { traceAngleMarker, traceRightAngleMarker } from './angleMarkers';
 import type { Annotation, Emphasis, SketchPlan } from './planSketch';
 import type { Mark, Scene } from './scene';
-import { convertLineToScreen, traceAngleMarker, traceRightAngleMarker } from './screenGeometry';
 
 const EDGE_STROKE: StrokeStyle = { color: 'text', width: 1.6 };
 const HIDDEN_STROKE: StrokeStyle = {
@@ -21,6 +26,7 @@ const HIDDEN_STROKE: StrokeStyle = {
 };
 const SURFACE_STROKE: StrokeStyle = { color: 'outline', width: 1, isInterruptible: true };
 const MARKER_STROKE: StrokeStyle = { color: 'text', width: 1 };
+const EQUALITY_TICK_STROKE: StrokeStyle = { color: 'text', width: 1.2 };
 const HALO_STROKE: StrokeStyle = { color: 'primary', width: 9, opacity: 0.22 };
 
 const MARK_STROKES: Readonly<Record<Emphasis, StrokeStyle>> = {
@@ -41,8 +47,8 @@ const DOT_RADIUS = 2.4;
 
 /** The figure and its marks. */
 export function drawSketchShapes({ scene, annotations }: SketchPlan, viewport: Viewport): Shape[] {
-  const convertLines = (lines: readonly Polyline[] = []): Polyline[] =>
-    lines.map((line) => convertLineToScreen(line, viewport));
+  const convertLines = (lines?: readonly Polyline[]): Polyline[] =>
+    convertLinesToScreen(lines, viewport);
   const traceMarks = (emphasis: Emphasis): Polyline[] =>
     annotations
       .filter((annotation) => annotation.emphasis === emphasis)
@@ -78,7 +84,7 @@ export function drawEqualityTicks({ equalSides = [] }: Scene, viewport: Viewport
       createEqualityTicks(convertLineToScreen(side, viewport), groupIndex + 1, TICK_HALF_LENGTH)
     )
   );
-  return strokeLines(ticks, MARKER_STROKE);
+  return strokeLines(ticks, EQUALITY_TICK_STROKE);
 }
 
 /** The lines of a mark, in screen coordinates. */
@@ -87,7 +93,7 @@ export function traceMark(mark: Mark, viewport: Viewport): Polyline[] {
     case 'angle':
       return [traceAngleMarker(mark, viewport)];
     case 'region':
-      return (mark.borders ?? []).map((border) => convertLineToScreen(border, viewport));
+      return convertLinesToScreen(mark.borders, viewport);
     case 'length': {
       const line = convertLineToScreen(mark.line, viewport);
       if (!mark.isDimensionLine) return [line];
@@ -103,6 +109,6 @@ function fillMark({ mark, emphasis }: Annotation, viewport: Viewport): Shape[] {
   const polygons =
     mark.kind === 'angle'
       ? [[convertToScreen(mark.corner[0], viewport), ...traceAngleMarker(mark, viewport)]]
-      : (mark.faces ?? []).map((face) => convertLineToScreen(face, viewport));
+      : convertLinesToScreen(mark.faces, viewport);
   return fillPolygons(polygons, { color: 'primary', opacity });
 }

@@ -1,5 +1,5 @@
-export { UNITS_PER_EM } from './box';
+export { UNITS_PER_EM, type Box as TypesetLabel } from './box';
 export type { Alignment } from './layout';
 export type { TypesetFormula } from './painting';
 export { typesetSentence } from './sentence';
-export { typesetFormula, typesetLabel, type TypesetLabel } from './typeset';
+export { paintLabel, typesetFormula, typesetLabel } from './typeset';

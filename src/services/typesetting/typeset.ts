@@ -2,14 +2,10 @@ import type { Expr } from '@/services/math';
 import { convertToNotation } from '@/services/math/printing/convertToNotation';
 import type { PrintOptions } from '@/services/math/printing/notation';
 import { speakNotation } from '@/services/math/printing/speech';
-import type { Extent } from './box';
+import type { Box } from './box';
 import { layoutBox, layoutParagraph, type Alignment } from './layout';
 import { paintBox, type TypesetFormula } from './painting';
 import { createStyle } from './style';
-
-export interface TypesetLabel extends Extent {
-  readonly path: string;
-}
 
 /** A displayed formula, wrapped at `maxWidth` font units. Only what cannot break is wider. */
 export function typesetFormula(
@@ -23,9 +19,13 @@ export function typesetFormula(
   return Object.assign(paintBox(box), { speech: speakNotation(notation, options) });
 }
 
-/** One line with small fractions as a single path, for a drawing. `expr` must contain no words. */
-export function typesetLabel(expr: Expr, options: PrintOptions): TypesetLabel {
-  const box = layoutBox(convertToNotation(expr, options), createStyle('text'));
-  const { path, tintedPath, width, ascent, descent } = paintBox(box);
-  return { path: path + tintedPath, width, ascent, descent };
+/** One line with small fractions, for a drawing. `expr` must contain no words. */
+export function typesetLabel(expr: Expr, options: PrintOptions): Box {
+  return layoutBox(convertToNotation(expr, options), createStyle('text'));
+}
+
+/** The SVG path of `label`, with the left end of its baseline at `x` and `y` font units. */
+export function paintLabel(label: Box, x: number, y: number): string {
+  const { path, tintedPath } = paintBox(label, x, y);
+  return path + tintedPath;
 }

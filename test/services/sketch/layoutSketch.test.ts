@@ -13,6 +13,8 @@ import {
   findLabelDefects,
   getShapePoints,
   LABEL_SETTINGS,
+  listLabelPaths,
+  paintExpr,
 } from '@test/support/drawings';
 
 const SKETCH_IDS = SOLVER_IDS.filter(hasSketch);
@@ -68,11 +70,15 @@ test('the figure stays inside the card', () => {
   );
 });
 
-test('every quantity that is shown has a label', () => {
+test('every value has a label, also in a narrow card with a large font', () => {
   fc.assert(
     fc.property(randomRequest, (request) => {
-      const { plan, shapes } = layoutCard(request);
-      expect(filterShapes(shapes, 'label').length).toBe(plan.annotations.length);
+      const { plan, shapes } = layoutCard(request, 288, 2);
+      const symbolPaths = plan.annotations.flatMap(({ parts }) =>
+        parts ? paintExpr(parts.symbol) : []
+      );
+      const valuePaths = listLabelPaths(shapes).filter((path) => !symbolPaths.includes(path));
+      expect(valuePaths.length).toBe(plan.annotations.length);
     })
   );
 });
@@ -124,7 +130,7 @@ test.each(SKETCH_IDS)('the input sketch of %s marks each field that is in use', 
     return keys.filter(
       (activeKey) =>
         !layoutCard({ solverId, knownKeys, activeKey }, 288).shapes.some(
-          (shape) => shape.badgeColor
+          (shape) => shape.kind === 'badge'
         )
     );
   });

@@ -9,7 +9,7 @@ import {
   parseFormula,
   substituteSymbols,
 } from '@/services/math';
-import { typesetFormula, typesetLabel } from '@/services/typesetting';
+import { paintLabel, typesetFormula, typesetLabel } from '@/services/typesetting';
 import { listUnits, UNIT_CATEGORIES } from '@/services/units/unitTable';
 import { ENGLISH } from '@test/support/printing';
 
@@ -148,6 +148,8 @@ describe('tint', () => {
   });
 
   test('a label has its tinted glyphs in the one path', () => {
-    expect(listOrigins(typesetLabel(substituted, ENGLISH))).toHaveLength(4);
+    expect(
+      listOrigins({ path: paintLabel(typesetLabel(substituted, ENGLISH), 0, 0) })
+    ).toHaveLength(4);
   });
 });

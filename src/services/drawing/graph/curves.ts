@@ -1,21 +1,25 @@
-import { clipPolyline, getBoxCenter, getBoxRadius, type Box } from '../box';
+import { getBoxCenter, getBoxRadius, type Box } from '../box';
+import { clipPolyline } from '../clipping';
 import {
+  clampNumber,
+  createArc,
   getDistance,
   getPerpendicular,
   getPolarAngle,
-  getPolarPoint,
   movePoint,
   RADIANS_PER_DEGREE,
   sampleRange,
   type Point,
   type Polyline,
 } from '../plane';
-import { convertToScreen, getModelBounds, type Viewport } from '../viewport';
+import { convertLineToScreen, convertToScreen, getModelBounds, type Viewport } from '../viewport';
 
 // Each function returns the parts of a curve inside `box`, in screen coordinates. Only those parts
 // are sampled, so a curve stays smooth at any zoom.
 
-const SAMPLE_COUNT = 96;
+/** The greatest dp between a curve and the chords that stand for it. */
+const MAX_CHORD_ERROR = 0.15;
+const CHORD_COUNT_RANGE = { min: 12, max: 96 };
 
 /** Ax + By + C = 0. */
 export function traceLine(
@@ -53,7 +57,9 @@ export function traceParabola(
   const endX = Math.min(bounds.maxX, vertexX + halfWidth);
   // Zoomed far out, a view of huge coordinates can exceed the range of a double.
   if (startX >= endX || !Number.isFinite(halfWidth)) return [];
-  const points = sampleRange(startX, endX, SAMPLE_COUNT).map((x) =>
+  const halfSpan = (endX - startX) / 2;
+  const chordCount = getChordCount(Math.abs(a) * halfSpan * viewport.yScale * halfSpan);
+  const points = sampleRange(startX, endX, chordCount).map((x) =>
     convertToScreen([x, vertexY + a * (x - vertexX) * (x - vertexX)], viewport)
   );
   return clipPolyline(points, box);
@@ -71,8 +77,15 @@ export function traceCircle(
   const sine = getBoxRadius(bounds) / getDistance(center, viewCenter);
   const halfSweep = sine < 1 ? Math.asin(sine) / RADIANS_PER_DEGREE : 180;
   const middleAngle = sine < 1 ? getPolarAngle(center, viewCenter) : 90;
-  const points = sampleRange(middleAngle - halfSweep, middleAngle + halfSweep, SAMPLE_COUNT).map(
-    (angle) => convertToScreen(getPolarPoint(angle, radius, center), viewport)
+  const chordCount = getChordCount(
+    (radius * viewport.xScale * (halfSweep * RADIANS_PER_DEGREE) ** 2) / 2
   );
-  return clipPolyline(points, box);
+  const arc = createArc(center, radius, middleAngle - halfSweep, 2 * halfSweep, chordCount);
+  return clipPolyline(convertLineToScreen(arc, viewport), box);
+}
+
+/** `singleChordError` is in dp. The error falls with the square of the count of chords. */
+function getChordCount(singleChordError: number): number {
+  const count = Math.ceil(Math.sqrt(singleChordError / MAX_CHORD_ERROR));
+  return clampNumber(count, CHORD_COUNT_RANGE.min, CHORD_COUNT_RANGE.max);
 }

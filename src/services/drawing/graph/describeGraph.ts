@@ -32,7 +32,7 @@ export function describeGraph(
 
 /** An object without a caption is described by its position. */
 function describeObject(object: GraphObject): Message {
-  const { type, params, name, caption = createCaption(object) } = object;
+  const { type, params, name, caption = createDefaultCaption(object) } = object;
   if (type === 'point' && caption?.kind === 'list') {
     // A plain list, because the sentence already says that it is a point.
     const position = createList('plain', caption.items);
@@ -46,12 +46,12 @@ function describeObject(object: GraphObject): Message {
     case 'segment':
     case 'arrow':
       return createMessage(`graph.unlabeled.${type}`, {
-        from: createPoint(params[0], params[1]),
-        to: createPoint(params[2], params[3]),
+        from: createPositionExpr(params[0], params[1]),
+        to: createPositionExpr(params[2], params[3]),
       });
     case 'circle':
       return createMessage('graph.unlabeled.circle', {
-        center: createPoint(params[0], params[1]),
+        center: createPositionExpr(params[0], params[1]),
         radius: createRoundedNumber(params[2]),
       });
     case 'parabola':
@@ -63,10 +63,10 @@ function describeObject(object: GraphObject): Message {
   }
 }
 
-function createCaption({ type, params }: GraphObject): Expr | undefined {
+function createDefaultCaption({ type, params }: GraphObject): Expr | undefined {
   switch (type) {
     case 'point':
-      return createPoint(...params);
+      return createPositionExpr(...params);
     case 'angle':
       return { ...createRoundedNumber(params[3]), hasDegreeSign: true };
     case 'interval': {
@@ -85,7 +85,7 @@ function createCaption({ type, params }: GraphObject): Expr | undefined {
   }
 }
 
-function createPoint(x: number, y: number): Expr {
+function createPositionExpr(x: number, y: number): Expr {
   return createList('plain', [x, y].map(createRoundedNumber));
 }
 

@@ -1,5 +1,5 @@
 import type { Domain, GraphSpec } from '@/services/solver/core';
-import { createBox, getBoxCenter, type Box, type Size } from '../box';
+import { createBox, expandBox, getBoxCenter, type Box, type Size } from '../box';
 import { clampNumber } from '../plane';
 import { fitViewport, type Viewport } from '../viewport';
 
@@ -22,6 +22,9 @@ const AXIS_MARGIN_RATIO = 0.14;
 const MIN_WIDENED_SPAN = 0.4;
 const WHOLE_TICKS_SPAN = 5.6;
 
+/** The least dp from a label to the edge of the frame. */
+const LABEL_MARGIN = 2;
+
 const NUMBER_LINE_HEIGHT = 92;
 const MIN_HEIGHT = 216;
 const MAX_HEIGHT = 320;
@@ -38,6 +41,10 @@ export function frameGraph(graph: GraphSpec, size: Size): GraphView {
       ? fitViewport(bounds, frame, 'equal')
       : fitViewport(bounds, createBox(freeSize, getBoxCenter(frame)), 'free');
   return { viewport, frame, canvas: frame };
+}
+
+export function getLabelFrame({ frame }: GraphView): Box {
+  return expandBox(frame, -LABEL_MARGIN);
 }
 
 /** The height in dp that suits `graph` in a card, where it is `width` dp wide. */

@@ -1,11 +1,8 @@
 import type { GraphAxes, GraphObject } from '@/services/solver/core';
-import { clipPolyline, getBoxCenter, isPointInBox, type Size } from '../box';
-import {
-  createAnchorsAlong,
-  createAnchorsAround,
-  createAnchorsInsideAngle,
-  type LabelAnchor,
-} from '../labelAnchors';
+import { generateAnchorsInsideAngle } from '../angleAnchors';
+import { getBoxCenter, isPointInBox, type Box, type Size } from '../box';
+import { clipPolyline } from '../clipping';
+import { generateAnchorsAlong, generateAnchorsAround, type LabelAnchor } from '../labelAnchors';
 import { createArrowhead, createRightAngleMarker, getAngleRadius } from '../markers';
 import {
   createArc,
@@ -23,12 +20,15 @@ import type { GraphView } from './graphView';
 import { ROLE_DOTS, ROLE_STROKES } from './roleStyles';
 
 export interface ObjectDrawing {
+  readonly object: GraphObject;
   readonly shapes: readonly Shape[];
-  /** Where a label of `size` may stand. Empty if the object is out of view. */
-  readonly getAnchors: (size: Size) => readonly LabelAnchor[];
+  /** Where a label of `size` may stand. Nowhere, if the object is outside the frame. */
+  readonly generateAnchors: (size: Size) => Iterable<LabelAnchor>;
 }
 
 type ObjectOfType<Type extends GraphObject['type']> = GraphObject & { readonly type: Type };
+
+const CURVE_TRACERS = { line: traceLine, parabola: traceParabola, circle: traceCircle };
 
 /** A curve is labeled toward its ends, which keeps the middle of the graph for its points. */
 const CURVE_LABEL_FRACTIONS = [0.88, 0.12, 0.8, 0.2, 0.95, 0.05, 0.7, 0.3, 0.6, 0.4, 0.5];
@@ -42,35 +42,23 @@ const UP: Point = [0, -1];
 const POINT_LABEL_DISTANCES = [3.5, 8, 13];
 const ARROWHEAD_LENGTH = 11;
 const RIGHT_ANGLE_SIZE = 11;
-const INTERVAL_WIDTH = 5;
+const INTERVAL_STROKE = { width: 5, clearance: 5 };
 const INTERVAL_END_RADIUS = 5.5;
 const INTERVAL_ARROWHEAD_LENGTH = 16;
 
-const NOT_IN_VIEW: ObjectDrawing = { shapes: [], getAnchors: () => [] };
-
-export function drawObject(object: GraphObject, axes: GraphAxes, view: GraphView): ObjectDrawing {
-  const { viewport, canvas, frame } = view;
+/** Null if the object is outside the canvas. */
+export function drawObject(
+  object: GraphObject,
+  axes: GraphAxes,
+  view: GraphView
+): ObjectDrawing | null {
   switch (object.type) {
     case 'point':
       return drawPoint(object, axes, view);
     case 'line':
-      return drawCurve(
-        object,
-        traceLine(object.params, viewport, canvas),
-        view,
-        getBoxCenter(frame)
-      );
     case 'parabola':
-      return drawCurve(
-        object,
-        traceParabola(object.params, viewport, canvas),
-        view,
-        getBoxCenter(frame)
-      );
-    case 'circle': {
-      const center = convertToScreen([object.params[0], object.params[1]], viewport);
-      return drawCurve(object, traceCircle(object.params, viewport, canvas), view, center);
-    }
+    case 'circle':
+      return drawCurve(object, view);
     case 'segment':
     case 'arrow':
       return drawSegment(object, view);
@@ -82,43 +70,46 @@ export function drawObject(object: GraphObject, axes: GraphAxes, view: GraphView
 }
 
 function drawPoint(
-  { params, role }: ObjectOfType<'point'>,
+  object: ObjectOfType<'point'>,
   axes: GraphAxes,
   view: GraphView
-): ObjectDrawing {
-  const center = convertToScreen(params, view.viewport);
-  if (!isPointInBox(center, view.canvas)) return NOT_IN_VIEW;
-  const style = ROLE_DOTS[role];
-  const above: LabelAnchor = { point: movePoint(center, UP, style.radius), direction: UP };
+): ObjectDrawing | null {
+  const center = convertToScreen(object.params, view.viewport);
+  if (!isPointInBox(center, view.canvas)) return null;
+  const style = ROLE_DOTS[object.role];
   return {
+    object,
     shapes: drawDots([center], style),
-    getAnchors: () => [
-      ...(axes === 'numberLine' ? [above] : []),
-      ...POINT_LABEL_DISTANCES.flatMap((distance) => createAnchorsAround(center, distance)),
-    ],
+    *generateAnchors() {
+      if (!isPointInBox(center, view.frame)) return;
+      if (axes === 'numberLine')
+        yield { point: movePoint(center, UP, style.radius), direction: UP };
+      yield* generateAnchorsAround(center, POINT_LABEL_DISTANCES);
+    },
   };
 }
 
-/** Labels prefer the side of the curve that faces away from `interior`. */
 function drawCurve(
-  { role }: GraphObject,
-  runs: readonly Polyline[],
-  { frame }: GraphView,
-  interior: Point
-): ObjectDrawing {
+  object: ObjectOfType<keyof typeof CURVE_TRACERS>,
+  { viewport, canvas, frame }: GraphView
+): ObjectDrawing | null {
+  const { type, params } = object;
+  const runs = CURVE_TRACERS[type](params, viewport, canvas);
+  if (runs.length === 0) return null;
+  const interior =
+    type === 'circle' ? convertToScreen([params[0], params[1]], viewport) : getBoxCenter(frame);
   return {
-    shapes: strokeLines(runs, ROLE_STROKES[role]),
-    getAnchors: () =>
-      runs
-        .flatMap((run) => clipPolyline(run, frame))
-        .flatMap((run) => createAnchorsAlong(run, CURVE_LABEL_FRACTIONS, interior)),
+    object,
+    shapes: strokeLines(runs, ROLE_STROKES[object.role]),
+    generateAnchors: () => generateVisibleAnchors(runs, frame, CURVE_LABEL_FRACTIONS, interior),
   };
 }
 
 function drawSegment(
-  { type, params, role }: ObjectOfType<'segment' | 'arrow'>,
+  object: ObjectOfType<'segment' | 'arrow'>,
   { viewport, canvas, frame }: GraphView
 ): ObjectDrawing {
+  const { type, params, role } = object;
   const from = convertToScreen([params[0], params[1]], viewport);
   const to = convertToScreen([params[2], params[3]], viewport);
   const direction = getDirection(from, to);
@@ -130,22 +121,22 @@ function drawSegment(
   // The shaft ends inside the arrowhead, so that its round cap does not blunt the tip.
   const shaftEnd = hasArrowhead ? movePoint(to, direction, -headLength / 2) : to;
   return {
+    object,
     shapes: [
       ...strokeLines(clipPolyline([from, shaftEnd], canvas), style),
       ...fillPolygons(arrowheads, { color: style.color }),
     ],
-    getAnchors: () => [
-      ...clipPolyline([from, to], frame).flatMap((run) =>
-        createAnchorsAlong(run, labelFractions, getBoxCenter(frame))
-      ),
-      ...(hasArrowhead ? createAnchorsAround(to, 2) : []),
-    ],
+    *generateAnchors() {
+      yield* generateVisibleAnchors([[from, to]], frame, labelFractions, getBoxCenter(frame));
+      if (hasArrowhead && isPointInBox(to, frame)) yield* generateAnchorsAround(to, [2]);
+    },
   };
 }
 
-function drawAngle({ params, role }: ObjectOfType<'angle'>, view: GraphView): ObjectDrawing {
+function drawAngle(object: ObjectOfType<'angle'>, view: GraphView): ObjectDrawing | null {
+  const { params, role } = object;
   const vertex = convertToScreen([params[0], params[1]], view.viewport);
-  if (!isPointInBox(vertex, view.canvas)) return NOT_IN_VIEW;
+  if (!isPointInBox(vertex, view.canvas)) return null;
   // On screen, y points down, so a counterclockwise angle is negative.
   const [start, sweep] = [-params[2], -params[3]];
   const [firstArm, secondArm] = [start, start + sweep].map((arm) => getPolarPoint(arm, 1, vertex));
@@ -156,21 +147,25 @@ function drawAngle({ params, role }: ObjectOfType<'angle'>, view: GraphView): Ob
     : createArc(vertex, radius, start, sweep);
   const { color } = ROLE_STROKES[role];
   return {
+    object,
     shapes: [
       ...fillPolygons([[vertex, ...marker]], { color, opacity: 0.14 }),
       ...strokeLines([marker], { color, width: 1.25 }),
     ],
-    getAnchors: (size) => createAnchorsInsideAngle({ vertex, start, sweep, radius }, size),
+    generateAnchors: (size) =>
+      isPointInBox(vertex, view.frame)
+        ? generateAnchorsInsideAngle({ vertex, start, sweep, radius }, size)
+        : [],
   };
 }
 
 /** A closed end is a filled dot, an open end a hollow one, and an infinite end an arrowhead. */
 function drawInterval(
-  { params, role }: ObjectOfType<'interval'>,
+  object: ObjectOfType<'interval'>,
   { viewport, canvas, frame }: GraphView
-): ObjectDrawing {
-  const [low, high, isLowClosed, isHighClosed] = params;
-  const { color } = ROLE_STROKES[role];
+): ObjectDrawing | null {
+  const [low, high, isLowClosed, isHighClosed] = object.params;
+  const { color } = ROLE_STROKES[object.role];
   const [, axisY] = convertToScreen([0, 0], viewport);
   const ends = [
     { value: low, isClosed: isLowClosed === 1, edgeX: canvas.minX, sign: -1 },
@@ -182,7 +177,7 @@ function drawInterval(
       : convertToScreen([value, 0], viewport)
   );
   const isInView = line[0][0] <= line[1][0] && clipPolyline(line, canvas).length > 0;
-  if (!isInView) return NOT_IN_VIEW;
+  if (!isInView) return null;
   const endShapes = ends.flatMap(({ value, isClosed, edgeX, sign }, index) => {
     if (value === null) {
       const arrowhead = createArrowhead([edgeX, axisY], [sign, 0], INTERVAL_ARROWHEAD_LENGTH);
@@ -193,13 +188,25 @@ function drawInterval(
     return drawDots(centers, { radius: INTERVAL_END_RADIUS, color: fillColor, borderColor: color });
   });
   return {
+    object,
     shapes: [
-      ...strokeLines(clipPolyline(line, canvas), { color, width: INTERVAL_WIDTH }),
+      ...strokeLines(clipPolyline(line, canvas), { color, ...INTERVAL_STROKE }),
       ...endShapes,
     ],
-    getAnchors: () =>
-      clipPolyline(line, frame).flatMap((run) =>
-        createAnchorsAlong(run, SEGMENT_LABEL_FRACTIONS, [0, frame.maxY])
-      ),
+    generateAnchors: () =>
+      generateVisibleAnchors([line], frame, SEGMENT_LABEL_FRACTIONS, [0, frame.maxY]),
   };
+}
+
+/** Anchors along the parts of `lines` inside `frame`, first on the side away from `interior`. */
+function* generateVisibleAnchors(
+  lines: readonly Polyline[],
+  frame: Box,
+  fractions: readonly number[],
+  interior: Point
+): Generator<LabelAnchor> {
+  for (const line of lines) {
+    for (const run of clipPolyline(line, frame))
+      yield* generateAnchorsAlong(run, fractions, interior);
+  }
 }

@@ -2,11 +2,11 @@ import { createArc, ORIGIN, type Polyline } from '@/services/drawing/plane';
 import type { FigureQuantities } from '@/services/solver/core';
 import { easeValue, getRatio } from '../proportions';
 import type { LengthMark, Marks, Scene, Sketch } from '../scene';
+import { getConvexHull } from '../shapes/convexHull';
 import { convertToDimensionLine, markLength, markRadius } from '../shapes/marks';
 import {
   ELEVATION_SINE,
   getAxisPoint,
-  getConvexHull,
   markRingRadius,
   markSpaceHeight,
   markSpaceLength,

@@ -1,23 +1,24 @@
 import {
   createArc,
+  createEllipticArc,
   getPolarAngle,
   getPolarPoint,
   normalizeAngle,
   ORIGIN,
   RADIANS_PER_DEGREE,
-  sampleAngles,
+  type Ellipse,
   type Point,
   type Polyline,
 } from '@/services/drawing/plane';
 import type { FigureQuantities } from '@/services/solver/core';
 import { easeCentralAngle, getSize } from '../proportions';
 import type { AngleMark, Scene, Sketch } from '../scene';
+import { getConvexHull } from '../shapes/convexHull';
 import {
   ELEVATION_COSINE,
   ELEVATION_SINE,
   FRONT_LONGITUDE,
   getAxisPoint,
-  getConvexHull,
   getRingPoint,
   markSpaceLength,
   projectCorner,
@@ -131,9 +132,12 @@ function getHorizonLatitude(longitude: number): number {
 }
 
 function projectMeridian(longitude: number, startLatitude: number, endLatitude: number): Point[] {
-  return sampleAngles(startLatitude, endLatitude - startLatitude).map((latitude) =>
-    projectSpherePoint(longitude, latitude)
-  );
+  const meridian: Ellipse = {
+    center: ORIGIN,
+    firstAxis: projectSpherePoint(longitude, 0),
+    secondAxis: projectSpherePoint(longitude, 90),
+  };
+  return createEllipticArc(meridian, startLatitude, endLatitude - startLatitude);
 }
 
 function projectSpherePoint(longitude: number, latitude: number): Point {

@@ -1,7 +1,7 @@
 import {
-  getOrientation,
+  createEllipticArc,
   getPolarPoint,
-  sampleAngles,
+  type Ellipse,
   type Point,
   type Polyline,
 } from '@/services/drawing/plane';
@@ -42,7 +42,12 @@ export function projectRing(
   start: number = 0,
   sweep: number = 360
 ): Point[] {
-  return sampleAngles(start, sweep).map((angle) => projectPoint(getRingPoint(radius, z, angle)));
+  const ring: Ellipse = {
+    center: projectPoint(getAxisPoint(z)),
+    firstAxis: projectPoint([radius, 0, 0]),
+    secondAxis: projectPoint([0, radius, 0]),
+  };
+  return createEllipticArc(ring, start, sweep);
 }
 
 export function projectCorner(vertex: SpacePoint, from: SpacePoint, to: SpacePoint): Corner {
@@ -82,26 +87,4 @@ export function markRingRadius(radius: number, z: number): LengthMark {
 
 export function markRingDiameter(radius: number, z: number): LengthMark {
   return { ...markSpaceLength([radius, 0, z], [-radius, 0, z]), allowsLabelAtEnd: true };
-}
-
-/** The closed, counterclockwise convex hull of `points`: the outline of a convex solid. */
-export function getConvexHull(points: readonly Point[]): Polyline {
-  const sorted = [...points].sort((left, right) => left[0] - right[0] || left[1] - right[1]);
-  const lowerChain = getConvexChain(sorted);
-  return [...lowerChain, ...getConvexChain(sorted.reverse()).slice(1)];
-}
-
-/** One half of Andrew's monotone chain algorithm. */
-function getConvexChain(sortedPoints: readonly Point[]): Point[] {
-  const chain: Point[] = [];
-  for (const point of sortedPoints) {
-    while (
-      chain.length >= 2 &&
-      getOrientation(chain[chain.length - 2], chain[chain.length - 1], point) <= 0
-    ) {
-      chain.pop();
-    }
-    chain.push(point);
-  }
-  return chain;
 }

@@ -12,10 +12,10 @@ import {
   type Segment,
 } from '@/services/drawing/plane';
 import type { Marks, Scene } from '../scene';
+import { getConvexHull } from './convexHull';
 import {
   ELEVATION_COSINE,
   ELEVATION_SINE,
-  getConvexHull,
   getRingPoint,
   projectPoint,
   projectRing,
@@ -137,7 +137,7 @@ function markSolidRegions(outline: Polyline, bottomFace: Polyline, topFace: Poly
 
 /** Points left and right of the center of `face`, where a height usually ends. */
 function getLabelPoints(face: Polyline): Point[] {
-  const bounds = getBoundingBox(face);
+  const bounds = getBoundingBox([face]);
   const center = getCentroid(face);
   const middleY = getBoxCenter(bounds)[1];
   return [

@@ -4,6 +4,7 @@ import { applyCamera, MIN_ZOOM } from '@/services/drawing/graph/camera';
 import { frameGraph, getGraphHeight } from '@/services/drawing/graph/graphView';
 import { layoutGraph } from '@/services/drawing/graph/layoutGraph';
 import { getDistance } from '@/services/drawing/plane';
+import { createSymbol } from '@/services/math';
 import { getSolver } from '@/services/solver/catalog/registry';
 import { SOLVER_IDS } from '@/services/solver/catalog/sections';
 import { createGraph } from '@/services/solver/core';
@@ -13,6 +14,8 @@ import {
   findLabelDefects,
   getShapePoints,
   LABEL_SETTINGS,
+  listLabelPaths,
+  paintExpr,
 } from '@test/support/drawings';
 
 const EXAMPLES = SOLVER_IDS.map((solverId) => [
@@ -150,7 +153,28 @@ test('an open end stays hollow where a point marks it', () => {
 
 test('a number line labels each value once', () => {
   const { graph } = solve('linear-inequality', 'text', null, { text: '5>2-3x>=-7' });
-  const paths = filterShapes(layoutCard(graph).shapes, 'label').map(({ text }) => text.path);
+  const paths = listLabelPaths(layoutCard(graph).shapes);
   expect(paths.length).toBeGreaterThan(2);
   expect(new Set(paths).size).toBe(paths.length);
+});
+
+test.each([
+  ['equal', undefined, ['x', 'y']],
+  ['equal', ['a', 'b'], ['a', 'b']],
+  ['free', ['t'], ['t', 'y']],
+  ['free', ['y'], ['y']],
+  ['numberLine', undefined, ['x']],
+])('%s axes with the symbols %j are lettered %j', (axes, letters, expected) => {
+  const graph = {
+    ...createGraph([createPoint(-2, 0), createPoint(3, 0)], axes),
+    axisSymbols: letters?.map(createSymbol),
+  };
+  const axisLetters = layoutCard(graph).shapes.filter(({ color }) => color === 'text');
+  expect(listLabelPaths(axisLetters)).toEqual(expected.map(createSymbol).map(paintExpr));
+});
+
+test('an axis that is out of view has no letter', () => {
+  const graph = createGraph([createPoint(100, -1), createPoint(103, 2)]);
+  const axisLetters = layoutCard(graph).shapes.filter(({ color }) => color === 'text');
+  expect(listLabelPaths(axisLetters)).toEqual([paintExpr(createSymbol('x'))]);
 });

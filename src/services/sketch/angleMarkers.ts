@@ -1,5 +1,4 @@
-import { getBoundingBox, type Box } from '@/services/drawing/box';
-import type { ScreenAngle } from '@/services/drawing/labelAnchors';
+import type { ScreenAngle } from '@/services/drawing/angleAnchors';
 import { createRightAngleMarker, getAngleRadius } from '@/services/drawing/markers';
 import {
   createArc,
@@ -8,30 +7,14 @@ import {
   normalizeAngle,
   type Polyline,
 } from '@/services/drawing/plane';
-import { convertToScreen, type Viewport } from '@/services/drawing/viewport';
-import type { AngleMark, Corner, Mark, Scene } from './scene';
+import { convertLineToScreen, type Viewport } from '@/services/drawing/viewport';
+import type { AngleMark, Corner } from './scene';
 
 const RIGHT_ANGLE_SIZE = 9;
 const RIGHT_ANGLE_TOLERANCE = 1e-6;
 
 /** A marker covers at most this fraction of the shorter arm of its corner. */
 const MAX_ARM_FRACTION = 0.32;
-
-export function convertLineToScreen(line: Polyline, viewport: Viewport): Polyline {
-  return line.map((point) => convertToScreen(point, viewport));
-}
-
-/** The model bounds of the scene together with the given marks. */
-export function getSceneBounds(scene: Scene, marks: readonly Mark[]): Box {
-  const lines = [
-    ...scene.edges,
-    ...(scene.hiddenEdges ?? []),
-    ...(scene.surfaceLines ?? []),
-    ...[scene, ...marks].flatMap((construction) => construction.guides ?? []),
-    ...marks.flatMap((mark) => (mark.kind === 'length' ? [mark.line] : [])),
-  ];
-  return getBoundingBox(lines.flat());
-}
 
 export function getScreenAngle(mark: AngleMark, viewport: Viewport): ScreenAngle {
   const [vertex, from, to] = convertLineToScreen(mark.corner, viewport);
