@@ -1,5 +1,5 @@
 import type { Message } from '../message';
-import { getAbsoluteValue } from '../number/arithmetic';
+import { negateValue } from '../number/arithmetic';
 import { areValuesEqual, getSign, isZero } from '../number/comparison';
 import type { AngleUnit } from '../number/trigonometry';
 import { createValue, ONE, setNumberStyle, ZERO, type Value } from '../number/value';
@@ -113,8 +113,14 @@ export function createLinearCombination(terms: readonly WeightedTerm[]): Expr {
 }
 
 export function createWeightedTerm([coefficient, factor]: WeightedTerm): Expr {
-  if (factor === undefined) return createNumber(coefficient);
-  const magnitude = getAbsoluteValue(coefficient);
-  const term = areValuesEqual(magnitude, ONE) ? factor : createProduct([magnitude, factor]);
-  return getSign(coefficient) < 0 ? createNegation(term) : term;
+  return factor === undefined ? createNumber(coefficient) : applyCoefficient(coefficient, factor);
+}
+
+/** `coefficient` times `factor`: −2x is the negation of 2x, and a 1 is left out. */
+export function applyCoefficient(coefficient: Value, factor: Expr): Expr {
+  if (getSign(coefficient) < 0) {
+    return { kind: 'negation', operand: applyCoefficient(negateValue(coefficient), factor) };
+  }
+  if (areValuesEqual(coefficient, ONE)) return factor;
+  return { kind: 'product', factors: [createNumber(coefficient), factor] };
 }

@@ -19,11 +19,19 @@ import {
   convertToDegrees,
   type AngleUnit,
 } from '../number/trigonometry';
-import { createInexactValue, PI, type Value } from '../number/value';
+import { createInexactValue, PI, validateNoUnderflow, type Value } from '../number/value';
 import type { Expr, FunctionName } from './types';
 
 /** The value of each symbol name. `pi` is true π unless it is bound here. */
 export type Bindings = Readonly<Record<string, Value | undefined>>;
+
+type BinaryOperation = (left: Value, right: Value) => Value;
+
+interface Context {
+  readonly bindings: Bindings;
+  readonly angleUnit: AngleUnit;
+  readonly raise: BinaryOperation;
+}
 
 /**
  * Trigonometric functions take and return angles in `angleUnit`.
@@ -34,40 +42,67 @@ export function evaluateExpr(
   bindings: Bindings = {},
   angleUnit: AngleUnit = 'deg'
 ): Value {
-  const evaluateNode = (node: Expr): Value => {
-    switch (node.kind) {
-      case 'number':
-        return node.value;
-      case 'symbol':
-        return getBinding(bindings, node.name);
-      case 'group':
-        return evaluateNode(node.operand);
-      case 'sum':
-        return node.terms.map(evaluateNode).reduce(addValues);
-      case 'negation':
-        return negateValue(evaluateNode(node.operand));
-      case 'product':
-        return node.factors.map(evaluateNode).reduce(multiplyValues);
-      case 'quotient':
-        return divideValues(evaluateNode(node.numerator), evaluateNode(node.denominator));
-      case 'mixedNumber':
-        return addValues(evaluateNode(node.whole), evaluateNode(node.fraction));
-      case 'power':
-        return raiseValue(evaluateNode(node.base), evaluateNode(node.exponent));
-      case 'root':
-        return computeRoot(
-          evaluateNode(node.radicand),
-          node.degree && evaluateNode(node.degree).double
-        );
-      case 'absolute':
-        return getAbsoluteValue(evaluateNode(node.operand));
-      case 'call':
-        return applyFunction(node.name, evaluateNode(node.operand), angleUnit);
-      default:
-        throw new Error(`Expression has no numeric value: kind=${node.kind}`);
-    }
-  };
-  return evaluateNode(expr);
+  return evaluateNode(expr, { bindings, angleUnit, raise: raiseValue });
+}
+
+/** As `evaluateExpr`, except that a power such as 10^−500 throws MathError instead of giving 0. */
+export function evaluateTypedExpr(expr: Expr): Value {
+  return evaluateNode(expr, { bindings: {}, angleUnit: 'deg', raise: raiseWithoutUnderflow });
+}
+
+function evaluateNode(node: Expr, context: Context): Value {
+  switch (node.kind) {
+    case 'number':
+      return node.value;
+    case 'symbol':
+      return getBinding(context.bindings, node.name);
+    case 'group':
+      return evaluateNode(node.operand, context);
+    case 'sum':
+      return combineOperands(node.terms, addValues, context);
+    case 'negation':
+      return negateValue(evaluateNode(node.operand, context));
+    case 'product':
+      return combineOperands(node.factors, multiplyValues, context);
+    case 'quotient':
+      return divideValues(
+        evaluateNode(node.numerator, context),
+        evaluateNode(node.denominator, context)
+      );
+    case 'mixedNumber':
+      return addValues(evaluateNode(node.whole, context), evaluateNode(node.fraction, context));
+    case 'power':
+      return context.raise(evaluateNode(node.base, context), evaluateNode(node.exponent, context));
+    case 'root':
+      return computeRoot(
+        evaluateNode(node.radicand, context),
+        node.degree && evaluateNode(node.degree, context).double
+      );
+    case 'absolute':
+      return getAbsoluteValue(evaluateNode(node.operand, context));
+    case 'call':
+      return applyFunction(node.name, evaluateNode(node.operand, context), context.angleUnit);
+    default:
+      throw new Error(`Expression has no numeric value: kind=${node.kind}`);
+  }
+}
+
+function combineOperands(
+  operands: readonly Expr[],
+  combine: BinaryOperation,
+  context: Context
+): Value {
+  let result = evaluateNode(operands[0], context);
+  for (let index = 1; index < operands.length; index += 1) {
+    result = combine(result, evaluateNode(operands[index], context));
+  }
+  return result;
+}
+
+function raiseWithoutUnderflow(base: Value, exponent: Value): Value {
+  const power = raiseValue(base, exponent);
+  if (power.exact === null) validateNoUnderflow(power.double);
+  return power;
 }
 
 function getBinding(bindings: Bindings, name: string): Value {

@@ -66,8 +66,9 @@ function removeGroups(expr: Expr): Expr {
 }
 
 function fillPlaceholders(expr: Expr, operands: readonly Operand[]): Expr {
-  if (expr.kind === 'symbol' && expr.name.startsWith(PLACEHOLDER_PREFIX)) {
-    return convertToExpr(operands[Number(expr.name.slice(1))]);
-  }
-  return mapChildren(expr, (child) => fillPlaceholders(child, operands));
+  const fillNode = (node: Expr): Expr =>
+    node.kind === 'symbol' && node.name[0] === PLACEHOLDER_PREFIX
+      ? convertToExpr(operands[Number(node.name.slice(1))])
+      : mapChildren(node, fillNode);
+  return fillNode(expr);
 }

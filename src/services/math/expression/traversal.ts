@@ -32,6 +32,10 @@ export function mapChildren(expr: Expr, transform: (child: Expr) => Expr): Expr 
         radicand: transform(expr.radicand),
         degree: expr.degree && transform(expr.degree),
       };
+    case 'negation':
+      return { kind: 'negation', operand: transform(expr.operand) };
+    case 'group':
+      return { kind: 'group', operand: transform(expr.operand), isSquare: expr.isSquare };
     case 'relation':
       return { ...expr, operands: expr.operands.map(transform) };
     case 'chain':
@@ -49,26 +53,49 @@ export function mapChildren(expr: Expr, transform: (child: Expr) => Expr): Expr 
 }
 
 export function getChildren(expr: Expr): readonly Expr[] {
-  if (expr.kind === 'number' || expr.kind === 'symbol') return [];
-  if (expr.kind === 'sum') return expr.terms;
-  if (expr.kind === 'product') return expr.factors;
-  const children: Expr[] = [];
-  mapChildren(expr, (child) => {
-    children.push(child);
-    return child;
-  });
-  return children;
+  switch (expr.kind) {
+    case 'number':
+    case 'symbol':
+    case 'words':
+      return [];
+    case 'sum':
+      return expr.terms;
+    case 'product':
+      return expr.factors;
+    case 'quotient':
+      return [expr.numerator, expr.denominator];
+    case 'mixedNumber':
+      return [expr.whole, expr.fraction];
+    case 'power':
+      return [expr.base, expr.exponent];
+    case 'root':
+      return expr.degree ? [expr.radicand, expr.degree] : [expr.radicand];
+    case 'relation':
+      return expr.operands;
+    case 'chain':
+      return expr.links;
+    case 'list':
+    case 'phrase':
+      return expr.items;
+    case 'table':
+      return expr.rows.flat();
+    case 'interval':
+      return [expr.low, expr.high];
+    default:
+      return [expr.operand];
+  }
 }
 
 /** The distinct symbol names in reading order, without `pi`. */
 export function collectSymbolNames(expr: Expr): string[] {
-  const names = new Set<string>();
+  const names: string[] = [];
   const visitNode = (node: Expr): void => {
+    if (node.kind === 'number') return;
     if (node.kind !== 'symbol') getChildren(node).forEach(visitNode);
-    else if (node.name !== 'pi') names.add(node.name);
+    else if (node.name !== 'pi' && !names.includes(node.name)) names.push(node.name);
   };
   visitNode(expr);
-  return [...names];
+  return names;
 }
 
 /** The most decimal places of any number typed in `expr`. */
@@ -79,13 +106,16 @@ export function countTypedPlaces(expr: Expr): number {
 
 /** Replaces symbols. A number that is put in is marked `isSubstituted`. */
 export function substituteSymbols(expr: Expr, substitutions: Substitutions): Expr {
-  if (expr.kind !== 'symbol') {
-    return mapChildren(expr, (child) => substituteSymbols(child, substitutions));
-  }
-  const substitution = substitutions[expr.name];
-  if (substitution === undefined) return expr;
-  const replacement = convertToExpr(substitution);
-  return replacement.kind === 'number' ? { ...replacement, isSubstituted: true } : replacement;
+  const substituteNode = (node: Expr): Expr => {
+    if (node.kind !== 'symbol') return mapChildren(node, substituteNode);
+    const substitution = substitutions[node.name];
+    if (substitution === undefined) return node;
+    const replacement = convertToExpr(substitution);
+    if (replacement.kind !== 'number') return replacement;
+    const { value, literal, hasDegreeSign } = replacement;
+    return { kind: 'number', value, literal, hasDegreeSign, isSubstituted: true };
+  };
+  return substituteNode(expr);
 }
 
 /** `expr` without the brackets around it. */

@@ -3,6 +3,7 @@ import {
   createTerm,
   multiplyTerms,
   negateTerms,
+  replaceTerms,
   type Bracket,
   type Polynomial,
   type Sum,
@@ -10,7 +11,7 @@ import {
 } from './terms';
 
 export function expandTerms(terms: Sum): Polynomial {
-  return collectTerms(terms.flatMap(expandTerm));
+  return collectTerms(replaceTerms(terms, expandTerm));
 }
 
 /** `left − right`. */
@@ -24,7 +25,9 @@ export function expandBracket({ terms, exponent }: Bracket): Polynomial {
 
 /** Each term of `left` times each term of `right`, with like terms kept apart. */
 export function multiplySums(left: Sum, right: Sum): Sum {
-  return left.flatMap((leftTerm) => right.map((rightTerm) => multiplyTerms(leftTerm, rightTerm)));
+  return replaceTerms(left, (leftTerm) =>
+    right.map((rightTerm) => multiplyTerms(leftTerm, rightTerm))
+  );
 }
 
 export function multiplyPolynomials(left: Polynomial, right: Polynomial): Polynomial {

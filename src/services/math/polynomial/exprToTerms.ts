@@ -1,11 +1,11 @@
 import { createPower } from '../expression/builders';
+import { evaluateTypedExpr } from '../expression/evaluate';
 import { collectSymbolNames } from '../expression/traversal';
 import type { Expr } from '../expression/types';
 import { createMessage, type MessageKey } from '../message';
 import { addValues, divideValues } from '../number/arithmetic';
 import { getSign } from '../number/comparison';
 import { getInteger, PI, ZERO, type Value } from '../number/value';
-import { evaluateTypedExpr } from '../reader/evaluateTypedExpr';
 import { ReadError } from '../reader/readError';
 import {
   createBracketTerm,
@@ -14,8 +14,9 @@ import {
   getTermDegree,
   isConstantTerm,
   multiplyTerms,
-  negateTerms,
+  negateTerm,
   removeZeroTerms,
+  type Bracket,
   type Sum,
   type Term,
 } from './terms';
@@ -53,7 +54,7 @@ function convertExprToTerm(expr: Expr): Term {
     case 'sum':
       return encloseTerms(convertSumToTerms(expr));
     case 'negation':
-      return negateTerms([convertExprToTerm(expr.operand)])[0];
+      return negateTerm(convertExprToTerm(expr.operand));
     case 'product': {
       const product = expr.factors.map(convertExprToTerm).reduce(multiplyTerms);
       validateDegree(getTermDegree(product));
@@ -106,13 +107,14 @@ function evaluateConstant(expr: Expr, refusalKey: MessageKey): Value {
 }
 
 function countExpandedTerms(terms: Sum): number {
-  const counts = terms.map(({ brackets }) =>
-    brackets.reduce(
-      (count, bracket) => count * countExpandedTerms(bracket.terms) ** bracket.exponent,
-      1
-    )
+  return terms.reduce((count, term) => count + countTermsOfProduct(term.brackets), 0);
+}
+
+function countTermsOfProduct(brackets: readonly Bracket[]): number {
+  return brackets.reduce(
+    (count, { terms, exponent }) => count * countExpandedTerms(terms) ** exponent,
+    1
   );
-  return counts.reduce((total, count) => total + count, 0);
 }
 
 function validateDegree(degree: number): void {

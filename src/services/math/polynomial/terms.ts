@@ -48,7 +48,7 @@ export function createPolynomial(letter: string, coefficients: readonly Value[])
   );
 }
 
-export function removeZeroTerms(terms: Sum): Sum {
+export function removeZeroTerms(terms: Sum): Term[] {
   return terms.filter((term) => !isZero(term.coefficient));
 }
 
@@ -75,9 +75,10 @@ export function getDegree(terms: Sum, letter?: string): number {
 }
 
 export function getTermDegree({ letters, brackets }: Term, letter?: string): number {
-  // `letters` is sorted, so the occurrences of one letter are adjacent.
-  let degree = letter === undefined ? letters.length : countAdjacentOccurrences(letters, letter);
-  for (const { terms, exponent } of brackets) degree += exponent * getDegree(terms, letter);
+  let degree = letter === undefined ? letters.length : countOccurrences(letters, letter);
+  for (let index = 0; index < brackets.length; index += 1) {
+    degree += brackets[index].exponent * getDegree(brackets[index].terms, letter);
+  }
   return degree;
 }
 
@@ -94,12 +95,23 @@ export function listCoefficients(polynomial: Polynomial, letter: string): Value[
   );
 }
 
+/** As `terms.flatMap(replace)`, which V8 runs several times slower. */
+export function replaceTerms(terms: Sum, replace: (term: Term) => Sum): Term[] {
+  const replaced: Term[] = [];
+  terms.forEach((term) => replaced.push(...replace(term)));
+  return replaced;
+}
+
 export function mapCoefficients(terms: Sum, transform: (coefficient: Value) => Value): Sum {
   return terms.map((term) => createTerm(transform(term.coefficient), term.letters, term.brackets));
 }
 
+export function negateTerm({ coefficient, letters, brackets }: Term): Term {
+  return createTerm(negateValue(coefficient), letters, brackets);
+}
+
 export function negateTerms(terms: Sum): Sum {
-  return mapCoefficients(terms, negateValue);
+  return terms.map(negateTerm);
 }
 
 export function scaleTerms(terms: Sum, factor: Value): Sum {
@@ -111,30 +123,34 @@ export function multiplyTerms(left: Term, right: Term): Term {
   return createTerm(
     multiplyValues(left.coefficient, right.coefficient),
     letters.length > 1 ? [...letters].sort().join('') : letters,
-    left.brackets.concat(right.brackets)
+    hasBrackets(left) ? left.brackets.concat(right.brackets) : right.brackets
   );
 }
 
 /** Adds like terms, each at the index of its first occurrence. Terms with brackets stay apart. */
-export function mergeLikeTerms(terms: Sum): Sum {
+export function mergeLikeTerms(terms: Sum): Term[] {
+  if (terms.length < 2) return removeZeroTerms(terms);
   const merged: Term[] = [];
-  for (const term of terms) {
-    const index = merged.findIndex(
-      (other) => other.letters === term.letters && !hasBrackets(other) && !hasBrackets(term)
-    );
+  terms.forEach((term) => {
+    const index = merged.findIndex((other) => areLikeTerms(term, other));
     if (index < 0) merged.push(term);
-    else
-      merged[index] = createTerm(
-        addValues(merged[index].coefficient, term.coefficient),
-        term.letters
-      );
-  }
+    else merged[index] = addLikeTerms(merged[index], term);
+  });
   return removeZeroTerms(merged);
 }
 
 /** Adds like terms, and sorts by descending degree and then by letter. */
 export function collectTerms(terms: Sum): Sum {
-  return [...mergeLikeTerms(terms)].sort(compareTerms);
+  const merged = mergeLikeTerms(terms);
+  return merged.length > 1 ? merged.sort(compareTerms) : merged;
+}
+
+function areLikeTerms(left: Term, right: Term): boolean {
+  return left.letters === right.letters && !hasBrackets(left) && !hasBrackets(right);
+}
+
+function addLikeTerms(left: Term, right: Term): Term {
+  return createTerm(addValues(left.coefficient, right.coefficient), left.letters);
 }
 
 function compareTerms(left: Term, right: Term): number {
@@ -143,6 +159,10 @@ function compareTerms(left: Term, right: Term): number {
   return left.letters < right.letters ? -1 : 1;
 }
 
-function countAdjacentOccurrences(letters: string, letter: string): number {
-  return letters.includes(letter) ? letters.lastIndexOf(letter) - letters.indexOf(letter) + 1 : 0;
+function countOccurrences(letters: string, letter: string): number {
+  let count = 0;
+  for (let index = 0; index < letters.length; index += 1) {
+    if (letters[index] === letter) count += 1;
+  }
+  return count;
 }

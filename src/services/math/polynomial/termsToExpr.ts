@@ -1,35 +1,44 @@
 import {
+  applyCoefficient,
   createNegation,
   createNumber,
   createPower,
   createProduct,
-  createSum,
   createSymbol,
-  createWeightedTerm,
 } from '../expression/builders';
 import type { Expr } from '../expression/types';
 import { negateValue } from '../number/arithmetic';
-import type { Value } from '../number/value';
+import { ZERO, type Value } from '../number/value';
 import { hasBrackets, isConstantTerm, type Bracket, type Sum, type Term } from './terms';
 
 export function convertTermsToExpr(terms: Sum): Expr {
-  return createSum(terms.map(convertTermToExpr));
+  if (terms.length === 0) return createNumber(ZERO);
+  if (terms.length === 1) return convertTermToExpr(terms[0], 0);
+  return { kind: 'sum', terms: terms.map(convertTermToExpr) };
 }
 
 function convertTermToExpr(term: Term, index: number): Expr {
+  const { coefficient } = term;
   if (isConstantTerm(term))
-    return index === 0 ? createNumber(term.coefficient) : convertAddend(term.coefficient);
-  const powers = convertLettersToPowers(term.letters);
+    return index === 0 ? createNumber(coefficient) : convertAddend(coefficient);
+  const factors = listFactors(term);
+  return hasMixedSigns(coefficient)
+    ? createProduct([coefficient, ...factors])
+    : applyCoefficient(coefficient, createProduct(factors));
+}
+
+function listFactors(term: Term): Expr[] {
+  if (!hasBrackets(term)) return convertLettersToPowers(term.letters);
   const brackets = term.brackets.map(convertBracketToExpr);
-  const factors = areBracketsFirst(term) ? brackets.concat(powers) : powers.concat(brackets);
-  return hasMixedSigns(term.coefficient)
-    ? createProduct([term.coefficient, ...factors])
-    : createWeightedTerm([term.coefficient, createProduct(factors)]);
+  if (term.letters === '') return brackets;
+  const powers = convertLettersToPowers(term.letters);
+  return areBracketsFirst(term) ? brackets.concat(powers) : powers.concat(brackets);
 }
 
 /** Such a coefficient is kept whole: (1 − √3)x, not −(−1 + √3)x. */
 function hasMixedSigns({ exact }: Value): boolean {
-  return exact !== null && exact.some((term) => term.coefficient.s !== exact[0].coefficient.s);
+  if (exact === null || exact.length < 2) return false;
+  return exact.some((term) => term.coefficient.s !== exact[0].coefficient.s);
 }
 
 /** Gives x − (5 − √17)/2 instead of x + (−5 + √17)/2. */
@@ -46,13 +55,13 @@ function areBracketsFirst({ letters, brackets }: Term): boolean {
   return brackets.every(({ terms }) => terms.every((term) => term.letters.slice(-1) < letters[0]));
 }
 
+/** `letters` is not empty. */
 function convertLettersToPowers(letters: string): Expr[] {
-  if (letters === '') return [];
-  const exponent = letters.lastIndexOf(letters[0]) + 1;
-  return [
-    applyExponent(createSymbol(letters[0]), exponent),
-    ...convertLettersToPowers(letters.slice(exponent)),
-  ];
+  let exponent = 1;
+  while (exponent < letters.length && letters[exponent] === letters[0]) exponent += 1;
+  const power = applyExponent(createSymbol(letters[0]), exponent);
+  if (exponent === letters.length) return [power];
+  return [power, ...convertLettersToPowers(letters.slice(exponent))];
 }
 
 function convertBracketToExpr({ terms, exponent }: Bracket): Expr {

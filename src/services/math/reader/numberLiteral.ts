@@ -14,10 +14,13 @@ export function createLiteral(literal: string, integerStyle: NumberStyle): Numbe
   return { kind: 'number', value: createRationalValue(rational, style), literal };
 }
 
-/** `literal` is the digits of a safe integer. */
-export function createIntegerLiteral(literal: string, style: NumberStyle): NumberExpr {
-  const exact = createExact(createRational(BigInt(literal)));
-  return { kind: 'number', value: { double: Number(literal), exact, style }, literal };
+/** As `createLiteral`, but faster. `literal` has at most 15 digits, so a double holds it. */
+export function createShortLiteral(literal: string, integerStyle: NumberStyle): NumberExpr {
+  const double = Number(literal);
+  const isInteger = Number.isInteger(double);
+  const exact = createExact(isInteger ? createRational(BigInt(double)) : parseDecimal(literal));
+  const style = isInteger ? integerStyle : 'decimal';
+  return { kind: 'number', value: { double, exact, style }, literal };
 }
 
 /** significand · 10^exponent. */

@@ -40,6 +40,7 @@ const FUNCTION_NAMES: readonly FunctionName[] = [
   'log',
 ];
 const TERM_SIGNS = ['+', '-', '±'] as const;
+const DIVISION_SIGNS = ['/', '÷'] as const;
 const OPENING_BRACKETS: readonly string[] = ['(', '[', '{'];
 const CLOSING_BRACKETS: readonly string[] = [')', ']', '}'];
 const PREFIX_SIGNS = ['√', '∛', 'abs', 'vec', ...FUNCTION_NAMES] as const;
@@ -65,20 +66,24 @@ export function parseTokens(tokens: readonly Token[]): Expr {
  */
 class Parser {
   private readonly tokens: readonly Token[];
+  /** The sign at each index. It is null for an operand, and at the end of the text. */
+  private readonly signs: (string | null)[];
   private index = 0;
   private depth = 0;
 
   constructor(tokens: readonly Token[]) {
     this.tokens = tokens;
+    this.signs = tokens.map((token) => (token.kind === 'sign' ? token.sign : null));
+    this.signs.push(null);
   }
 
   parseAll(): Expr {
     const operands = [this.parseSum()];
     const operators: RelationOperator[] = [];
     for (
-      let sign = this.takeSign(RELATION_OPERATORS);
+      let sign = this.takeAnySign(RELATION_OPERATORS);
       sign;
-      sign = this.takeSign(RELATION_OPERATORS)
+      sign = this.takeAnySign(RELATION_OPERATORS)
     ) {
       operators.push(sign);
       operands.push(this.parseSum());
@@ -91,24 +96,24 @@ class Parser {
 
   private parseSum(): Expr {
     const terms = [this.parseTerm()];
-    for (let sign = this.takeSign(TERM_SIGNS); sign; sign = this.takeSign(TERM_SIGNS)) {
+    for (let sign = this.takeAnySign(TERM_SIGNS); sign; sign = this.takeAnySign(TERM_SIGNS)) {
       terms.push(applySign(sign, this.parseTerm()));
     }
     return createSum(terms);
   }
 
   private parseTerm(): Expr {
-    return this.parseSigned(() => {
-      const factors = [this.parseRun()];
-      while (this.takeSign(['*'])) factors.push(this.parseSigned(() => this.parseRun()));
-      return factors.length === 1 ? factors[0] : { kind: 'product', factors, hasDots: true };
-    });
+    const sign = this.takeAnySign(TERM_SIGNS);
+    if (sign) return applySign(sign, this.parseTerm());
+    const factors = [this.parseRun()];
+    while (this.takeSign('*')) factors.push(this.parseSigned(() => this.parseRun()));
+    return factors.length === 1 ? factors[0] : { kind: 'product', factors, hasDots: true };
   }
 
   private parseRun(): Expr {
     let factors = [this.parsePower()];
     for (;;) {
-      const sign = this.takeSign(['/', '÷']);
+      const sign = this.takeAnySign(DIVISION_SIGNS);
       if (sign) {
         const divisor = this.parseSigned(() =>
           sign === '/' ? this.parsePower() : this.parseFraction()
@@ -124,7 +129,7 @@ class Parser {
 
   private parseFraction(): Expr {
     let fraction = this.parsePower();
-    while (this.takeSign(['/'])) {
+    while (this.takeSign('/')) {
       const denominator = this.parseSigned(() => this.parsePower());
       fraction = createQuotient(unwrapGroup(fraction), unwrapGroup(denominator));
     }
@@ -133,7 +138,7 @@ class Parser {
 
   private parsePower(): Expr {
     const base = this.parseAtom();
-    if (!this.takeSign(['^'])) return base;
+    if (!this.takeSign('^')) return base;
     return createPower(base, unwrapGroup(this.parseSigned(() => this.parsePower())));
   }
 
@@ -146,8 +151,8 @@ class Parser {
       this.index += 1;
       return token.expr;
     }
-    if (this.takeSign(OPENING_BRACKETS)) return this.parseGroup(token, token.sign);
-    const prefix = this.takeSign(PREFIX_SIGNS);
+    if (this.takeAnySign(OPENING_BRACKETS)) return this.parseGroup(token, token.sign);
+    const prefix = this.takeAnySign(PREFIX_SIGNS);
     if (!prefix) throw createTokenError('reader.missingBefore', token);
     return applyPrefix(prefix, unwrapGroup(this.parseSigned(() => this.parseAtom())));
   }
@@ -159,7 +164,7 @@ class Parser {
       throw new ReadError({ message, range: openingToken.range });
     }
     const operand = this.parseSum();
-    if (!this.takeSign([CLOSING_BRACKETS[OPENING_BRACKETS.indexOf(bracket)]])) {
+    if (!this.takeSign(CLOSING_BRACKETS[OPENING_BRACKETS.indexOf(bracket)])) {
       throw createTokenError('reader.unclosedBracket', openingToken);
     }
     this.depth -= 1;
@@ -167,22 +172,28 @@ class Parser {
   }
 
   private parseSigned(parseOperand: () => Expr): Expr {
-    const sign = this.takeSign(TERM_SIGNS);
+    const sign = this.takeAnySign(TERM_SIGNS);
     return sign ? applySign(sign, this.parseSigned(parseOperand)) : parseOperand();
   }
 
   private isAtFactorStart(): boolean {
-    if (this.index === this.tokens.length) return false;
-    const token = this.tokens[this.index];
-    return token.kind === 'operand' || FACTOR_START_SIGNS.includes(token.sign);
+    const sign = this.signs[this.index];
+    return sign === null ? this.index < this.tokens.length : FACTOR_START_SIGNS.includes(sign);
   }
 
-  /** Consumes the next token if it is one of `signs`. */
-  private takeSign<Sign extends string>(signs: readonly Sign[]): Sign | undefined {
-    const token: Token | undefined = this.tokens[this.index];
-    if (token?.kind !== 'sign' || !signs.includes(token.sign as Sign)) return undefined;
+  /** Consumes the next token if it is `sign`. */
+  private takeSign(sign: string): boolean {
+    if (this.signs[this.index] !== sign) return false;
     this.index += 1;
-    return token.sign as Sign;
+    return true;
+  }
+
+  /** Consumes and returns the next token if it is one of `candidates`. */
+  private takeAnySign<Sign extends string>(candidates: readonly Sign[]): Sign | null {
+    const sign = this.signs[this.index] as Sign | null;
+    if (sign === null || !candidates.includes(sign)) return null;
+    this.index += 1;
+    return sign;
   }
 }
 

@@ -1,5 +1,5 @@
 import { createMessage, type Message, type MessageKey } from '../message';
-import type { TextRange } from './token';
+import type { TextRange, TextSpan } from './token';
 
 /** One meaning of an ambiguous number such as "3,000". */
 export interface Interpretation {
@@ -26,9 +26,6 @@ export class ReadError extends Error {
 }
 
 /** An error whose sentence may quote the `text` at fault and its 1-based `position`. */
-export function createTokenError(
-  key: MessageKey,
-  { text, range }: { text: string; range: TextRange }
-): ReadError {
+export function createTokenError(key: MessageKey, { text, range }: TextSpan): ReadError {
   return new ReadError({ message: createMessage(key, { text, position: range.start + 1 }), range });
 }

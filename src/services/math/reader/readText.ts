@@ -1,16 +1,17 @@
 import { convertToExpr } from '../expression/builders';
+import { evaluateTypedExpr } from '../expression/evaluate';
 import type { Expr } from '../expression/types';
 import { createMessage, type Message } from '../message';
 import { MathError } from '../number/mathError';
 import { MAX_IRRATIONAL_DEGREES } from '../number/trigonometry';
 import { validateNoUnderflow, type NumberStyle, type Value } from '../number/value';
 import { normalizeCharacters } from './characters';
-import { evaluateTypedExpr } from './evaluateTypedExpr';
 import { NUMBER_SPELLING_SOURCE, readNumberSpelling, type DecimalMark } from './numberSpelling';
 import { parseTokens } from './parser';
 import { ReadError, type ReadIssue } from './readError';
 import { convertRepeatingDecimal, REPEATING_DECIMAL_SOURCE } from './repeatingDecimal';
-import { tokenizeText, type TokenizerOptions } from './tokenizer';
+import type { TokenizerOptions } from './token';
+import { tokenizeText } from './tokenizer';
 
 export const MAX_TEXT_LENGTH = 500;
 

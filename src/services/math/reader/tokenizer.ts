@@ -1,195 +1,59 @@
-import { createNegation, createSymbol } from '../expression/builders';
-import type { Expr } from '../expression/types';
-import type { NumberStyle } from '../number/value';
-import {
-  createFractionLiteral,
-  createIntegerLiteral,
-  createLiteral,
-  createScientificLiteral,
-} from './numberLiteral';
-import { NUMBER_SPELLING_SOURCE, readNumberSpelling, type DecimalMark } from './numberSpelling';
+import { createSymbol } from '../expression/builders';
+import { createShortLiteral } from './numberLiteral';
 import { createTokenError } from './readError';
-import { convertRepeatingDecimal, REPEATING_DECIMAL_SOURCE } from './repeatingDecimal';
-import type { TextRange, Token } from './token';
+import type { TextSpan, Token, TokenizerOptions } from './token';
+import { matchRule } from './tokenRules';
 
-export interface TokenizerOptions {
-  /** In an equation, letters are unknowns. In a number, 2e3 is 2000 and letters are errors. */
-  readonly syntax: 'number' | 'equation';
-  readonly decimalMark: DecimalMark;
-  readonly integerStyle: NumberStyle;
-}
-
-/** The text that a rule's pattern matched. */
-interface Lexeme {
-  readonly text: string;
-  readonly range: TextRange;
-  readonly match: RegExpExecArray;
-}
-
-interface Rule {
-  readonly pattern: RegExp;
-  /** Absent if the rule applies in both syntaxes. */
-  readonly syntax?: TokenizerOptions['syntax'];
-  readonly createTokens: (lexeme: Lexeme, options: TokenizerOptions) => Token[];
-}
-
-const CANONICAL_SIGNS: Readonly<Record<string, string | undefined>> = {
-  '**': '^',
-  ':': '÷',
-  '<=': '≤',
-  '=<': '≤',
-  '>=': '≥',
-  '=>': '≥',
-  '==': '=',
-  sqrt: '√',
-  cbrt: '∛',
-};
-
-/** The first rule that matches at an index wins. */
-const RULES: readonly Rule[] = [
-  // The most common tokens come first, for speed. Later rules would read them the same.
-  { pattern: /[1-9]\d{0,14}(?=[-+*/()=xyz]|$)/y, createTokens: createIntegerTokens },
-  { pattern: /[-+/()]/y, createTokens: createSignTokens },
-  { pattern: /[xyz]/y, syntax: 'equation', createTokens: createLetterTokens },
-  { pattern: / +/y, createTokens: () => [] },
-  // LaTeX writes the degree of a root in square brackets.
-  { pattern: /(?:sqrt|√)\[\d+\](?= *[\d({])/iy, createTokens: rejectFunction },
-  { pattern: /\*\*|[-+*/÷:^()[\]{}√∛]|sqrt|cbrt/iy, createTokens: createSignTokens },
-  { pattern: /[<>=]=|=[<>]|[=<>≤≥]/y, syntax: 'equation', createTokens: createSignTokens },
-  {
-    pattern: /(?![1-9]\d{0,2} \d{3}\/\d{1,2}(?!\d))(\d+) +(\d+) *\/ *(\d+)(?![\d.,])/y,
-    createTokens: createMixedNumberTokens,
-  },
-  { pattern: /(\d*) *([¼-¾⅐-⅞])/y, createTokens: createVulgarFractionTokens },
-  {
-    pattern: new RegExp(REPEATING_DECIMAL_SOURCE, 'y'),
-    createTokens: createRepeatingDecimalTokens,
-  },
-  {
-    pattern: new RegExp(`(${NUMBER_SPELLING_SOURCE})e([-+]?\\d+)`, 'iy'),
-    syntax: 'number',
-    createTokens: createScientificTokens,
-  },
-  { pattern: new RegExp(NUMBER_SPELLING_SOURCE, 'y'), createTokens: createNumberTokens },
-  { pattern: /(⁻?)([⁰¹²³⁴-⁹]+)/y, createTokens: createSuperscriptTokens },
-  { pattern: /pi|π/iy, createTokens: (lexeme) => [createOperandToken(lexeme, createSymbol('pi'))] },
-  {
-    pattern: /(?:arc)?(?:sin|sen|cos|tan|cot|ctg|tg)|log|ln|exp|abs/iy,
-    createTokens: rejectFunction,
-  },
-  { pattern: /[a-zα-ω]/iy, syntax: 'equation', createTokens: createLetterTokens },
-];
+/** A number that no character after it can turn into a longer or an ambiguous one. */
+const SHORT_NUMBER_PATTERN = /(?:0|[1-9]\d{0,11})(?:\.\d\d?)?(?= ?[-+*/()=<>^xyz]|$)/y;
 
 /** Splits text from `normalizeCharacters` into tokens. Throws ReadError where no rule matches. */
 export function tokenizeText(text: string, options: TokenizerOptions): Token[] {
   const tokens: Token[] = [];
   let index = 0;
   while (index < text.length) {
-    const { rule, lexeme } = matchRule(text, index, options);
-    const previous = tokens[tokens.length - 1];
-    if (previous && isOperatorMissing(previous, lexeme))
-      throw createTokenError('reader.missingOperator', lexeme);
-    tokens.push(...rule.createTokens(lexeme, options));
-    index = lexeme.range.end;
+    const token = readCommonToken(text, index, options);
+    if (token !== null) {
+      validateOperatorBefore(token, tokens);
+      tokens.push(token);
+      index = token.range.end;
+    } else {
+      const { rule, lexeme } = matchRule(text, index, options);
+      validateOperatorBefore(lexeme, tokens);
+      tokens.push(...rule.createTokens(lexeme, options));
+      index = lexeme.range.end;
+    }
   }
   return tokens;
 }
 
-function matchRule(
-  text: string,
-  start: number,
-  { syntax }: TokenizerOptions
-): { rule: Rule; lexeme: Lexeme } {
-  for (const rule of RULES) {
-    if (rule.syntax !== undefined && rule.syntax !== syntax) continue;
-    rule.pattern.lastIndex = start;
-    const match = rule.pattern.exec(text);
-    if (!match) continue;
-    const range = { start, end: rule.pattern.lastIndex };
-    return { rule, lexeme: { text: match[0], range, match } };
+/** The fast path for most tokens, which the rules would read the same. Null for any other. */
+function readCommonToken(source: string, start: number, options: TokenizerOptions): Token | null {
+  const text = source[start];
+  if (text >= '0' && text <= '9') return readShortNumber(source, start, options);
+  const range = { start, end: start + 1 };
+  if ('+-/()^'.includes(text)) return { kind: 'sign', sign: text, text, range };
+  if (options.syntax !== 'equation') return null;
+  if (text === '=' && !'=<>'.includes(source.charAt(range.end))) {
+    return { kind: 'sign', sign: text, text, range };
   }
-  const remainder = text.slice(start);
-  const word = /^[a-z]+/i.exec(remainder)?.[0];
-  const unknown = word ?? [...remainder][0];
-  const lexeme = { text: unknown, range: { start, end: start + unknown.length } };
-  if (unknown === '|') throw createTokenError('reader.absoluteValue', lexeme);
-  throw createTokenError(word ? 'reader.lettersInNumber' : 'reader.unknownCharacter', lexeme);
+  const isUnknown = 'xyz'.includes(text) && !/[XYZ]/.test(source);
+  return isUnknown ? { kind: 'operand', expr: createSymbol(text), text, range } : null;
+}
+
+function readShortNumber(source: string, start: number, options: TokenizerOptions): Token | null {
+  SHORT_NUMBER_PATTERN.lastIndex = start;
+  if (!SHORT_NUMBER_PATTERN.test(source)) return null;
+  const range = { start, end: SHORT_NUMBER_PATTERN.lastIndex };
+  const text = source.slice(start, range.end);
+  return { kind: 'operand', expr: createShortLiteral(text, options.integerStyle), text, range };
 }
 
 /** "9 9", "x2" and "(x + 1)2" are not read as products: they may be 99, x² and (x + 1)². */
-function isOperatorMissing(previous: Token, lexeme: Lexeme): boolean {
-  if (!'0123456789.,'.includes(lexeme.text[0])) return false;
-  return previous.kind === 'operand'
-    ? !/^(pi|π)$/i.test(previous.text)
-    : ')]}'.includes(previous.sign);
-}
-
-function createOperandToken({ text, range }: Lexeme, expr: Expr): Token {
-  return { kind: 'operand', expr, text, range };
-}
-
-function createSignTokens({ text, range }: Lexeme): Token[] {
-  return [{ kind: 'sign', sign: CANONICAL_SIGNS[text.toLowerCase()] ?? text, text, range }];
-}
-
-function createIntegerTokens(lexeme: Lexeme, options: TokenizerOptions): Token[] {
-  return [createOperandToken(lexeme, createIntegerLiteral(lexeme.text, options.integerStyle))];
-}
-
-function createNumberTokens(lexeme: Lexeme, options: TokenizerOptions): Token[] {
-  const literal = readNumberSpelling(lexeme.match.input, lexeme.range, options.decimalMark);
-  return [createOperandToken(lexeme, createLiteral(literal, options.integerStyle))];
-}
-
-function createScientificTokens(lexeme: Lexeme, options: TokenizerOptions): Token[] {
-  const [, spelling, exponent] = lexeme.match;
-  const range = { start: lexeme.range.start, end: lexeme.range.start + spelling.length };
-  const significand = readNumberSpelling(lexeme.match.input, range, options.decimalMark);
-  return [createOperandToken(lexeme, createScientificLiteral(significand, exponent))];
-}
-
-function createMixedNumberTokens(lexeme: Lexeme): Token[] {
-  const [, whole, numerator, denominator] = lexeme.match;
-  // "1/2 3/4" is two fractions, not 1 divided by 2¾.
-  if (lexeme.match.input[lexeme.range.start - 1] === '/') {
-    const text = lexeme.text.slice(whole.length).trimStart();
-    const { end } = lexeme.range;
-    throw createTokenError('reader.missingOperator', {
-      text,
-      range: { start: end - text.length, end },
-    });
-  }
-  return [createOperandToken(lexeme, createFractionLiteral(whole, numerator, denominator))];
-}
-
-function createVulgarFractionTokens(lexeme: Lexeme): Token[] {
-  const [, whole, character] = lexeme.match;
-  const [numerator, denominator] = character.normalize('NFKC').split('⁄');
-  return [createOperandToken(lexeme, createFractionLiteral(whole, numerator, denominator))];
-}
-
-function createRepeatingDecimalTokens(lexeme: Lexeme): Token[] {
-  return [
-    createOperandToken(lexeme, createFractionLiteral('', ...convertRepeatingDecimal(lexeme.text))),
-  ];
-}
-
-function createSuperscriptTokens(lexeme: Lexeme, options: TokenizerOptions): Token[] {
-  const [, minus, digits] = lexeme.match;
-  const magnitude = createLiteral(digits.normalize('NFKC'), options.integerStyle);
-  return [
-    { kind: 'sign', sign: '^', text: lexeme.text, range: lexeme.range },
-    createOperandToken(lexeme, minus ? createNegation(magnitude) : magnitude),
-  ];
-}
-
-/** X and x are the same unknown, spelled as it first appears outside a keyword. */
-function createLetterTokens(lexeme: Lexeme): Token[] {
-  const letters = lexeme.match.input.slice(0, lexeme.range.end).replace(/sqrt|cbrt|pi/gi, '');
-  const firstIndex = letters.toUpperCase().indexOf(lexeme.text.toUpperCase());
-  return [createOperandToken(lexeme, createSymbol(letters[firstIndex]))];
-}
-
-function rejectFunction(lexeme: Lexeme): never {
-  throw createTokenError('reader.unsupportedFunction', lexeme);
+function validateOperatorBefore(span: TextSpan, previousTokens: readonly Token[]): void {
+  if (previousTokens.length === 0 || !'0123456789.,'.includes(span.text[0])) return;
+  const previous = previousTokens[previousTokens.length - 1];
+  const isMissing =
+    previous.kind === 'operand' ? !/^(pi|π)$/i.test(previous.text) : ')]}'.includes(previous.sign);
+  if (isMissing) throw createTokenError('reader.missingOperator', span);
 }

@@ -246,7 +246,7 @@ export function listSolverIds(section: Section): SolverId[] {
 }
 
 export function isSolverId(id: string): id is SolverId {
-  return SOLVER_IDS.some((solverId) => solverId === id);
+  return SOLVER_IDS.includes(id as SolverId);
 }
 
 /** The first section that lists the solver. */

@@ -4,6 +4,7 @@ import {
   expandBracket,
   hasBrackets,
   multiplySums,
+  replaceTerms,
   type Sum,
   type Term,
 } from '@/services/math/polynomial';
@@ -29,12 +30,10 @@ export function unwrapBareBracket(term: Term): Sum {
 }
 
 function expandInnermostBrackets(rewriting: Rewriting): Rewriting {
-  const innermostTerms = rewriting.result.sides.flatMap(findInnermostTerms);
+  const innermostTerms = findInnermostTerms(rewriting.result.sides);
   const powers = innermostTerms.filter(hasBracketPower);
-  const [explanation, expandTerm] =
-    powers.length > 0
-      ? [explainPowers(powers), expandPowers]
-      : [explainProducts(innermostTerms), expandProduct];
+  const explanation = powers.length > 0 ? explainPowers(powers) : explainProducts(innermostTerms);
+  const expandTerm = powers.length > 0 ? expandPowers : expandProduct;
   const expanded = mapSides(rewriting.result, (side) => replaceInnermostTerms(side, expandTerm));
   return appendMove(rewriting, explanation, expanded);
 }
@@ -43,25 +42,26 @@ function isInnermost(term: Term): boolean {
   return hasBrackets(term) && !term.brackets.some((bracket) => bracket.terms.some(hasBrackets));
 }
 
-function findInnermostTerms(terms: Sum): Term[] {
-  return terms
-    .filter(hasBrackets)
-    .flatMap((term) =>
-      isInnermost(term)
-        ? term
-        : term.brackets.flatMap((bracket) => findInnermostTerms(bracket.terms))
-    );
+function findInnermostTerms(sides: readonly Sum[]): Term[] {
+  const innermostTerms: Term[] = [];
+  const visitTerm = (term: Term): void => {
+    if (!hasBrackets(term)) return;
+    if (isInnermost(term)) innermostTerms.push(term);
+    else term.brackets.forEach((bracket) => bracket.terms.forEach(visitTerm));
+  };
+  sides.forEach((side) => side.forEach(visitTerm));
+  return innermostTerms;
 }
 
 function replaceInnermostTerms(terms: Sum, expandTerm: (term: Term) => Sum): Sum {
-  return terms.flatMap((term) => {
-    if (!hasBrackets(term)) return term;
+  return replaceTerms(terms, (term) => {
+    if (!hasBrackets(term)) return [term];
     if (isInnermost(term)) return expandTerm(term);
     const brackets = term.brackets.map((bracket) => ({
       terms: replaceInnermostTerms(bracket.terms, expandTerm),
       exponent: bracket.exponent,
     }));
-    return createTerm(term.coefficient, term.letters, brackets);
+    return [createTerm(term.coefficient, term.letters, brackets)];
   });
 }
 

@@ -4,8 +4,15 @@ import {
   createNumber,
   createRational,
   createRationalValue,
+  type Rational,
 } from '@/services/math';
-import { isConstantTerm, scaleTerms, type Term } from '@/services/math/polynomial';
+import {
+  isConstantTerm,
+  replaceTerms,
+  scaleTerms,
+  type Sum,
+  type Term,
+} from '@/services/math/polynomial';
 import { removeBrackets, unwrapBareBracket } from './brackets';
 import { combineLikeTerms } from './likeTerms';
 import { appendMove, mapSides, type Rewriting } from './rewriting';
@@ -28,9 +35,7 @@ export function expandSides(rewriting: Rewriting): Rewriting {
 export function clearFractions(rewriting: Rewriting): Rewriting {
   const { sides } = rewriting.result;
   if (!sides.some((side) => side.some(isFractionOfUnknown))) return rewriting;
-  const commonDenominator = sides
-    .flatMap((side) => side.flatMap(listDenominators))
-    .reduce((multiple, denominator) => multiple.lcm(denominator), createRational(1n));
+  const commonDenominator = findCommonDenominator(sides);
   if (commonDenominator.n > MAX_COMMON_DENOMINATOR) return rewriting;
 
   const factor = createRationalValue(commonDenominator);
@@ -39,9 +44,19 @@ export function clearFractions(rewriting: Rewriting): Rewriting {
     { factor: createNumber(factor) }
   );
   const cleared = mapSides(rewriting.result, (side) =>
-    scaleTerms(side, factor).flatMap(unwrapBareBracket)
+    replaceTerms(scaleTerms(side, factor), unwrapBareBracket)
   );
   return appendMove(rewriting, explanation, cleared);
+}
+
+function findCommonDenominator(sides: readonly Sum[]): Rational {
+  let multiple = createRational(1n);
+  for (const side of sides) {
+    for (const term of side) {
+      for (const denominator of listDenominators(term)) multiple = multiple.lcm(denominator);
+    }
+  }
+  return multiple;
 }
 
 function isFractionOfUnknown(term: Term): boolean {
@@ -50,8 +65,11 @@ function isFractionOfUnknown(term: Term): boolean {
 
 /** The denominators that are printed. A decimal such as 0.25 has none. */
 function listDenominators({ coefficient: { exact, style } }: Term): bigint[] {
-  return (exact ?? [])
-    .filter(({ coefficient }) => coefficient.d > 1n)
-    .filter(({ coefficient }) => style !== 'decimal' || countDecimalPlaces(coefficient) === null)
-    .map(({ coefficient }) => coefficient.d);
+  const denominators: bigint[] = [];
+  exact?.forEach(({ coefficient }) => {
+    const isFraction =
+      coefficient.d !== 1n && (style !== 'decimal' || countDecimalPlaces(coefficient) === null);
+    if (isFraction) denominators.push(coefficient.d);
+  });
+  return denominators;
 }

@@ -1,4 +1,5 @@
 import {
+  convertRationalToDouble,
   createMessage,
   getChildren,
   type Expr,
@@ -18,32 +19,43 @@ const MINUS_SIGN = -1;
 export function startRewriting(expr: RelationExpr): Rewriting {
   const relation = { sides: expr.operands.map(convertExprToTerms), operators: expr.operators };
   const rewriting = createRewriting(relation);
-  if (serializeNumerals(expr) === serializeNumerals(convertRelationToExpr(relation)))
-    return rewriting;
+  if (haveSameNumerals(expr, convertRelationToExpr(relation))) return rewriting;
   return appendMove(rewriting, createMessage('equations.move.simplifyTerms'), relation);
 }
 
-/** The written numbers and minus signs, in no particular order. A 1 may be written or left out. */
-function serializeNumerals(expr: Expr): string {
+/** True if both have the same numerals, in any order. */
+function haveSameNumerals(first: Expr, second: Expr): boolean {
+  const unmatched = listNumerals(first);
+  for (const numeral of listNumerals(second)) {
+    const index = unmatched.indexOf(numeral);
+    if (index < 0) return false;
+    unmatched.splice(index, 1);
+  }
+  return unmatched.length === 0;
+}
+
+/** The written numbers and minus signs, except each 1, which may be written or left out. */
+function listNumerals(expr: Expr): number[] {
   const numerals: number[] = [];
   const visitNode = (node: Expr): void => {
-    if (node.kind === 'negation') numerals.push(MINUS_SIGN);
-    if (node.kind === 'number') appendNumerals(numerals, node.value);
-    else getChildren(node).forEach(visitNode);
+    const { kind } = node;
+    if (kind === 'negation') numerals.push(MINUS_SIGN);
+    if (kind === 'number') appendNumerals(numerals, node.value);
+    else if (kind !== 'symbol') getChildren(node).forEach(visitNode);
   };
   visitNode(expr);
-  return numerals
-    .filter((numeral) => numeral !== 1)
-    .sort((left, right) => left - right)
-    .join();
+  return numerals.filter((numeral) => numeral !== 1);
 }
 
 function appendNumerals(numerals: number[], { exact, double, style }: Value): void {
-  if (exact === null || exact.length === 0) numerals.push(Math.abs(double), Math.sign(double));
-  for (const { coefficient, radicand } of exact ?? []) {
-    const [numerator, denominator] = [Number(coefficient.n), Number(coefficient.d)];
+  if (exact === null || Number.isInteger(double)) {
+    numerals.push(Math.sign(double), Math.abs(double));
+    return;
+  }
+  for (const { coefficient, radicand } of exact) {
     if (coefficient.s < 0n) numerals.push(MINUS_SIGN);
-    if (style === 'decimal') numerals.push(numerator / denominator, Number(radicand));
-    else numerals.push(numerator, denominator, Number(radicand));
+    if (style === 'decimal')
+      numerals.push(Math.abs(convertRationalToDouble(coefficient)), Number(radicand));
+    else numerals.push(Number(coefficient.n), Number(coefficient.d), Number(radicand));
   }
 }

@@ -15,8 +15,10 @@ export function createCheckStep(
   equation: RelationExpr,
   solution: Substitutions
 ): Step {
-  const [left, right] = equation.operands.map((side) => substituteSymbols(side, solution));
-  const [leftValue, rightValue] = [evaluateExpr(left), evaluateExpr(right)];
+  const left = substituteSymbols(equation.operands[0], solution);
+  const right = substituteSymbols(equation.operands[1], solution);
+  const leftValue = evaluateExpr(left);
+  const rightValue = evaluateExpr(right);
   const isWorkedOut = left.kind === 'number' && right.kind === 'number';
   // With a rounded solution, cancellation can leave the sides further apart than the places shown.
   const isExact = leftValue.exact !== null && rightValue.exact !== null;
