@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
-import type { Message, MessageParam } from '@/services/math/message';
+import type { Message, MessageKey, MessageParam } from '@/services/math/message';
 import type { PrintOptions } from '@/services/math/printing/notation';
 import { printText } from '@/services/math/printing/printText';
 import { LANGUAGES, type LanguageCode } from './languages';
 
-const PLACEHOLDER_PATTERN = /\{\{(\w+)\}\}/g;
+const PLACEHOLDER_PATTERN = /\{\{(\w+)\}\}/;
 
 /**
  * Its `translate` writes a Message as plain text, with the formulas among its parameters. Speech
@@ -18,6 +18,7 @@ export function createPrintOptions(
 ): PrintOptions {
   const { decimalMark, openIntervalBrackets, loadSentences } = LANGUAGES[language];
   const sentences = loadSentences();
+  const splitTemplates = new Map<string, readonly string[]>();
   const options: PrintOptions = {
     decimals,
     decimalMark,
@@ -27,9 +28,24 @@ export function createPrintOptions(
 
   function translateMessage({ key, params }: Message): string {
     if (params === undefined) return sentences[key];
-    const template =
-      sentences[key] ?? t(key, { count: Number(params.count), skipInterpolation: true });
-    return template.replace(PLACEHOLDER_PATTERN, (_, name: string) => printParam(params[name]));
+    const parts = splitTemplate(key, params.count);
+    let text = parts[0];
+    for (let index = 1; index < parts.length; index += 2) {
+      text += printParam(params[parts[index]]) + parts[index + 1];
+    }
+    return text;
+  }
+
+  /** The text of a sentence at the even indexes, and its parameter names at the odd ones. */
+  function splitTemplate(key: MessageKey, count?: MessageParam): readonly string[] {
+    const templateId = typeof count === 'number' ? `${key}:${count}` : key;
+    let parts = splitTemplates.get(templateId);
+    if (parts === undefined) {
+      const template = sentences[key] ?? t(key, { count: Number(count), skipInterpolation: true });
+      parts = template.split(PLACEHOLDER_PATTERN);
+      splitTemplates.set(templateId, parts);
+    }
+    return parts;
   }
 
   function printParam(param: MessageParam): string {

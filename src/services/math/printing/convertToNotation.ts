@@ -1,13 +1,14 @@
 import type { ChainExpr, Expr, ListStyle, RelationExpr, TableStyle } from '../expression/types';
 import { createMessage } from '../message';
 import {
+  appendToRow,
   createFence,
   createOperator,
   createRow,
   type Notation,
   type PrintOptions,
 } from './notation';
-import { convertNumber, type NumberForm } from './numberNotation';
+import { convertNumber, type NumberContext, type NumberForm } from './numberNotation';
 import { printNotationAsText } from './plainText';
 import {
   encloseArgument,
@@ -16,18 +17,15 @@ import {
   encloseSum,
   joinFactors,
   joinTerms,
+  removeSignOfZero,
 } from './precedence';
 import { convertSymbol } from './symbolNotation';
 
 /** With fewer places, the arithmetic of a line no longer leads to the next: 10·1 ≈ 6. */
 const MIN_WORKING_DECIMALS = 4;
 
-interface Context {
-  readonly options: PrintOptions;
-  readonly numberForm: NumberForm;
-  /** Set when a number is rounded, so that the enclosing relation prints ≈. */
-  hasRoundedNumber: boolean;
-}
+const MINUS_SIGN = createOperator('−', 'prefix');
+const PLUS_MINUS_SIGN = createOperator('±', 'prefix');
 
 interface Side {
   readonly notation: Notation;
@@ -40,77 +38,81 @@ export function convertToNotation(expr: Expr, options: PrintOptions): Notation {
   return startsRounded ? createRow([createOperator('≈', 'relation'), notation]) : notation;
 }
 
-function convertSide(expr: Expr, options: PrintOptions, numberForm: NumberForm): Side {
-  const context: Context = { options, numberForm, hasRoundedNumber: false };
+function convertSide(expr: Expr, options: PrintOptions, form: NumberForm): Side {
+  const context: NumberContext = { options, form, hasRoundedNumber: false };
   const notation = convertExpr(expr, context);
   return { notation, isRounded: context.hasRoundedNumber };
 }
 
-function convertExpr(expr: Expr, context: Context): Notation {
-  const convertChild = (child: Expr): Notation => convertExpr(child, context);
+function convertExpr(expr: Expr, context: NumberContext): Notation {
   switch (expr.kind) {
-    case 'number': {
-      const { notation, isRounded } = convertNumber(expr, context.numberForm, context.options);
-      context.hasRoundedNumber ||= isRounded;
-      return notation;
-    }
+    case 'number':
+      return convertNumber(expr, context);
     case 'symbol':
       return convertSymbol(expr.name);
     case 'sum':
-      return joinTerms(expr.terms.map((term) => convertTerm(term, context)));
+      return convertSum(expr.terms, context);
     case 'negation':
     case 'plusMinus':
-      return joinTerms([convertTerm(expr, context)]);
+      return removeSignOfZero(convertTerm(expr, context));
     case 'product':
-      return joinFactors(expr.factors.map(convertChild), expr.hasDots === true);
+      return joinFactors(convertEach(expr.factors, context), expr.hasDots === true);
     case 'quotient':
       return {
         kind: 'fraction',
-        numerator: convertChild(expr.numerator),
-        denominator: convertChild(expr.denominator),
+        numerator: convertExpr(expr.numerator, context),
+        denominator: convertExpr(expr.denominator, context),
       };
     case 'mixedNumber':
-      return createRow([convertChild(expr.whole), convertChild(expr.fraction)]);
+      return createRow([convertExpr(expr.whole, context), convertExpr(expr.fraction, context)]);
     case 'power':
-      return convertPower(convertChild(expr.base), convertChild(expr.exponent));
+      return convertPower(convertExpr(expr.base, context), convertExpr(expr.exponent, context));
     case 'root':
       return {
         kind: 'root',
-        radicand: convertChild(expr.radicand),
-        degree: expr.degree && convertChild(expr.degree),
+        radicand: convertExpr(expr.radicand, context),
+        degree: expr.degree && convertExpr(expr.degree, context),
       };
     case 'call': {
       const text = context.options.translate(createMessage(`math.function.${expr.name}`));
       return createRow([
         { kind: 'function', name: expr.name, text },
-        encloseArgument(convertChild(expr.operand)),
+        encloseArgument(convertExpr(expr.operand, context)),
       ]);
     }
     case 'absolute':
-      return createFence(convertChild(expr.operand), 'absolute', '||');
+      return createFence(convertExpr(expr.operand, context), 'absolute', '||');
     case 'group':
-      return createFence(convertChild(expr.operand), 'bracket', expr.isSquare ? '[]' : '()');
+      return createFence(
+        convertExpr(expr.operand, context),
+        'bracket',
+        expr.isSquare ? '[]' : '()'
+      );
     case 'arrow':
-      return { kind: 'arrow', body: convertChild(expr.operand) };
+      return { kind: 'arrow', body: convertExpr(expr.operand, context) };
     case 'measure':
-      return createRow([encloseSum(convertChild(expr.operand)), { kind: 'unit', unit: expr.unit }]);
+      return createRow([
+        encloseSum(convertExpr(expr.operand, context)),
+        { kind: 'unit', unit: expr.unit },
+      ]);
     case 'relation':
       return convertRelation(expr, context);
     case 'chain':
       return convertChain(expr, context);
     case 'list':
-      return convertList(expr.style, expr.items.map(convertChild), context.options);
+      return convertList(expr.style, convertEach(expr.items, context), context.options);
     case 'phrase':
-      return createRow(expr.items.map(convertChild));
+      return createRow(convertEach(expr.items, context));
     case 'words':
       return { kind: 'words', text: context.options.translate(expr.message) };
     case 'table':
-      return convertTable(
-        expr.style,
-        expr.rows.map((row) => row.map(convertChild))
-      );
+      return convertTable(expr.style, expr.rows, context);
     case 'interval': {
-      const ends = convertList('plain', [expr.low, expr.high].map(convertChild), context.options);
+      const ends = convertList(
+        'plain',
+        convertEach([expr.low, expr.high], context),
+        context.options
+      );
       const [openLow, openHigh] = context.options.openIntervalBrackets ?? '()';
       const brackets = (expr.isLowClosed ? '[' : openLow) + (expr.isHighClosed ? ']' : openHigh);
       return createFence(ends, 'interval', brackets);
@@ -118,9 +120,17 @@ function convertExpr(expr: Expr, context: Context): Notation {
   }
 }
 
-function convertTerm(term: Expr, context: Context): Notation {
+function convertEach(exprs: readonly Expr[], context: NumberContext): Notation[] {
+  return exprs.map((expr) => convertExpr(expr, context));
+}
+
+function convertSum(terms: readonly Expr[], context: NumberContext): Notation {
+  return joinTerms(terms.map((term) => convertTerm(term, context)));
+}
+
+function convertTerm(term: Expr, context: NumberContext): Notation {
   if (term.kind !== 'negation' && term.kind !== 'plusMinus') return convertExpr(term, context);
-  const sign = createOperator(term.kind === 'negation' ? '−' : '±', 'prefix');
+  const sign = term.kind === 'negation' ? MINUS_SIGN : PLUS_MINUS_SIGN;
   return createRow([sign, encloseOperand(convertExpr(term.operand, context))]);
 }
 
@@ -132,25 +142,29 @@ function convertPower(base: Notation, script: Notation): Notation {
   return { kind: 'superscript', base: encloseBase(base), script };
 }
 
-function convertRelation({ operands, operators }: RelationExpr, context: Context): Notation {
-  const sides = operands.map((operand) =>
-    convertSide(operand, context.options, context.numberForm)
-  );
-  const items = [sides[0].notation];
-  operators.forEach((operator, index) => {
-    const isApproximate =
-      operator === '=' && (sides[index].isRounded || sides[index + 1].isRounded);
-    items.push(
-      createOperator(isApproximate ? '≈' : operator, 'relation'),
-      sides[index + 1].notation
-    );
-  });
-  return createRow(items);
+function convertRelation(
+  { operands, operators }: RelationExpr,
+  { options, form }: NumberContext
+): Notation {
+  const items: Notation[] = [];
+  let left = convertSide(operands[0], options, form);
+  appendToRow(items, left.notation);
+  for (let index = 0; index < operators.length; index += 1) {
+    const right = convertSide(operands[index + 1], options, form);
+    const isApproximate = operators[index] === '=' && (left.isRounded || right.isRounded);
+    items.push(createOperator(isApproximate ? '≈' : operators[index], 'relation'));
+    appendToRow(items, right.notation);
+    left = right;
+  }
+  return { kind: 'row', items };
 }
 
-function convertChain({ links, unit }: ChainExpr, context: Context): Notation {
+function convertChain({ links, unit }: ChainExpr, context: NumberContext): Notation {
   const { options } = context;
-  const workingOptions = { ...options, decimals: Math.max(options.decimals, MIN_WORKING_DECIMALS) };
+  const workingOptions =
+    options.decimals < MIN_WORKING_DECIMALS
+      ? { ...options, decimals: MIN_WORKING_DECIMALS }
+      : options;
   const result = links[links.length - 1];
   const sides = links.slice(0, -1).map((link) => convertSide(link, workingOptions, 'exact'));
   sides.push(convertSide(result, options, 'exact'), convertSide(result, options, 'decimal'));
@@ -174,34 +188,40 @@ function convertList(
   items: readonly Notation[],
   options: PrintOptions
 ): Notation {
-  const joinItems = (separator: Notation): Notation =>
-    createRow(items.flatMap((item, index) => (index === 0 ? [item] : [separator, item])));
   const listSeparator = createOperator(options.decimalMark === ',' ? ';' : ',', 'separator');
   switch (style) {
     case 'plain':
-      return joinItems(listSeparator);
+      return joinItems(items, listSeparator);
     case 'point':
     case 'vector':
-      return createFence(joinItems(listSeparator), style);
+      return createFence(joinItems(items, listSeparator), style);
     case 'set':
-      return createFence(joinItems(listSeparator), style, '{}');
+      return createFence(joinItems(items, listSeparator), style, '{}');
     case 'union':
-      return joinItems(createOperator('∪', 'additive'));
+      return joinItems(items, createOperator('∪', 'additive'));
     case 'cross':
-      return joinItems(createOperator('×', 'multiplicative'));
+      return joinItems(items, createOperator('×', 'multiplicative'));
     case 'system':
       return createFence(
-        convertTable(
-          'lines',
-          items.map((item) => [item])
-        ),
+        { kind: 'table', style: 'lines', rows: items.map((item) => [item]) },
         style,
         '{'
       );
   }
 }
 
-function convertTable(style: TableStyle, rows: readonly (readonly Notation[])[]): Notation {
+function joinItems(items: readonly Notation[], separator: Notation): Notation {
+  const parts = items.slice(0, 1);
+  for (let index = 1; index < items.length; index += 1) parts.push(separator, items[index]);
+  return createRow(parts);
+}
+
+function convertTable(
+  style: TableStyle,
+  cells: readonly (readonly Expr[])[],
+  context: NumberContext
+): Notation {
+  const rows = cells.map((row) => convertEach(row, context));
   if (style !== 'determinant') return { kind: 'table', style, rows };
   return createFence({ kind: 'table', style: 'grid', rows }, style, '||');
 }

@@ -59,15 +59,17 @@ export type Notation =
   | { readonly kind: 'arrow' | 'tint'; readonly body: Notation };
 
 /** Nested rows are flattened, so that a line can break between any two items of the outer row. */
-export function createRow(items: readonly Notation[]): Notation {
-  if (items.length === 1) return items[0];
-  if (!items.some((item) => item.kind === 'row')) return { kind: 'row', items };
-  const flattened: Notation[] = [];
-  for (const item of items) {
-    if (item.kind === 'row') flattened.push(...item.items);
-    else flattened.push(item);
-  }
-  return { kind: 'row', items: flattened };
+export function createRow(parts: readonly Notation[]): Notation {
+  if (parts.length === 1) return parts[0];
+  const items: Notation[] = [];
+  for (let index = 0; index < parts.length; index += 1) appendToRow(items, parts[index]);
+  return { kind: 'row', items };
+}
+
+/** Appends `part` to the `items` of a row, or its own items if it is a row. */
+export function appendToRow(items: Notation[], part: Notation): void {
+  if (part.kind === 'row') items.push(...part.items);
+  else items.push(part);
 }
 
 export function createOperator(text: string, role: OperatorRole): Notation {
@@ -87,16 +89,43 @@ export function createFence(
 export function getTopLevelItems(notation: Notation): readonly Notation[] {
   if (notation.kind === 'tint') return getTopLevelItems(notation.body);
   if (notation.kind !== 'row') return [notation];
-  const hasTint = notation.items.some((item) => item.kind === 'tint');
-  return hasTint ? notation.items.flatMap(getTopLevelItems) : notation.items;
+  if (!notation.items.some(isTint)) return notation.items;
+  const items: Notation[] = [];
+  notation.items.forEach((item) => appendToRow(items, removeTint(item)));
+  return items;
+}
+
+/** Only a number is tinted, so the result contains no tint if `notation` is one. */
+export function removeTint(notation: Notation): Notation {
+  return notation.kind === 'tint' ? notation.body : notation;
 }
 
 export function hasTopLevelOperator(notation: Notation, role: OperatorRole): boolean {
-  if (notation.kind !== 'row' && notation.kind !== 'tint') return false;
-  return getTopLevelItems(notation).some((item) => item.kind === 'operator' && item.role === role);
+  switch (notation.kind) {
+    case 'operator':
+      return notation.role === role;
+    case 'tint':
+      return hasTopLevelOperator(notation.body, role);
+    case 'row':
+      return notation.items.some((item) => hasTopLevelOperator(item, role));
+    default:
+      return false;
+  }
 }
 
 export function startsWithSign(notation: Notation): boolean {
-  const first = getTopLevelItems(notation)[0];
-  return first.kind === 'operator' && first.role === 'prefix';
+  switch (notation.kind) {
+    case 'operator':
+      return notation.role === 'prefix';
+    case 'tint':
+      return startsWithSign(notation.body);
+    case 'row':
+      return startsWithSign(notation.items[0]);
+    default:
+      return false;
+  }
+}
+
+function isTint(notation: Notation): boolean {
+  return notation.kind === 'tint';
 }

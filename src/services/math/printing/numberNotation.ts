@@ -3,7 +3,7 @@ import { getSign } from '../number/comparison';
 import type { Exact, ExactTerm } from '../number/exact';
 import { createRational } from '../number/rational';
 import { hasShortExactForm, isShortDecimal, MAX_EXACT_DECIMAL_PLACES } from '../number/shortForm';
-import { getInteger, type NumberStyle, type Value } from '../number/value';
+import { getRational, type NumberStyle, type Value } from '../number/value';
 import { roundMagnitude, roundToPlaces, type DecimalDigits } from './decimalDigits';
 import {
   createFence,
@@ -17,37 +17,38 @@ import {
 /** A final inexact result below this magnitude is 0. An operand is not, so no step divides by 0. */
 const ZERO_THRESHOLD = 1e-12;
 
+/** A decimal with up to nine digits before the mark and six after it is printed as its double is. */
+const MAX_PLAIN_MAGNITUDE = 1e9;
+const PLAIN_DECIMAL_SCALE = 1_000_000n;
+
 const MINUS_SIGN = createOperator('−', 'prefix');
 const PI_IDENTIFIER: Notation = { kind: 'identifier', text: 'π' };
-
-export interface PrintedNumber {
-  readonly notation: Notation;
-  readonly isRounded: boolean;
-}
 
 /** `exact` falls back to a decimal where there is no short exact form. */
 export type NumberForm = 'exact' | 'decimal';
 
-export function convertNumber(
-  expr: NumberExpr,
-  form: NumberForm,
-  options: PrintOptions
-): PrintedNumber {
-  const exactNotation = form === 'exact' ? convertToShortExactForm(expr, options) : null;
-  const printed = exactNotation
-    ? { notation: exactNotation, isRounded: false }
-    : convertToDecimal(expr.value, form, options);
-  const body = expr.hasDegreeSign ? appendDegreeSign(printed.notation) : printed.notation;
-  return {
-    notation: expr.isSubstituted ? { kind: 'tint', body } : body,
-    isRounded: printed.isRounded,
-  };
+/** How the numbers of one side of a relation are printed. */
+export interface NumberContext {
+  readonly options: PrintOptions;
+  readonly form: NumberForm;
+  /** Set when a number is rounded, so that the relation prints ≈. */
+  hasRoundedNumber: boolean;
+}
+
+export function convertNumber(expr: NumberExpr, context: NumberContext): Notation {
+  const number = convertNumeral(expr, context);
+  const body = expr.hasDegreeSign ? appendDegreeSign(number) : number;
+  return expr.isSubstituted ? { kind: 'tint', body } : body;
 }
 
 /** The exact form of `value`, however long, or null if it has none. */
 export function convertToExactForm(value: Value, options: PrintOptions): Notation | null {
   if (value.exact === null) return null;
   if (value.exact.length === 0) return createDigits('0', options);
+  if (value.exact.length === 1) {
+    const magnitude = convertTermMagnitude(value.exact[0], value.style, options);
+    return applySign(magnitude, getSign(value) < 0);
+  }
   const terms = orderTerms(value.exact, value.style);
   const denominator = findSharedDenominator(terms, value.style);
   if (denominator === 1n) return convertTerms(terms, value.style, options);
@@ -58,7 +59,7 @@ export function convertToExactForm(value: Value, options: PrintOptions): Notatio
   return {
     kind: 'fraction',
     numerator: convertTerms(scaledTerms, value.style, options),
-    denominator: createDigits(String(denominator), options),
+    denominator: convertInteger(denominator),
   };
 }
 
@@ -75,41 +76,48 @@ function convertDecimalDigits(
   ]);
 }
 
-function convertToShortExactForm(
-  { value, literal }: NumberExpr,
-  options: PrintOptions
-): Notation | null {
-  if (literal !== undefined) return createDigits(literal, options);
-  // Most numbers are small integers, for which the general path is several times slower.
-  if (Number.isSafeInteger(value.double) && getInteger(value) !== null) {
-    return applySign({ kind: 'digits', text: String(Math.abs(value.double)) }, value.double < 0);
+function convertNumeral({ value, literal }: NumberExpr, context: NumberContext): Notation {
+  const { form, options } = context;
+  if (form === 'exact' && literal !== undefined) return createDigits(literal, options);
+  // The fast path for most numbers. The general paths below would print them the same.
+  if (isPlainDecimal(value, form)) {
+    return applySign(createDigits(`${Math.abs(value.double)}`, options), value.double < 0);
   }
-  return hasShortExactForm(value) ? convertToExactForm(value, options) : null;
+  const exactForm =
+    form === 'exact' && hasShortExactForm(value) && convertToExactForm(value, options);
+  return exactForm || convertToDecimal(value, context);
 }
 
-function convertToDecimal(value: Value, form: NumberForm, options: PrintOptions): PrintedNumber {
+function isPlainDecimal(value: Value, form: NumberForm): boolean {
+  const rational = getRational(value);
+  if (rational === null || Math.abs(value.double) >= MAX_PLAIN_MAGNITUDE) return false;
+  if (rational.d === 1n) return true;
+  return form === 'exact' && value.style !== 'fraction' && PLAIN_DECIMAL_SCALE % rational.d === 0n;
+}
+
+function convertToDecimal(value: Value, context: NumberContext): Notation {
+  const { form, options } = context;
   if (form === 'decimal' && value.exact === null && Math.abs(value.double) < ZERO_THRESHOLD) {
-    return { notation: createDigits('0', options), isRounded: true };
+    context.hasRoundedNumber = true;
+    return createDigits('0', options);
   }
   const magnitude = roundMagnitude(value, options.decimals);
+  context.hasRoundedNumber ||= magnitude.isRounded;
   const isNegative = getSign(value) < 0 && magnitude.digits !== '0';
-  return {
-    notation: applySign(convertDecimalDigits(magnitude, options), isNegative),
-    isRounded: magnitude.isRounded,
-  };
+  return applySign(convertDecimalDigits(magnitude, options), isNegative);
 }
 
 /** A positive term comes first (√6 − √2), except that algebra writes a root as −1 + √2. */
 function orderTerms(exact: Exact, style: NumberStyle): Exact {
   const [first] = exact;
   const keepsRationalFirst = style !== 'auto' && first.radicand === 1n && first.piPower === 0;
-  if (exact.length === 1 || first.coefficient.s > 0n || keepsRationalFirst) return exact;
+  if (first.coefficient.s > 0n || keepsRationalFirst) return exact;
   return [...exact].sort((left, right) => Number(right.coefficient.s - left.coefficient.s));
 }
 
 /** The denominator under the whole sum, as in (3 − √5)/2, or 1 to write each term separately. */
 function findSharedDenominator(terms: Exact, style: NumberStyle): bigint {
-  if (terms.length === 1 || terms.some((term) => term.piPower !== 0)) return 1n;
+  if (terms.some((term) => term.piPower !== 0)) return 1n;
   if (style === 'decimal' && terms.every((term) => isShortDecimal(term.coefficient))) return 1n;
   return terms.reduce((multiple, term) => multiple.lcm(term.coefficient.d), createRational(1n)).n;
 }
@@ -125,25 +133,23 @@ function convertTerms(terms: Exact, style: NumberStyle, options: PrintOptions): 
 }
 
 function convertTermMagnitude(
-  term: ExactTerm,
+  { coefficient, radicand, piPower }: ExactTerm,
   style: NumberStyle,
   options: PrintOptions
 ): Notation {
-  const { coefficient, radicand, piPower } = term;
-  const numerator: Notation[] = piPower > 0 ? [createPiPower(piPower, options)] : [];
-  const denominator: Notation[] = piPower < 0 ? [createPiPower(-piPower, options)] : [];
-  if (radicand > 1n)
-    numerator.push({ kind: 'root', radicand: createDigits(String(radicand), options) });
-
   const isRational = radicand === 1n && piPower === 0;
   const prefersDecimal = style === 'decimal' || (style === 'auto' && isRational);
-  const isDecimal = coefficient.d > 1n && prefersDecimal && isShortDecimal(coefficient);
+  const isDecimal = prefersDecimal && coefficient.d > 1n && isShortDecimal(coefficient);
   const digits = isDecimal
     ? roundToPlaces(coefficient, MAX_EXACT_DECIMAL_PLACES).digits
     : String(coefficient.n);
-  if (digits !== '1' || numerator.length === 0) numerator.unshift(createDigits(digits, options));
-  if (!isDecimal && coefficient.d > 1n)
-    denominator.unshift(createDigits(String(coefficient.d), options));
+
+  const isOneImplied = digits === '1' && (piPower > 0 || radicand !== 1n);
+  const numerator = isOneImplied ? [] : [createDigits(digits, options)];
+  if (piPower > 0) numerator.push(createPiPower(piPower, options));
+  if (radicand !== 1n) numerator.push({ kind: 'root', radicand: convertInteger(radicand) });
+  const denominator = isDecimal || coefficient.d === 1n ? [] : [convertInteger(coefficient.d)];
+  if (piPower < 0) denominator.push(createPiPower(-piPower, options));
 
   if (denominator.length === 0) return createRow(numerator);
   return { kind: 'fraction', numerator: createRow(numerator), denominator: createRow(denominator) };
@@ -154,8 +160,12 @@ function createPiPower(power: number, options: PrintOptions): Notation {
   return { kind: 'superscript', base: PI_IDENTIFIER, script: createDigits(String(power), options) };
 }
 
+function convertInteger(integer: bigint): Notation {
+  return { kind: 'digits', text: String(integer) };
+}
+
 function createDigits(digits: string, { decimalMark }: PrintOptions): Notation {
-  return { kind: 'digits', text: digits.replace('.', decimalMark) };
+  return { kind: 'digits', text: decimalMark === '.' ? digits : digits.replace('.', decimalMark) };
 }
 
 function applySign(magnitude: Notation, isNegative: boolean): Notation {

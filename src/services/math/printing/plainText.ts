@@ -1,6 +1,7 @@
 import {
   getTopLevelItems,
   hasTopLevelOperator,
+  removeTint,
   type Notation,
   type OperatorRole,
 } from './notation';
@@ -52,15 +53,22 @@ function printNode(notation: Notation): string {
 
 function printRow(items: readonly Notation[]): string {
   let text = '';
-  items.forEach((item, index) => {
-    const previous: Notation | undefined = items[index - 1];
-    const isFunctionAfterSign =
-      item.kind === 'function' && previous?.kind === 'operator' && previous.role !== 'postfix';
-    const itemText = isFunctionAfterSign ? printNode(item).trimStart() : printNode(item);
-    text +=
-      item.kind === 'fraction' ? separateFraction(itemText, previous, items[index + 1]) : itemText;
-  });
+  let previous: Notation | undefined;
+  for (let index = 0; index < items.length; index += 1) {
+    const item = items[index];
+    const { kind } = item;
+    const itemText = printNode(item);
+    if (kind === 'fraction') text += separateFraction(itemText, previous, items.at(index + 1));
+    else if (kind === 'function') text += separateFunction(itemText, previous);
+    else text += itemText;
+    previous = item;
+  }
   return text;
+}
+
+/** A function name follows a sign without a space: −sin α. */
+function separateFunction(text: string, previous?: Notation): string {
+  return previous?.kind === 'operator' && previous.role !== 'postfix' ? text.trimStart() : text;
 }
 
 /** Keeps a fraction apart from its neighbors: 2 1/2, (1/2)x and a + (−9/2). */
@@ -81,6 +89,7 @@ function printOperator(text: string, role: OperatorRole): string {
 }
 
 function printNumerator(numerator: Notation): string {
+  if (numerator.kind === 'digits') return numerator.text;
   const isAmbiguous = getTopLevelItems(numerator).some(
     ({ kind }) => kind === 'fraction' || kind === 'function'
   );
@@ -90,9 +99,9 @@ function printNumerator(numerator: Notation): string {
 
 /** In brackets, unless it is one item that binds tighter than a division. */
 function printOperand(operand: Notation): string {
-  const items = getTopLevelItems(operand);
+  const { kind } = removeTint(operand);
   const text = printNode(operand).trim();
-  return items.length === 1 && items[0].kind !== 'fraction' ? text : `(${text})`;
+  return kind === 'row' || kind === 'fraction' ? `(${text})` : text;
 }
 
 function printRoot(radicand: Notation, degree: string): string {
@@ -105,5 +114,7 @@ function printRoot(radicand: Notation, degree: string): string {
 function printScript(script: Notation, digitAlphabet: string, sign: string): string {
   const text = printOperand(script);
   if (!/^\d+$/.test(text)) return sign + text;
-  return Array.from(text, (digit) => digitAlphabet[Number(digit)]).join('');
+  let digits = '';
+  for (const digit of text) digits += digitAlphabet[Number(digit)];
+  return digits;
 }

@@ -1,15 +1,18 @@
 import {
+  appendToRow,
   createFence,
   createOperator,
   createRow,
   getTopLevelItems,
   hasTopLevelOperator,
+  removeTint,
   startsWithSign,
   type Notation,
 } from './notation';
 
 const MULTIPLICATION_DOT = createOperator('·', 'multiplicative');
 const PLUS_SIGN = createOperator('+', 'additive');
+const ATOM_KINDS = ['digits', 'identifier', 'subscript', 'fence', 'arrow'];
 
 export function encloseSum(operand: Notation): Notation {
   return hasTopLevelOperator(operand, 'additive') ? createFence(operand) : operand;
@@ -22,11 +25,7 @@ export function encloseOperand(operand: Notation): Notation {
 
 /** Puts everything but a single number, symbol or bracket in brackets. */
 export function encloseBase(base: Notation): Notation {
-  const items = getTopLevelItems(base);
-  const isAtom =
-    items.length === 1 &&
-    ['digits', 'identifier', 'subscript', 'fence', 'arrow'].includes(items[0].kind);
-  return isAtom ? base : createFence(base);
+  return ATOM_KINDS.includes(removeTint(base).kind) ? base : createFence(base);
 }
 
 /** sin α and sin 30° need no brackets; sin(α/2) and arcsin(0.5) keep theirs. */
@@ -41,56 +40,65 @@ export function encloseArgument(argument: Notation): Notation {
 
 /** The sign of a term becomes the operator before it. A tinted negative keeps it, in brackets. */
 export function joinTerms(terms: readonly Notation[]): Notation {
-  const items: Notation[] = [removeSignOfZero(terms[0])];
-  for (const term of terms.slice(1)) {
-    const [first, ...rest] = term.kind === 'row' ? term.items : [term];
-    if (first.kind === 'operator') items.push(createOperator(first.text, 'additive'), ...rest);
-    else items.push(PLUS_SIGN, startsWithSign(first) ? createFence(first) : first, ...rest);
+  const items: Notation[] = [];
+  appendToRow(items, removeSignOfZero(terms[0]));
+  for (let index = 1; index < terms.length; index += 1) {
+    const term = terms[index];
+    const first = term.kind === 'row' ? term.items[0] : term;
+    if (first.kind !== 'operator') items.push(PLUS_SIGN);
+    const firstIndex = items.length;
+    appendToRow(items, term);
+    if (first.kind === 'operator') items[firstIndex] = createOperator(first.text, 'additive');
+    else if (startsWithSign(first)) items[firstIndex] = createFence(first);
   }
-  return createRow(items);
+  return { kind: 'row', items };
 }
 
 /** Factors stand side by side where that cannot be misread, unless `hasDots` is set. */
 export function joinFactors(factors: readonly Notation[], hasDots: boolean): Notation {
   const items: Notation[] = [];
-  let previous: Notation | null = null;
-  for (const factor of factors) {
-    const keepsLeadingSign: boolean = previous === null && factor.kind !== 'tint';
-    const enclosed: Notation = keepsLeadingSign ? encloseSum(factor) : encloseOperand(factor);
-    const isSignedNumber = startsWithSign(factor) && !hasTopLevelOperator(factor, 'additive');
-    if (
-      previous !== null &&
-      (hasDots || isSignedNumber || factor.kind === 'tint' || needsDot(previous, enclosed))
-    ) {
+  let previous = factors[0].kind === 'tint' ? encloseOperand(factors[0]) : encloseSum(factors[0]);
+  appendToRow(items, previous);
+  for (let index = 1; index < factors.length; index += 1) {
+    const factor = factors[index];
+    const isSum = hasTopLevelOperator(factor, 'additive');
+    const isSignedNumber = !isSum && startsWithSign(factor);
+    const enclosed = isSum || isSignedNumber ? createFence(factor) : factor;
+    if (hasDots || isSignedNumber || factor.kind === 'tint' || needsDot(previous, enclosed)) {
       items.push(MULTIPLICATION_DOT);
     }
-    items.push(enclosed);
+    appendToRow(items, enclosed);
     previous = enclosed;
   }
-  return createRow(items);
+  return { kind: 'row', items };
 }
 
 /** −b at b = 0 is written 0, never −0. The same holds for a product or a power that starts so. */
-function removeSignOfZero(term: Notation): Notation {
+export function removeSignOfZero(term: Notation): Notation {
   if (term.kind !== 'row' || term.items[0].kind !== 'operator') return term;
-  const magnitude = createRow(term.items.slice(1));
-  const [first] = getTopLevelItems(getLeadingItem(magnitude));
-  return first.kind === 'digits' && first.text === '0' ? magnitude : term;
+  const first = getTopLevelItems(getLeadingItem(term.items[1]))[0];
+  return first.kind === 'digits' && first.text === '0' ? createRow(term.items.slice(1)) : term;
 }
 
 function needsDot(left: Notation, right: Notation): boolean {
+  const { kind } = getLeadingItem(right);
+  if (kind === 'digits' || kind === 'fraction' || kind === 'tint') return true;
+  if (left.kind === 'digits' || kind === 'function') return false;
+  if (left.kind === 'tint' && kind === 'fence') return true;
   const leftItems = getTopLevelItems(left);
-  const lastKind = leftItems[leftItems.length - 1].kind;
-  const first = getLeadingItem(right);
-  if (first.kind === 'digits' || first.kind === 'fraction' || first.kind === 'tint') return true;
-  if (first.kind === 'fence' && left.kind === 'tint') return true;
-  if (first.kind === 'root' && lastKind === 'root') return true;
-  return leftItems.some((item) => item.kind === 'function') && first.kind !== 'function';
+  if (kind === 'root' && leftItems[leftItems.length - 1].kind === 'root') return true;
+  return leftItems.some((item) => item.kind === 'function');
 }
 
 function getLeadingItem(notation: Notation): Notation {
-  if (notation.kind === 'row') return getLeadingItem(notation.items[0]);
-  if (notation.kind === 'superscript') return getLeadingItem(notation.base);
-  if (notation.kind === 'fence' && notation.body.kind === 'tint') return notation.body;
-  return notation;
+  switch (notation.kind) {
+    case 'row':
+      return getLeadingItem(notation.items[0]);
+    case 'superscript':
+      return getLeadingItem(notation.base);
+    case 'fence':
+      return notation.body.kind === 'tint' ? notation.body : notation;
+    default:
+      return notation;
+  }
 }

@@ -29,6 +29,7 @@ export function convertSymbol(name: string): Notation {
   const symbol: Notation = subscript
     ? { kind: 'subscript', base, script: convertNamePart(subscript) }
     : base;
+  if (primes === '') return symbol;
   return createRow([symbol, ...Array.from(primes, () => createOperator('′', 'postfix'))]);
 }
 
