@@ -12,7 +12,8 @@ import {
 /** The control points of a line, a quadratic or a cubic, with both ends. */
 export type Bezier = readonly Point[];
 
-const FIT_ITERATION_COUNT = 40;
+/** By degree. */
+const FIT_ITERATION_COUNTS = { 1: 0, 2: 6, 3: 30 };
 
 /** De Casteljau's algorithm. */
 export function evaluateBezier(bezier: Bezier, parameter: number): Point {
@@ -34,7 +35,7 @@ export function fitBezier(
 ): Bezier | null {
   let parameters = getChordParameters(samples);
   let bezier = solveControlPoints(samples, parameters, degree);
-  for (let iteration = 0; degree > 1 && iteration < FIT_ITERATION_COUNT; iteration += 1) {
+  for (let iteration = 0; iteration < FIT_ITERATION_COUNTS[degree]; iteration += 1) {
     parameters = refineParameters(bezier, samples, parameters);
     bezier = solveControlPoints(samples, parameters, degree);
   }

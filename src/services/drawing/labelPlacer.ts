@@ -3,13 +3,13 @@ import { doesLineCrossBox, erasePolyline } from './clipping';
 import { getAnchoredBox, type LabelAnchor } from './labelAnchors';
 import type { LabelText } from './labelText';
 import {
+  addLabelObstacle,
   addLineObstacle,
   addObstacle,
   collectObstacles,
   COVERING_COSTS,
   getCoveringCost,
   getCrossingCost,
-  LABEL_CLEARANCE,
   LINE_CLEARANCE,
   type ObstacleBands,
 } from './obstacles';
@@ -89,7 +89,7 @@ export function createLabelPlacer(shapes: readonly Shape[], frame: Box): LabelPl
     }
     if (badgeColor) labels.push({ kind: 'badge', box, color: badgeColor });
     labels.push({ kind: 'label', text: request.text, box, color, badgeColor });
-    addObstacle(obstacles, 'label', box, LABEL_CLEARANCE);
+    addLabelObstacle(obstacles, box);
     return true;
   }
 

@@ -31,7 +31,10 @@ const BAND_HEIGHT = 32;
 /** The least dp from a label to the middle of a line, to a dot, and to another label. */
 export const LINE_CLEARANCE = 2.25;
 const DOT_CLEARANCE = 1.5;
-export const LABEL_CLEARANCE = 4;
+const LABEL_CLEARANCE = 4;
+
+/** Side by side, labels need this much more, or they read as one formula. */
+const LABEL_SIDE_GAP = 3.5;
 
 /** What it costs a leader to cross a line. */
 const CROSSING_COST = 24;
@@ -50,6 +53,11 @@ export function collectObstacles(shapes: readonly Shape[]): ObstacleBands {
     }
   }
   return bands;
+}
+
+export function addLabelObstacle(bands: ObstacleBands, { minX, minY, maxX, maxY }: Box): void {
+  const box = { minX: minX - LABEL_SIDE_GAP, minY, maxX: maxX + LABEL_SIDE_GAP, maxY };
+  addObstacle(bands, 'label', box, LABEL_CLEARANCE);
 }
 
 export function addLineObstacle(

@@ -22,6 +22,7 @@ export interface SketchLabel {
 }
 
 const FONT_SIZE = 15;
+const MIN_FONT_SIZE = 13;
 
 /** A lone letter is set larger, because it would be easy to miss. */
 const SYMBOL_FONT_SIZE = 18;
@@ -52,13 +53,8 @@ export function placeSketchLabels(
     if (mark.kind !== 'region') placeAtMark([typesetSketchText(parts.symbol, settings)]);
     displacedLabels.push(label);
   }
-  for (const label of displacedLabels) {
-    const texts = [...generateWordings(label, settings)];
-    placeFirst(
-      placer,
-      generateMarginRequests(texts, LABEL_STYLES[label.annotation.emphasis], view)
-    );
-  }
+  for (const label of displacedLabels)
+    placeFirst(placer, generateMarginRequests(label, view, settings));
 }
 
 function placeFirst(placer: LabelPlacer, requests: Iterable<LabelRequest>): boolean {
@@ -91,16 +87,21 @@ function* generateMarkRequests(
   }
 }
 
-/** In a full card, a gap in the figure is better than a missing value. */
+/** In a full card, small text or a gap in the figure is better than a missing value. */
 function* generateMarginRequests(
-  texts: readonly LabelText[],
-  style: LabelStyle,
-  { frame }: SketchView
+  { annotation, text }: SketchLabel,
+  { frame }: SketchView,
+  settings: LabelSettings
 ): Generator<LabelRequest> {
+  const { label, emphasis } = annotation;
+  const style = LABEL_STYLES[emphasis];
+  yield { text, style, interrupts: 'minorLines', anchors: generateMarginAnchors(text, frame) };
+  const smallText = createLabelText(createDecimalForm(label) ?? label, MIN_FONT_SIZE, {
+    ...settings,
+    fontScale: 1,
+  });
   for (const interrupts of ['minorLines', 'allLines'] as const) {
-    for (const text of texts) {
-      yield { text, style, interrupts, anchors: generateMarginAnchors(text, frame) };
-    }
+    yield { text: smallText, style, interrupts, anchors: generateMarginAnchors(smallText, frame) };
   }
 }
 

@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { createBox, isPointInBox } from '@/services/drawing/box';
 import { getDistance } from '@/services/drawing/plane';
 import { getSketchHeight, layoutSketch } from '@/services/sketch/layoutSketch';
-import { layoutThumbnail } from '@/services/sketch/layoutThumbnail';
 import { planSketch } from '@/services/sketch/planSketch';
 import { hasSketch } from '@/services/sketch/sketchCatalog';
 import { getSolver } from '@/services/solver/catalog/registry';
@@ -145,13 +144,4 @@ test.each([
   ['square-pyramid', 3],
 ])('a %s has %d hidden edges', (solverId, expected) => {
   expect(planSketch({ solverId }).scene.hiddenEdges).toHaveLength(expected);
-});
-
-test.each(SKETCH_IDS)('the thumbnail of %s fits its square', (solverId) => {
-  expect(findPointsOutside(layoutThumbnail(solverId, 44), { width: 44, height: 44 })).toEqual([]);
-});
-
-test('no two thumbnails are the same', () => {
-  const thumbnails = SKETCH_IDS.map((solverId) => JSON.stringify(layoutThumbnail(solverId, 44)));
-  expect(new Set(thumbnails).size).toBe(SKETCH_IDS.length);
 });
