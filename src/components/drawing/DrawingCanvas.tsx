@@ -1,7 +1,8 @@
 import { memo, type ReactNode } from 'react';
-import Svg from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
+import { paintShapes } from '@/services/drawing/paintShapes';
 import type { Shape } from '@/services/drawing/shapes';
-import { DotShape, FillShape, LabelShape, StrokeShape } from './shapeComponents';
+import { usePalette } from '@/theme';
 
 interface DrawingCanvasProps {
   shapes: readonly Shape[];
@@ -18,6 +19,7 @@ export const DrawingCanvas = memo(function DrawingCanvas({
   height,
   margin = 0,
 }: DrawingCanvasProps): ReactNode {
+  const palette = usePalette();
   const outerWidth = width + 2 * margin;
   const outerHeight = height + 2 * margin;
   return (
@@ -26,20 +28,9 @@ export const DrawingCanvas = memo(function DrawingCanvas({
       height={outerHeight}
       viewBox={`${-margin} ${-margin} ${outerWidth} ${outerHeight}`}
     >
-      {shapes.map(renderShape)}
+      {paintShapes(shapes, palette).map((pathProps, index) => (
+        <Path key={index} {...pathProps} />
+      ))}
     </Svg>
   );
 });
-
-function renderShape(shape: Shape, index: number): ReactNode {
-  switch (shape.kind) {
-    case 'stroke':
-      return <StrokeShape key={index} shape={shape} />;
-    case 'fill':
-      return <FillShape key={index} shape={shape} />;
-    case 'dot':
-      return <DotShape key={index} shape={shape} />;
-    case 'label':
-      return <LabelShape key={index} shape={shape} />;
-  }
-}

@@ -1,23 +1,26 @@
-import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { DrawingCanvas } from '@/components/drawing/DrawingCanvas';
-import { layoutThumbnail } from '@/services/sketch/layoutThumbnail';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { paintThumbnail, THUMBNAIL_SIDE } from '@/services/sketch/paintThumbnail';
 import type { SolverId } from '@/services/solver/catalog/sections';
-import { SIZE } from '@/theme';
+import { SIZE, usePalette } from '@/theme';
 
 /** The small, unlabeled figure of a Geometry solver. The name beside it is its description. */
-export const SketchThumbnail = memo(function SketchThumbnail({
-  solverId,
-}: {
-  solverId: SolverId;
-}): ReactNode {
+export function SketchThumbnail({ solverId }: { solverId: SolverId }): ReactNode {
+  const palette = usePalette();
   return (
-    <View aria-hidden>
-      <DrawingCanvas
-        shapes={layoutThumbnail(solverId, SIZE.thumbnail)}
-        width={SIZE.thumbnail}
-        height={SIZE.thumbnail}
-      />
-    </View>
+    <Svg
+      aria-hidden
+      width={SIZE.thumbnail}
+      height={SIZE.thumbnail}
+      viewBox={`0 0 ${THUMBNAIL_SIDE} ${THUMBNAIL_SIDE}`}
+      style={styles.thumbnail}
+    >
+      {paintThumbnail(solverId, palette).map((pathProps, index) => (
+        <Path key={index} {...pathProps} />
+      ))}
+    </Svg>
   );
-});
+}
+
+const styles = StyleSheet.create({ thumbnail: { flexShrink: 0 } });
