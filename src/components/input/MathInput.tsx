@@ -13,6 +13,9 @@ import {
 } from '@/theme';
 import { useInputRegionRef } from './InputRegion';
 
+/** Paper otherwise animates its label for 180 ms after each key press, although there is none. */
+const UNANIMATED_THEME = { animation: { scale: 0 } };
+
 export interface MathInputProps {
   /** Unique within the screen. */
   inputId: string;
@@ -80,6 +83,7 @@ export function MathInput({
       smartInsertDelete={false}
       disableFullscreenUI
       dense
+      theme={UNANIMATED_THEME}
       maxFontSizeMultiplier={2}
       textColor={palette.text}
       cursorColor={palette.primary}
