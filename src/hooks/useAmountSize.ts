@@ -1,6 +1,6 @@
-import { useWindowDimensions } from 'react-native';
 import { useContentWidth } from '@/components/formula/contentWidth';
 import { FONT_SIZE, type FontSizeName } from '@/theme';
+import { useWindowMetrics } from './useWindowMetrics';
 
 const CANDIDATE_SIZES: readonly FontSizeName[] = ['xxl', 'xl', 'lg', 'md'];
 
@@ -12,7 +12,7 @@ const CONTROLS_WIDTH = 124;
 
 /** The largest font size at which `text` fits beside a unit button. */
 export function useAmountSize(text: string): FontSizeName {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowMetrics();
   const availableWidth = useContentWidth() - CONTROLS_WIDTH;
   const narrowCharacterCount = text.match(/[ .,]/g)?.length ?? 0;
   const textWidth = (text.length - narrowCharacterCount / 2) * DIGIT_WIDTH;

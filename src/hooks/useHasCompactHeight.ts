@@ -1,7 +1,7 @@
-import { useWindowDimensions } from 'react-native';
 import { SIZE } from '@/theme';
+import { useWindowMetrics } from './useWindowMetrics';
 
 /** True in a low window, such as that of a phone in landscape. */
 export function useHasCompactHeight(): boolean {
-  return useWindowDimensions().height < SIZE.compactHeightBreakpoint;
+  return useWindowMetrics().height < SIZE.compactHeightBreakpoint;
 }

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
 import type { LabelSettings } from '@/services/drawing/labelText';
 import { usePrintOptions } from './usePrintOptions';
+import { useWindowMetrics } from './useWindowMetrics';
 
 /** What the labels of a drawing follow. The result is stable while the settings are. */
 export function useLabelSettings(): LabelSettings {
   const printOptions = usePrintOptions();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowMetrics();
   return useMemo(() => ({ printOptions, fontScale }), [printOptions, fontScale]);
 }

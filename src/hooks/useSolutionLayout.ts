@@ -1,7 +1,7 @@
-import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE } from '@/theme';
 import { useHasCompactHeight } from './useHasCompactHeight';
+import { useWindowMetrics } from './useWindowMetrics';
 
 /** On a phone in landscape, one column would show either the problem or its steps. */
 const COMPACT_TWO_COLUMN_BREAKPOINT = 560;
@@ -13,7 +13,7 @@ interface SolutionLayout {
 }
 
 export function useSolutionLayout(): SolutionLayout {
-  const { width } = useWindowDimensions();
+  const { width } = useWindowMetrics();
   const insets = useSafeAreaInsets();
   const breakpoint = useHasCompactHeight()
     ? COMPACT_TWO_COLUMN_BREAKPOINT

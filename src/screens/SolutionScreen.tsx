@@ -1,7 +1,6 @@
 import Footprints from 'lucide-react-native/icons/footprints';
 import { useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Formula } from '@/components/formula/Formula';
 import { IconButton } from '@/components/shared/IconButton';
 import { ScreenFrame } from '@/components/shared/ScreenFrame';
@@ -16,6 +15,7 @@ import { countVisibleSteps } from '@/components/solution/visibleSteps';
 import { useAnswerSelection } from '@/hooks/useAnswerSelection';
 import { useSolution } from '@/hooks/useSolution';
 import { useSolutionLayout } from '@/hooks/useSolutionLayout';
+import { useWindowMetrics } from '@/hooks/useWindowMetrics';
 import type { StackScreenProps } from '@/navigation/types';
 
 export function SolutionScreen(props: StackScreenProps<'Solution'>): ReactNode {
@@ -31,7 +31,7 @@ function SolutionContent({ route, navigation }: StackScreenProps<'Solution'>): R
   const solution = useSolution(request);
   const selection = useAnswerSelection(solution);
   const { hasTwoColumns, frameWidth } = useSolutionLayout();
-  const windowHeight = useWindowDimensions().height;
+  const windowHeight = useWindowMetrics().height;
   const scrollerRef = useRef<ColumnsScroller>(null);
   const selectedAnswer = selection?.selectedAnswer;
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import type { TextColorName } from '@/components/shared/ThemedText';
+import { useWindowMetrics } from '@/hooks/useWindowMetrics';
 import type { TypesetFormula } from '@/services/typesetting';
 import type { FontSizeName } from '@/theme';
 import { FormulaImage } from './FormulaImage';
@@ -18,7 +19,7 @@ const NONLINEAR_SCALING_API_LEVEL = 34;
 /** A formula inside a Text. Its frame ends at the baseline, and its descent overflows the frame. */
 export function InlineFormula({ formula, size, color }: InlineFormulaProps): ReactNode {
   const scale = useFormulaScale(size);
-  const nativeScale = getNativeFrameScale(useWindowDimensions().fontScale);
+  const nativeScale = getNativeFrameScale(useWindowMetrics().fontScale);
   const frame = {
     width: (formula.width * scale) / nativeScale,
     height: getPaddedLength(formula.ascent, scale) / nativeScale,

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowMetrics } from '@/hooks/useWindowMetrics';
 import { SIZE, SPACING } from '@/theme';
 
 /** The width in dp that formulas may fill. It is computed, not measured, to save a layout pass. */
@@ -10,6 +10,6 @@ export const CARD_INSET = 4 * SPACING.md;
 
 /** Without a provider, this is the width inside a Card that spans the screen's column. */
 export function useContentWidth(): number {
-  const { width } = useWindowDimensions();
+  const { width } = useWindowMetrics();
   return useContext(ContentWidthContext) ?? Math.min(width, SIZE.readableWidth) - CARD_INSET;
 }

@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { useWindowMetrics } from '@/hooks/useWindowMetrics';
 import { UNITS_PER_EM } from '@/services/typesetting';
 import { FONT_SIZE, type FontSizeName } from '@/theme';
 
@@ -10,7 +10,7 @@ export const FORMULA_PADDING = 1;
 
 /** The dp for each font unit of a formula beside text of `size`, at the system font size. */
 export function useFormulaScale(size: FontSizeName): number {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowMetrics();
   return (FONT_SIZE[size] * MATH_MAGNIFICATION * fontScale) / UNITS_PER_EM;
 }
 

@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
+import { useWindowMetrics } from '@/hooks/useWindowMetrics';
 import { DEGREE_SIGN_PATTERN } from '@/services/input/angleText';
 import { readCellText } from '@/services/input/cellReading';
 import { getText, type Cell } from '@/services/input/drafts';
@@ -39,7 +39,7 @@ export function CellInput({
 }: CellInputProps): ReactNode {
   const { t } = useTranslation();
   const printOptions = usePrintOptions();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowMetrics();
   const formWidth = useFormWidth();
   const { text, conventions, hasError, isInequality, editForm } = useFormSelector((state) => ({
     text: getText(state.form.drafts, cell.id),

@@ -1,8 +1,8 @@
 import { memo, useDeferredValue, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { useKeypadContext } from '@/components/keypad/keypadController';
 import { FigureSketch } from '@/components/sketch/FigureSketch';
+import { useWindowMetrics } from '@/hooks/useWindowMetrics';
 import { listKnownKeys } from '@/services/input/form';
 import { useFormSelector } from './formStore';
 
@@ -13,7 +13,7 @@ const MAX_HEIGHT = 240;
 
 /** The solver's sketch, with the knowns and the field in use marked. */
 export const InputSketch = memo(function InputSketch(): ReactNode {
-  const { height } = useWindowDimensions();
+  const { height } = useWindowMetrics();
   const { keypad } = useKeypadContext();
   const solverId = useFormSelector(({ form }) => form.solver.id);
   // Both are deferred, so that redrawing the sketch never delays the paint of a key press.

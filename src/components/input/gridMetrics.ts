@@ -1,5 +1,5 @@
-import { useWindowDimensions } from 'react-native';
 import { useContentWidth } from '@/components/formula/contentWidth';
+import { useWindowMetrics } from '@/hooks/useWindowMetrics';
 import { getText, type Cell } from '@/services/input/drafts';
 import { FONT_SIZE, SPACING, type FontSizeName } from '@/theme';
 import { useFormSelector } from './formStore';
@@ -26,7 +26,7 @@ export function useFormWidth(): number {
 
 /** How many cells fit side by side at the system font size. */
 export function useMaxColumnCount(): number {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowMetrics();
   return Math.max(
     1,
     Math.floor((useFormWidth() + CELL_GAP) / (MIN_CELL_WIDTH * fontScale + CELL_GAP))
@@ -51,7 +51,7 @@ export function findFittingSize(
 
 /** True if a text of `cells` would be clipped at `cellWidth`, so that each needs a full row. */
 export function useHasOverlongText(cells: readonly Cell[], cellWidth: number): boolean {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowMetrics();
   return useFormSelector(({ form }) =>
     cells.some((cell) => !findFittingSize(getText(form.drafts, cell.id), cellWidth, fontScale))
   );

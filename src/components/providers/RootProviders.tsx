@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { WindowMetricsContext } from '@/hooks/useWindowMetrics';
 import type { Storage } from '@/services/storage/storage';
 import { StoreProvider } from '@/store/StoreProvider';
 import { AppearanceProvider } from './AppearanceProvider';
@@ -13,13 +15,16 @@ interface RootProvidersProps {
 }
 
 export function RootProviders({ storage, children }: RootProvidersProps): ReactNode {
+  const windowMetrics = useWindowDimensions();
   return (
     <StoreProvider storage={storage}>
       <SafeAreaProvider>
         <LanguageProvider>
           <AppearanceProvider>
             <ReducedMotionProvider>
-              <ToastProvider>{children}</ToastProvider>
+              <WindowMetricsContext value={windowMetrics}>
+                <ToastProvider>{children}</ToastProvider>
+              </WindowMetricsContext>
             </ReducedMotionProvider>
           </AppearanceProvider>
         </LanguageProvider>

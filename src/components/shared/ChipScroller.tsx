@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { useWindowMetrics } from '@/hooks/useWindowMetrics';
 import { SIZE, SPACING } from '@/theme';
 import { ScrollArrow } from './ScrollArrow';
 
@@ -21,7 +22,7 @@ const SCROLL_THROTTLE_MS = 16;
  * an arrow at each end that hides chips. In a large window it wraps instead.
  */
 export function ChipScroller({ centerX, style, ...scrollProps }: ChipScrollerProps): ReactNode {
-  const { width, height } = useWindowDimensions();
+  const { width, height } = useWindowMetrics();
   const isLargeWindow = width > SIZE.readableWidth && height >= SIZE.compactHeightBreakpoint;
   const animated = !useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import type { Toast } from '@/hooks/useToast';
+import { useWindowMetrics } from '@/hooks/useWindowMetrics';
 import { SIZE, SPACING } from '@/theme';
 
 /** The height of the tab bar or of a row of bottom buttons, at a font scale of 1. */
@@ -14,7 +15,7 @@ interface ToastBarProps extends Toast {
 }
 
 export function ToastBar({ text, action, onDismiss }: ToastBarProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowMetrics();
   const isMotionReduced = useReducedMotion();
   // On Android, Snackbar is a live region that is never flattened.
   useAnnouncement(Platform.OS === 'android' ? null : text);

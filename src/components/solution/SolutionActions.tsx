@@ -2,9 +2,10 @@ import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SaveButton } from '@/components/saved/SaveButton';
 import { ActionButton } from '@/components/shared/ActionButton';
+import { useWindowMetrics } from '@/hooks/useWindowMetrics';
 import type { Solution, SolveRequest } from '@/services/solver/core';
 import { FONT_SIZE, SIZE, SPACING } from '@/theme';
 import { BarIconButton } from './BarIconButton';
@@ -24,7 +25,7 @@ const AVERAGE_CHARACTER_WIDTH = 0.6 * FONT_SIZE.md;
 /** Save, Copy and Edit. Where the three labels do not fit in a row, only Save keeps its label. */
 export function SolutionActions({ request, solution, onEdit }: SolutionActionsProps): ReactNode {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowMetrics();
   const [isCopyDialogOpen, setIsCopyDialogOpen] = useState(false);
   const secondaryActions = [
     { label: t('solution.copy'), icon: Copy, onPress: () => setIsCopyDialogOpen(true) },
