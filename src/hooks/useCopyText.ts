@@ -1,11 +1,11 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToast } from './useToast';
+import { useTranslate } from './useTranslate';
 
 /** Returns a function that writes `text` to the clipboard and reports the outcome in a toast. */
 export function useCopyText(): (text: string) => Promise<void> {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { showToast } = useToast();
   return useCallback(
     async (text) => {

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStoreSelector } from '@/store/StoreProvider';
 import { useToast } from './useToast';
+import { useTranslate } from './useTranslate';
 
 /** Returns a function that clears the storage and confirms it in a toast. */
 export function useDeleteAllData(): () => Promise<void> {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { showToast } = useToast();
   const deleteAllData = useStoreSelector((state) => state.deleteAllData);
   const [deletionCount, setDeletionCount] = useState(0);

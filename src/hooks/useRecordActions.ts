@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { SolveRecord } from '@/store/helpers/entrySchemas';
 import { useStoreSelector } from '@/store/StoreProvider';
 import { useToast } from './useToast';
+import { useTranslate } from './useTranslate';
 
 export interface RecordDialogState {
   readonly record: SolveRecord;
@@ -29,7 +29,7 @@ interface RecordActionsState {
 }
 
 export function useRecordActions(): RecordActionsState {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { showToast } = useToast();
   const navigation = useNavigation();
   const saveSolution = useStoreSelector((state) => state.saveSolution);

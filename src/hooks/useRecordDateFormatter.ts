@@ -1,16 +1,16 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import type { SolveRecord } from '@/store/helpers/entrySchemas';
+import { useI18n } from './useTranslate';
 
 /** Returns a function that prints a record's day in the app's language, and for history its time. */
 export function useRecordDateFormatter(): (record: SolveRecord) => string {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useI18n();
   const todayStart = useTodayStart();
   return useMemo(() => {
     const createFormat = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>
-      new Intl.DateTimeFormat(i18n.language, options);
+      new Intl.DateTimeFormat(language, options);
     const dayFormat = createFormat({ month: 'short', day: 'numeric' });
     const dayAndYearFormat = createFormat({ year: 'numeric', month: 'short', day: 'numeric' });
     const timeFormat = createFormat({ hour: 'numeric', minute: '2-digit' });
@@ -27,7 +27,7 @@ export function useRecordDateFormatter(): (record: SolveRecord) => string {
       const date = new Date(createdAt);
       return saved ? formatDay(date) : `${formatDay(date)} · ${timeFormat.format(date)}`;
     };
-  }, [i18n.language, t, todayStart]);
+  }, [language, t, todayStart]);
 }
 
 /** The timestamp of the last local midnight. It is refreshed whenever the screen comes into view. */

@@ -1,11 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getSolver } from '@/services/solver/catalog/registry';
 import type { ReadStatus } from '@/services/storage/storedKey';
 import type { SolveRecord } from '@/store/helpers/entrySchemas';
 import { searchRecords } from '@/store/helpers/searchRecords';
 import { useStoreSelector } from '@/store/StoreProvider';
+import { useTranslate } from './useTranslate';
 
 export type RecordSegment = 'saved' | 'history';
 
@@ -18,7 +18,7 @@ interface RecordListState {
 }
 
 export function useRecordList(segment: RecordSegment, query: string): RecordListState {
-  const { t } = useTranslation();
+  const t = useTranslate();
   // Deferred, so that rendering the list delays neither a Solve on another screen nor a key press.
   const allRecords = useDeferredValue(useStoreSelector((state) => state.records));
   const status = useDeferredValue(useStoreSelector((state) => state.recordsStatus));

@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { SolveRequest } from '@/services/solver/core';
 import type { SolveRecord } from '@/store/helpers/entrySchemas';
 import { isSameProblem } from '@/store/helpers/recordChanges';
 import { useStoreSelector } from '@/store/StoreProvider';
 import { useToast } from './useToast';
+import { useTranslate } from './useTranslate';
 
 interface SaveSolution {
   /** Undefined until the write has succeeded, although the store lists the record at once. */
@@ -14,7 +14,7 @@ interface SaveSolution {
 }
 
 export function useSaveSolution(request: SolveRequest): SaveSolution {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { showToast } = useToast();
   const records = useStoreSelector((state) => state.records);
   const saveSolution = useStoreSelector((state) => state.saveSolution);

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStoreSelector } from '@/store/StoreProvider';
 import { useToast } from './useToast';
+import { useTranslate } from './useTranslate';
 
 /** Shows a toast for each failed write. Mount it once, under ToastProvider. */
 export function useStorageFailureToast(): void {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { showToast } = useToast();
   const failure = useStoreSelector((state) => state.storageFailure);
   const acknowledgeFailure = useStoreSelector((state) => state.acknowledgeStorageFailure);

@@ -4,9 +4,9 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useStorageFailureToast } from '@/hooks/useStorageFailureToast';
+import { useTranslate } from '@/hooks/useTranslate';
 import { CheckAnswerScreen } from '@/screens/CheckAnswerScreen';
 import { GraphScreen } from '@/screens/GraphScreen';
 import { SectionScreen } from '@/screens/SectionScreen';
@@ -24,7 +24,7 @@ import type { StackParams } from './types';
 const Stack = createNativeStackNavigator<StackParams>();
 
 export function RootNavigator(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const scheme = useActiveColorScheme();
   const theme = useMemo(() => createNavigationTheme(scheme), [scheme]);
   const isMotionReduced = useReducedMotion();

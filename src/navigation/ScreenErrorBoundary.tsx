@@ -2,12 +2,12 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { ScreenFrame } from '@/components/shared/ScreenFrame';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useTranslate } from '@/hooks/useTranslate';
 
 interface ScreenErrorBoundaryProps {
   variant: 'tab' | 'stack';
@@ -32,7 +32,7 @@ interface ErrorFallbackProps extends Pick<ScreenErrorBoundaryProps, 'variant'> {
 }
 
 function ErrorFallback({ variant, onRetry }: ErrorFallbackProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   useAnnouncement(t('screenError.title'));
   return (
     <ScreenFrame title={t('common.appName')} variant={variant}>

@@ -8,11 +8,11 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import Settings from 'lucide-react-native/icons/settings';
 import Shapes from 'lucide-react-native/icons/shapes';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemedText } from '@/components/shared/ThemedText';
 import { useHasCompactHeight } from '@/hooks/useHasCompactHeight';
+import { useTranslate } from '@/hooks/useTranslate';
 import { SavedScreen } from '@/screens/SavedScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { TopicsScreen } from '@/screens/TopicsScreen';
@@ -32,7 +32,7 @@ const Tabs = createBottomTabNavigator<TabParams>();
 export function TabNavigator(): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const insets = useSafeAreaInsets();
   const isCompact = useHasCompactHeight();
 

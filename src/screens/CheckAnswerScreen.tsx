@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AnswerForm } from '@/components/check/AnswerForm';
 import { ScreenFrame } from '@/components/shared/ScreenFrame';
 import { InvalidRequestNotice } from '@/components/solution/InvalidRequestNotice';
 import { useSolution } from '@/hooks/useSolution';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { StackScreenProps } from '@/navigation/types';
 
 export function CheckAnswerScreen({
@@ -11,7 +11,7 @@ export function CheckAnswerScreen({
   navigation,
 }: StackScreenProps<'CheckAnswer'>): ReactNode {
   const request = route.params;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const solution = useSolution(request);
 
   if (solution.status === 'invalid') {

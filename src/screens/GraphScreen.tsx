@@ -1,6 +1,5 @@
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,13 +8,14 @@ import { GraphLegend } from '@/components/graph/GraphLegend';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { ScreenFrame } from '@/components/shared/ScreenFrame';
 import { useSolution } from '@/hooks/useSolution';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { StackScreenProps } from '@/navigation/types';
 import type { Size } from '@/services/drawing/box';
 import { createStylesHook, RADIUS, SIZE, SPACING } from '@/theme';
 
 export function GraphScreen({ route }: StackScreenProps<'Graph'>): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const insets = useSafeAreaInsets();
   const { graph } = useSolution(route.params);
   // The size is measured, because the header and the legend grow with the system font size.

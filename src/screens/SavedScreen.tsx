@@ -1,6 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { EmptyRecordList } from '@/components/saved/EmptyRecordList';
 import { HistoryHeader } from '@/components/saved/HistoryHeader';
@@ -12,12 +11,13 @@ import { SearchField } from '@/components/shared/SearchField';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import { useRecordActions } from '@/hooks/useRecordActions';
 import { useRecordList, type RecordSegment } from '@/hooks/useRecordList';
+import { useTranslate } from '@/hooks/useTranslate';
 import { SPACING } from '@/theme';
 
 const SEGMENTS: readonly RecordSegment[] = ['saved', 'history'];
 
 export function SavedScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [segment, setSegment] = useState<RecordSegment>('saved');
   const [query, setQuery] = useState('');
   const { records, hasRecords, status } = useRecordList(segment, query);

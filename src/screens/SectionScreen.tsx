@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenFrame } from '@/components/shared/ScreenFrame';
 import { SectionHeading } from '@/components/shared/SectionHeading';
 import { SectionSolverRow } from '@/components/topics/SectionSolverRow';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { StackScreenProps } from '@/navigation/types';
 import { SECTIONS } from '@/services/solver/catalog/sections';
 import { SPACING } from '@/theme';
@@ -13,7 +13,7 @@ import { SPACING } from '@/theme';
 const INITIAL_CELL_COUNT = 20;
 
 export function SectionScreen({ route }: StackScreenProps<'Section'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const insets = useSafeAreaInsets();
   const { sectionId } = route.params;
   const groups = SECTIONS.find((section) => section.id === sectionId)?.groups ?? [];

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AboutCard } from '@/components/settings/AboutCard';
 import { CalculationSettings } from '@/components/settings/CalculationSettings';
@@ -7,10 +6,11 @@ import { DataSettings } from '@/components/settings/DataSettings';
 import { DisplaySettings } from '@/components/settings/DisplaySettings';
 import { ScreenFrame } from '@/components/shared/ScreenFrame';
 import { SectionHeading } from '@/components/shared/SectionHeading';
+import { useTranslate } from '@/hooks/useTranslate';
 import { SPACING } from '@/theme';
 
 export function SettingsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <ScreenFrame title={t('tab.settings')} variant="tab">
       <ScrollView contentContainerStyle={styles.content}>

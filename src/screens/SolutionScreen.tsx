@@ -1,6 +1,5 @@
 import Footprints from 'lucide-react-native/icons/footprints';
 import { useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Formula } from '@/components/formula/Formula';
 import { IconButton } from '@/components/shared/IconButton';
 import { ScreenFrame } from '@/components/shared/ScreenFrame';
@@ -15,6 +14,7 @@ import { countVisibleSteps } from '@/components/solution/visibleSteps';
 import { useAnswerSelection } from '@/hooks/useAnswerSelection';
 import { useSolution } from '@/hooks/useSolution';
 import { useSolutionLayout } from '@/hooks/useSolutionLayout';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useWindowMetrics } from '@/hooks/useWindowMetrics';
 import type { StackScreenProps } from '@/navigation/types';
 
@@ -27,7 +27,7 @@ export function SolutionScreen(props: StackScreenProps<'Solution'>): ReactNode {
 
 function SolutionContent({ route, navigation }: StackScreenProps<'Solution'>): ReactNode {
   const request = route.params;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const solution = useSolution(request);
   const selection = useAnswerSelection(solution);
   const { hasTwoColumns, frameWidth } = useSolutionLayout();

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { IssueNotice } from '@/components/input/IssueNotice';
 import { ScreenFrame } from '@/components/shared/ScreenFrame';
@@ -8,10 +7,11 @@ import { EquationOffer } from '@/components/topics/EquationOffer';
 import { SearchResults } from '@/components/topics/SearchResults';
 import { TopicsOverview } from '@/components/topics/TopicsOverview';
 import { useTopicsSearch } from '@/hooks/useTopicsSearch';
+import { useTranslate } from '@/hooks/useTranslate';
 import { SPACING } from '@/theme';
 
 export function TopicsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { query, setQuery, result, issue, prepareIndex, submitQuery } = useTopicsSearch();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>

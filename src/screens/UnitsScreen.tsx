@@ -1,6 +1,5 @@
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useDeferredValue, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeypadArea } from '@/components/keypad/KeypadArea';
 import { EmptyState } from '@/components/shared/EmptyState';
@@ -10,12 +9,13 @@ import { ConversionTable } from '@/components/units/ConversionTable';
 import { ConverterCard } from '@/components/units/ConverterCard';
 import { WorkingCard } from '@/components/units/WorkingCard';
 import { useKeypad } from '@/hooks/useKeypad';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useUnitConverter } from '@/hooks/useUnitConverter';
 import type { TabScreenProps } from '@/navigation/types';
 import { SPACING } from '@/theme';
 
 export function UnitsScreen(screenProps: TabScreenProps<'Units'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const keypad = useKeypad();
   const converter = useUnitConverter(screenProps);
   // A key press paints the amount and the result first. The working and the table follow.

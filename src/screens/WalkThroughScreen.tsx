@@ -1,5 +1,4 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Formula } from '@/components/formula/Formula';
 import { GraphCard } from '@/components/graph/GraphCard';
 import { ScreenFrame } from '@/components/shared/ScreenFrame';
@@ -12,6 +11,7 @@ import { WalkThroughProgress } from '@/components/solution/WalkThroughProgress';
 import { WalkThroughSteps } from '@/components/solution/WalkThroughSteps';
 import { useSolution } from '@/hooks/useSolution';
 import { useSolutionLayout } from '@/hooks/useSolutionLayout';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useWalkThrough } from '@/hooks/useWalkThrough';
 import type { StackScreenProps } from '@/navigation/types';
 import { canPreviewGraph } from '@/services/drawing/graph/graphPreview';
@@ -21,7 +21,7 @@ export function WalkThroughScreen({
   navigation,
 }: StackScreenProps<'WalkThrough'>): ReactNode {
   const { stageIndex = 0, ...request } = route.params;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const solution = useSolution(request);
   const { statement, steps, graph } = solution;
   const walkThrough = useWalkThrough(steps, stageIndex, (index) =>

@@ -1,5 +1,4 @@
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Sentence } from '@/components/formula/Sentence';
 import { InputRegion } from '@/components/input/InputRegion';
@@ -8,6 +7,7 @@ import { MathField } from '@/components/input/MathField';
 import { TypesetPreview } from '@/components/input/TypesetPreview';
 import { createAnswerLayout } from '@/components/keypad/keyLayouts';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { AnswerPrompt } from '@/services/answerCheck/answerPrompts';
 import { readCellText } from '@/services/input/cellReading';
 import type { ReadIssue } from '@/services/math/reader/readError';
@@ -21,7 +21,7 @@ interface AnswerFieldProps {
 }
 
 export function AnswerField({ prompt, text, issue, onChangeText }: AnswerFieldProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { decimalMark } = usePrintOptions();
   // A list or an interval is a valid answer that has no preview, so it is not an issue here.
   const reading = useMemo(

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Formula } from '@/components/formula/Formula';
 import { KeypadArea } from '@/components/keypad/KeypadArea';
@@ -7,6 +6,7 @@ import { ActionButton } from '@/components/shared/ActionButton';
 import { Card } from '@/components/shared/Card';
 import { useAnswerCheck } from '@/hooks/useAnswerCheck';
 import { useKeypad } from '@/hooks/useKeypad';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { Attempt } from '@/services/answerCheck/checkAnswer';
 import type { Solution, SolveRequest } from '@/services/solver/core';
 import { AnswerField } from './AnswerField';
@@ -27,7 +27,7 @@ export function AnswerForm({
   onWalkThrough,
   onShowSolution,
 }: AnswerFormProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const keypad = useKeypad();
   const isKeypadOpen = useStore(keypad.store, (state) => state.activeId !== null);
   const { prompts, prompt, text, verdict, attemptCount, selectAnswer, changeText, submitAttempt } =

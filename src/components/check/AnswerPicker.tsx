@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Sentence } from '@/components/formula/Sentence';
 import { ChipSection } from '@/components/input/ChipSection';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { AnswerPrompt } from '@/services/answerCheck/answerPrompts';
 import { speakMessage } from '@/services/math/printing/speech';
 
@@ -18,7 +18,7 @@ export const AnswerPicker = memo(function AnswerPicker({
   selectedKey,
   onSelect,
 }: AnswerPickerProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const printOptions = usePrintOptions();
   if (prompts.length === 1) return <Sentence weight="semiBold" message={prompts[0].name} />;
 

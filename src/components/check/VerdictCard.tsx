@@ -2,7 +2,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Sentence } from '@/components/formula/Sentence';
 import { ActionButton } from '@/components/shared/ActionButton';
@@ -11,6 +10,7 @@ import { ThemedText } from '@/components/shared/ThemedText';
 import { SpringIn } from '@/components/solution/SpringIn';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { Message } from '@/services/math';
 import { speakMessage } from '@/services/math/printing/speech';
 import { SIZE, SPACING, usePalette } from '@/theme';
@@ -33,7 +33,7 @@ export function VerdictCard({
   onWalkThrough,
   onShowSolution,
 }: VerdictCardProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const palette = usePalette();
   const printOptions = usePrintOptions();
   const { Icon, color } = APPEARANCES[kind];

@@ -1,12 +1,12 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DrawingCanvas } from '@/components/drawing/DrawingCanvas';
 import { useContentWidth } from '@/components/formula/contentWidth';
 import { Card } from '@/components/shared/Card';
 import { TouchTarget } from '@/components/shared/TouchTarget';
 import { useLabelSettings } from '@/hooks/useLabelSettings';
+import { useTranslate } from '@/hooks/useTranslate';
 import { describeGraph } from '@/services/drawing/graph/describeGraph';
 import { frameGraph, getGraphHeight } from '@/services/drawing/graph/graphView';
 import { layoutGraph } from '@/services/drawing/graph/layoutGraph';
@@ -26,7 +26,7 @@ const ICON_SIZE = 16;
 
 /** A still graph. It handles no gesture but a tap, so it never takes over the scroll. */
 export function GraphCard({ graph, hidesFound = false, onPress }: GraphCardProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const palette = usePalette();
   const settings = useLabelSettings();
   const width = useContentWidth() + 2 * (SPACING.md - SPACING.sm);

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DrawingCanvas } from '@/components/drawing/DrawingCanvas';
 import { ThemedText } from '@/components/shared/ThemedText';
+import { useTranslate } from '@/hooks/useTranslate';
 import { getLegendEntries, LEGEND_SAMPLE_SIZE } from '@/services/drawing/graph/legend';
 import type { GraphSpec } from '@/services/solver/core';
 import { SPACING } from '@/theme';
@@ -14,7 +14,7 @@ interface GraphLegendProps {
 
 /** Hidden from screen readers, because the description of the graph names each role. */
 export function GraphLegend({ graph, hidesFound = false }: GraphLegendProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <View aria-hidden style={styles.legend}>
       {getLegendEntries(graph, hidesFound).map(({ role, sample }) => (

@@ -2,10 +2,10 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/shared/IconButton';
 import type { GraphCamera } from '@/hooks/useGraphCamera';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { Box, Size } from '@/services/drawing/box';
 import {
   HOME_CAMERA,
@@ -33,7 +33,7 @@ export const ZoomButtons = memo(function ZoomButtons({
   updateCamera,
 }: ZoomButtonsProps): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <View style={styles.row}>
       <IconButton

@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useWindowMetrics } from '@/hooks/useWindowMetrics';
 import { DEGREE_SIGN_PATTERN } from '@/services/input/angleText';
 import { readCellText } from '@/services/input/cellReading';
@@ -37,7 +37,7 @@ export function CellInput({
   reservedWidth = 0,
   ...frameProps
 }: CellInputProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const printOptions = usePrintOptions();
   const { fontScale } = useWindowMetrics();
   const formWidth = useFormWidth();

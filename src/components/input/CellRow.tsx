@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/hooks/useTranslate';
 import { convertInputToText } from '@/services/input/cellConversion';
 import { EMPTY_DRAFTS, listAllCells } from '@/services/input/drafts';
 import type { Field } from '@/services/solver/core';
@@ -19,7 +19,7 @@ interface CellRowProps {
 }
 
 export function CellRow({ fields, columnCount }: CellRowProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const palette = usePalette();
   const derivedKeys = useKnownsAnalysis()?.derivedKeys ?? [];
   const { mode, conventions } = useFormSelector(({ form }) => ({

@@ -1,8 +1,8 @@
 import { memo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useKeypadContext } from '@/components/keypad/keypadController';
 import { ActionButton } from '@/components/shared/ActionButton';
+import { useTranslate } from '@/hooks/useTranslate';
 import { getEntryCellId } from '@/services/input/focusOrder';
 import {
   clearForm,
@@ -16,7 +16,7 @@ import { useFormSelector, useFormStore } from './formStore';
 import { UnitButton } from './UnitButton';
 
 export const FormActions = memo(function FormActions(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const unitKey = useFormSelector(({ form }) => findUnitField(form.mode)?.key);
   return (
     <View style={styles.row}>
@@ -34,7 +34,7 @@ interface UndoableButtonProps {
 
 /** After it has replaced typed text, the button reads Undo until the next edit. */
 function UndoableButton({ label, replaceForm }: UndoableButtonProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { keypad } = useKeypadContext();
   const formStore = useFormStore();
   const [change, setChange] = useState<{ before: Form; after: Form } | null>(null);

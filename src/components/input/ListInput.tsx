@@ -1,10 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useKeypadContext } from '@/components/keypad/keypadController';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { IconButton } from '@/components/shared/IconButton';
+import { useTranslate } from '@/hooks/useTranslate';
 import { appendListItem, listCells, removeListItem } from '@/services/input/drafts';
 import { createMessage } from '@/services/math';
 import type { ListField } from '@/services/solver/core';
@@ -20,7 +20,7 @@ const REMOVE_BUTTON_WIDTH = SIZE.touchTarget - FRAME_INSET;
 
 export function ListInput({ field }: { field: ListField }): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { keypad } = useKeypadContext();
   const formStore = useFormStore();
   const { editDrafts } = formStore.getState();

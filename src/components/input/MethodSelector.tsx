@@ -1,11 +1,11 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
+import { useTranslate } from '@/hooks/useTranslate';
 import { ChipSection } from './ChipSection';
 import { useFormSelector } from './formStore';
 
 export const MethodSelector = memo(function MethodSelector(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { translate } = usePrintOptions();
   const { methods, selectedId, editForm } = useFormSelector((state) => ({
     methods: state.form.solver.methods,

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
+import { useTranslate } from '@/hooks/useTranslate';
 import { selectMode } from '@/services/input/form';
 import { speakMessage } from '@/services/math/printing/speech';
 import { ChipSection } from './ChipSection';
@@ -9,7 +9,7 @@ import { useFormSelector } from './formStore';
 
 /** Two modes, such as 2D and 3D, are a toggle. More are a row of chips. */
 export const ModeSelector = memo(function ModeSelector(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const printOptions = usePrintOptions();
   const { modes, selectedId, editForm } = useFormSelector((state) => ({
     modes: state.form.solver.modes,

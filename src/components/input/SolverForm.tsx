@@ -1,5 +1,4 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeypadArea } from '@/components/keypad/KeypadArea';
 import { ActionButton } from '@/components/shared/ActionButton';
@@ -9,6 +8,7 @@ import { useFormFocus } from '@/hooks/useFormFocus';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { useIsKeypadBeside } from '@/hooks/useIsKeypadBeside';
 import { useKeypad } from '@/hooks/useKeypad';
+import { useTranslate } from '@/hooks/useTranslate';
 import { hasSketch } from '@/services/sketch/sketchCatalog';
 import type { SolverId } from '@/services/solver/catalog/sections';
 import { SIZE, SPACING } from '@/theme';
@@ -28,7 +28,7 @@ export const SolverForm = memo(function SolverForm({
 }: {
   solverId: SolverId;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const keypad = useKeypad();
   const submitForm = useFormSubmission(keypad);
   const focusNextCell = useFormFocus(keypad);

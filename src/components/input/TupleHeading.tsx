@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Formula } from '@/components/formula/Formula';
 import { useKeypadContext } from '@/components/keypad/keypadController';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
+import { useTranslate } from '@/hooks/useTranslate';
 import { EMPTY_DRAFTS, listCells, setEquationEntry } from '@/services/input/drafts';
 import { speakMessage } from '@/services/math/printing/speech';
 import type { TupleField } from '@/services/solver/core';
@@ -19,7 +19,7 @@ interface TupleHeadingProps {
 
 /** The name of a tuple, how its numbers combine, and its switch to a typed equation and back. */
 export function TupleHeading({ field, isEquation }: TupleHeadingProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { keypad } = useKeypadContext();
   const editDrafts = useFormSelector((state) => state.editDrafts);
   const name = speakMessage(getFieldName(field), usePrintOptions());

@@ -1,8 +1,8 @@
 import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ThemedText } from '@/components/shared/ThemedText';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
+import { useTranslate } from '@/hooks/useTranslate';
 import { convertInputToText } from '@/services/input/cellConversion';
 import type { Cell } from '@/services/input/drafts';
 import { createMessage } from '@/services/math';
@@ -41,7 +41,7 @@ export function TupleInput({ field }: { field: TupleField }): ReactNode {
 }
 
 function EquationCell({ field, cell }: { field: TupleField; cell: Cell }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const conventions = useFormSelector(({ form }) => form.conventions);
   const example = convertInputToText(field.equationExample ?? '', 'equation', conventions);
   return (

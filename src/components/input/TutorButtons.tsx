@@ -1,16 +1,16 @@
 import Footprints from 'lucide-react-native/icons/footprints';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/shared/ActionButton';
 import type { SubmitForm } from '@/hooks/useFormSubmission';
+import { useTranslate } from '@/hooks/useTranslate';
 import { createStylesHook, SPACING } from '@/theme';
 
 /** The two ways to work a problem without seeing its answer first. */
 export function TutorButtons({ onSubmit }: { onSubmit: SubmitForm }): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <View style={styles.row}>
       <ActionButton

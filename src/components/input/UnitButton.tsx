@@ -1,16 +1,16 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { UnitPickerDialog } from '@/components/units/UnitPickerDialog';
+import { useTranslate } from '@/hooks/useTranslate';
 import { getText, setText } from '@/services/input/drafts';
 import { findUnit } from '@/services/units/unitTable';
 import { useFormSelector } from './formStore';
 
 /** Shows and chooses a figure's optional unit of length. */
 export function UnitButton({ fieldKey }: { fieldKey: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const unit = findUnit(useFormSelector(({ form }) => getText(form.drafts, fieldKey)));
   const editDrafts = useFormSelector((state) => state.editDrafts);

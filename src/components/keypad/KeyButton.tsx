@@ -1,6 +1,6 @@
 import { memo, useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TouchTarget } from '@/components/shared/TouchTarget';
+import { useTranslate } from '@/hooks/useTranslate';
 import { createStylesHook, RADIUS } from '@/theme';
 import { KeyLegend } from './KeyLegend';
 import type { Key } from './keyTable';
@@ -21,7 +21,7 @@ export const KeyButton = memo(function KeyButton({
   onPress,
 }: KeyButtonProps): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [isHeld, setIsHeld] = useState(false);
   const { face, labelKey, character, repeatsWhileHeld } = keyDefinition;
   const isSign = character === undefined;

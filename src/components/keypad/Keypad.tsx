@@ -1,9 +1,9 @@
 import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ThemedText } from '@/components/shared/ThemedText';
 import { TouchTarget } from '@/components/shared/TouchTarget';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
+import { useTranslate } from '@/hooks/useTranslate';
 import { createStylesHook, RADIUS, SPACING } from '@/theme';
 import { FOCUS_RETENTION_PROPS } from './focusRetention';
 import { KeyButton } from './KeyButton';
@@ -28,7 +28,7 @@ export const Keypad = memo(function Keypad({
   onFocusNext,
 }: KeypadProps): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { decimalMark } = usePrintOptions();
   const { keypad, onSubmit } = useKeypadContext();
   const [page, setPage] = useState<KeypadPage>('digits');

@@ -3,11 +3,11 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { EmptyState } from '@/components/shared/EmptyState';
 import type { RecordSegment } from '@/hooks/useRecordList';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { ReadStatus } from '@/services/storage/storedKey';
 import { useStoreSelector } from '@/store/StoreProvider';
 import { SPACING, usePalette } from '@/theme';
@@ -19,7 +19,7 @@ interface EmptyRecordListProps {
 
 /** What a segment without records shows: that it is loading, has failed to load, or is empty. */
 export function EmptyRecordList({ segment, status }: EmptyRecordListProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const palette = usePalette();
   const navigation = useNavigation();
   const loadStoredData = useStoreSelector((state) => state.loadStoredData);

@@ -1,16 +1,16 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { DeletionDialog } from '@/components/shared/DeletionDialog';
 import { ThemedText } from '@/components/shared/ThemedText';
+import { useTranslate } from '@/hooks/useTranslate';
 import { MAX_HISTORY_LENGTH } from '@/store/helpers/recordChanges';
 import { useStoreSelector } from '@/store/StoreProvider';
 import { SPACING } from '@/theme';
 
 /** The history's limit, and the button that clears it after a confirmation. */
 export function HistoryHeader(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const clearHistory = useStoreSelector((state) => state.clearHistory);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 

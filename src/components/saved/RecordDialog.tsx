@@ -1,10 +1,10 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListRow } from '@/components/shared/ListRow';
 import { ThemedDialog } from '@/components/shared/ThemedDialog';
 import type { RecordActions, RecordDialogState } from '@/hooks/useRecordActions';
 import { useTitleDraft } from '@/hooks/useTitleDraft';
+import { useTranslate } from '@/hooks/useTranslate';
 import { SIZE, usePalette } from '@/theme';
 import { listRowActions } from './listRowActions';
 import { useTitleDialogProps } from './useTitleDialogProps';
@@ -21,7 +21,7 @@ export function RecordDialog({
   initialTitle,
   actions,
 }: RecordDialogProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const palette = usePalette();
   const draft = useTitleDraft(initialTitle);
   const titleDialogProps = useTitleDialogProps({

@@ -1,6 +1,5 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Formula } from '@/components/formula/Formula';
 import { IconButton } from '@/components/shared/IconButton';
@@ -8,6 +7,7 @@ import { ThemedText } from '@/components/shared/ThemedText';
 import { TouchTarget } from '@/components/shared/TouchTarget';
 import type { RecordActions } from '@/hooks/useRecordActions';
 import { useSolution } from '@/hooks/useSolution';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { SolveRecord } from '@/store/helpers/entrySchemas';
 import { RADIUS, SIZE, SPACING } from '@/theme';
 import { listRowActions } from './listRowActions';
@@ -26,7 +26,7 @@ export const RecordRow = memo(function RecordRow({
   formatDate,
   onSwipeStart,
 }: RecordRowProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { statement } = useSolution(record);
   const [isOpen, setIsOpen] = useState(false);
   const solverName = t(`solver.${record.solverId}`);

@@ -1,12 +1,12 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { ThemedDialog } from '@/components/shared/ThemedDialog';
 import { useSaveSolution } from '@/hooks/useSaveSolution';
 import { useTitleDraft } from '@/hooks/useTitleDraft';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { SolveRequest } from '@/services/solver/core';
 import { useTitleDialogProps } from './useTitleDialogProps';
 
@@ -17,7 +17,7 @@ interface SaveButtonProps {
 
 /** Saves `request` under an optional title. Once it is saved, the button changes that title. */
 export function SaveButton({ request, style }: SaveButtonProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { savedRecord, saveWithTitle } = useSaveSolution(request);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   // The draft outlives the dialog, so a failed write or a stray tap outside loses no title.

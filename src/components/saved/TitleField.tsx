@@ -1,10 +1,10 @@
 import type { ReactNode, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { ThemedText } from '@/components/shared/ThemedText';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { MAX_TITLE_LENGTH, type TitleDraft } from '@/hooks/useTitleDraft';
+import { useTranslate } from '@/hooks/useTranslate';
 import { RADIUS, usePalette } from '@/theme';
 
 interface TitleFieldProps {
@@ -15,7 +15,7 @@ interface TitleFieldProps {
 }
 
 export function TitleField({ draft, onSubmit, ...inputProps }: TitleFieldProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const palette = usePalette();
   const lengths = { length: draft.length, limit: MAX_TITLE_LENGTH };
   const error = draft.isTooLong ? t('saved.titleTooLong', lengths) : null;

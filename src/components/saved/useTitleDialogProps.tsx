@@ -1,8 +1,8 @@
 import { useCallback, useRef, type ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import type { ThemedDialog } from '@/components/shared/ThemedDialog';
 import type { TitleDraft } from '@/hooks/useTitleDraft';
+import { useTranslate } from '@/hooks/useTranslate';
 import { TitleField } from './TitleField';
 
 interface TitleDialogOptions {
@@ -19,7 +19,7 @@ export function useTitleDialogProps({
   onSubmit,
   onDismiss,
 }: TitleDialogOptions): ComponentProps<typeof ThemedDialog> {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const inputRef = useRef<TextInput>(null);
   const focusInput = useCallback(() => inputRef.current?.focus(), []);
 

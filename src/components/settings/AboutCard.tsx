@@ -1,16 +1,16 @@
 import Constants from 'expo-constants';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
 import { RowChevron } from '@/components/shared/RowChevron';
 import { ThemedText } from '@/components/shared/ThemedText';
+import { useTranslate } from '@/hooks/useTranslate';
 import { SPACING } from '@/theme';
 import { LicensesDialog } from './LicensesDialog';
 
 export function AboutCard(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
     <ListCard>

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 import { ListCard } from '@/components/shared/ListCard';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
 import { useSettings } from '@/hooks/useSettings';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useStoreSelector } from '@/store/StoreProvider';
 import { ChoiceSetting } from './ChoiceSetting';
 import { DecimalsSetting } from './DecimalsSetting';
 
 export function CalculationSettings(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { decimalMark } = usePrintOptions();
   const settings = useSettings();
   const updateSettings = useStoreSelector((state) => state.updateSettings);

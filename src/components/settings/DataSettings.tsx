@@ -1,15 +1,15 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DeletionDialog } from '@/components/shared/DeletionDialog';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
 import { useDeleteAllData } from '@/hooks/useDeleteAllData';
+import { useTranslate } from '@/hooks/useTranslate';
 import { SIZE, usePalette } from '@/theme';
 
 export function DataSettings(): ReactNode {
   const palette = usePalette();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const deleteAllData = useDeleteAllData();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 

@@ -1,12 +1,12 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Formula } from '@/components/formula/Formula';
 import { IconButton } from '@/components/shared/IconButton';
 import { ThemedText } from '@/components/shared/ThemedText';
 import { useSettings } from '@/hooks/useSettings';
+import { useTranslate } from '@/hooks/useTranslate';
 import { compute, createChain } from '@/services/math';
 import { MAX_DECIMALS } from '@/store/slices/settingsSlice';
 import { useStoreSelector } from '@/store/StoreProvider';
@@ -19,7 +19,7 @@ const STEPPER_INSET = 2 * (SIZE.touchTarget + SPACING.xs);
 
 export function DecimalsSetting(): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { decimals } = useSettings();
   const updateSettings = useStoreSelector((state) => state.updateSettings);
   const valueText = t('settings.decimals.count', { count: decimals });

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 import { ListCard } from '@/components/shared/ListCard';
 import { useSettings } from '@/hooks/useSettings';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useStoreSelector } from '@/store/StoreProvider';
 import { ChoiceSetting } from './ChoiceSetting';
 import { LanguageSetting } from './LanguageSetting';
 
 export function DisplaySettings(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const settings = useSettings();
   const updateSettings = useStoreSelector((state) => state.updateSettings);
   return (

@@ -1,12 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import Languages from 'lucide-react-native/icons/languages';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListRow } from '@/components/shared/ListRow';
 import { RowChevron } from '@/components/shared/RowChevron';
 import { ThemedDialog } from '@/components/shared/ThemedDialog';
 import { useSettings } from '@/hooks/useSettings';
+import { useTranslate } from '@/hooks/useTranslate';
 import { LANGUAGE_CODES, LANGUAGES } from '@/i18n/languages';
 import type { Settings } from '@/store/slices/settingsSlice';
 import { useStoreSelector } from '@/store/StoreProvider';
@@ -18,7 +18,7 @@ const LANGUAGE_OPTIONS: readonly LanguageOption[] = ['system', ...LANGUAGE_CODES
 
 export function LanguageSetting(): ReactNode {
   const palette = usePalette();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { language } = useSettings();
   const updateSettings = useStoreSelector((state) => state.updateSettings);
   const [isDialogOpen, setIsDialogOpen] = useState(false);

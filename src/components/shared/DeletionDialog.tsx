@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/hooks/useTranslate';
 import { ThemedDialog } from './ThemedDialog';
 
 interface DeletionDialogProps {
@@ -18,7 +18,7 @@ export function DeletionDialog({
   onDismiss,
   ...texts
 }: DeletionDialogProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
 
   function confirmDeletion(): void {
     onDismiss();

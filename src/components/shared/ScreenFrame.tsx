@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHasCompactHeight } from '@/hooks/useHasCompactHeight';
+import { useTranslate } from '@/hooks/useTranslate';
 import { createStylesHook, SIZE, SPACING } from '@/theme';
 import { IconButton } from './IconButton';
 import { ThemedText } from './ThemedText';
@@ -31,7 +31,7 @@ export function ScreenFrame({
   children,
 }: ScreenFrameProps): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isTab = variant === 'tab';

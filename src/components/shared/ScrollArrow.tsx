@@ -1,8 +1,8 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslate } from '@/hooks/useTranslate';
 import { createStylesHook, SIZE, SPACING, usePalette } from '@/theme';
 import { TouchTarget } from './TouchTarget';
 
@@ -15,7 +15,7 @@ interface ScrollArrowProps {
 export function ScrollArrow({ side, onPress }: ScrollArrowProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const Icon = side === 'left' ? ChevronLeft : ChevronRight;
   return (
     <TouchTarget

@@ -1,8 +1,8 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useTranslate } from '@/hooks/useTranslate';
 import {
   createStylesHook,
   FONT_FAMILY,
@@ -33,7 +33,7 @@ export function SearchField({ label, onFocus, style, ...inputProps }: SearchFiel
   const styles = useStyles();
   const palette = usePalette();
   const colorScheme = useActiveColorScheme();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
 

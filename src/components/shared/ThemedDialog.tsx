@@ -1,10 +1,10 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHasCompactHeight } from '@/hooks/useHasCompactHeight';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { useTranslate } from '@/hooks/useTranslate';
 import { createStylesHook, RADIUS, SIZE, SPACING } from '@/theme';
 import { ActionButton } from './ActionButton';
 import { ThemedText } from './ThemedText';
@@ -46,7 +46,7 @@ export function ThemedDialog({
   children,
 }: ThemedDialogProps): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const hasCompactHeight = useHasCompactHeight();

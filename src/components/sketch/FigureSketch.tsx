@@ -1,11 +1,11 @@
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DrawingCanvas } from '@/components/drawing/DrawingCanvas';
 import { useContentWidth } from '@/components/formula/contentWidth';
 import { Card } from '@/components/shared/Card';
 import { ThemedText } from '@/components/shared/ThemedText';
 import { useLabelSettings } from '@/hooks/useLabelSettings';
+import { useTranslate } from '@/hooks/useTranslate';
 import { describeSketch } from '@/services/sketch/describeSketch';
 import { getSketchHeight, layoutSketch } from '@/services/sketch/layoutSketch';
 import { planSketch, type SketchRequest } from '@/services/sketch/planSketch';
@@ -27,7 +27,7 @@ export function FigureSketch({
   hidesFound,
   height = figure ? undefined : INPUT_HEIGHT,
 }: FigureSketchProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const settings = useLabelSettings();
   const width = useContentWidth() + 2 * SPACING.md;
   // Compared by value, so that a key press that changes no known lays nothing out again.

@@ -1,12 +1,12 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Sentence } from '@/components/formula/Sentence';
 import { Card } from '@/components/shared/Card';
 import { ThemedText } from '@/components/shared/ThemedText';
 import { TouchTarget } from '@/components/shared/TouchTarget';
 import type { AnswerSelection } from '@/hooks/useAnswerSelection';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { Message } from '@/services/math';
 import type { Answer } from '@/services/solver/core';
 import { createStylesHook, RADIUS, SIZE, SPACING, usePalette } from '@/theme';
@@ -31,7 +31,7 @@ export function AnswerBox({
 }: AnswerBoxProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [isExpanded, setIsExpanded] = useState(false);
   const mainAnswers = answers.filter((answer) => !answer.isSecondary);
   const secondaryCount = answers.length - mainAnswers.length;

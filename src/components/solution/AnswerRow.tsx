@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Formula } from '@/components/formula/Formula';
 import { Sentence } from '@/components/formula/Sentence';
 import { TouchTarget } from '@/components/shared/TouchTarget';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { Answer } from '@/services/solver/core';
 import { createStylesHook, RADIUS, SPACING } from '@/theme';
 
@@ -17,7 +17,7 @@ interface AnswerRowProps {
 /** An answer's label with its value at the right, or under it where both do not fit on a line. */
 export function AnswerRow({ answer, isSelected, onPress }: AnswerRowProps): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const content = (
     <>
       <Sentence

@@ -1,12 +1,12 @@
 import Equal from 'lucide-react-native/icons/equal';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListRow } from '@/components/shared/ListRow';
 import { ThemedDialog } from '@/components/shared/ThemedDialog';
 import { useCopyText } from '@/hooks/useCopyText';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { Solution } from '@/services/solver/core';
 import { printAnswers, printWorking } from '@/services/solver/solutionText';
 import { SIZE, usePalette } from '@/theme';
@@ -17,7 +17,7 @@ interface CopyDialogProps {
 }
 
 export function CopyDialog({ solution, onDismiss }: CopyDialogProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const palette = usePalette();
   const options = usePrintOptions();
   const copyText = useCopyText();

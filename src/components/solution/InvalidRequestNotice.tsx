@@ -1,12 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Sentence } from '@/components/formula/Sentence';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { ScreenFrame } from '@/components/shared/ScreenFrame';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { InputIssue } from '@/services/solver/core';
 
 interface InvalidRequestNoticeProps {
@@ -21,7 +21,7 @@ export function InvalidRequestNotice({
   issue,
   onEdit,
 }: InvalidRequestNoticeProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <ScreenFrame title={title} variant="stack">
       <ScrollView>

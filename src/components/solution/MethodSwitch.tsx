@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChipRow } from '@/components/shared/ChipRow';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
+import { useTranslate } from '@/hooks/useTranslate';
 import { getSolver } from '@/services/solver/catalog/registry';
 import type { SolveRequest } from '@/services/solver/core';
 
@@ -12,7 +12,7 @@ interface MethodSwitchProps {
 
 /** The solver's methods, if it has any. */
 export function MethodSwitch({ request, onSelect }: MethodSwitchProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { translate } = usePrintOptions();
   const { methods } = getSolver(request.solverId);
   if (!methods) return null;

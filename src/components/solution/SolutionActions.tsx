@@ -1,10 +1,10 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SaveButton } from '@/components/saved/SaveButton';
 import { ActionButton } from '@/components/shared/ActionButton';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useWindowMetrics } from '@/hooks/useWindowMetrics';
 import type { Solution, SolveRequest } from '@/services/solver/core';
 import { FONT_SIZE, SIZE, SPACING } from '@/theme';
@@ -24,7 +24,7 @@ const AVERAGE_CHARACTER_WIDTH = 0.6 * FONT_SIZE.md;
 
 /** Save, Copy and Edit. Where the three labels do not fit in a row, only Save keeps its label. */
 export function SolutionActions({ request, solution, onEdit }: SolutionActionsProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { width, fontScale } = useWindowMetrics();
   const [isCopyDialogOpen, setIsCopyDialogOpen] = useState(false);
   const secondaryActions = [

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Sentence } from '@/components/formula/Sentence';
 import { GraphCard } from '@/components/graph/GraphCard';
 import { SectionHeading } from '@/components/shared/SectionHeading';
 import type { AnswerSelection } from '@/hooks/useAnswerSelection';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { Message } from '@/services/math';
 import type { Solution, SolveRequest } from '@/services/solver/core';
 import { SIZE, SPACING, usePalette } from '@/theme';
@@ -35,7 +35,7 @@ export function SolutionResults(props: SolutionResultsProps): ReactNode {
 
 /** A problem without a solution may have a message and no branch. */
 function SingleResult({ request, solution, selection }: SolutionResultsProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <>
       <AnswerBox
@@ -51,7 +51,7 @@ function SingleResult({ request, solution, selection }: SolutionResultsProps): R
 }
 
 function BranchedResults({ request, solution, selection }: SolutionResultsProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { message, notes, branches } = solution;
   return (
     <>

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Sentence } from '@/components/formula/Sentence';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { ThemedText } from '@/components/shared/ThemedText';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { AnswerSelection } from '@/hooks/useAnswerSelection';
+import { useTranslate } from '@/hooks/useTranslate';
 import { createMessage } from '@/services/math';
 import { createStylesHook, RADIUS, SPACING } from '@/theme';
 
@@ -20,7 +20,7 @@ export function StepFilterNotice({
   stepCount,
 }: StepFilterNoticeProps): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const shownCount = selectedAnswer?.stepIndexes?.length ?? stepCount;
   const status = t('solution.shownStepCount', { shown: shownCount, total: stepCount });
   useAnnouncement(selectedAnswer ? status : null);

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ContentWidthContext, useContentWidth } from '@/components/formula/contentWidth';
 import { Sentence } from '@/components/formula/Sentence';
 import { SectionHeading } from '@/components/shared/SectionHeading';
 import { ThemedText } from '@/components/shared/ThemedText';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useWindowMetrics } from '@/hooks/useWindowMetrics';
 import type { Step } from '@/services/solver/core';
 import { createStylesHook, RADIUS, SPACING } from '@/theme';
@@ -32,7 +32,7 @@ export function StepRow({
   children,
 }: StepRowProps): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const badgeSize = BADGE_SIZE * useWindowMetrics().fontScale;
   const bodyWidth = useContentWidth() - badgeSize - BADGE_GAP;
   const { branchIndex } = step;

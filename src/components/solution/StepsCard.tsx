@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/shared/Card';
+import { useTranslate } from '@/hooks/useTranslate';
 import { SPACING } from '@/theme';
 
 /** The list that holds StepRows. */
 export function StepsCard({ children }: { children: ReactNode }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Card role="list" aria-label={t('solution.steps')} style={styles.card}>
       {children}

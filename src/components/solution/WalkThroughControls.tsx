@@ -1,8 +1,8 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '@/components/shared/ActionButton';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { WalkThrough } from '@/hooks/useWalkThrough';
 import { BarIconButton } from './BarIconButton';
 import { BottomBar } from './BottomBar';
@@ -24,7 +24,7 @@ export function WalkThroughControls({
   walkThrough: { nextStage, canGoBack, goBack, goForward },
   onFinish,
 }: WalkThroughControlsProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <BottomBar>
       <BarIconButton

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ThemedText } from '@/components/shared/ThemedText';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { WalkThrough } from '@/hooks/useWalkThrough';
 import { createStylesHook, RADIUS, SPACING } from '@/theme';
 
@@ -15,7 +15,7 @@ export function WalkThroughProgress({
   stepCount,
 }: WalkThroughProgressProps): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <View style={styles.row}>
       <ThemedText size="sm" weight="semiBold" color="muted" style={styles.label}>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ThemedText } from '@/components/shared/ThemedText';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { Stage } from '@/hooks/useWalkThrough';
 import type { PrintOptions } from '@/services/math/printing/notation';
 import { speakExpr, speakMessage } from '@/services/math/printing/speech';
@@ -22,7 +22,7 @@ interface WalkThroughStepsProps {
 /** The steps up to `stage`. While a step is only a hint, a prompt stands for its working. */
 export function WalkThroughSteps({ steps, stage }: WalkThroughStepsProps): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   useAnnouncement(speakStage(steps, stage, usePrintOptions()));
   return (
     <View role="log">

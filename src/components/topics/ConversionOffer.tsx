@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { ConversionRequest } from '@/services/search/conversionSearch';
 import { createStylesHook, RADIUS, SIZE, SPACING, usePalette } from '@/theme';
 
@@ -12,7 +12,7 @@ import { createStylesHook, RADIUS, SIZE, SPACING, usePalette } from '@/theme';
 export function ConversionOffer({ conversion }: { conversion: ConversionRequest }): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const { category, from, to } = conversion;
   const unitNames = [from, to].flatMap((id) => (id ? t(`unit.${id}`) : []));

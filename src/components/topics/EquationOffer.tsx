@@ -1,6 +1,5 @@
 import Variable from 'lucide-react-native/icons/variable';
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Formula } from '@/components/formula/Formula';
 import { Sentence } from '@/components/formula/Sentence';
@@ -9,6 +8,7 @@ import { Card } from '@/components/shared/Card';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { SectionHeading } from '@/components/shared/SectionHeading';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { Message } from '@/services/math';
 import { readRequestEquations } from '@/services/search/equationQuery';
 import type { SolveRequest } from '@/services/solver/core';
@@ -23,7 +23,7 @@ interface EquationOfferProps {
 }
 
 export function EquationOffer({ request, refusal, onSolve }: EquationOfferProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const expr = useMemo(() => request && readRequestEquations(request), [request]);
   const solverName = request && t(`solver.${request.solverId}`);
   useAnnouncement(solverName);

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip } from 'react-native-paper';
 import { ChipScroller } from '@/components/shared/ChipScroller';
 import { SectionHeading } from '@/components/shared/SectionHeading';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useStoreSelector } from '@/store/StoreProvider';
 import { RADIUS } from '@/theme';
 import { StarIcon } from './StarIcon';
 
 export function FavoriteChips(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const favorites = useStoreSelector((state) => state.favorites);
   return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { TouchTarget } from '@/components/shared/TouchTarget';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { SolverId } from '@/services/solver/catalog/sections';
 import { useStoreSelector } from '@/store/StoreProvider';
 import { RADIUS, SIZE } from '@/theme';
@@ -13,7 +13,7 @@ interface FavoriteStarProps {
 }
 
 export function FavoriteStar({ solverId, style }: FavoriteStarProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isFavorite = useStoreSelector((state) => state.favorites.includes(solverId));
   const toggleFavorite = useStoreSelector((state) => state.toggleFavorite);
   return (

@@ -1,12 +1,12 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useEffect, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { SectionHeading } from '@/components/shared/SectionHeading';
 import { SketchThumbnail } from '@/components/sketch/SketchThumbnail';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { TopicMatches } from '@/services/search/topicsSearch';
 import { hasSketch } from '@/services/sketch/sketchCatalog';
 import { getHomeSection, type SolverId } from '@/services/solver/catalog/sections';
@@ -28,7 +28,7 @@ export const SearchResults = memo(function SearchResults({
   solverIds,
   onChangeQuery,
 }: SearchResultsProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const listRef = useRef<FlatList<SolverId>>(null);
   const summary = t('search.resultCount', { count: solverIds.length + (conversion ? 1 : 0) });
   useAnnouncement(summary);
@@ -78,7 +78,7 @@ export const SearchResults = memo(function SearchResults({
 });
 
 const ResultRow = memo(function ResultRow(props: SolverRowProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { solverId } = props;
   const sectionId = getHomeSection(solverId).id;
   return (

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { ListRow } from '@/components/shared/ListRow';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { SolverId } from '@/services/solver/catalog/sections';
 import { createStylesHook, RADIUS, SPACING } from '@/theme';
 
@@ -22,7 +22,7 @@ export function SolverRow({
   ...contentProps
 }: SolverRowProps & RowContentProps): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
 
   function openSolver(): void {

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
 import { RowChevron } from '@/components/shared/RowChevron';
 import { SectionHeading } from '@/components/shared/SectionHeading';
+import { useTranslate } from '@/hooks/useTranslate';
 import { listSolverIds, SECTIONS } from '@/services/solver/catalog/sections';
 import { useStoreSelector } from '@/store/StoreProvider';
 import { SPACING } from '@/theme';
@@ -14,7 +14,7 @@ import { SectionBadge } from './SectionBadge';
 
 /** The favorites and the list of sections. */
 export const TopicsOverview = memo(function TopicsOverview(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   // Checked here, so that a launch without favorites does not evaluate Paper's Chip.
   const hasFavorites = useStoreSelector((state) => state.favorites.length > 0);

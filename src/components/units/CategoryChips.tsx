@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChipRow } from '@/components/shared/ChipRow';
+import { useTranslate } from '@/hooks/useTranslate';
 import { UNIT_CATEGORIES, type UnitCategory } from '@/services/units/unitTable';
 
 interface CategoryChipsProps {
@@ -12,7 +12,7 @@ export const CategoryChips = memo(function CategoryChips({
   category,
   onSelect,
 }: CategoryChipsProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <ChipRow
       accessibilityLabel={t('units.categories')}

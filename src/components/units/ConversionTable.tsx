@@ -1,11 +1,11 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListCard } from '@/components/shared/ListCard';
 import { SectionHeading } from '@/components/shared/SectionHeading';
 import { ThemedText } from '@/components/shared/ThemedText';
 import { TouchTarget } from '@/components/shared/TouchTarget';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { UnitConverter } from '@/hooks/useUnitConverter';
 import { speakAmount } from '@/services/units/amountText';
 import { convertToAllUnits, type Conversion } from '@/services/units/convertAmount';
@@ -25,7 +25,7 @@ export const ConversionTable = memo(function ConversionTable({
   onSelectUnit,
 }: ConversionTableProps): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const printOptions = usePrintOptions();
   const rows = convertToAllUnits(amount.value, from, printOptions.decimals);
   return (
@@ -63,7 +63,7 @@ function ConversionRow({
   onSelectUnit,
 }: ConversionRowProps): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const printOptions = usePrintOptions();
   const name = t(`unit.${unit.id}`);
   const speech = result ? speakAmount(result, printOptions) : t('units.tooLarge');

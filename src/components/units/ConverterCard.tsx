@@ -1,6 +1,5 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Formula } from '@/components/formula/Formula';
@@ -12,6 +11,7 @@ import { Card } from '@/components/shared/Card';
 import { IconButton } from '@/components/shared/IconButton';
 import { ThemedText } from '@/components/shared/ThemedText';
 import { useAmountSize } from '@/hooks/useAmountSize';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { UnitConverter } from '@/hooks/useUnitConverter';
 import type { Expr, MessageKey } from '@/services/math';
 import { createStylesHook, SPACING } from '@/theme';
@@ -29,7 +29,7 @@ const INCOMPLETE_TEXT_KEYS: readonly MessageKey[] = [
 /** The amount and its result, each with its unit. It must be inside a KeypadArea. */
 export function ConverterCard({ converter }: { converter: UnitConverter }): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { keypad } = useKeypadContext();
   const isTyping = useStore(keypad.store, (state) => state.activeId === AMOUNT_INPUT_ID);
   const { text, isSample, setText, from, to, conversion, issue, selectUnit, swapUnits } = converter;

@@ -1,12 +1,12 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TouchTarget } from '@/components/shared/TouchTarget';
 import { useAmountSize } from '@/hooks/useAmountSize';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCopyText } from '@/hooks/useCopyText';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
+import { useTranslate } from '@/hooks/useTranslate';
 import { printText } from '@/services/math/printing/printText';
 import { printAmountParts, speakAmount } from '@/services/units/amountText';
 import { createAmountExpr, type RoundedAmount } from '@/services/units/roundedAmount';
@@ -27,7 +27,7 @@ interface ResultButtonProps {
 /** The converted amount. A press copies it with its unit. */
 export function ResultButton({ result, unit, isAnnounced }: ResultButtonProps): ReactNode {
   const palette = usePalette();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const printOptions = usePrintOptions();
   const copyText = useCopyText();
   const { base, exponent } = printAmountParts(result, printOptions.decimalMark);

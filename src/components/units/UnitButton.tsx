@@ -1,9 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { memo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ThemedText } from '@/components/shared/ThemedText';
 import { TouchTarget } from '@/components/shared/TouchTarget';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { ConversionSide, UnitConverter } from '@/hooks/useUnitConverter';
 import { printUnitSymbol } from '@/services/units/unitSymbol';
 import type { Unit } from '@/services/units/unitTable';
@@ -24,7 +24,7 @@ export const UnitButton = memo(function UnitButton({
 }: UnitButtonProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const symbol = printUnitSymbol(unit, usePrintOptions());
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (

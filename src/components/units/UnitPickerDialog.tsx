@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListRow } from '@/components/shared/ListRow';
 import { SearchField } from '@/components/shared/SearchField';
@@ -8,6 +7,7 @@ import { ThemedDialog } from '@/components/shared/ThemedDialog';
 import { ThemedText } from '@/components/shared/ThemedText';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
+import { useTranslate } from '@/hooks/useTranslate';
 import { searchUnits } from '@/services/units/searchUnits';
 import { printUnitSymbol } from '@/services/units/unitSymbol';
 import { listUnits, type UnitCategory, type UnitId } from '@/services/units/unitTable';
@@ -36,7 +36,7 @@ export function UnitPickerDialog({
   title,
 }: UnitPickerDialogProps): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const printOptions = usePrintOptions();
   const [query, setQuery] = useState('');
   const units = searchUnits(category, query, printOptions);
