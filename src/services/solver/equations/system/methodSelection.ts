@@ -1,4 +1,12 @@
-import { createMessage, formula, isZero, negateValue } from '@/services/math';
+import {
+  compute,
+  createMessage,
+  divideValues,
+  formula,
+  isZero,
+  negateValue,
+  type Value,
+} from '@/services/math';
 import { createStep, type Derivation, type LineCoefficients } from '../../core';
 import { prependSteps } from '../moves/rewriting';
 import { solveByDeterminants } from './determinantMethod';
@@ -17,21 +25,21 @@ export function solveSystem(
   method: string | null
 ): Derivation<SystemOutcome> {
   if (!rows.every(hasUnknown)) return solveDegenerateSystem(system, rows);
-  const derivation = applyMethod(method, system);
+  if (method === 'determinants') return solveByDeterminants(system);
+  const derivation = applySystemMethod(method, system);
   // Substituting a rounded value back can cancel all its digits. Cramer's rule substitutes nothing.
-  const reference = solveByDeterminants(system);
-  if (matchesReference(derivation.result, reference.result)) return derivation;
-  return prependSteps([createStep(createMessage('equations.system.unstable'))], reference);
+  if (agreesWithCramersRule(derivation.result, rows)) return derivation;
+  const notice = createStep(createMessage('equations.system.unstable'));
+  return prependSteps([notice], solveByDeterminants(system));
 }
 
 export function hasUnknown([a, b]: LineCoefficients): boolean {
   return !isZero(a) || !isZero(b);
 }
 
-function applyMethod(method: string | null, system: System): Derivation<SystemOutcome> {
+function applySystemMethod(method: string | null, system: System): Derivation<SystemOutcome> {
   if (method === 'elimination') return solveByElimination(system);
   if (method === 'graph') return solveByGraph(system);
-  if (method === 'determinants') return solveByDeterminants(system);
   return solveBySubstitution(system);
 }
 
@@ -51,11 +59,18 @@ function solveDegenerateSystem(
   return prependSteps(deriveRows(system).steps, conclusion);
 }
 
-function matchesReference(outcome: SystemOutcome, reference: SystemOutcome): boolean {
-  if (outcome.kind !== 'unique' || reference.kind !== 'unique')
-    return outcome.kind === reference.kind;
-  return reference.point.every(
-    ({ double }, index) =>
-      Math.abs(outcome.point[index].double - double) <= MAX_RELATIVE_ERROR * Math.abs(double)
-  );
+function agreesWithCramersRule(
+  outcome: SystemOutcome,
+  [first, second]: readonly LineCoefficients[]
+): boolean {
+  const computeMinor = (left: number, right: number): Value =>
+    compute`${first[left]} ${second[right]} - ${second[left]} ${first[right]}`;
+  const main = computeMinor(0, 1);
+  const replaced = [computeMinor(1, 2), computeMinor(2, 0)];
+  if (isZero(main)) return outcome.kind === (replaced.every(isZero) ? 'infinite' : 'none');
+  if (outcome.kind !== 'unique') return false;
+  return replaced.every((determinant, index) => {
+    const { double } = divideValues(determinant, main);
+    return Math.abs(outcome.point[index].double - double) <= MAX_RELATIVE_ERROR * Math.abs(double);
+  });
 }
