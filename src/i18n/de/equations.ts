@@ -166,6 +166,10 @@ export const equations: Translation<typeof english> = {
     'Die Klammern haben keinen Faktor, du kannst sie also weglassen.',
   'equations.move.combine': 'Fasse gleichartige Terme zusammen.',
   'equations.move.combineInBrackets': 'Fasse gleichartige Terme in den Klammern zusammen.',
+  'equations.move.simplifyInner':
+    'Rechne von innen nach außen. Vereinfache zuerst den Inhalt einer inneren Klammer in einer Nebenrechnung.',
+  'equations.move.simplifyNext': 'Vereinfache den Inhalt der nächsten Klammer genauso.',
+  'equations.move.putInnerBack': 'Setze den vereinfachten Inhalt wieder an seiner Stelle ein.',
   'equations.move.sort': 'Bringe die Terme in die übliche Reihenfolge.',
   'equations.move.swap': 'Vertausche die Seiten, damit {{term}} links steht.',
   'equations.move.swapInequality':

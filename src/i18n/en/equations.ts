@@ -151,6 +151,10 @@ export const equations = {
   'equations.move.dropBracket_other': 'Nothing multiplies the brackets, so leave them out.',
   'equations.move.combine': 'Combine like terms.',
   'equations.move.combineInBrackets': 'Combine like terms inside the brackets.',
+  'equations.move.simplifyInner':
+    'Work from the inside out. First simplify the contents of an inner bracket on their own.',
+  'equations.move.simplifyNext': 'Simplify the contents of the next bracket in the same way.',
+  'equations.move.putInnerBack': 'Put the simplified contents back in their place.',
   'equations.move.sort': 'Put the terms in their usual order.',
   'equations.move.swap': 'Swap the sides to have {{term}} on the left.',
   'equations.move.swapInequality':

@@ -163,6 +163,10 @@ export const equations: Translation<typeof english> = {
   'equations.move.dropBracket_other': 'Nada multiplica a los paréntesis, así que puedes quitarlos.',
   'equations.move.combine': 'Reduce los términos semejantes.',
   'equations.move.combineInBrackets': 'Reduce los términos semejantes dentro de los paréntesis.',
+  'equations.move.simplifyInner':
+    'Trabaja de dentro hacia fuera. Primero simplifica aparte el contenido de un paréntesis interior.',
+  'equations.move.simplifyNext': 'Simplifica del mismo modo el contenido del siguiente paréntesis.',
+  'equations.move.putInnerBack': 'Vuelve a poner el contenido simplificado en su lugar.',
   'equations.move.sort': 'Escribe los términos en el orden habitual.',
   'equations.move.swap': 'Intercambia los lados para tener {{term}} a la izquierda.',
   'equations.move.swapInequality':

@@ -172,6 +172,10 @@ export const equations: Translation<typeof english> = {
     'Rien ne multiplie les parenthèses\u00a0: tu peux les enlever.',
   'equations.move.combine': 'Réduis les termes semblables.',
   'equations.move.combineInBrackets': 'Réduis les termes semblables entre parenthèses.',
+  'equations.move.simplifyInner':
+    'Calcule de l’intérieur vers l’extérieur. Simplifie d’abord à part le contenu d’une parenthèse intérieure.',
+  'equations.move.simplifyNext': 'Simplifie de même le contenu de la parenthèse suivante.',
+  'equations.move.putInnerBack': 'Remets le contenu simplifié à sa place.',
   'equations.move.sort': 'Range les termes dans l’ordre habituel.',
   'equations.move.swap': 'Échange les deux membres pour avoir {{term}} à gauche.',
   'equations.move.swapInequality':

@@ -170,6 +170,10 @@ export const equations: Translation<typeof english> = {
   'equations.move.dropBracket_other': 'Nawiasy nie są przez nic mnożone, więc po prostu je opuść.',
   'equations.move.combine': 'Zredukuj wyrazy podobne.',
   'equations.move.combineInBrackets': 'Zredukuj wyrazy podobne w nawiasach.',
+  'equations.move.simplifyInner':
+    'Licz od środka na zewnątrz. Najpierw uprość osobno wyrażenie w wewnętrznym nawiasie.',
+  'equations.move.simplifyNext': 'Tak samo uprość wyrażenie w kolejnym nawiasie.',
+  'equations.move.putInnerBack': 'Wstaw uproszczone wyrażenie z powrotem na jego miejsce.',
   'equations.move.sort': 'Uporządkuj wyrazy.',
   'equations.move.swap': 'Zamień strony miejscami, aby mieć {{term}} po lewej.',
   'equations.move.swapInequality':

@@ -161,6 +161,10 @@ export const equations: Translation<typeof english> = {
   'equations.move.dropBracket_other': 'Nada multiplica os parênteses, então basta tirá-los.',
   'equations.move.combine': 'Reduza os termos semelhantes.',
   'equations.move.combineInBrackets': 'Reduza os termos semelhantes dentro dos parênteses.',
+  'equations.move.simplifyInner':
+    'Trabalhe de dentro para fora. Primeiro simplifique à parte o conteúdo de um dos parênteses internos.',
+  'equations.move.simplifyNext': 'Simplifique do mesmo modo o conteúdo dos parênteses seguintes.',
+  'equations.move.putInnerBack': 'Coloque o conteúdo simplificado de volta no seu lugar.',
   'equations.move.sort': 'Escreva os termos na ordem usual.',
   'equations.move.swap': 'Troque os lados para ter {{term}} à esquerda.',
   'equations.move.swapInequality':

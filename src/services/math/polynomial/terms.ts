@@ -102,6 +102,16 @@ export function replaceTerms(terms: Sum, replace: (term: Term) => Sum): Term[] {
   return replaced;
 }
 
+/** `term` with `transform` applied to the contents of each of its brackets. */
+export function mapBrackets(term: Term, transform: (terms: Sum) => Sum): Term {
+  if (!hasBrackets(term)) return term;
+  const brackets = term.brackets.map(({ terms, exponent }) => ({
+    terms: transform(terms),
+    exponent,
+  }));
+  return createTerm(term.coefficient, term.letters, brackets);
+}
+
 export function mapCoefficients(terms: Sum, transform: (coefficient: Value) => Value): Sum {
   return terms.map((term) => createTerm(transform(term.coefficient), term.letters, term.brackets));
 }

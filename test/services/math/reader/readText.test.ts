@@ -83,6 +83,7 @@ describe('readNumber', () => {
 
   test.each([
     ['1/2 3/4', 'reader.missingOperator'],
+    ['2=3', 'reader.unknownCharacter'],
     ['5, -3', 'reader.malformedNumber'],
     ['sqrt[3]{8}', 'reader.unsupportedFunction'],
     ['1.999999999999-∛2^3', 'reader.tooSmall'],

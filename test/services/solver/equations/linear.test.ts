@@ -43,6 +43,20 @@ test.each([
   expect(printAnswer(solveText('linear-inequality', text), 'set')).toBe(expected);
 });
 
+test('brackets more than four deep are simplified apart from the equation', () => {
+  const solution = solveText('linear-equation', '2(2(2(2(2(2(x+1)+1)+1)+1)+1)+1)=190');
+  expect(printFormulas(solution).slice(0, 3)).toEqual([
+    '2(x + 1) + 1 = 2x + 3',
+    '2(2x + 3) + 1 = 4x + 7',
+    '2[2[2[2(4x + 7) + 1] + 1] + 1] = 190',
+  ]);
+});
+
+test.each([4, 5, 30])('solves brackets %d deep', (depth) => {
+  const text = `${'2('.repeat(depth)}x${'-1)'.repeat(depth)}=2`;
+  expect(printAnswer(solveText('linear-equation', text), 'roots')).toBe('x = 2');
+});
+
 test('the number line tells a closed end from an open one', () => {
   const { graph } = solveText('linear-inequality', '1<=x<4');
   expect(graph.objects.find(({ type }) => type === 'interval').params).toEqual([1, 4, 1, 0]);

@@ -3,11 +3,13 @@ import {
   createTerm,
   expandBracket,
   hasBrackets,
+  mapBrackets,
   multiplySums,
   replaceTerms,
   type Sum,
   type Term,
 } from '@/services/math/polynomial';
+import { simplifyDeepBrackets } from './deepBrackets';
 import { combineInsideBrackets, combineLikeTerms } from './likeTerms';
 import { appendMove, mapSides, type Rewriting } from './rewriting';
 
@@ -17,7 +19,7 @@ const MAX_CARRIED_TERM_COUNT = 6;
 /** Multiplies out from the innermost brackets outward, powers first. */
 export function removeBrackets(rewriting: Rewriting): Rewriting {
   const isLong = rewriting.result.sides.some((side) => side.length > MAX_CARRIED_TERM_COUNT);
-  let current = isLong ? combineLikeTerms(rewriting) : rewriting;
+  let current = simplifyDeepBrackets(isLong ? combineLikeTerms(rewriting) : rewriting);
   while (current.result.sides.some((side) => side.some(hasBrackets))) {
     current = expandInnermostBrackets(combineInsideBrackets(current));
   }
@@ -54,15 +56,11 @@ function findInnermostTerms(sides: readonly Sum[]): Term[] {
 }
 
 function replaceInnermostTerms(terms: Sum, expandTerm: (term: Term) => Sum): Sum {
-  return replaceTerms(terms, (term) => {
-    if (!hasBrackets(term)) return [term];
-    if (isInnermost(term)) return expandTerm(term);
-    const brackets = term.brackets.map((bracket) => ({
-      terms: replaceInnermostTerms(bracket.terms, expandTerm),
-      exponent: bracket.exponent,
-    }));
-    return [createTerm(term.coefficient, term.letters, brackets)];
-  });
+  return replaceTerms(terms, (term) =>
+    isInnermost(term)
+      ? expandTerm(term)
+      : [mapBrackets(term, (inner) => replaceInnermostTerms(inner, expandTerm))]
+  );
 }
 
 function hasBracketPower(term: Term): boolean {

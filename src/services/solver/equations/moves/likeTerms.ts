@@ -1,9 +1,8 @@
 import { createMessage } from '@/services/math';
 import {
   collectTerms,
-  createTerm,
-  hasBrackets,
   isConstantTerm,
+  mapBrackets,
   mergeLikeTerms,
   type Sum,
   type Term,
@@ -39,12 +38,7 @@ export function hasFewerTerms(relation: Relation, other: Relation): boolean {
 }
 
 function mergeInsideBrackets(term: Term): Term {
-  if (!hasBrackets(term)) return term;
-  const mergedBrackets = term.brackets.map(({ terms, exponent }) => ({
-    terms: mergeLikeTerms(terms.map(mergeInsideBrackets)),
-    exponent,
-  }));
-  return createTerm(term.coefficient, term.letters, mergedBrackets);
+  return mapBrackets(term, (terms) => mergeLikeTerms(terms.map(mergeInsideBrackets)));
 }
 
 /** The constant 1 + √2 counts as two, so that merging 1 and √2 is not shown as a step. */
