@@ -23,7 +23,7 @@ import {
   type Working,
 } from '../../core';
 import { convertRelationToExpr, type Rewriting } from '../moves/rewriting';
-import type { Axes } from '../shared/axes';
+import { createAxisSymbols, type Axes } from '../shared/axes';
 import { createLineObject, removeCoincidentPoints, selectLineAxes } from '../shared/graphObjects';
 import { deriveBothForms } from './formConversion';
 import {
@@ -76,7 +76,7 @@ export function studyLine(
   return {
     steps: [...given.steps, ...standardForm.steps, ...describeLine(line, axes)],
     branches: [{ answers }],
-    graph: createGraph([lineObject, ...points], selectLineAxes([line])),
+    graph: createGraph([lineObject, ...points], selectLineAxes([line]), createAxisSymbols(axes)),
   };
 }
 

@@ -1,4 +1,4 @@
-import { createMessage, formula, satisfiesOperator } from '@/services/math';
+import { createMessage, createSymbol, formula, satisfiesOperator } from '@/services/math';
 import { expandDifference } from '@/services/math/polynomial';
 import {
   createGraph,
@@ -55,7 +55,8 @@ function solveLinearInequality(problem: Problem): Working {
     statement,
     steps: deriveSteps(rewriting, unknown, intervals),
     branches: [{ answers: [createSolutionSetAnswer(unknown, intervals)] }],
-    graph: objects.length > 0 ? createGraph(objects, 'numberLine') : undefined,
+    graph:
+      objects.length > 0 ? createGraph(objects, 'numberLine', [createSymbol(unknown)]) : undefined,
   };
 }
 

@@ -18,6 +18,7 @@ import {
   type Working,
 } from '../../core';
 import { isLoneLetter, isolateUnknown } from '../moves/isolation';
+import { sortByPower } from '../moves/likeTerms';
 import { createRewriting, labelSteps, type Rewriting } from '../moves/rewriting';
 import { expandSides } from '../moves/simplification';
 import {
@@ -28,8 +29,7 @@ import {
   VERTEX_SYMBOL,
 } from '../quadratic/parabolaParts';
 import { createQuadratic, type Quadratic } from '../quadratic/quadratic';
-import { sortByPower } from '../moves/likeTerms';
-import type { Axes, Point } from '../shared/axes';
+import { createAxisSymbols, type Axes, type Point } from '../shared/axes';
 import { removeCoincidentPoints } from '../shared/graphObjects';
 import { createRootsAnswer } from '../shared/roots';
 import { deriveBehavior } from './parabolaBehavior';
@@ -92,7 +92,8 @@ export function studyParabola(
     ...(isInterceptNearVertex(c, vertex) ? [createPointObject([ZERO, c], 'found')] : []),
   ]);
   const parabola = createParabolaObject(quadratic, givenPoints.length > 0 ? 'found' : 'given', y);
-  return { steps, branches: [{ answers }], graph: createGraph([parabola, ...points], 'free') };
+  const graph = createGraph([parabola, ...points], 'free', createAxisSymbols(axes));
+  return { steps, branches: [{ answers }], graph };
 }
 
 function isInterceptNearVertex(yIntercept: Value, [, q]: Point): boolean {

@@ -70,7 +70,8 @@ function solveQuadraticEquation(problem: Problem): Working {
     ...createRootObjects(unknown, roots),
     createPointObject(vertex, 'found', VERTEX_SYMBOL),
   ];
-  const working = { statement, branches: [{ answers }], graph: createGraph(objects, 'free') };
+  const graph = createGraph(objects, 'free', [createSymbol(unknown)]);
+  const working = { statement, branches: [{ answers }], graph };
   if (roots.length > 0) {
     return { ...working, steps: [...steps, ...checkRoots(statement, unknown, roots)] };
   }

@@ -1,5 +1,6 @@
 import {
   createMessage,
+  createSymbol,
   formula,
   satisfiesOperator,
   type MessageKey,
@@ -71,7 +72,7 @@ function solveQuadraticInequality(problem: Problem): Working {
       createStep(createMessage(selectRegionKey(operator)), createMembership(unknown, intervals)),
     ],
     branches: [{ answers: [createSolutionSetAnswer(unknown, intervals)] }],
-    graph: createGraph(objects, 'free'),
+    graph: createGraph(objects, 'free', [createSymbol(unknown)]),
   };
 }
 

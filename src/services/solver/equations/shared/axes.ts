@@ -1,4 +1,4 @@
-import type { Value } from '@/services/math';
+import { createSymbol, type Expr, type Value } from '@/services/math';
 
 export type Point = readonly [x: Value, y: Value];
 
@@ -6,3 +6,7 @@ export type Point = readonly [x: Value, y: Value];
 export type Axes = readonly [horizontal: string, vertical: string];
 
 export const DEFAULT_AXES: Axes = ['x', 'y'];
+
+export function createAxisSymbols([x, y]: Axes): [horizontal: Expr, vertical: Expr] {
+  return [createSymbol(x), createSymbol(y)];
+}

@@ -19,7 +19,7 @@ import {
   TEXT_KEY,
 } from '../input/fields';
 import { convertEquationToLine, createSlopeFormAnswer } from '../line/lineForms';
-import type { Axes, Point } from '../shared/axes';
+import { createAxisSymbols, type Axes, type Point } from '../shared/axes';
 import { createCheckStep } from '../shared/checkStep';
 import { createLineObject, removeCoincidentPoints, selectLineAxes } from '../shared/graphObjects';
 import { createSetExpr } from '../shared/sets';
@@ -149,5 +149,5 @@ function createSystemGraph(
   ]);
   const distinctLines = outcome.kind === 'infinite' ? lines.slice(0, 1) : lines;
   const lineObjects = distinctLines.map((line) => createLineObject(line, 'given', undefined, axes));
-  return createGraph([...lineObjects, ...points], selectLineAxes(lines));
+  return createGraph([...lineObjects, ...points], selectLineAxes(lines), createAxisSymbols(axes));
 }
