@@ -9,7 +9,6 @@ import { COORDINATE_CLAIMS } from './coordinateClaims';
 import { EQUATION_ORACLES } from './equationOracle';
 import { FIGURE_CLAIMS } from './figureClaims';
 import { verifyIntegerAnswer } from './integerOracle';
-import { exceedsDoublePrecision, isExtremelyThinFigure } from './precision';
 import { verifySteps } from './verifySteps';
 
 /** An ellipse may be a circle, a cap or a sector the whole sphere, and a segment may underflow. */
@@ -32,7 +31,6 @@ export function verifySolution(
   const { solverId } = request;
   const isFigure = getHomeSection(solverId).id === 'geometry' && solverId !== 'trigonometry';
   const boundInputs = bindInputs(mode, request, isFigure ? settings : { ...settings, pi: 'exact' });
-  if (isFigure ? isExtremelyThinFigure(solution) : exceedsDoublePrecision(solution)) return;
   verifySteps(solution.steps);
   const claims = COORDINATE_CLAIMS[solverId] ?? { ok: FIGURE_CLAIMS[solverId] };
   const bindings = { ...boundInputs.bindings, branchCount: createBall(solution.branches.length) };

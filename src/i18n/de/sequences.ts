@@ -30,9 +30,6 @@ export const sequences: Translation<typeof english> = {
   'sequences.why.geometricSum':
     'Der Quotient ist nicht 1. Verwende also die Summenformel für geometrische Folgen.',
   'sequences.why.constantSum': 'Beim Quotienten 1 ist jedes Glied gleich dem ersten.',
-  'sequences.why.powerSum':
-    'Addiere die Potenzen des Quotienten. Ihre Beträge sind fast gleich, rechne also mit mehr Stellen.',
-  'sequences.why.scaledPowerSum': 'Jedes Glied ist das erste Glied mal eine dieser Potenzen.',
   'sequences.why.seriesSum':
     'Bei einem Quotienten zwischen −1 und 1 gehen die Glieder gegen 0, und die Reihe konvergiert gegen diese Summe.',
   'sequences.why.generalFormula':

@@ -25,9 +25,6 @@ export const sequences = {
   'sequences.why.geometricSum':
     'The ratio is not 1, so use the formula for the sum of a geometric progression.',
   'sequences.why.constantSum': 'With a ratio of 1, every term equals the first.',
-  'sequences.why.powerSum':
-    'Add up the powers of the ratio. They are very close in size, so keep extra digits.',
-  'sequences.why.scaledPowerSum': 'Each term is the first term times one of those powers.',
   'sequences.why.seriesSum':
     'With a ratio between −1 and 1 the terms shrink toward 0, so the series converges to this sum.',
   'sequences.why.generalFormula': 'For the general formula, keep {{symbol}} as a letter.',

@@ -30,10 +30,6 @@ export const sequences: Translation<typeof english> = {
   'sequences.why.geometricSum':
     'La razón no es 1, así que usa la fórmula de la suma de una progresión geométrica.',
   'sequences.why.constantSum': 'Con razón 1, todos los términos son iguales al primero.',
-  'sequences.why.powerSum':
-    'Suma las potencias de la razón. Son muy parecidas, así que conserva más cifras.',
-  'sequences.why.scaledPowerSum':
-    'Cada término es el primero multiplicado por una de esas potencias.',
   'sequences.why.seriesSum':
     'Con una razón entre −1 y 1, los términos se acercan a 0 y la serie converge a esta suma.',
   'sequences.why.generalFormula': 'Para el término general, deja {{symbol}} como letra.',

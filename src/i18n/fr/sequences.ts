@@ -28,10 +28,6 @@ export const sequences: Translation<typeof english> = {
   'sequences.why.geometricSum':
     'La raison est différente de 1\u00a0: utilise la formule de la somme des termes d’une suite géométrique.',
   'sequences.why.constantSum': 'Avec une raison égale à 1, tous les termes sont égaux au premier.',
-  'sequences.why.powerSum':
-    'Additionne les puissances de la raison. Elles sont très proches\u00a0: garde davantage de chiffres.',
-  'sequences.why.scaledPowerSum':
-    'Chaque terme est le premier terme multiplié par l’une de ces puissances.',
   'sequences.why.seriesSum':
     'Avec une raison comprise entre −1 et 1, les termes tendent vers 0, et la série converge vers cette somme.',
   'sequences.why.generalFormula': 'Pour le terme général, garde la lettre {{symbol}}.',

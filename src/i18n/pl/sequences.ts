@@ -30,10 +30,6 @@ export const sequences: Translation<typeof english> = {
   'sequences.why.geometricSum':
     'Iloraz jest różny od 1, więc skorzystaj ze wzoru na sumę wyrazów ciągu geometrycznego.',
   'sequences.why.constantSum': 'Gdy iloraz wynosi 1, każdy wyraz jest równy pierwszemu.',
-  'sequences.why.powerSum':
-    'Dodaj potęgi ilorazu. Ich wartości bezwzględne są bardzo zbliżone, więc zachowaj więcej cyfr.',
-  'sequences.why.scaledPowerSum':
-    'Każdy wyraz to pierwszy wyraz pomnożony przez jedną z tych potęg.',
   'sequences.why.seriesSum':
     'Gdy iloraz leży między −1 a 1, wyrazy dążą do 0, a szereg jest zbieżny do tej sumy.',
   'sequences.why.generalFormula': 'We wzorze ogólnym zostaw {{symbol}} jako literę.',

@@ -28,9 +28,6 @@ export const sequences: Translation<typeof english> = {
   'sequences.why.geometricSum':
     'A razão não é 1, então use a fórmula da soma dos termos de uma PG.',
   'sequences.why.constantSum': 'Com razão 1, todos os termos são iguais ao primeiro.',
-  'sequences.why.powerSum':
-    'Some as potências da razão. Elas são muito próximas, então mantenha mais algarismos.',
-  'sequences.why.scaledPowerSum': 'Cada termo é o primeiro vezes uma dessas potências.',
   'sequences.why.seriesSum':
     'Com a razão entre −1 e 1, os termos se aproximam de 0, e a série converge para esta soma.',
   'sequences.why.generalFormula': 'Para o termo geral, deixe {{symbol}} como letra.',

@@ -6,6 +6,7 @@ export * from './expression/relations';
 export * from './expression/traversal';
 export type * from './expression/types';
 export * from './message';
+export * from './number/accuracy';
 export * from './number/arithmetic';
 export * from './number/comparison';
 export * from './number/mathError';

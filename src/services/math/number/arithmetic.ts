@@ -1,4 +1,15 @@
-import { getSign, isZero, subtractDoubles } from './comparison';
+import { getSign, isZero } from './comparison';
+import {
+  addEstimates,
+  createEstimate,
+  divideEstimates,
+  estimateLogarithm,
+  isNearOne,
+  multiplyEstimates,
+  negateEstimate,
+  raiseEstimate,
+  type Estimate,
+} from './estimate';
 import {
   addExact,
   createExact,
@@ -7,14 +18,13 @@ import {
   multiplyExact,
   negateExact,
   raiseExact,
-  type Exact,
 } from './exact';
 import { findExactRoot } from './exactRoots';
 import { MathError } from './mathError';
-import { convertRationalToDouble, isSafeRational } from './rational';
+import { createRational, estimateRational, isSafeRational } from './rational';
 import {
+  assembleValue,
   createExactValue,
-  createInexactValue,
   getRational,
   MIN_MAGNITUDE,
   ONE,
@@ -29,28 +39,22 @@ import {
  */
 const MAX_FORMULA_EXPONENT = 6;
 
-const NEAR_ONE_DISTANCE = 0.25;
-
-export function negateValue({ double, exact, style, residual }: Value): Value {
-  return {
-    double: 0 - double,
-    exact: exact && negateExact(exact),
-    style,
-    residual: residual && -residual,
-  };
+export function negateValue(value: Value): Value {
+  return assembleValue(negateEstimate(value), value.exact && negateExact(value.exact), value.style);
 }
 
 export function getAbsoluteValue(value: Value): Value {
   return getSign(value) < 0 ? negateValue(value) : value;
 }
 
-/** Inexact operands that cancel within the comparison tolerance give 0. */
+/** Inexact operands that cancel within their error bounds give 0. */
 export function addValues(left: Value, right: Value): Value {
   const rationalSum = combineRationals(left, 'add', right);
   if (rationalSum) return rationalSum;
   const exact = left.exact && right.exact && addExact(left.exact, right.exact);
-  const double = subtractDoubles(left, negateValue(right));
-  return createResult(exact, double, mergeStyles(left, right));
+  const style = mergeStyles(left, right);
+  if (exact !== null) return createExactValue(exact, style);
+  return assembleValue(addEstimates(left, right), null, style);
 }
 
 export function subtractValues(left: Value, right: Value): Value {
@@ -63,11 +67,12 @@ export function multiplyValues(left: Value, right: Value): Value {
   const style = mergeStyles(left, right);
   if (isExactZero(left) || isExactZero(right)) return createExactValue([], style);
   const exact = left.exact && right.exact && multiplyExact(left.exact, right.exact);
-  const product = left.double * right.double;
-  if (exact === null && !isZero(left) && !isZero(right)) {
-    validateNoUnderflow(left.double, right.double, product);
+  if (exact !== null) return createExactValue(exact, style);
+  const product = multiplyEstimates(left, right);
+  if (!isZero(left) && !isZero(right)) {
+    validateNoUnderflow(left.double, right.double, product.double);
   }
-  return createResult(exact, product, style);
+  return assembleValue(product, null, style);
 }
 
 export function divideValues(dividend: Value, divisor: Value): Value {
@@ -76,28 +81,28 @@ export function divideValues(dividend: Value, divisor: Value): Value {
   const rationalQuotient = combineRationals(dividend, 'div', divisor);
   if (rationalQuotient) return rationalQuotient;
   const exact = dividend.exact && divisor.exact && divideExact(dividend.exact, divisor.exact);
-  const quotient = dividend.double / divisor.double;
-  if (exact === null && !isZero(dividend)) {
-    validateNoUnderflow(dividend.double, divisor.double, quotient);
-  }
-  return createResult(exact, quotient, mergeStyles(dividend, divisor));
+  const style = mergeStyles(dividend, divisor);
+  if (exact !== null) return createExactValue(exact, style);
+  const quotient = divideEstimates(dividend, divisor);
+  if (!isZero(dividend)) validateNoUnderflow(dividend.double, divisor.double, quotient.double);
+  return assembleValue(quotient, null, style);
 }
 
 /** A rational exponent p/q takes the real q-th root, so (−8)^(1/3) is −2. 0^0 is a MathError. */
 export function raiseValue(base: Value, exponent: Value): Value {
   if (isZero(base)) {
-    if (getSign(exponent) > 0) return base;
+    if (getSign(exponent) > 0) return base.exact ? base : raiseInexactly(base, exponent);
     throw new MathError(isZero(exponent) ? 'outOfDomain' : 'divisionByZero');
   }
   const rational = getRational(exponent);
   if (rational?.d === 1n) return raiseToInteger(base, rational.s * rational.n);
   if (rational === null || !Number.isSafeInteger(Number(rational.d))) {
-    return raiseInexactly(base, exponent.double);
+    return raiseInexactly(base, exponent);
   }
   const root = computeRoot(base, Number(rational.d));
   if (rational.s * rational.n === 1n) return root;
   if (root.exact !== null) return raiseToInteger(root, rational.s * rational.n);
-  const magnitude = raiseInexactly(getAbsoluteValue(base), exponent.double);
+  const magnitude = raiseInexactly(getAbsoluteValue(base), exponent);
   return root.double < 0 && rational.n % 2n === 1n ? negateValue(magnitude) : magnitude;
 }
 
@@ -108,11 +113,17 @@ export function computeRoot(radicand: Value, degree: number = 2): Value {
     return negateValue(computeRoot(negateValue(radicand), degree));
   }
   const exact = radicand.exact && findExactRoot(radicand.exact, degree);
-  if (exact === null && !isZero(radicand)) validateNoUnderflow(radicand.double);
-  const root = createResult(exact, radicand.double ** (1 / degree), radicand.style);
-  const lostExactForm = radicand.exact !== null && root.exact === null;
-  if (!lostExactForm || Math.abs(root.double - 1) > NEAR_ONE_DISTANCE) return root;
-  return { ...root, residual: Math.expm1(Math.log(radicand.double) / degree) - (root.double - 1) };
+  if (exact !== null) return createExactValue(exact, radicand.style);
+  return raiseInexactly(radicand, createEstimate(1 / degree));
+}
+
+/** The logarithm to base 10. Throws MathError unless `operand` is positive. */
+export function computeLogarithm(operand: Value): Value {
+  const logarithm = divideEstimates(
+    estimateLogarithm(refineNearOne(operand)),
+    createEstimate(Math.LN10)
+  );
+  return assembleValue(logarithm, null);
 }
 
 function raiseToInteger(base: Value, exponent: bigint): Value {
@@ -124,21 +135,23 @@ function raiseToInteger(base: Value, exponent: bigint): Value {
   const factor = base.exact && (exponent < 0n ? divideExact(EXACT_ONE, base.exact) : base.exact);
   const exact = factor && raiseExact(factor, Math.abs(Number(exponent)));
   if (exact !== null) return createExactValue(exact, base.style);
-  return raiseInexactly(base, Number(exponent));
+  return raiseInexactly(base, estimateRational(createRational(exponent)));
 }
 
-/** `base` is not zero. */
-function raiseInexactly(base: Value, exponent: number): Value {
-  const power = raiseDouble(base, exponent);
+function raiseInexactly(base: Value, exponent: Estimate): Value {
+  if (getSign(base) < 0) throw new MathError('outOfDomain');
+  const power = raiseEstimate(refineNearOne(base), exponent);
+  if (isZero(base)) return assembleValue(power, null, base.style);
   validateNoUnderflow(base.double);
-  if (Math.abs(exponent) <= MAX_FORMULA_EXPONENT) validateNoUnderflow(power);
-  return createInexactValue(Math.abs(power) < MIN_MAGNITUDE ? 0 : power, base.style);
+  if (Math.abs(exponent.double) <= MAX_FORMULA_EXPONENT) validateNoUnderflow(power.double);
+  const hasUnderflow = Math.abs(power.double) < MIN_MAGNITUDE;
+  return assembleValue(hasUnderflow ? createEstimate(0, MIN_MAGNITUDE) : power, null, base.style);
 }
 
-/** Near 1, `**` multiplies the rounding error of the base by the exponent; log1p does not. */
-function raiseDouble(base: Value, exponent: number): number {
-  if (Math.abs(base.double - 1) > NEAR_ONE_DISTANCE) return base.double ** exponent;
-  return Math.exp(exponent * Math.log1p(subtractValues(base, ONE).double));
+/** A large exponent multiplies the rounding error of a base, so its exact form supplies a residual. */
+function refineNearOne(value: Value): Estimate {
+  const canRefine = value.exact !== null && isNearOne(value.double);
+  return canRefine ? addEstimates(ONE, subtractValues(value, ONE)) : value;
 }
 
 /** The fast path for the common case. Null unless both operands are small rationals. */
@@ -152,19 +165,11 @@ function combineRationals(
   if (leftRational === null || rightRational === null) return null;
   if (!isSafeRational(leftRational) || !isSafeRational(rightRational)) return null;
   const result = leftRational[operation](rightRational);
-  return {
-    double: convertRationalToDouble(result),
-    exact: createExact(result),
-    style: mergeStyles(left, right),
-  };
+  return assembleValue(estimateRational(result), createExact(result), mergeStyles(left, right));
 }
 
 function isExactZero(value: Value): boolean {
   return value.exact?.length === 0;
-}
-
-function createResult(exact: Exact | null, double: number, style: NumberStyle): Value {
-  return exact === null ? createInexactValue(double, style) : createExactValue(exact, style);
 }
 
 /** `decimal` takes precedence over `fraction`, and `fraction` over `auto`. */

@@ -1,30 +1,16 @@
+import { addEstimates, areEstimatesApart, negateEstimate } from './estimate';
 import { addExact, negateExact, type Exact } from './exact';
 import { approximateExact } from './exactApproximation';
 import { getRational, type Value } from './value';
 
 export type Sign = -1 | 0 | 1;
 
-/** Doubles this close, relative to the larger one, differ by rounding error alone. */
-const RELATIVE_TOLERANCE = 1e-12;
-
-export function areDoublesClose(left: number, right: number): boolean {
-  return Math.abs(left - right) <= RELATIVE_TOLERANCE * Math.max(Math.abs(left), Math.abs(right));
-}
-
-/** `left − right` in doubles, or 0 within the tolerance. A root with a residual is never 1. */
-export function subtractDoubles(left: Value, right: Value): number {
-  const residual = (left.residual ?? 0) - (right.residual ?? 0);
-  const isRootAgainstOne =
-    residual !== 0 && (Math.abs(left.double) === 1 || Math.abs(right.double) === 1);
-  if (areDoublesClose(left.double, right.double) && !isRootAgainstOne) return 0;
-  return left.double - right.double + residual;
-}
-
-/** The sign of `left − right`: exact if both have an exact form, otherwise within the tolerance. */
+/** The sign of `left − right`. Inexact values are equal if they agree within their error bounds. */
 export function compareValues(left: Value, right: Value): Sign {
-  if (!areDoublesClose(left.double, right.double)) return left.double < right.double ? -1 : 1;
-  if (left.exact === null || right.exact === null)
-    return Math.sign(subtractDoubles(left, right)) as Sign;
+  if (areEstimatesApart(left, right)) return left.double < right.double ? -1 : 1;
+  if (left.exact === null || right.exact === null) {
+    return Math.sign(addEstimates(left, negateEstimate(right)).double) as Sign;
+  }
   const leftRational = getRational(left);
   const rightRational = getRational(right);
   if (leftRational && rightRational) return leftRational.compare(rightRational) as Sign;

@@ -1,6 +1,7 @@
+import { createEstimate, UNIT_ROUNDOFF, type Estimate } from './estimate';
 import type { Exact, ExactTerm } from './exact';
 import { computeIntegerRoot } from './integerRoots';
-import { convertRationalToDouble, createRational, getPowerOfTen, type Rational } from './rational';
+import { createRational, estimateRational, getPowerOfTen, type Rational } from './rational';
 
 const PRECISE_SCALE = getPowerOfTen(80);
 const SCALED_PI =
@@ -12,22 +13,24 @@ const GUARD_FACTOR = getPowerOfTen(20);
 /** Resolves a sum of the largest coefficients down to the smallest double. */
 const MAX_SCALE = getPowerOfTen(1280);
 
-/** A double sum smaller than this share of its largest term has lost digits to cancellation. */
-const CANCELLATION_RATIO = 1e-2;
+/** A double sum with a larger relative error has lost digits to cancellation. */
+const MAX_SUM_ERROR = 64 * UNIT_ROUNDOFF;
 
-/** The double nearest to `exact`, also where its terms almost cancel. */
-export function convertExactToDouble(exact: Exact): number {
-  let sum = 0;
-  let largestMagnitude = 0;
+/** Accurate to the last digits of a double, also where the terms of `exact` almost cancel. */
+export function estimateExact(exact: Exact): Estimate {
+  if (exact.length === 1) return estimateTerm(exact[0]);
+  let double = 0;
+  let error = 0;
   for (const term of exact) {
-    const termDouble = convertTermToDouble(term);
-    sum += termDouble;
-    largestMagnitude = Math.max(largestMagnitude, Math.abs(termDouble));
+    const estimate = estimateTerm(term);
+    double += estimate.double;
+    error += estimate.error + Math.abs(double) * UNIT_ROUNDOFF;
   }
-  // Terms that overflow with opposite signs add up to NaN.
-  const hasCancellation =
-    Number.isNaN(sum) || Math.abs(sum) < largestMagnitude * CANCELLATION_RATIO;
-  return hasCancellation ? convertRationalToDouble(approximateExact(exact)) : sum;
+  // False for NaN, to which terms add up that overflow with opposite signs.
+  const isAccurate = error <= Math.abs(double) * MAX_SUM_ERROR;
+  return isAccurate
+    ? { double, residual: 0, error }
+    : createEstimate(estimateRational(approximateExact(exact)).double);
 }
 
 /** `exact` with each root and each π replaced by 80 decimal places, or more where terms cancel. */
@@ -48,8 +51,13 @@ export function approximateExact(exact: Exact, scale: bigint = PRECISE_SCALE): R
   return createRational(numerator, denominator * scale);
 }
 
-function convertTermToDouble({ coefficient, radicand, piPower }: ExactTerm): number {
-  return convertRationalToDouble(coefficient) * Math.sqrt(Number(radicand)) * Math.PI ** piPower;
+function estimateTerm({ coefficient, radicand, piPower }: ExactTerm): Estimate {
+  const estimate = estimateRational(coefficient);
+  if (radicand === 1n && piPower === 0) return estimate;
+  const double = estimate.double * Math.sqrt(Number(radicand)) * Math.PI ** piPower;
+  // The coefficient, the root and the two products are rounded, and so is each factor of π.
+  const roundingCount = 4 + Math.abs(piPower);
+  return { double, residual: 0, error: Math.abs(double) * UNIT_ROUNDOFF * roundingCount };
 }
 
 /** √radicand · π^piPower · `scale`, truncated. */

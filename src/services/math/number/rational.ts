@@ -1,4 +1,5 @@
 import Fraction from 'fraction.js';
+import { createEstimate, type Estimate } from './estimate';
 
 export type Rational = Fraction;
 
@@ -44,6 +45,12 @@ export function convertRationalToDouble(rational: Rational): number {
   }
   const shift = DOUBLE_CONVERSION_DIGITS + denominator.toString().length;
   return Number(`${(sign * numerator * getPowerOfTen(shift)) / denominator}e-${shift}`);
+}
+
+export function estimateRational(rational: Rational): Estimate {
+  const double = convertRationalToDouble(rational);
+  const isHeldExactly = rational.d === 1n && Number.isSafeInteger(double);
+  return isHeldExactly ? { double, residual: 0, error: 0 } : createEstimate(double);
 }
 
 /** The number of decimal places that hold `rational` exactly, or null if its expansion repeats. */

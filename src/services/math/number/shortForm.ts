@@ -1,8 +1,9 @@
-import { countDecimalPlaces, type Rational } from './rational';
+import { getPowerOfTen, type Rational } from './rational';
 import { getRational, type Value } from './value';
 
 /** An exact form with more digits than these does not help a reader, so a decimal is shown. */
 export const MAX_EXACT_DECIMAL_PLACES = 10;
+const SHORT_DECIMAL_SCALE = getPowerOfTen(MAX_EXACT_DECIMAL_PLACES);
 const MAX_EXACT_NUMERATOR = 10n ** 9n;
 const MAX_EXACT_DENOMINATOR = 10n ** 5n;
 const MAX_EXACT_RADICAND = 10n ** 6n;
@@ -28,5 +29,5 @@ export function hasShortExactForm(value: Value): boolean {
 }
 
 export function isShortDecimal(rational: Rational): boolean {
-  return (countDecimalPlaces(rational) ?? Infinity) <= MAX_EXACT_DECIMAL_PLACES;
+  return SHORT_DECIMAL_SCALE % rational.d === 0n;
 }

@@ -7,14 +7,16 @@ import {
   subtractValues,
 } from './arithmetic';
 import { areValuesEqual, compareValues, getSign } from './comparison';
+import { divideEstimates, estimateDirection, estimateSine, multiplyEstimates } from './estimate';
 import { approximateExact } from './exactApproximation';
 import { MathError } from './mathError';
 import {
-  createInexactValue,
+  assembleValue,
   createValue,
   getRational,
   ONE,
   PI,
+  removeExactForm,
   setNumberStyle,
   type Value,
 } from './value';
@@ -101,8 +103,8 @@ export function computeSine(degrees: Value): Value {
   if (getSign(degrees) < 0) return negateValue(computeSine(negateValue(degrees)));
   const angle = normalizeDegrees(degrees);
   if (compareValues(angle, QUARTER_TURN) > 0) return computeSine(subtractValues(HALF_TURN, angle));
-  const radians = angle.double * RADIANS_PER_DEGREE.double;
-  return findRatio(SINE_TABLE, angle) ?? createInexactValue(Math.sin(radians));
+  const radians = multiplyEstimates(angle, RADIANS_PER_DEGREE);
+  return findRatio(SINE_TABLE, angle) ?? assembleValue(estimateSine(radians), null);
 }
 
 export function computeCosine(degrees: Value): Value {
@@ -143,13 +145,14 @@ export function computeArctangent(tangent: Value): Value {
 
 /** √(1 − ratio²), factored so that it stays accurate near ±1, where asin and acos do not. */
 function computeCofunction(ratio: Value): Value {
-  const square = subtractValues(ONE, ratio).double * addValues(ONE, ratio).double;
-  if (square < 0) throw new MathError('outOfDomain');
-  return createInexactValue(Math.sqrt(square));
+  const square = multiplyValues(removeExactForm(subtractValues(ONE, ratio)), addValues(ONE, ratio));
+  if (getSign(square) < 0) throw new MathError('outOfDomain');
+  return computeRoot(square);
 }
 
 function computeInexactDegrees(opposite: Value, adjacent: Value): Value {
-  return createInexactValue((Math.atan2(opposite.double, adjacent.double) * 180) / Math.PI);
+  const radians = estimateDirection(opposite, adjacent);
+  return assembleValue(divideEstimates(radians, RADIANS_PER_DEGREE), null);
 }
 
 function findRatio(table: readonly TableEntry[], degrees: Value): Value | undefined {

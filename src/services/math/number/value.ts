@@ -1,5 +1,6 @@
+import { createEstimate, type Estimate } from './estimate';
 import { convertExactToRational, createExact, isWithinSizeCap, type Exact } from './exact';
-import { convertExactToDouble } from './exactApproximation';
+import { estimateExact } from './exactApproximation';
 import { MathError } from './mathError';
 import { createRational, parseDecimal, type Rational } from './rational';
 
@@ -9,29 +10,39 @@ import { createRational, parseDecimal, type Rational } from './rational';
  */
 export type NumberStyle = 'auto' | 'fraction' | 'decimal';
 
-/** A finite real number: always a double, and an exact form where there is one. */
-export interface Value {
-  readonly double: number;
+/** A finite real number: always an estimate, and an exact form where there is one. */
+export interface Value extends Estimate {
   readonly exact: Exact | null;
   readonly style: NumberStyle;
-  /** For an inexact root near 1, the true value minus `double`. It keeps q − 1 and qⁿ accurate. */
-  readonly residual?: number;
 }
 
 /** The smallest double with full precision. */
 export const MIN_MAGNITUDE = 2.2250738585072014e-308;
 
-/** Throws MathError if `double` is not finite. */
-export function createInexactValue(double: number, style: NumberStyle = 'auto'): Value {
-  return { double: validateDouble(double), exact: null, style };
+/** `estimate` must be that of `exact`, unless that is null. Throws MathError if it is not finite. */
+export function assembleValue(
+  { double, residual, error }: Estimate,
+  exact: Exact | null,
+  style: NumberStyle = 'auto'
+): Value {
+  if (!Number.isFinite(double)) {
+    throw new MathError(Number.isNaN(double) ? 'outOfDomain' : 'overflow');
+  }
+  // Adding 0 turns −0 into 0. The error is NaN where an unbounded one was multiplied by 0.
+  return { double: double + 0, residual, error: error >= 0 ? error : Infinity, exact, style };
 }
 
-/** Keeps only the double if `exact` passes the size cap. Throws MathError if no double holds it. */
+/** `error` bounds the error of `double` beyond one rounding. Throws MathError if it is not finite. */
+export function createInexactValue(double: number, error: number = 0): Value {
+  return assembleValue(createEstimate(double, error), null);
+}
+
+/** Keeps only the estimate if `exact` passes the size cap. Throws MathError if no double holds it. */
 export function createExactValue(exact: Exact, style: NumberStyle = 'auto'): Value {
-  const double = validateDouble(convertExactToDouble(exact));
-  if (isWithinSizeCap(exact)) return { double, exact, style };
-  validateNoUnderflow(double);
-  return { double, exact: null, style };
+  const estimate = estimateExact(exact);
+  if (isWithinSizeCap(exact)) return assembleValue(estimate, exact, style);
+  validateNoUnderflow(estimate.double);
+  return assembleValue(estimate, null, style);
 }
 
 export function createRationalValue(rational: Rational, style: NumberStyle = 'auto'): Value {
@@ -40,12 +51,22 @@ export function createRationalValue(rational: Rational, style: NumberStyle = 'au
 
 /** The exact value of a literal: `createValue(0.1)` is 1/10. Not for a computed double. */
 export function createValue(literal: number | bigint): Value {
+  const double = Number(literal) + 0;
+  if (Number.isSafeInteger(double)) {
+    const exact = createExact(createRational(BigInt(literal)));
+    return { double, residual: 0, error: 0, exact, style: 'auto' };
+  }
   const rational = parseDecimal(String(literal));
   return createRationalValue(rational, rational.d === 1n ? 'auto' : 'decimal');
 }
 
 export function setNumberStyle(value: Value, style: NumberStyle): Value {
-  return { double: value.double, exact: value.exact, style, residual: value.residual };
+  return assembleValue(value, value.exact, style);
+}
+
+/** Arithmetic on the result runs in doubles. */
+export function removeExactForm(value: Value): Value {
+  return assembleValue(value, null);
 }
 
 /** The rational that `value` is known to equal, or null. */
@@ -62,13 +83,6 @@ export function getInteger(value: Value): bigint | null {
 /** `doubles` stand for non-zero numbers. Throws MathError if one has lost digits or become 0. */
 export function validateNoUnderflow(...doubles: number[]): void {
   if (doubles.some((double) => Math.abs(double) < MIN_MAGNITUDE)) throw new MathError('underflow');
-}
-
-/** Rejects NaN and infinities, and turns −0 into 0. */
-function validateDouble(double: number): number {
-  if (Number.isNaN(double)) throw new MathError('outOfDomain');
-  if (!Number.isFinite(double)) throw new MathError('overflow');
-  return double === 0 ? 0 : double;
 }
 
 export const ZERO: Value = createValue(0);

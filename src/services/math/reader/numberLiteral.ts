@@ -1,6 +1,7 @@
 import { createPower, createQuotient } from '../expression/builders';
 import type { Expr, NumberExpr } from '../expression/types';
 import { createMessage } from '../message';
+import { UNIT_ROUNDOFF } from '../number/estimate';
 import { createExact } from '../number/exact';
 import { createRational, parseDecimal } from '../number/rational';
 import { createRationalValue, MIN_MAGNITUDE, type NumberStyle } from '../number/value';
@@ -19,8 +20,9 @@ export function createShortLiteral(literal: string, integerStyle: NumberStyle): 
   const double = Number(literal);
   const isInteger = Number.isInteger(double);
   const exact = createExact(isInteger ? createRational(BigInt(double)) : parseDecimal(literal));
+  const error = isInteger ? 0 : double * UNIT_ROUNDOFF;
   const style = isInteger ? integerStyle : 'decimal';
-  return { kind: 'number', value: { double, exact, style }, literal };
+  return { kind: 'number', value: { double, residual: 0, error, exact, style }, literal };
 }
 
 /** significand · 10^exponent. */

@@ -1,5 +1,7 @@
+import { hasEnoughCorrectDigits } from '@/services/math';
 import { findUnit } from '@/services/units/unitTable';
 import { getChoiceInput, hasInput, InputError, type Problem, type Working } from '../core';
+import { createAccuracyError } from '../core/validateAccuracy';
 import type { SystemDeclaration } from './declaration';
 import { getPiValue, type Given } from './givens';
 import { getModels } from './model';
@@ -40,6 +42,7 @@ export function solveSystem(
     mode.id === ANY_MODE_ID
       ? searchFromAnyGivens(starts, givens)
       : starts.flatMap((start) => searchSolutions(start, givens));
+  if (leaves.some(hasDoubtfulViolation)) throw createAccuracyError();
   const solutions = selectDistinctSolutions(
     leaves.filter((leaf) => !isFailure(leaf)).map(({ state }) => state),
     system
@@ -58,6 +61,12 @@ export function getUnitSymbol(problem: Problem): string | undefined {
 function searchFromAnyGivens(starts: readonly State[], givens: readonly Given[]): Leaf[] {
   const leaves = searchWithRedundancy(starts, givens);
   return [...leaves, ...leaves.flatMap((leaf) => searchWithRoundedCount(leaf, givens))];
+}
+
+/** A conflict between values that have lost their digits does not show that a solution is absent. */
+function hasDoubtfulViolation({ state, violation }: Leaf): boolean {
+  const knowns = (violation?.symbols ?? []).flatMap((symbol) => state.knowns.get(symbol) ?? []);
+  return knowns.some(({ value }) => value.double !== 0 && !hasEnoughCorrectDigits(value));
 }
 
 /** A value that is wrong by itself is reported before any conflict between values. */

@@ -17,7 +17,6 @@ import {
 } from '@/services/math';
 import type { Step } from '../core';
 import { isAngle, type Model, type Quantity, type Relation } from './model';
-import { createEstimate, type Estimate } from './numeric/estimateExpr';
 
 /** The sine or the cosine of the rounded angle `symbol`. It keeps later results exact. */
 export interface ExactRatio {
@@ -31,8 +30,6 @@ export interface ExactRatio {
 /** One value that a Move gives for its unknown. */
 export interface Outcome {
   readonly value: Value;
-  /** A bound on the absolute error of `value.double`. */
-  readonly error: number;
   /** Deferred, because most outcomes are discarded. Outcomes share the steps they have in common. */
   readonly getSteps: () => readonly Step[];
   /** Set for a rounded angle that was found from an exact sine or cosine. */
@@ -74,13 +71,11 @@ export interface State {
 /** The known values of some relations, by symbol, in the forms that evaluation and display need. */
 export interface Scope {
   readonly values: Record<string, Value>;
-  readonly estimates: Record<string, Estimate>;
   readonly substitutions: Record<string, Expr>;
 }
 
 export function createGiven(value: Value): Known {
-  const { error } = createEstimate(value.double);
-  return { value, error, getSteps: () => [], move: null, sources: [] };
+  return { value, getSteps: () => [], move: null, sources: [] };
 }
 
 export function addKnown(state: State, symbol: string, known: Known): State {
@@ -100,7 +95,6 @@ export function createScope(
   const { model, pi, knowns } = state;
   const scope: Scope = {
     values: { pi },
-    estimates: { pi: createEstimate(pi.double) },
     substitutions: pi === PI ? {} : { pi: createNumber(pi) },
   };
   for (const symbol of symbols) {
@@ -112,7 +106,6 @@ export function createScope(
         : displayValue(known.value, model.quantities[symbol], model);
     const value = display.kind === 'number' ? display.value : evaluateExpr(display);
     scope.values[symbol] = value;
-    scope.estimates[symbol] = { double: value.double, error: known.error };
     scope.substitutions[symbol] = display;
   }
   return scope;

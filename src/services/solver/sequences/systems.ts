@@ -1,5 +1,4 @@
 import type { QuantityDeclaration, RuleDeclaration, SystemDeclaration } from '../planner';
-import { sumRatioPowers } from './sumRatioPowers';
 
 const AUXILIARY_NUMBER: QuantityDeclaration = { domain: 'real', dimension: 0 };
 const POSITION: QuantityDeclaration = {
@@ -64,7 +63,7 @@ export const ARITHMETIC_PROGRESSION: SystemDeclaration = {
 };
 
 export const GEOMETRIC_PROGRESSION: SystemDeclaration = {
-  quantities: { ...PROGRESSION_QUANTITIES, q: RATIO, g: AUXILIARY_NUMBER },
+  quantities: { ...PROGRESSION_QUANTITIES, q: RATIO },
   mainKeys: ['a1', 'q', 'n', 'an', 'sum', 'ak'],
   relations: [
     ['q = a2 / a1', 'sequences.why.ratio'],
@@ -74,12 +73,6 @@ export const GEOMETRIC_PROGRESSION: SystemDeclaration = {
     ['a_m = a_n q^(m - n)', 'sequences.why.geometricGap', { condition: 'n < m' }],
     ['S_n = a1 (1 - q^n) / (1 - q)', 'sequences.why.geometricSum', { condition: 'q != 1' }],
     ['S_n = n a1', 'sequences.why.constantSum', { condition: 'q = 1' }],
-    [
-      'g = (1 - q^n) / (1 - q)',
-      'sequences.why.powerSum',
-      { condition: 'abs(abs(q) - 1) < 0.001', compute: sumRatioPowers },
-    ],
-    ['S_n = a1 g', 'sequences.why.scaledPowerSum', { isFallback: true }],
     ['a_k = a1 q^(k - 1)', 'sequences.why.geometricTerm'],
   ],
   rules: [...POSITION_RULES, ...listNonZeroRules(['a1', 'q', 'a_m', 'a_n'])],

@@ -48,7 +48,9 @@ test.each([
   ['1+1e-30', '1', 1],
   ['π', '3.14159265358979323847', -1],
   ['(∛2)^3', '2', 0],
+  ['(∛2)^3', '1.9999999999999', 1],
   ['2^(1/10^13)', '1', 1],
+  ['(∛2)^(1/10^15)', '1', 1],
   ['∛2*1e-20', '∛3*1e-20', -1],
 ])('compares %s with %s as %d', (left, right, expected) => {
   expect(compareValues(readValue(left), readValue(right))).toBe(expected);

@@ -86,7 +86,7 @@ describe('readNumber', () => {
     ['2=3', 'reader.unknownCharacter'],
     ['5, -3', 'reader.malformedNumber'],
     ['sqrt[3]{8}', 'reader.unsupportedFunction'],
-    ['1.999999999999-∛2^3', 'reader.tooSmall'],
+    ['1.999999999999999999-∛2^3', 'reader.tooSmall'],
     ['1+10^300*√(10^-500)', 'reader.tooSmall'],
   ])('does not guess a value for %j', (text, expectedKey) => {
     expect(captureIssue(() => readNumber(text)).message.key).toBe(expectedKey);

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createInexactValue, evaluateExpr } from '@/services/math';
+import { createInexactValue, createValue, evaluateExpr } from '@/services/math';
 import { getSolver } from '@/services/solver/catalog/registry';
 import { listInputKeys } from '@/services/solver/geometry/figureModes';
 import { FIGURES } from '@/services/solver/geometry/figures';
@@ -29,7 +29,10 @@ function collectBindings(solution, branchIndex) {
     .filter((step) => (step.branchIndex ?? branchIndex) === branchIndex && step.substituted)
     .map(({ substituted: { links } }) => [links[0].name, links[links.length - 1].value]);
   const figureEntries = Object.entries(getSizes(solution.branches[branchIndex])).map(
-    ([key, size]) => [getSymbolName(key), createInexactValue(size)]
+    ([key, size]) => [
+      getSymbolName(key),
+      key === 'n' ? createValue(size) : createInexactValue(size),
+    ]
   );
   return Object.fromEntries([...stepEntries, ...figureEntries]);
 }

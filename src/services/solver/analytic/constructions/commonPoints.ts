@@ -29,6 +29,7 @@ import {
   type Tuple,
   type TupleNotation,
 } from '../../core/coordinates';
+import { createAccuracyError } from '../../core/validateAccuracy';
 import { createGeneralForm, createSlopeForm } from '../../equations/line/lineForms';
 import { solveQuadratic } from '../../equations/quadratic/discriminantMethod';
 import { createRootSymbol } from '../../equations/shared/roots';
@@ -57,10 +58,14 @@ interface Substitution {
 /** In y = mx + b, a steeper slope would multiply the rounding error of an inexact x too much. */
 const MAX_SUBSTITUTED_SLOPE = 20;
 
-/** The common points of `circle` and a tangent or a secant, named with `letter`. */
+/**
+ * The common points of `circle` and a tangent or a secant, named with `letter`. Throws InputError if
+ * cancellation leaves another number of them than `pointCount`, which their position implies.
+ */
 export function deriveCircleLinePoints(
   circle: Circle,
   slopeForm: Derivation<Line>,
+  pointCount: number,
   letter: string
 ): Derivation<Tuple[]> {
   const line = slopeForm.result;
@@ -87,6 +92,7 @@ export function deriveCircleLinePoints(
   const substitution = { circle, line, unknown, slope, intercept, unknownCenter, isolatedCenter };
   const solveEquation = isZero(slope) ? solveBySquareRoot : solveByQuadraticFormula;
   const points = solveEquation(substitution, letter);
+  if (points.result.length !== pointCount) throw createAccuracyError();
   return prependDerivations([{ steps }], points);
 }
 
@@ -94,6 +100,7 @@ export function deriveCircleLinePoints(
 export function deriveCircleCirclePoints(
   first: Circle,
   second: Circle,
+  pointCount: number,
   letter: string
 ): Derivation<Tuple[]> {
   const [firstRow, secondRow] = [first, second].map(getCircleCoefficients);
@@ -109,7 +116,7 @@ export function deriveCircleCirclePoints(
   ];
   return prependDerivations(
     [{ steps }],
-    deriveCircleLinePoints(first, deriveSlopeForm(line), letter)
+    deriveCircleLinePoints(first, deriveSlopeForm(line), pointCount, letter)
   );
 }
 

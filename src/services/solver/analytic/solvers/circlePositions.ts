@@ -70,10 +70,14 @@ function solveCircleLinePosition(problem: Problem): Working {
   const positions = ['circleLine.secant', 'circleLine.tangent', 'circleLine.disjoint'] as const;
   const conclusion = concludeFromSign(positions, distance.result, sign, radius);
   const position = presentPosition(distance.steps, conclusion);
+  const pointCount = 1 - sign;
   const points =
-    sign > 0
+    pointCount === 0
       ? { result: [], steps: position.steps }
-      : prependDerivations([circle], deriveCircleLinePoints(circle.result, line.slopeForm, 'P'));
+      : prependDerivations(
+          [circle],
+          deriveCircleLinePoints(circle.result, line.slopeForm, pointCount, 'P')
+        );
   const answers = [
     position,
     presentQuantity(createHeading('distance', 'analytic.label.distanceFromCenter'), distance),

@@ -111,7 +111,7 @@ function deriveContactPoints(circle: Circle, point: Tuple): Derivation<Tuple[]> 
   );
   return prependDerivations(
     [tangentLength, { steps: [circleStep] }],
-    deriveCircleCirclePoints(circle, auxiliaryCircle, 'T')
+    deriveCircleCirclePoints(circle, auxiliaryCircle, 2, 'T')
   );
 }
 

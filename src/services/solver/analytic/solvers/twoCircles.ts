@@ -37,11 +37,11 @@ import { createCircleField, createCoordinatesMode } from '../inputs/modes';
 import { plotCircle } from '../plot';
 import { createConclusion, presentPosition, type Conclusion, type Position } from '../position';
 
-const POSITIONS_WITH_COMMON_POINTS: readonly Position[] = [
-  'twoCircles.externalTangent',
-  'twoCircles.intersecting',
-  'twoCircles.internalTangent',
-];
+const COMMON_POINT_COUNTS: Partial<Record<Position, number>> = {
+  'twoCircles.externalTangent': 1,
+  'twoCircles.intersecting': 2,
+  'twoCircles.internalTangent': 1,
+};
 
 export const TWO_CIRCLES_SOLVER: Solver = {
   id: 'two-circles-position',
@@ -141,9 +141,10 @@ function answerCommonPoints(first: Circle, second: Circle, position: Position): 
       steps: [],
     };
   }
+  const pointCount = COMMON_POINT_COUNTS[position];
   return presentCommonPoints(
-    POSITIONS_WITH_COMMON_POINTS.includes(position)
-      ? deriveCircleCirclePoints(first, second, 'P')
+    pointCount
+      ? deriveCircleCirclePoints(first, second, pointCount, 'P')
       : { result: [], steps: [] }
   );
 }

@@ -1,7 +1,8 @@
 import {
-  createInexactValue,
   evaluateExpr,
   formula,
+  multiplyValues,
+  removeExactForm,
   type Bindings,
   type Value,
 } from '@/services/math';
@@ -37,9 +38,9 @@ const SEGMENT_AREA = ['A_s = A - 1 / 2 r^2 sin alpha', 'geometry.why.segmentArea
 
 /** The series of A·(1 − sin θ/θ) for θ = 2A/r² below 0.25, where the subtraction cancels. */
 function computeNarrowSegmentArea(values: Bindings): Value {
-  const square = evaluateExpr(formula`2 A / r^2`, values).double ** 2;
-  const share = (square / 6) * (1 - (square / 20) * (1 - (square / 42) * (1 - square / 72)));
-  return createInexactValue(share * evaluateExpr(formula`A`, values).double);
+  const theta = removeExactForm(evaluateExpr(formula`2 A / r^2`, values));
+  const series = formula`A t / 6 * (1 - t / 20 * (1 - t / 42 * (1 - t / 72 * (1 - t / 110 * (1 - t / 156)))))`;
+  return evaluateExpr(series, { ...values, t: multiplyValues(theta, theta) });
 }
 
 const CIRCLE_SECTOR: Figure = {

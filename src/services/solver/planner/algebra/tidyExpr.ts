@@ -1,5 +1,5 @@
 import {
-  areDoublesClose,
+  areValuesEqual,
   createNegation,
   createNumber,
   createPower,
@@ -162,7 +162,7 @@ function listFactors(coefficient: Value, factors: readonly Factor[], sign: numbe
   const powers = factors
     .filter(({ exponent }) => exponent * sign > 0)
     .map(({ base, exponent }) => (exponent === sign ? base : createPower(base, exponent * sign)));
-  return areDoublesClose(coefficient.double, 1) ? powers : [createNumber(coefficient), ...powers];
+  return areValuesEqual(coefficient, ONE) ? powers : [createNumber(coefficient), ...powers];
 }
 
 /** A dot separates a number of degrees from the factors after it. */

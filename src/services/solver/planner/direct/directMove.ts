@@ -1,10 +1,15 @@
-import { evaluateExpr, MathError, substituteSymbols, type Expr } from '@/services/math';
+import {
+  areValuesEqual,
+  evaluateExpr,
+  MathError,
+  substituteSymbols,
+  type Expr,
+  type Value,
+} from '@/services/math';
 import { isolateSymbol } from '../algebra/isolateSymbol';
 import { catchMathError, isRangeError } from '../catchMathError';
 import { isAngle, type Relation } from '../model';
 import { confirmExactRoot } from '../numeric/confirmExactRoot';
-import { createEstimate, estimateExpr } from '../numeric/estimateExpr';
-import { isSameRoot } from '../numeric/isSameRoot';
 import { isActive, isInDomain } from '../search/constraints';
 import { createScope, getKnown, type Move, type Scope, type State } from '../state';
 import { createDirectMove, findRatioFormula, type Candidate, type Root } from './directSteps';
@@ -108,8 +113,8 @@ function solveRelation(state: State, relation: Relation): Candidate | MathError 
     if (root instanceof MathError) {
       if (isRangeError(root)) return root;
       if (root.reason === 'divisionByZero') return null;
-    } else if (!realRoots.some((other) => isSameRoot(other.value.double, root.value.double))) {
-      realRoots.push({ ...root, expr });
+    } else if (!realRoots.some((other) => areValuesEqual(other.value, root))) {
+      realRoots.push({ expr, value: root });
     }
   }
   const roots = realRoots.filter(({ value }) => isInDomain(value, model.quantities[symbol], model));
@@ -129,26 +134,19 @@ function evaluateRoot(
   relation: Relation,
   symbol: string,
   expr: Expr,
-  { values, estimates, substitutions }: Scope
-): Omit<Root, 'expr'> {
-  let value = relation.compute ? relation.compute(values) : evaluateExpr(expr, values, angleUnit);
-  if (value.exact === null && quantities[symbol].domain === 'count') {
-    const operands = relation.expr.operands.map((side) => substituteSymbols(side, substitutions));
-    value = confirmExactRoot(value, { ...relation.expr, operands }, quantities[symbol], angleUnit);
-  }
-  if (value.exact !== null || relation.compute) {
-    return { value, error: createEstimate(value.double).error };
-  }
-  const estimate = estimateExpr(expr, estimates, angleUnit);
-  const error = estimate.error + Math.abs(estimate.double - value.double);
-  return { value, error: Number.isNaN(error) ? Infinity : error };
+  { values, substitutions }: Scope
+): Value {
+  const value = relation.compute ? relation.compute(values) : evaluateExpr(expr, values, angleUnit);
+  if (value.exact !== null || quantities[symbol].domain !== 'count') return value;
+  const operands = relation.expr.operands.map((side) => substituteSymbols(side, substitutions));
+  return confirmExactRoot(value, { ...relation.expr, operands }, quantities[symbol], angleUnit);
 }
 
 /** An inexact zero has no correct digit. */
 function getRelativeError({ roots }: Candidate): number {
-  const errors = roots.map(({ value, error }) => {
+  const errors = roots.map(({ value }) => {
     if (value.exact !== null) return 0;
-    return value.double === 0 ? 1 : Math.min(error / Math.abs(value.double), 0.5);
+    return value.double === 0 ? 1 : Math.min(value.error / Math.abs(value.double), 0.5);
   });
   return Math.max(0, ...errors);
 }

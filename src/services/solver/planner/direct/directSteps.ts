@@ -27,7 +27,6 @@ export interface Root {
   /** The right side of the rearranged relation. */
   readonly expr: Expr;
   readonly value: Value;
-  readonly error: number;
 }
 
 /** A relation solved for its only unknown, `symbol`. */

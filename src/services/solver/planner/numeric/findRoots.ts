@@ -1,6 +1,6 @@
 import { formula, MathError, type AngleUnit, type Expr, type RelationExpr } from '@/services/math';
 import { containsSymbol, listNodes } from '../algebra/searchExpr';
-import { compileExpr } from './doubleOperations';
+import { compileExpr } from './compileExpr';
 
 type RealFunction = (x: number) => number;
 
@@ -40,10 +40,11 @@ export function findRoots(
 ): number[] | null {
   const compileFunction = (expr: Expr): RealFunction => {
     const evaluate = compileExpr(expr, angleUnit);
-    const doubles = { [unknown]: 0 };
+    const variable = { double: 0 };
+    const values = { [unknown]: variable };
     return (x) => {
-      doubles[unknown] = x;
-      return evaluate(doubles);
+      variable.double = x;
+      return evaluate(values);
     };
   };
   const [computeLeft, computeRight] = equation.operands.map(compileFunction);

@@ -11,6 +11,7 @@ import {
   type Value,
 } from '@/services/math';
 import { catchMathError } from '../catchMathError';
+import { memoizeByObject } from '../memoize';
 import {
   createConstantAngle,
   type Comparison,
@@ -19,7 +20,7 @@ import {
   type Relation,
   type Rule,
 } from '../model';
-import { estimateExpr } from '../numeric/estimateExpr';
+import { compileExpr } from '../numeric/compileExpr';
 import { createAssignment, createScope, getKnown, type Known, type State } from '../state';
 
 /** In descending order of how well the message names the cause. */
@@ -42,8 +43,9 @@ export interface Violation {
 
 const RELATION_TOLERANCE = 1e-9;
 
-/** Error bounds are of first order, so they get a margin. */
-const ERROR_MARGIN = 8;
+const getCompiledSides = memoizeByObject(({ expr }: Relation, { angleUnit }: Model) =>
+  expr.operands.map((side) => compileExpr(side, angleUnit))
+);
 
 /** The first constraint that the latest known value, that of `symbol`, violates. */
 export function findViolation(state: State, symbol: string): Violation | null {
@@ -70,11 +72,12 @@ export function findViolation(state: State, symbol: string): Violation | null {
   return relation ? createContradiction('relation', relation) : null;
 }
 
-/** False while the condition of `relation` is undecided. Rounded values decide no equality. */
+/** False while the condition of `relation` is undecided, as the equality of rounded sides is. */
 export function isActive(state: State, { condition }: Relation): boolean {
   if (condition === null) return true;
   if (!areAllKnown(state, condition)) return false;
-  if (condition.expr.operators[0] === '=' && hasRoundedOperand(state, condition)) return false;
+  const equatesQuantities = condition.expr.operators[0] === '=' && condition.symbols.length > 1;
+  if (equatesQuantities && hasRoundedOperand(state, condition)) return false;
   return isSatisfied(state, condition);
 }
 
@@ -134,11 +137,6 @@ function describeDomain(state: State, symbol: string): Message {
     : createMessage('planner.error.derivedPositive', { result });
 }
 
-/** An inexact zero from cancellation has an error bound; one without it comes from underflow. */
-function hasUnderflow({ value, error }: Known): boolean {
-  return value.exact === null && value.double === 0 && error === 0;
-}
-
 function compareSides(state: State, comparison: Comparison): Sign {
   const { values } = createScope(state, comparison);
   const [left, right] = comparison.expr.operands.map((side) =>
@@ -161,7 +159,6 @@ function isRuleBroken(state: State, rule: Rule): boolean {
   const [operator] = rule.expr.operators;
   const sign = catchMathError(() => compareSides(state, rule));
   if (sign instanceof MathError || satisfiesOperator(sign, operator)) return false;
-  if (operands.some(hasUnderflow)) return false;
   const needsDistinctValues = operator === '≠' && rule.symbols.length > 1;
   return sign !== 0 || needsDistinctValues || !hasRoundedOperand(state, rule);
 }
@@ -174,19 +171,14 @@ function isRounded({ value, move }: Known): boolean {
   return move !== null && value.exact === null;
 }
 
+/** Plain doubles clear most relations. Error bounds tell a contradiction from cancellation. */
 function isRelationBroken(state: State, relation: Relation): boolean {
   if (relation.compute) return false;
-  const { estimates } = createScope(state, relation);
-  const [left, right] = relation.expr.operands.map((side) =>
-    estimateExpr(side, estimates, state.model.angleUnit)
-  );
-  const tolerance =
-    RELATION_TOLERANCE * Math.abs(left.double) + ERROR_MARGIN * (left.error + right.error);
-  // A side without a correct digit, as after an overflow or at a pole, proves nothing.
-  const isDecisive = [left, right].every(
-    ({ double, error }) => ERROR_MARGIN * error < Math.abs(double)
-  );
-  return isDecisive && Math.abs(left.double - right.double) > tolerance;
+  const { values } = createScope(state, relation);
+  const [left, right] = getCompiledSides(relation, state.model).map((evaluate) => evaluate(values));
+  if (Math.abs(left - right) <= RELATION_TOLERANCE * Math.abs(left)) return false;
+  const sign = catchMathError(() => compareSides(state, relation));
+  return !(sign instanceof MathError) && sign !== 0;
 }
 
 function createContradiction(kind: Violation['kind'], { expr, symbols }: Comparison): Violation {

@@ -1,5 +1,5 @@
+import { compareValues, type Value } from '@/services/math';
 import type { SystemDeclaration } from '../declaration';
-import { isSameRoot } from '../numeric/isSameRoot';
 import { getSymbolName } from '../quantitySymbol';
 import type { State } from '../state';
 
@@ -16,15 +16,14 @@ export function selectDistinctSolutions(
   );
 }
 
-function listSizes({ knowns }: State, symbols: readonly string[]): number[] {
-  return symbols.flatMap((symbol) => knowns.get(symbol)?.value.double ?? []);
+function listSizes({ knowns }: State, symbols: readonly string[]): Value[] {
+  return symbols.flatMap((symbol) => knowns.get(symbol)?.value ?? []);
 }
 
 /** The sign of the first difference between the sizes, or 0. */
-function compareSizes(left: readonly number[], right: readonly number[]): number {
+function compareSizes(left: readonly Value[], right: readonly Value[]): number {
   if (left.length !== right.length) return Math.sign(left.length - right.length);
-  const index = left.findIndex((size, sizeIndex) => !isSameRoot(size, right[sizeIndex]));
-  return index < 0 ? 0 : Math.sign(left[index] - right[index]);
+  return left.map((size, index) => compareValues(size, right[index])).find(Boolean) ?? 0;
 }
 
 function isSameSolution(left: State, right: State): boolean {
@@ -38,8 +37,8 @@ function isPreferredNaming(
   solution: State,
   groups: readonly (readonly string[])[]
 ): boolean {
-  const listSortedSizes = (state: State): number[] =>
-    groups.flatMap((group) => listSizes(state, group).sort((left, right) => left - right));
+  const listSortedSizes = (state: State): Value[] =>
+    groups.flatMap((group) => listSizes(state, group).sort(compareValues));
   return (
     compareSizes(listSortedSizes(candidate), listSortedSizes(solution)) === 0 &&
     compareSizes(listSizes(candidate, groups.flat()), listSizes(solution, groups.flat())) > 0

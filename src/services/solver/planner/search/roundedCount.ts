@@ -28,7 +28,7 @@ export function searchWithRoundedCount(leaf: Leaf, givens: readonly Given[]): Le
       ...derivation,
       createStep(explanation, null, createAssignment(state, symbol, value)),
     ];
-    const known: Known = { ...unrounded, value, error: 0, sources: [], getSteps: () => steps };
+    const known: Known = { ...unrounded, value, sources: [], getSteps: () => steps };
     const start = addKnown({ ...state, knowns: new Map() }, symbol, known);
     if (findViolation(start, symbol)) return [];
     return searchWithRedundancy([start], givens).filter((result) => !isFailure(result));

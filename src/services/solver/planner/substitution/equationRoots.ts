@@ -3,7 +3,6 @@ import {
   computeRoot,
   convertToExpr,
   createChain,
-  createInexactValue,
   createLinearCombination,
   createMessage,
   createPower,
@@ -23,6 +22,7 @@ import {
 } from '@/services/math';
 import { createStep, type ComputedStep, type Step } from '../../core';
 import type { QuadraticForm } from '../algebra/quadraticForm';
+import { boundRoot } from '../numeric/boundRoot';
 import { confirmExactRoot } from '../numeric/confirmExactRoot';
 import { createSearchGrid } from '../numeric/createSearchGrid';
 import { findRoots } from '../numeric/findRoots';
@@ -128,7 +128,8 @@ export function solveNumerically(
   const doubles = findRoots(equation, symbol, createSearchGrid(quantity, state), angleUnit);
   if (doubles === null) return null;
   const roots = doubles.map((double) => {
-    const value = confirmExactRoot(createInexactValue(double), equation, quantity, angleUnit);
+    const root = boundRoot(double, equation, symbol, angleUnit);
+    const value = confirmExactRoot(root, equation, quantity, angleUnit);
     const key = value.exact ? 'planner.step.numericExact' : 'planner.step.numeric';
     return { value, steps: [createResultStep(state, key, symbol, value)] };
   });

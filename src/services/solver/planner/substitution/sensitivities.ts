@@ -1,8 +1,14 @@
-import { convertFromDegrees, createInexactValue, createValue, PI } from '@/services/math';
+import {
+  convertFromDegrees,
+  createInexactValue,
+  createValue,
+  PI,
+  type Value,
+} from '@/services/math';
 import { findDirectMove } from '../direct/directMove';
 import { memoizeByObject } from '../memoize';
 import { isAngle, type Model, type Relation } from '../model';
-import { compileExpr, type Doubles } from '../numeric/doubleOperations';
+import { compileExpr } from '../numeric/compileExpr';
 import { addKnown, createGiven, type State } from '../state';
 
 const RELATIVE_STEP = 1e-5;
@@ -13,25 +19,27 @@ const getSamplePoint = memoizeByObject(solveSample);
  * By symbol, its signed share in the change of left − right when each symbol of `relation` grows by
  * the same factor at the model's sample. They tell a new condition from a consequence of others.
  */
-export const getSensitivities = memoizeByObject((relation: Relation, model: Model): Doubles => {
-  const point = getSamplePoint(model);
-  const [left, right] = relation.expr.operands.map((side) => compileExpr(side, model.angleUnit));
-  const computeResidual = (symbol: string, factor: number): number => {
-    const doubles = { ...point, [symbol]: point[symbol] * factor };
-    return left(doubles) - right(doubles);
-  };
-  const changes = relation.symbols.map(
-    (symbol) =>
-      computeResidual(symbol, 1 + RELATIVE_STEP) - computeResidual(symbol, 1 - RELATIVE_STEP)
-  );
-  const total = changes.reduce((sum, change) => sum + Math.abs(change), 0);
-  return Object.fromEntries(
-    relation.symbols.map((symbol, index) => [symbol, changes[index] / total])
-  );
-});
+export const getSensitivities = memoizeByObject(
+  (relation: Relation, model: Model): Record<string, number> => {
+    const point = getSamplePoint(model);
+    const [left, right] = relation.expr.operands.map((side) => compileExpr(side, model.angleUnit));
+    const computeResidual = (symbol: string, factor: number): number => {
+      const values = { ...point, [symbol]: { double: point[symbol].double * factor } };
+      return left(values) - right(values);
+    };
+    const changes = relation.symbols.map(
+      (symbol) =>
+        computeResidual(symbol, 1 + RELATIVE_STEP) - computeResidual(symbol, 1 - RELATIVE_STEP)
+    );
+    const total = changes.reduce((sum, change) => sum + Math.abs(change), 0);
+    return Object.fromEntries(
+      relation.symbols.map((symbol, index) => [symbol, changes[index] / total])
+    );
+  }
+);
 
 /** Each value is scaled by its own irrational factor, which removes coincidences such as 3-4-5. */
-function solveSample(model: Model): Doubles {
+function solveSample(model: Model): Record<string, Value> {
   const { sample = {} } = model;
   let state: State = { model, pi: PI, knowns: new Map() };
   Object.values(model.quantities)
@@ -46,6 +54,6 @@ function solveSample(model: Model): Doubles {
   for (let move = findDirectMove(state); move; move = findDirectMove(state)) {
     state = addKnown(state, move.symbol, createGiven(move.outcomes[0].value));
   }
-  const entries = [...state.knowns].map(([symbol, { value }]) => [symbol, value.double]);
-  return { pi: Math.PI, ...Object.fromEntries(entries) };
+  const entries = [...state.knowns].map(([symbol, { value }]) => [symbol, value]);
+  return { pi: PI, ...Object.fromEntries(entries) };
 }

@@ -15,7 +15,7 @@ import { listNodes } from '../algebra/searchExpr';
 import { catchMathError } from '../catchMathError';
 import type { Relation } from '../model';
 import { createSearchGrid } from '../numeric/createSearchGrid';
-import { compileExpr } from '../numeric/doubleOperations';
+import { compileExpr } from '../numeric/compileExpr';
 import { createEqualities, describeRearrangement } from '../presentation/stepParts';
 import { createScope, type State } from '../state';
 import type { Link, SubstitutionPlan } from './substitutionPlan';
@@ -84,9 +84,9 @@ export function isIdentity(state: State, parameter: string, { expr, form }: Equa
   const centerIndex = Math.floor(grid.length / 2);
   return grid
     .slice(centerIndex, centerIndex + 3)
-    .map((double) => ({ [parameter]: double }))
+    .map((double) => ({ [parameter]: { double } }))
     .every(
-      (doubles) => Math.abs(computeLeft(doubles) / computeRight(doubles) - 1) <= IDENTITY_TOLERANCE
+      (values) => Math.abs(computeLeft(values) / computeRight(values) - 1) <= IDENTITY_TOLERANCE
     );
 }
 

@@ -1,11 +1,9 @@
-import { createInexactValue, isZero, MathError } from '@/services/math';
+import { areValuesEqual, isZero, MathError, removeExactForm } from '@/services/math';
 import type { Step } from '../../core';
 import { listNodes } from '../algebra/searchExpr';
 import { catchMathError, isRangeError } from '../catchMathError';
 import { deferCreation } from '../memoize';
 import { isAngle, type Relation } from '../model';
-import { createEstimate } from '../numeric/estimateExpr';
-import { isSameRoot } from '../numeric/isSameRoot';
 import { explainMissingRoot } from '../presentation/stepParts';
 import type { Move, Outcome, State } from '../state';
 import { solveNumerically, solveQuadraticForm } from './equationRoots';
@@ -54,10 +52,9 @@ export function findSubstitutionMove(state: State, selectedPlans: SelectedPlans)
 /** Plans are compared in doubles, which is several times as fast as exact arithmetic. */
 function removeExactForms(state: State): State {
   const entries = [...state.knowns].map(
-    ([symbol, known]) =>
-      [symbol, { ...known, value: createInexactValue(known.value.double) }] as const
+    ([symbol, known]) => [symbol, { ...known, value: removeExactForm(known.value) }] as const
   );
-  return { ...state, pi: createInexactValue(state.pi.double), knowns: new Map(entries) };
+  return { ...state, pi: removeExactForm(state.pi), knowns: new Map(entries) };
 }
 
 /** Of the shortest plans, the one with the easiest equation. Throws MathError if none fits doubles. */
@@ -124,9 +121,9 @@ function createMove(state: State, plan: SubstitutionPlan): Move | null {
     if (solved === null) return null;
     const getEquationSteps = deferCreation(() => createEquationSteps(state, plan, equation));
     for (const { value, steps } of solved.roots) {
-      if (outcomes.some((other) => isSameRoot(other.value.double, value.double))) continue;
+      if (outcomes.some((other) => areValuesEqual(other.value, value))) continue;
       const getSteps = (): Step[] => [...getEquationSteps(), ...solved.steps, ...steps];
-      outcomes.push({ value, error: createEstimate(value.double).error, getSteps });
+      outcomes.push({ value, getSteps });
     }
   }
   return {

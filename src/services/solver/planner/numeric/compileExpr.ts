@@ -1,12 +1,13 @@
 import { getChildren, type AngleUnit, type Expr, type FunctionName } from '@/services/math';
 
 /** A unary operation ignores `right`. A sum or a product is applied from left to right. */
-export type Operation = (left: number, right: number) => number;
+type Operation = (left: number, right: number) => number;
 
-export type Doubles = Readonly<Record<string, number>>;
+/** By symbol. A Value will do. */
+type Operands = Readonly<Record<string, { readonly double: number }>>;
 
 /** The operation at the top of `expr`, on doubles. Outside its domain it gives NaN. */
-export function getOperation(expr: Expr, angleUnit: AngleUnit): Operation {
+function getOperation(expr: Expr, angleUnit: AngleUnit): Operation {
   switch (expr.kind) {
     case 'sum':
       return (left, right) => left + right;
@@ -31,13 +32,13 @@ export function getOperation(expr: Expr, angleUnit: AngleUnit): Operation {
 }
 
 /** `expr` as a function of its symbols, for the many evaluations of a numeric method. */
-export function compileExpr(expr: Expr, angleUnit: AngleUnit): (doubles: Doubles) => number {
+export function compileExpr(expr: Expr, angleUnit: AngleUnit): (values: Operands) => number {
   if (expr.kind === 'number') return () => expr.value.double;
-  if (expr.kind === 'symbol') return (doubles) => doubles[expr.name];
+  if (expr.kind === 'symbol') return (values) => values[expr.name].double;
   const operation = getOperation(expr, angleUnit);
   const operands = getChildren(expr).map((child) => compileExpr(child, angleUnit));
-  if (operands.length === 1) return (doubles) => operation(operands[0](doubles), 0);
-  return operands.reduce((left, right) => (doubles) => operation(left(doubles), right(doubles)));
+  if (operands.length === 1) return (values) => operation(operands[0](values), 0);
+  return operands.reduce((left, right) => (values) => operation(left(values), right(values)));
 }
 
 function getFunction(name: FunctionName, radiansPerUnit: number): Operation {
