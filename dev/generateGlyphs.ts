@@ -26,7 +26,10 @@ const LEXEND_PATH = 'node_modules/@expo-google-fonts/lexend/400Regular/Lexend_40
 
 const LATIN = listCharacters('A', 'Z') + listCharacters('a', 'z');
 const GREEK_CAPITALS = 'ΓΔΘΛΞΠΣΥΦΨΩ';
-const UPRIGHT_CHARACTERS = `${LATIN}${GREEK_CAPITALS}0123456789.,;:/%+−±×=<>≤≥≠≈∈∉∥⊥⇒∪∞ℝ∅…∠`;
+
+/** Those of unit symbols, and those that stand in for a Greek capital. */
+const UPRIGHT_LATIN = `ABCEFGHIJKLMNOPRSTUVWXZ${listCharacters('a', 'z')}`;
+const UPRIGHT_CHARACTERS = `${UPRIGHT_LATIN}${GREEK_CAPITALS}0123456789.,;:/+−±×=<>≤≥≠≈∈∉∥⊥⇒∪∞ℝ∅…∠`;
 const ITALIC_CHARACTERS = LATIN + listCharacters('α', 'ω');
 const WORD_CHARACTERS = `${listCharacters('!', '~')}${listCharacters('À', 'ÿ')}ĄąĆćĘęŁłŃńŒœŚśŹźŻż¡¿«»„“”’–−°…\u00a0`;
 
@@ -37,7 +40,6 @@ const MATH_ITALICS = Array.from(`${listCharacters('𝐴', '𝑧')}ℎ${listChara
 const OUTLINE_TOLERANCE = 4;
 
 const SUPERSCRIPT: Placement = { scale: 0.7, rise: 363 };
-const SUBSCRIPT: Placement = { scale: 0.7, rise: -150 };
 
 function listCharacters(first: string, last: string): string {
   const start = getCodePoint(first);
@@ -111,7 +113,6 @@ const uprightGlyphs: GlyphEntry[] = [
   ['′', convertGlyph(normal, '′', SUPERSCRIPT)],
   ['²', convertGlyph(normal, '2', SUPERSCRIPT)],
   ['³', convertGlyph(normal, '3', SUPERSCRIPT)],
-  ['₂', convertGlyph(normal, '2', SUBSCRIPT)],
   ['Å', addAccent('A', '˚', { x: 125, rise: 180 })],
   ['é', addAccent('e', 'ˊ', { x: -28 })],
   [' ', { width: 250, ascent: 0, descent: 0, italicCorrection: 0, outline: '' }],

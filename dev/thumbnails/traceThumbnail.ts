@@ -2,10 +2,10 @@ import { createBox, expandBox } from '@/services/drawing/box';
 import {
   addPoints,
   closePolyline,
-  createCircle,
   getPerpendicular,
   getPolarPoint,
   ORIGIN,
+  sampleCircle,
   subtractPoints,
   type Polyline,
 } from '@/services/drawing/plane';
@@ -13,7 +13,7 @@ import { convertLinesToScreen, fitViewport } from '@/services/drawing/viewport';
 import { traceRightAngleMarker } from '@/services/sketch/angleMarkers';
 import { THUMBNAIL_SIDE, type Thumbnail } from '@/services/sketch/paintThumbnail';
 import { getSceneBounds, type Scene } from '@/services/sketch/scene';
-import { getSides } from '@/services/sketch/shapes/planeFigure';
+import { getSides } from '@/services/sketch/parts/planeFigure';
 import { getSketch } from '@/services/sketch/sketchCatalog';
 import { traceMark } from '@/services/sketch/sketchShapes';
 import type { SolverId } from '@/services/solver/catalog/sections';
@@ -60,7 +60,7 @@ function buildThumbnailScene(solverId: SolverId): Scene {
   const scene = getSketch(solverId).buildScene({});
   if (solverId !== 'trigonometry') return scene;
   const axes = [0, 90].map((angle) => [getPolarPoint(angle, -1.12), getPolarPoint(angle, 1.12)]);
-  return { ...scene, surfaceLines: [createCircle(ORIGIN, 1), ...axes] };
+  return { ...scene, surfaceLines: [sampleCircle(ORIGIN, 1), ...axes] };
 }
 
 function buildSquaresOnSides(): Scene {

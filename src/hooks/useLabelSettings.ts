@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import type { LabelSettings } from '@/services/drawing/labelText';
+import type { LabelSettings } from '@/services/drawing/labels/labelText';
 import { usePrintOptions } from './usePrintOptions';
 import { useWindowMetrics } from './useWindowMetrics';
 

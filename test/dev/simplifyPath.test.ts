@@ -1,5 +1,5 @@
 import { formatPolylines } from '@/services/drawing/pathData';
-import { createArc } from '@/services/drawing/plane';
+import { sampleArc } from '@/services/drawing/plane';
 import { simplifyPath } from '../../dev/paths/simplifyPath';
 
 test.each([
@@ -12,6 +12,6 @@ test.each([
 });
 
 test('simplifyPath replaces the chords of a quarter circle by one cubic', () => {
-  const chords = formatPolylines([createArc([0, 0], 500, 0, 90)]);
+  const chords = formatPolylines([sampleArc([0, 0], 500, 0, 90)]);
   expect(simplifyPath(chords, 2)).toMatch(/^m500 0c( ?-?\d+\b){6}$/);
 });

@@ -11,7 +11,7 @@ export function clipPolyline(line: Polyline, box: Box): Polyline[] {
     const isInside = isPointInBox(to, box);
     if (wasInside) {
       runs[runs.length - 1].push(isInside ? to : clipSegment(from, to, box)[1]);
-    } else if (isInside || doesSegmentCrossBox(from, to, box)) {
+    } else if (isInside || doesLineCrossBox([from, to], box)) {
       runs.push([...clipSegment(from, to, box)]);
     }
     wasInside = isInside;
@@ -26,7 +26,7 @@ export function erasePolyline(line: Polyline, box: Box): Polyline[] {
     const from = line[index - 1];
     const to = line[index];
     const startsOutside = !isPointInBox(from, box);
-    if (startsOutside && !doesSegmentCrossBox(from, to, box)) {
+    if (startsOutside && !doesLineCrossBox([from, to], box)) {
       runs[runs.length - 1].push(to);
       continue;
     }
@@ -39,29 +39,25 @@ export function erasePolyline(line: Polyline, box: Box): Polyline[] {
 
 /** Whether `line` comes within `margin` of `box` along both axes. */
 export function doesLineCrossBox(line: Polyline, box: Box, margin: number = 0): boolean {
-  for (let index = 1; index < line.length; index += 1) {
-    if (doesSegmentCrossBox(line[index - 1], line[index], box, margin)) return true;
-  }
-  return false;
-}
-
-/** A separating axis test along x, y and the normal of the segment. All lengths are doubled. */
-function doesSegmentCrossBox(from: Point, to: Point, box: Box, margin: number = 0): boolean {
-  const minY = box.minY - margin;
-  const maxY = box.maxY + margin;
-  const fromY = from[1];
-  const toY = to[1];
-  if ((fromY < minY && toY < minY) || (fromY > maxY && toY > maxY)) return false;
   const minX = box.minX - margin;
   const maxX = box.maxX + margin;
-  const fromX = from[0];
-  const toX = to[0];
-  if ((fromX < minX && toX < minX) || (fromX > maxX && toX > maxX)) return false;
-  const deltaX = toX - fromX;
-  const deltaY = toY - fromY;
-  const centerOffset = deltaX * (minY + maxY - 2 * fromY) - deltaY * (minX + maxX - 2 * fromX);
-  const boxReach = Math.abs(deltaX) * (maxY - minY) + Math.abs(deltaY) * (maxX - minX);
-  return Math.abs(centerOffset) <= boxReach;
+  const minY = box.minY - margin;
+  const maxY = box.maxY + margin;
+  for (let index = 1; index < line.length; index += 1) {
+    // A separating axis test along y, x and the normal of the segment.
+    const from = line[index - 1];
+    const to = line[index];
+    const y = from[1];
+    if (y < minY ? to[1] < minY : y > maxY && to[1] > maxY) continue;
+    const x = from[0];
+    if (x < minX ? to[0] < minX : x > maxX && to[0] > maxX) continue;
+    const deltaX = to[0] - x;
+    const deltaY = to[1] - y;
+    const centerOffset = deltaX * (minY + maxY - 2 * y) - deltaY * (minX + maxX - 2 * x);
+    const boxExtent = Math.abs(deltaX) * (maxY - minY) + Math.abs(deltaY) * (maxX - minX);
+    if (Math.abs(centerOffset) <= boxExtent) return true;
+  }
+  return false;
 }
 
 /** The part inside `box` of a segment that crosses it (Liang–Barsky). */

@@ -1,14 +1,24 @@
 import {
-  getDirection,
   getPerpendicular,
+  getPolarPoint,
+  getUnitVector,
   interpolatePoints,
   movePoint,
+  sampleArc,
   type Point,
   type Polyline,
   type Segment,
 } from './plane';
 
 // Markers keep their size at any scale, so all parameters here are in screen coordinates.
+
+/** An angle on screen. `start` and `sweep` are in degrees, and `sweep` may be negative. */
+export interface ScreenAngle {
+  readonly vertex: Point;
+  readonly start: number;
+  readonly sweep: number;
+  readonly radius: number;
+}
 
 const MIN_ANGLE_RADIUS = 13;
 const MAX_ANGLE_RADIUS = 32;
@@ -22,6 +32,16 @@ export function getAngleRadius(sweep: number): number {
   return MIN_ANGLE_RADIUS + narrowness * (MAX_ANGLE_RADIUS - MIN_ANGLE_RADIUS);
 }
 
+/** An arc, or for a right angle a square with the radius as its diagonal. */
+export function createAngleMarker(
+  { vertex, start, sweep, radius }: ScreenAngle,
+  isRightAngle: boolean
+): Polyline {
+  if (!isRightAngle) return sampleArc(vertex, radius, start, sweep);
+  const [firstArm, secondArm] = [start, start + sweep].map((arm) => getPolarPoint(arm, 1, vertex));
+  return createRightAngleMarker(vertex, firstArm, secondArm, radius / Math.SQRT2);
+}
+
 /** A rhombus along both arms: a square in the plane, and foreshortened in a projection. */
 export function createRightAngleMarker(
   vertex: Point,
@@ -29,8 +49,8 @@ export function createRightAngleMarker(
   secondArm: Point,
   size: number
 ): Polyline {
-  const secondDirection = getDirection(vertex, secondArm);
-  const start = movePoint(vertex, getDirection(vertex, firstArm), size);
+  const secondDirection = getUnitVector(vertex, secondArm);
+  const start = movePoint(vertex, getUnitVector(vertex, firstArm), size);
   return [start, movePoint(start, secondDirection, size), movePoint(vertex, secondDirection, size)];
 }
 
@@ -51,7 +71,7 @@ export function createEqualityTicks(
   tickCount: number,
   halfLength: number
 ): Segment[] {
-  const direction = getDirection(from, to);
+  const direction = getUnitVector(from, to);
   const midpoint = interpolatePoints(from, to, 0.5);
   return Array.from({ length: tickCount }, (_, index) => {
     const offset = (index - (tickCount - 1) / 2) * CROSS_TICK_SPACING;

@@ -37,7 +37,7 @@ export function getDistance(from: Point, to: Point): number {
 }
 
 /** The unit vector from `from` to `to`, or +x if they coincide. */
-export function getDirection(from: Point, to: Point): Point {
+export function getUnitVector(from: Point, to: Point): Point {
   const distance = getDistance(from, to);
   return distance === 0 ? [1, 0] : [(to[0] - from[0]) / distance, (to[1] - from[1]) / distance];
 }
@@ -111,7 +111,7 @@ export interface Ellipse {
 }
 
 /** `stepCount` chords of `ellipse`, for θ from `start` to `start` + `sweep`. */
-export function createEllipticArc(
+export function sampleEllipticArc(
   { center, firstAxis, secondAxis }: Ellipse,
   start: number,
   sweep: number,
@@ -130,7 +130,7 @@ export function createEllipticArc(
   return points;
 }
 
-export function createArc(
+export function sampleArc(
   center: Point,
   radius: number,
   start: number,
@@ -138,11 +138,11 @@ export function createArc(
   stepCount?: number
 ): Point[] {
   const circle: Ellipse = { center, firstAxis: [radius, 0], secondAxis: [0, radius] };
-  return createEllipticArc(circle, start, sweep, stepCount);
+  return sampleEllipticArc(circle, start, sweep, stepCount);
 }
 
-export function createCircle(center: Point, radius: number): Point[] {
-  return createArc(center, radius, 0, 360);
+export function sampleCircle(center: Point, radius: number): Point[] {
+  return sampleArc(center, radius, 0, 360);
 }
 
 export function closePolyline(points: Polyline): Polyline {

@@ -1,8 +1,6 @@
 import type { Box } from './box';
-import type { LabelText } from './labelText';
+import type { LabelText } from './labels/labelText';
 import type { Point, Polyline } from './plane';
-
-export { formatPolylines as createPathData } from './pathData';
 
 /** The palette entries that drawings use. `paintShapes` resolves them for a theme. */
 export type DrawingColor =
@@ -39,26 +37,25 @@ export interface DotStyle {
   readonly borderColor?: DrawingColor;
 }
 
-export interface Stroke extends StrokeStyle {
+interface Stroke extends StrokeStyle {
   readonly kind: 'stroke';
   readonly lines: readonly Polyline[];
 }
 
 /** Filled by the nonzero rule: a polygon that winds the opposite way is a hole. */
-export interface Fill extends FillStyle {
+interface Fill extends FillStyle {
   readonly kind: 'fill';
   readonly polygons: readonly Polyline[];
 }
 
-export interface Dot extends DotStyle {
+interface Dot extends DotStyle {
   readonly kind: 'dot';
   readonly center: Point;
 }
 
-export interface Label {
+interface Label {
   readonly kind: 'label';
   readonly text: LabelText;
-  readonly badgeColor?: DrawingColor;
   readonly box: Box;
   readonly color: DrawingColor;
 }

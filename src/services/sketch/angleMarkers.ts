@@ -1,7 +1,10 @@
-import type { ScreenAngle } from '@/services/drawing/angleAnchors';
-import { createRightAngleMarker, getAngleRadius } from '@/services/drawing/markers';
 import {
-  createArc,
+  createAngleMarker,
+  createRightAngleMarker,
+  getAngleRadius,
+  type ScreenAngle,
+} from '@/services/drawing/markers';
+import {
   getDistance,
   getPolarAngle,
   normalizeAngle,
@@ -25,11 +28,8 @@ export function getScreenAngle(mark: AngleMark, viewport: Viewport): ScreenAngle
   return { vertex, start, sweep, radius: limitMarkerSize(radius, [vertex, from, to]) };
 }
 
-/** An arc, or a square for a right angle. */
 export function traceAngleMarker(mark: AngleMark, viewport: Viewport): Polyline {
-  if (isRightAngle(mark)) return traceRightAngleMarker(mark.corner, viewport);
-  const { vertex, radius, start, sweep } = getScreenAngle(mark, viewport);
-  return createArc(vertex, radius, start, sweep);
+  return createAngleMarker(getScreenAngle(mark, viewport), isRightAngle(mark));
 }
 
 export function traceRightAngleMarker(corner: Corner, viewport: Viewport): Polyline {

@@ -10,14 +10,14 @@ export function describeSketch(plan: SketchPlan, options: PrintOptions): string 
   const others = annotations.filter(({ emphasis }) => emphasis === 'plain');
   const sentences = [
     createMessage('sketch.title', { figure: createMessage(`solver.${solverId}`) }),
-    ...listQuantities('sketch.given', given),
-    ...listQuantities('sketch.marked', others),
+    ...describeAnnotations('sketch.given', given),
+    ...describeAnnotations('sketch.marked', others),
     ...(isNotToScale ? [createMessage('sketch.notToScale')] : []),
   ];
   return sentences.map((message) => speakMessage(message, options)).join(' ');
 }
 
-function listQuantities(key: Message['key'], annotations: readonly Annotation[]): Message[] {
+function describeAnnotations(key: Message['key'], annotations: readonly Annotation[]): Message[] {
   if (annotations.length === 0) return [];
   const labels = annotations.map(({ label }) => label);
   return [createMessage(key, { quantities: createList('plain', labels) })];

@@ -1,11 +1,11 @@
 import { createBox, expandBox, type Box, type Size } from '@/services/drawing/box';
-import { getAnchoredBox } from '@/services/drawing/labelAnchors';
-import { createLabelPlacer } from '@/services/drawing/labelPlacer';
+import { getAnchoredBox } from '@/services/drawing/labels/labelAnchors';
+import { createLabelPlacer } from '@/services/drawing/labels/labelPlacer';
 import {
   limitDecimals,
   MAX_LABEL_DECIMALS,
   type LabelSettings,
-} from '@/services/drawing/labelText';
+} from '@/services/drawing/labels/labelText';
 import { clampNumber, getCentroid } from '@/services/drawing/plane';
 import type { Shape } from '@/services/drawing/shapes';
 import { convertToScreen, fitViewport, type Viewport } from '@/services/drawing/viewport';

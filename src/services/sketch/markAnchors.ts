@@ -1,15 +1,15 @@
 import {
   generateAnchorsInsideAngle,
   generateAnchorsOutsideAngle,
-} from '@/services/drawing/angleAnchors';
+} from '@/services/drawing/labels/angleAnchors';
 import { getBoxCenter, type Box, type Size } from '@/services/drawing/box';
 import {
   createCenteredAnchor,
   generateAnchorsAlong,
   generateAnchorsAround,
   type LabelAnchor,
-} from '@/services/drawing/labelAnchors';
-import { getDirection, type Point } from '@/services/drawing/plane';
+} from '@/services/drawing/labels/labelAnchors';
+import { getUnitVector, type Point } from '@/services/drawing/plane';
 import { convertLineToScreen, convertToScreen, type Viewport } from '@/services/drawing/viewport';
 import { getScreenAngle } from './angleMarkers';
 import type { Mark } from './scene';
@@ -64,7 +64,7 @@ export function* generateOuterAnchors(
     yield* generateAnchorsOutsideAngle(getScreenAngle(mark, viewport));
   } else if (mark.allowsLabelAtEnd) {
     const [from, to] = convertLineToScreen(mark.line, viewport);
-    yield { point: to, direction: getDirection(from, to) };
+    yield { point: to, direction: getUnitVector(from, to) };
     yield* generateAnchorsAround(to, [0]);
   }
 }

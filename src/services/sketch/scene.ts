@@ -74,10 +74,6 @@ export interface Sketch {
   readonly fixedAngles?: Readonly<Record<string, number>>;
   /** Takes typical proportions for what `figure` lacks, and eases those too extreme to read. */
   readonly buildScene: (figure: FigureQuantities) => Scene;
-  /** The marks that tell the thumbnail from those of similar solvers. */
-  readonly thumbnailKeys?: readonly string[];
-  /** Replaces the typical figure in the thumbnail. */
-  readonly buildThumbnailScene?: () => Scene;
 }
 
 /** The model bounds of the scene together with the given marks. */

@@ -1,10 +1,10 @@
-import type { LabelPlacer, LabelRequest, LabelStyle } from '@/services/drawing/labelPlacer';
+import type { LabelPlacer, LabelRequest, LabelStyle } from '@/services/drawing/labels/labelPlacer';
 import {
   createDecimalForm,
   createLabelText,
   type LabelSettings,
   type LabelText,
-} from '@/services/drawing/labelText';
+} from '@/services/drawing/labels/labelText';
 import type { Expr } from '@/services/math';
 import {
   generateMarginAnchors,

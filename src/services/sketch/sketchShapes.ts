@@ -1,5 +1,5 @@
 import { createCrossTick, createEqualityTicks } from '@/services/drawing/markers';
-import { getDirection, type Polyline } from '@/services/drawing/plane';
+import { getUnitVector, type Polyline } from '@/services/drawing/plane';
 import {
   drawDots,
   fillPolygons,
@@ -97,7 +97,7 @@ export function traceMark(mark: Mark, viewport: Viewport): Polyline[] {
     case 'length': {
       const line = convertLineToScreen(mark.line, viewport);
       if (!mark.isDimensionLine) return [line];
-      const direction = getDirection(line[0], line[1]);
+      const direction = getUnitVector(line[0], line[1]);
       return [line, ...line.map((end) => createCrossTick(end, direction, TICK_HALF_LENGTH))];
     }
   }

@@ -1,5 +1,5 @@
 import { createBox } from '@/services/drawing/box';
-import { createLabelText } from '@/services/drawing/labelText';
+import { createLabelText } from '@/services/drawing/labels/labelText';
 import { paintShapes } from '@/services/drawing/paintShapes';
 import { drawDots, fillPolygons, strokeLines } from '@/services/drawing/shapes';
 import { formula } from '@/services/math';

@@ -2,7 +2,7 @@ import type { GraphAxes } from '@/services/solver/core';
 import type { Box } from '../box';
 import { doesLineCrossBox } from '../clipping';
 import { createArrowhead, createCrossTick } from '../markers';
-import { getDirection, ORIGIN, type Segment } from '../plane';
+import { getUnitVector, ORIGIN, type Segment } from '../plane';
 import { fillPolygons, strokeLines, type Shape, type StrokeStyle } from '../shapes';
 import { convertToScreen } from '../viewport';
 import type { GraphView } from './graphView';
@@ -42,7 +42,7 @@ export function drawAxes(
 
 function drawAxisLines(axisLines: readonly Segment[], tickMarks: readonly Segment[] = []): Shape[] {
   const arrowheads = axisLines.map(([from, to]) =>
-    createArrowhead(to, getDirection(from, to), ARROWHEAD_LENGTH)
+    createArrowhead(to, getUnitVector(from, to), ARROWHEAD_LENGTH)
   );
   return [
     ...strokeLines(axisLines, { ...AXIS_STROKE, isInterruptible: true }),

@@ -1,9 +1,9 @@
 import { createSymbol, type Expr } from '@/services/math';
 import type { GraphSpec } from '@/services/solver/core';
 import { isPointInBox } from '../box';
-import type { LabelAnchor } from '../labelAnchors';
-import type { LabelPlacer } from '../labelPlacer';
-import { createLabelText, type LabelSettings } from '../labelText';
+import type { LabelAnchor } from '../labels/labelAnchors';
+import type { LabelPlacer } from '../labels/labelPlacer';
+import { createLabelText, type LabelSettings } from '../labels/labelText';
 import { movePoint, ORIGIN, reverseVector, type Point } from '../plane';
 import { convertToScreen } from '../viewport';
 import type { GraphView } from './graphView';
@@ -48,7 +48,7 @@ export function placeAxisLetters(
 }
 
 /** The vertical axis has no letter on a number line, or if the horizontal one has taken y. */
-export function getAxisSymbols({ axes, axisSymbols }: GraphSpec): Expr[] {
+function getAxisSymbols({ axes, axisSymbols }: GraphSpec): Expr[] {
   const [horizontal, vertical] = axisSymbols ?? [createSymbol('x')];
   if (vertical) return [horizontal, vertical];
   const isYTaken = horizontal.kind === 'symbol' && horizontal.name.toLowerCase() === 'y';

@@ -2,12 +2,12 @@ import { getBoxCenter, getBoxRadius, type Box } from '../box';
 import { clipPolyline } from '../clipping';
 import {
   clampNumber,
-  createArc,
   getDistance,
   getPerpendicular,
   getPolarAngle,
   movePoint,
   RADIANS_PER_DEGREE,
+  sampleArc,
   sampleRange,
   type Point,
   type Polyline,
@@ -80,7 +80,7 @@ export function traceCircle(
   const chordCount = getChordCount(
     (radius * viewport.xScale * (halfSweep * RADIANS_PER_DEGREE) ** 2) / 2
   );
-  const arc = createArc(center, radius, middleAngle - halfSweep, 2 * halfSweep, chordCount);
+  const arc = sampleArc(center, radius, middleAngle - halfSweep, 2 * halfSweep, chordCount);
   return clipPolyline(convertLineToScreen(arc, viewport), box);
 }
 

@@ -1,7 +1,7 @@
 import type { GraphSpec } from '@/services/solver/core';
 import type { Box } from '../box';
-import { createLabelPlacer } from '../labelPlacer';
-import { limitDecimals, MAX_LABEL_DECIMALS, type LabelSettings } from '../labelText';
+import { createLabelPlacer } from '../labels/labelPlacer';
+import { limitDecimals, MAX_LABEL_DECIMALS, type LabelSettings } from '../labels/labelText';
 import type { Shape } from '../shapes';
 import { drawAxes, drawGrid } from './axes';
 import { placeAxisLetters } from './axisLetters';

@@ -1,7 +1,7 @@
 import type { Expr } from '@/services/math';
 import type { GraphObject } from '@/services/solver/core';
-import type { LabelPlacer, LabelRequest } from '../labelPlacer';
-import { createDecimalForm, createLabelText, type LabelSettings } from '../labelText';
+import type { LabelPlacer, LabelRequest } from '../labels/labelPlacer';
+import { createDecimalForm, createLabelText, type LabelSettings } from '../labels/labelText';
 import { getFullLabel, isCurve } from './objects';
 import type { ObjectDrawing } from './objectShapes';
 import { ROLE_STROKES } from './roleStyles';

@@ -1,18 +1,14 @@
 import type { GraphAxes, GraphObject } from '@/services/solver/core';
-import { generateAnchorsInsideAngle } from '../angleAnchors';
+import { generateAnchorsInsideAngle } from '../labels/angleAnchors';
 import { getBoxCenter, isPointInBox, type Box, type Size } from '../box';
 import { clipPolyline } from '../clipping';
-import { generateAnchorsAlong, generateAnchorsAround, type LabelAnchor } from '../labelAnchors';
-import { createArrowhead, createRightAngleMarker, getAngleRadius } from '../markers';
 import {
-  createArc,
-  getDirection,
-  getDistance,
-  getPolarPoint,
-  movePoint,
-  type Point,
-  type Polyline,
-} from '../plane';
+  generateAnchorsAlong,
+  generateAnchorsAround,
+  type LabelAnchor,
+} from '../labels/labelAnchors';
+import { createAngleMarker, createArrowhead, getAngleRadius } from '../markers';
+import { getDistance, getUnitVector, movePoint, type Point, type Polyline } from '../plane';
 import { drawDots, fillPolygons, strokeLines, type Shape } from '../shapes';
 import { convertToScreen } from '../viewport';
 import { traceCircle, traceLine, traceParabola } from './curves';
@@ -39,7 +35,7 @@ const ARROW_LABEL_FRACTIONS = [0.7, 0.6, 0.8, 0.5, 0.9, 0.4];
 
 const UP: Point = [0, -1];
 
-const POINT_LABEL_DISTANCES = [3.5, 8, 13];
+const POINT_LABEL_DISTANCES = [3.5, 11];
 const ARROWHEAD_LENGTH = 11;
 const RIGHT_ANGLE_SIZE = 11;
 const INTERVAL_STROKE = { width: 5, clearance: 5 };
@@ -112,7 +108,7 @@ function drawSegment(
   const { type, params, role } = object;
   const from = convertToScreen([params[0], params[1]], viewport);
   const to = convertToScreen([params[2], params[3]], viewport);
-  const direction = getDirection(from, to);
+  const direction = getUnitVector(from, to);
   const style = ROLE_STROKES[role];
   const labelFractions = type === 'arrow' ? ARROW_LABEL_FRACTIONS : SEGMENT_LABEL_FRACTIONS;
   const hasArrowhead = type === 'arrow' && isPointInBox(to, canvas);
@@ -139,12 +135,10 @@ function drawAngle(object: ObjectOfType<'angle'>, view: GraphView): ObjectDrawin
   if (!isPointInBox(vertex, view.canvas)) return null;
   // On screen, y points down, so a counterclockwise angle is negative.
   const [start, sweep] = [-params[2], -params[3]];
-  const [firstArm, secondArm] = [start, start + sweep].map((arm) => getPolarPoint(arm, 1, vertex));
   const isRightAngle = sweep === -90;
   const radius = isRightAngle ? RIGHT_ANGLE_SIZE * Math.SQRT2 : getAngleRadius(sweep);
-  const marker = isRightAngle
-    ? createRightAngleMarker(vertex, firstArm, secondArm, RIGHT_ANGLE_SIZE)
-    : createArc(vertex, radius, start, sweep);
+  const angle = { vertex, start, sweep, radius };
+  const marker = createAngleMarker(angle, isRightAngle);
   const { color } = ROLE_STROKES[role];
   return {
     object,
@@ -153,9 +147,7 @@ function drawAngle(object: ObjectOfType<'angle'>, view: GraphView): ObjectDrawin
       ...strokeLines([marker], { color, width: 1.25 }),
     ],
     generateAnchors: (size) =>
-      isPointInBox(vertex, view.frame)
-        ? generateAnchorsInsideAngle({ vertex, start, sweep, radius }, size)
-        : [],
+      isPointInBox(vertex, view.frame) ? generateAnchorsInsideAngle(angle, size) : [],
   };
 }
 

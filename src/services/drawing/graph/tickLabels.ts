@@ -1,8 +1,8 @@
 import type { GraphSpec } from '@/services/solver/core';
 import { clampPoint, doBoxesOverlap, isBoxInBox, isPointInBox, type Box } from '../box';
-import { getAnchoredBox, type LabelAnchor } from '../labelAnchors';
-import type { LabelPlacer, LabelStyle } from '../labelPlacer';
-import type { LabelText } from '../labelText';
+import { getAnchoredBox, type LabelAnchor } from '../labels/labelAnchors';
+import type { LabelPlacer, LabelStyle } from '../labels/labelPlacer';
+import type { LabelText } from '../labels/labelText';
 import { getPerpendicular, getPolarPoint, movePoint, ORIGIN, type Point } from '../plane';
 import { convertToScreen } from '../viewport';
 import { TICK_MARK_HALF_LENGTH } from './axes';

@@ -1,7 +1,7 @@
 import { createInexactValue, createNegation, createPower, type Expr } from '@/services/math';
 import type { GraphAxes } from '@/services/solver/core';
 import { expandBox, type Box } from '../box';
-import { createLabelText, type LabelSettings, type LabelText } from '../labelText';
+import { createLabelText, type LabelSettings, type LabelText } from '../labels/labelText';
 import { convertToScreen, getModelBounds, type Viewport } from '../viewport';
 import type { GraphView } from './graphView';
 

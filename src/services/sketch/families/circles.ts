@@ -1,38 +1,38 @@
 import {
   closePolyline,
-  createArc,
-  createCircle,
   getPolarPoint,
   ORIGIN,
   RADIANS_PER_DEGREE,
+  sampleArc,
+  sampleCircle,
   type Point,
 } from '@/services/drawing/plane';
 import type { FigureQuantities } from '@/services/solver/core';
 import { easeCentralAngle, easeValue, getRatio, getSize } from '../proportions';
 import type { AngleMark, LengthMark, Scene, Sketch } from '../scene';
-import { markAngle, markLength, markRadius } from '../shapes/marks';
-import { createPlaneFigure } from '../shapes/planeFigure';
+import { markAngle, markLength, markRadius } from '../parts/marks';
+import { createPlaneFigure } from '../parts/planeFigure';
 
 // The outer radius of every figure here is 1.
 
 const INNER_RADIUS_RANGE = { typical: 0.62, min: 0.15, max: 0.92 };
 
 export const CIRCLE_SKETCHES = {
-  circle: { mainKeys: ['r', 'area'], buildScene: buildCircle, thumbnailKeys: ['r'] },
-  'circle-sector': { mainKeys: ['r', 'alpha', 'arc'], buildScene: buildSector },
+  circle: { mainKeys: ['r', 'area'], buildScene: buildCircle },
+  'circle-sector': { mainKeys: ['r', 'alpha', 'arc'], buildScene: buildCircleSector },
   ellipse: { mainKeys: ['a', 'b', 'c'], buildScene: buildEllipse },
   annulus: { mainKeys: ['R', 'r', 'w'], buildScene: buildAnnulus },
   'annulus-sector': { mainKeys: ['R', 'r', 'alpha', 'outerArc'], buildScene: buildAnnulusSector },
 } satisfies Record<string, Sketch>;
 
 function buildCircle(): Scene {
-  return createPlaneFigure([createCircle(ORIGIN, 1)], [[0, -0.58]], {
+  return createPlaneFigure([sampleCircle(ORIGIN, 1)], [[0, -0.58]], {
     r: markRadius(ORIGIN, 1, 40),
     d: markLength([1, 0], [-1, 0]),
   });
 }
 
-function buildSector(figure: FigureQuantities): Scene {
+function buildCircleSector(figure: FigureQuantities): Scene {
   const sweep = easeCentralAngle(getSize(figure, 'alpha'), 105);
   const start = getSectorStart(sweep);
   const arc = markArc(1, start, sweep);
@@ -48,7 +48,7 @@ function buildSector(figure: FigureQuantities): Scene {
 /** The semi-axis a is horizontal, so the foci are on the vertical axis if b > a. */
 function buildEllipse(figure: FigureQuantities): Scene {
   const b = easeValue(getRatio(figure, 'b', 'a'), { typical: 0.58, min: 1 / 6, max: 6 });
-  const border = createCircle(ORIGIN, 1).map(([x, y]): Point => [x, y * b]);
+  const border = sampleCircle(ORIGIN, 1).map(([x, y]): Point => [x, y * b]);
   const focalDistance = Math.sqrt(Math.abs(1 - b * b));
   const focusAngle = b <= 1 ? 180 : 270;
   const foci = [focusAngle, focusAngle + 180].map((angle) => getPolarPoint(angle, focalDistance));
@@ -62,7 +62,7 @@ function buildEllipse(figure: FigureQuantities): Scene {
 
 function buildAnnulus(figure: FigureQuantities): Scene {
   const innerRadius = easeValue(getRatio(figure, 'r', 'R'), INNER_RADIUS_RANGE);
-  const borders = [createCircle(ORIGIN, 1), createCircle(ORIGIN, innerRadius).reverse()];
+  const borders = [sampleCircle(ORIGIN, 1), sampleCircle(ORIGIN, innerRadius).reverse()];
   return createPlaneFigure(borders, [[0, -(1 + innerRadius) / 2]], {
     R: { ...markRadius(ORIGIN, 1, 0), labelPosition: 0.75 },
     r: markRadius(ORIGIN, innerRadius, 135),
@@ -100,7 +100,7 @@ function getSectorStart(sweep: number): number {
 function markArc(radius: number, start: number, sweep: number): LengthMark {
   return {
     kind: 'length',
-    line: createArc(ORIGIN, radius, start, sweep),
+    line: sampleArc(ORIGIN, radius, start, sweep),
     length: radius * Math.abs(sweep) * RADIANS_PER_DEGREE,
   };
 }

@@ -1,7 +1,7 @@
 import {
+  getDistance,
   getPolarAngle,
   getPolarPoint,
-  getDistance,
   ORIGIN,
   type Point,
   type Polyline,
@@ -9,10 +9,10 @@ import {
 import type { FigureQuantities } from '@/services/solver/core';
 import { easeValue, getRatio, getSize } from '../proportions';
 import type { Marks, Scene, Sketch } from '../scene';
-import { liftPolygon, markSpaceLength, projectCorner, type SpacePoint } from '../shapes/projection';
-import { createRegularPolygon } from '../shapes/regularPolygon';
-import { createPolyhedron } from '../shapes/solid';
-import { markGuideSphere } from '../shapes/sphere';
+import { liftPolygon, markSpaceLength, projectCorner, type SpacePoint } from '../parts/projection';
+import { createRegularPolygon } from '../parts/regularPolygon';
+import { createPolyhedron } from '../parts/polyhedron';
+import { markGuideSphere } from '../parts/sphere';
 
 /** Turned by this many degrees, a cuboid shows its front and right faces, and no edges coincide. */
 const CUBOID_ROTATION = -24;

@@ -7,10 +7,10 @@ import {
   markSpaceHeight,
   markSpaceLength,
   projectCorner,
-} from '../shapes/projection';
-import { createRegularPolygon, getCircumradius } from '../shapes/regularPolygon';
-import { createPolyhedron } from '../shapes/solid';
-import { markGuideSphere } from '../shapes/sphere';
+} from '../parts/projection';
+import { createRegularPolygon, getCircumradius } from '../parts/regularPolygon';
+import { createPolyhedron } from '../parts/polyhedron';
+import { markGuideSphere } from '../parts/sphere';
 
 // The base of every pyramid here has sides of length 1. Its first side faces front right, and
 // `rotation`, in degrees, keeps the height clear of the lateral edges.
@@ -27,7 +27,6 @@ export const PYRAMID_SKETCHES = {
 function createPyramidSketch(sideCount: number, rotation: number, typicalHeight: number): Sketch {
   return {
     mainKeys: ['a', 'h', 'l', 'e'],
-    thumbnailKeys: ['h'],
     buildScene: (figure) => {
       const radius = getCircumradius(sideCount);
       const range = { typical: typicalHeight, min: 0.5 * radius, max: 6 * radius };

@@ -10,9 +10,9 @@ import {
 import type { FigureQuantities } from '@/services/solver/core';
 import { easeRatio, easeValue, getRatio, getSize, MIN_RATIO } from '../proportions';
 import type { Marks, Scene, Sketch } from '../scene';
-import { markAngle, markGuideCircle, markHeight, markLength } from '../shapes/marks';
-import { createPolygonFigure, getSides } from '../shapes/planeFigure';
-import { markQuadrilateral, markVerticalHeight, type Quadrilateral } from '../shapes/quadrilateral';
+import { markAngle, markGuideCircle, markHeight, markLength } from '../parts/marks';
+import { createPolygonFigure, getSides } from '../parts/planeFigure';
+import { markQuadrilateral, markVerticalHeight, type Quadrilateral } from '../parts/quadrilateral';
 
 const SLANT_ANGLE_RANGE = { typical: 58, min: 15, max: 165 };
 

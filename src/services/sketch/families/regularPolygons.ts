@@ -1,10 +1,10 @@
-import { createArc, getPolarAngle, ORIGIN, type Point } from '@/services/drawing/plane';
+import { getPolarAngle, ORIGIN, sampleArc, type Point } from '@/services/drawing/plane';
 import type { FigureQuantities } from '@/services/solver/core';
 import { getSize } from '../proportions';
 import type { Scene, Sketch } from '../scene';
-import { markAngle, markHeight, markLength, markRadius } from '../shapes/marks';
-import { createPolygonFigure } from '../shapes/planeFigure';
-import { createRegularPolygon, getCircumradius } from '../shapes/regularPolygon';
+import { markAngle, markHeight, markLength, markRadius } from '../parts/marks';
+import { createPolygonFigure } from '../parts/planeFigure';
+import { createRegularPolygon, getCircumradius } from '../parts/regularPolygon';
 
 const MAIN_KEYS = ['a', 'R', 'r', 'alpha'];
 
@@ -47,7 +47,7 @@ function createAbridgedScene(sideCount: number): Scene {
   const sidesPerHalf = Math.floor(sideCount / 4) + 1;
   const chain = [...vertices.slice(-sidesPerHalf), ...vertices.slice(0, sidesPerHalf + 2)];
   const start = getPolarAngle(ORIGIN, chain[chain.length - 1]);
-  const arc = createArc(ORIGIN, getCircumradius(sideCount), start, 180 - 2 * start);
+  const arc = sampleArc(ORIGIN, getCircumradius(sideCount), start, 180 - 2 * start);
   const { faces, marks } = createPolygonFigure([...chain, ...arc], {});
   return { faces, edges: [chain], hiddenEdges: [arc], marks: { ...scene.marks, ...marks } };
 }

@@ -2,7 +2,7 @@ import { sampleRange } from '@/services/drawing/plane';
 import type { FigureQuantities } from '@/services/solver/core';
 import { easeValue, getRatio } from '../proportions';
 import type { Marks, Scene, Sketch } from '../scene';
-import { convertToDimensionLine, markAngle } from '../shapes/marks';
+import { convertToDimensionLine, markAngle } from '../parts/marks';
 import {
   ELEVATION_SINE,
   getAxisPoint,
@@ -13,8 +13,8 @@ import {
   projectCorner,
   projectPoint,
   type SpacePoint,
-} from '../shapes/projection';
-import { createRoundSolid, getContourPoints, splitRing, type Ring } from '../shapes/solid';
+} from '../parts/projection';
+import { createRoundSolid, getContourPoints, splitRing, type Ring } from '../parts/roundSolid';
 
 // The largest radius of every solid here is 1, and its base is at z = 0.
 

@@ -1,9 +1,9 @@
-import { createArc, ORIGIN, type Polyline } from '@/services/drawing/plane';
+import { ORIGIN, sampleArc, type Polyline } from '@/services/drawing/plane';
 import type { FigureQuantities } from '@/services/solver/core';
 import { easeValue, getRatio } from '../proportions';
 import type { LengthMark, Marks, Scene, Sketch } from '../scene';
-import { getConvexHull } from '../shapes/convexHull';
-import { convertToDimensionLine, markLength, markRadius } from '../shapes/marks';
+import { getConvexHull } from '../parts/convexHull';
+import { convertToDimensionLine, markLength, markRadius } from '../parts/marks';
 import {
   ELEVATION_SINE,
   getAxisPoint,
@@ -11,9 +11,9 @@ import {
   markSpaceHeight,
   markSpaceLength,
   projectPoint,
-} from '../shapes/projection';
-import { createRoundSolid, getContourPoints, splitRing, type Ring } from '../shapes/solid';
-import { getSphereContour, getSphereRing, SPHERE_OUTLINE } from '../shapes/sphere';
+} from '../parts/projection';
+import { createRoundSolid, getContourPoints, splitRing, type Ring } from '../parts/roundSolid';
+import { getSphereContour, getSphereRing, SPHERE_OUTLINE } from '../parts/sphere';
 
 // Parts of the unit sphere that horizontal planes cut off.
 
@@ -26,9 +26,9 @@ const DIMENSION_OFFSET = 1.18;
 
 export const SPHERE_SLICE_SKETCHES = {
   sphere: { mainKeys: ['r'], buildScene: buildSphere },
-  'spherical-sector': { mainKeys: ['R', 'a', 'h'], buildScene: buildSector },
+  'spherical-sector': { mainKeys: ['R', 'a', 'h'], buildScene: buildSphericalSector },
   'spherical-cap': { mainKeys: ['R', 'a', 'h'], buildScene: buildCap },
-  'spherical-segment': { mainKeys: ['a', 'b', 'h', 'R'], buildScene: buildSegment },
+  'spherical-segment': { mainKeys: ['a', 'b', 'h', 'R'], buildScene: buildSphericalSegment },
   'spherical-zone': { mainKeys: ['R', 'h'], buildScene: buildZone },
 } satisfies Record<string, Sketch>;
 
@@ -55,7 +55,7 @@ function buildCap(figure: FigureQuantities): Scene {
 }
 
 /** A cap on a cone with its apex at the center. Past a hemisphere, the cone is a hollow. */
-function buildSector(figure: FigureQuantities): Scene {
+function buildSphericalSector(figure: FigureQuantities): Scene {
   const rim = getCapRim(figure, 0.36);
   const contour = [...getSphereContour(rim.z, 1), ORIGIN];
   const isApexVisible = rim.z > ELEVATION_SINE;
@@ -74,7 +74,7 @@ function buildSector(figure: FigureQuantities): Scene {
   };
 }
 
-function buildSegment(figure: FigureQuantities): Scene {
+function buildSphericalSegment(figure: FigureQuantities): Scene {
   const [a, b, h] = ['a', 'b', 'h'].map((key) => getRatio(figure, key, 'R'));
   const height = easeValue(h, { typical: 0.42, min: MIN_HEIGHT, max: 2 });
   // From a² + z² = 1 = b² + (z + h)².
@@ -123,7 +123,7 @@ function createSlice(bottom: Ring, top: Ring, marks: Marks): Scene {
 
 /** Leaves out most of the lower half if the solid is in the upper one, to draw it larger. */
 function getSphereOutlineAround(bottom: Ring): Polyline {
-  return bottom.z >= 0 ? createArc(ORIGIN, 1, -15, 210) : SPHERE_OUTLINE;
+  return bottom.z >= 0 ? sampleArc(ORIGIN, 1, -15, 210) : SPHERE_OUTLINE;
 }
 
 function getCapRim(figure: FigureQuantities, typicalHeight: number): Ring {

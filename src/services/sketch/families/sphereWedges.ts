@@ -1,11 +1,11 @@
 import {
-  createArc,
-  createEllipticArc,
   getPolarAngle,
   getPolarPoint,
   normalizeAngle,
   ORIGIN,
   RADIANS_PER_DEGREE,
+  sampleArc,
+  sampleEllipticArc,
   type Ellipse,
   type Point,
   type Polyline,
@@ -13,7 +13,7 @@ import {
 import type { FigureQuantities } from '@/services/solver/core';
 import { easeCentralAngle, getSize } from '../proportions';
 import type { AngleMark, Scene, Sketch } from '../scene';
-import { getConvexHull } from '../shapes/convexHull';
+import { getConvexHull } from '../parts/convexHull';
 import {
   ELEVATION_COSINE,
   ELEVATION_SINE,
@@ -23,9 +23,9 @@ import {
   markSpaceLength,
   projectCorner,
   projectPoint,
-} from '../shapes/projection';
-import { splitRing } from '../shapes/solid';
-import { getSphereRing, SPHERE_OUTLINE } from '../shapes/sphere';
+} from '../parts/projection';
+import { splitRing } from '../parts/roundSolid';
+import { getSphereRing, SPHERE_OUTLINE } from '../parts/sphere';
 
 // Parts of the unit sphere between two meridians, from the longitude `start` eastward by `sweep`.
 
@@ -114,7 +114,7 @@ function createOutlineArc(start: number, sweep: number): Polyline {
   const [startAngle, endAngle] = [start, start + sweep].map((longitude) =>
     getPolarAngle(ORIGIN, projectSpherePoint(longitude, getHorizonLatitude(longitude)))
   );
-  return createArc(ORIGIN, 1, startAngle, normalizeAngle(endAngle - startAngle));
+  return sampleArc(ORIGIN, 1, startAngle, normalizeAngle(endAngle - startAngle));
 }
 
 function splitMeridian(longitude: number): { visible: Polyline; hidden: Polyline } {
@@ -137,7 +137,7 @@ function projectMeridian(longitude: number, startLatitude: number, endLatitude: 
     firstAxis: projectSpherePoint(longitude, 0),
     secondAxis: projectSpherePoint(longitude, 90),
   };
-  return createEllipticArc(meridian, startLatitude, endLatitude - startLatitude);
+  return sampleEllipticArc(meridian, startLatitude, endLatitude - startLatitude);
 }
 
 function projectSpherePoint(longitude: number, latitude: number): Point {

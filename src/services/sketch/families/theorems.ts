@@ -1,23 +1,17 @@
 import {
-  addPoints,
-  closePolyline,
-  createArc,
-  createCircle,
-  getPerpendicular,
   getPolarPoint,
   interpolatePoints,
   ORIGIN,
   RADIANS_PER_DEGREE,
-  subtractPoints,
+  sampleArc,
   type Point,
-  type Polyline,
   type Segment,
 } from '@/services/drawing/plane';
 import type { FigureQuantities } from '@/services/solver/core';
 import { easeValue, getRatio } from '../proportions';
 import type { Scene, Sketch } from '../scene';
-import { markAngle, markLength } from '../shapes/marks';
-import { createPolygonFigure, getSides } from '../shapes/planeFigure';
+import { markAngle, markLength } from '../parts/marks';
+import { createPolygonFigure, getSides } from '../parts/planeFigure';
 import { buildRightTriangle } from './triangles';
 
 /** Between the two rays of the intercept theorem, which holds for any angle. */
@@ -26,32 +20,15 @@ const RAY_ANGLE = 36;
 const UNIT_CIRCLE_ANGLE = 42;
 
 export const THEOREM_SKETCHES = {
-  'pythagorean-theorem': {
-    mainKeys: ['a', 'b', 'c'],
-    buildScene: buildRightTriangle,
-    buildThumbnailScene: buildSquaresOnSides,
-  },
+  'pythagorean-theorem': { mainKeys: ['a', 'b', 'c'], buildScene: buildRightTriangle },
   'thales-theorem': { mainKeys: ['a', 'b', 'c', 'd'], buildScene: buildIntercepts },
   'thales-circle': { mainKeys: ['d', 'a', 'b'], buildScene: buildThalesCircle },
   trigonometry: {
     mainKeys: ['alpha'],
     labelFormulas: { sin: 'sin(alpha)', cos: 'cos(alpha)', tan: 'tan(alpha)', cot: 'cot(alpha)' },
     buildScene: buildUnitCircle,
-    buildThumbnailScene: () => ({
-      ...buildUnitCircle(),
-      surfaceLines: [createCircle(ORIGIN, 1), ...createAxes(-1.1)],
-    }),
   },
 } satisfies Record<string, Sketch>;
-
-function buildSquaresOnSides(): Scene {
-  const triangle: Polyline = [ORIGIN, [4, 0], [4, 3]];
-  const squares = getSides(triangle).map(([from, to]) => {
-    const outward = getPerpendicular(subtractPoints(from, to));
-    return closePolyline([to, from, addPoints(from, outward), addPoints(to, outward)]);
-  });
-  return { faces: squares, edges: squares, marks: {} };
-}
 
 /** Two parallel lines cut a and b off one ray, and c and d off the other. */
 function buildIntercepts(figure: FigureQuantities): Scene {
@@ -92,7 +69,7 @@ function buildThalesCircle(figure: FigureQuantities): Scene {
       a: markLength(left, apex),
       b: markLength(apex, right),
     }),
-    surfaceLines: [createArc(ORIGIN, 1, 0, 180)],
+    surfaceLines: [sampleArc(ORIGIN, 1, 0, 180)],
     rightAngles: [[apex, left, right]],
     dots: [ORIGIN],
   };
@@ -105,6 +82,7 @@ function buildUnitCircle(): Scene {
   const foot: Point = [cosine, 0];
   const tangentEnd: Point = [1, sine / cosine];
   const cotangentEnd: Point = [cosine / sine, 1];
+  const axes = [0, 90].map((angle) => [getPolarPoint(angle, -0.2), getPolarPoint(angle, 1.14)]);
   const opposite = markLength(foot, point);
   const adjacent = markLength(foot, ORIGIN);
   return {
@@ -117,14 +95,10 @@ function buildUnitCircle(): Scene {
       tan: { ...markLength([1, 0], tangentEnd), guides: [[point, tangentEnd]] },
       cot: { ...markLength([0, 1], cotangentEnd), guides: [[point, cotangentEnd]] },
     }),
-    surfaceLines: [createArc(ORIGIN, 1, -10, 110), ...createAxes(-0.2)],
+    surfaceLines: [sampleArc(ORIGIN, 1, -10, 110), ...axes],
     rightAngles: [[foot, point, ORIGIN]],
     dots: [point],
   };
-}
-
-function createAxes(start: number): Segment[] {
-  return [0, 90].map((angle) => [getPolarPoint(angle, start), getPolarPoint(angle, 1.14)]);
 }
 
 /** Lengthens both ends by `fraction` of the segment. */

@@ -2,9 +2,9 @@ import { getCentroid, getPolarPoint, ORIGIN } from '@/services/drawing/plane';
 import type { FigureQuantities } from '@/services/solver/core';
 import { easeValue, getRatio, getSize, MIN_RATIO } from '../proportions';
 import type { Marks, Scene, Sketch } from '../scene';
-import { markLength } from '../shapes/marks';
-import { createPolygonFigure, getSides } from '../shapes/planeFigure';
-import { markQuadrilateral, markVerticalHeight, type Quadrilateral } from '../shapes/quadrilateral';
+import { markLength } from '../parts/marks';
+import { createPolygonFigure, getSides } from '../parts/planeFigure';
+import { markQuadrilateral, markVerticalHeight, type Quadrilateral } from '../parts/quadrilateral';
 
 /** In units of the longer base. */
 interface TrapezoidDimensions {

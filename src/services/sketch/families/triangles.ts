@@ -14,8 +14,8 @@ import {
 import type { FigureQuantities } from '@/services/solver/core';
 import { easeRatio, easeValue, getRatio, getSize, MIN_ANGLE } from '../proportions';
 import type { AngleMark, LengthMark, Marks, Scene, Sketch } from '../scene';
-import { markAngle, markGuideCircle, markHeight, markLength } from '../shapes/marks';
-import { createPolygonFigure, getSides } from '../shapes/planeFigure';
+import { markAngle, markGuideCircle, markHeight, markLength } from '../parts/marks';
+import { createPolygonFigure, getSides } from '../parts/planeFigure';
 
 /** The vertices opposite the sides a, b and c. */
 type Triangle = readonly [Point, Point, Point];
@@ -36,18 +36,9 @@ export const TRIANGLE_SKETCHES = {
     mainKeys: ['a', 'b', 'c'],
     fixedAngles: { alpha: 30, beta: 60 },
     buildScene: () => createRightTriangle(1 / Math.sqrt(3)),
-    thumbnailKeys: ['alpha', 'beta'],
   },
-  'law-of-sines': {
-    mainKeys: SIDES_AND_ANGLES,
-    buildScene: buildScaleneTriangle,
-    thumbnailKeys: ['R'],
-  },
-  'law-of-cosines': {
-    mainKeys: SIDES_AND_ANGLES,
-    buildScene: buildScaleneTriangle,
-    thumbnailKeys: ['gamma'],
-  },
+  'law-of-sines': { mainKeys: SIDES_AND_ANGLES, buildScene: buildScaleneTriangle },
+  'law-of-cosines': { mainKeys: SIDES_AND_ANGLES, buildScene: buildScaleneTriangle },
 } satisfies Record<string, Sketch>;
 
 /** The longer leg is horizontal, because the card is wider than it is tall. */

@@ -1,7 +1,7 @@
-import { expandBox, getBoundingBox, type Box } from './box';
-import { doesLineCrossBox } from './clipping';
-import { doesLineCrossSegment, interpolatePoints, type Polyline, type Segment } from './plane';
-import type { Shape } from './shapes';
+import { expandBox, getBoundingBox, type Box } from '../box';
+import { doesLineCrossBox } from '../clipping';
+import { doesLineCrossSegment, interpolatePoints, type Polyline, type Segment } from '../plane';
+import type { Shape } from '../shapes';
 
 /** What it costs a label to cover an obstacle, as the dp of leader that would be as bad. */
 export const COVERING_COSTS = {

@@ -1,7 +1,7 @@
 import { createInexactValue, getRational, mapChildren, type Expr } from '@/services/math';
 import type { PrintOptions } from '@/services/math/printing/notation';
-import { paintLabel, typesetLabel, UNITS_PER_EM, type TypesetLabel } from '@/services/typesetting';
-import type { Size } from './box';
+import { typesetLabel, UNITS_PER_EM, type TypesetLabel } from '@/services/typesetting';
+import type { Size } from '../box';
 
 /** The language, the decimal places and the system font size that labels follow. */
 export interface LabelSettings {
@@ -14,9 +14,6 @@ export interface LabelText extends Size {
   readonly formula: TypesetLabel;
   /** In dp for each font unit. */
   readonly scale: number;
-  readonly path: string;
-  readonly pathScale: number;
-  readonly ascent: number;
 }
 
 /** A label gives an idea of a size. The answers give it to the places that the user chose. */
@@ -35,15 +32,7 @@ export function createLabelText(expr: Expr, fontSize: number, settings: LabelSet
   const formula = typesetLabel(expr, settings.printOptions);
   const scale = (fontSize * Math.min(settings.fontScale, MAX_FONT_SCALE)) / UNITS_PER_EM;
   const height = (formula.ascent + formula.descent) * scale;
-  return {
-    formula,
-    scale,
-    width: formula.width * scale,
-    height,
-    path: paintLabel(formula, 0, 0),
-    pathScale: scale,
-    ascent: formula.ascent * scale,
-  };
+  return { formula, scale, width: formula.width * scale, height };
 }
 
 /** `expr` with decimals in place of its irrational numbers, or undefined if it has none. */

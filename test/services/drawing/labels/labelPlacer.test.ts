@@ -1,7 +1,10 @@
 import fc from 'fast-check';
 import { createBox, getBoxCenter } from '@/services/drawing/box';
-import { createCenteredAnchor, generateAnchorsAround } from '@/services/drawing/labelAnchors';
-import { createLabelPlacer } from '@/services/drawing/labelPlacer';
+import {
+  createCenteredAnchor,
+  generateAnchorsAround,
+} from '@/services/drawing/labels/labelAnchors';
+import { createLabelPlacer } from '@/services/drawing/labels/labelPlacer';
 import { strokeLines } from '@/services/drawing/shapes';
 import { filterShapes, findLabelDefects } from '@test/support/drawings';
 

@@ -1,14 +1,14 @@
 import {
-  createCircle,
-  getDirection,
+  addPoints,
   getDistance,
   getDotProduct,
   getPolarAngle,
   getPolarPoint,
+  getUnitVector,
   movePoint,
   normalizeAngle,
+  sampleCircle,
   subtractPoints,
-  addPoints,
   type Point,
 } from '@/services/drawing/plane';
 import type { AngleMark, LengthMark } from '../scene';
@@ -25,7 +25,7 @@ export function markAngle(vertex: Point, from: Point, to: Point): AngleMark {
 
 /** The perpendicular from `apex` onto a base, which is extended if the foot lies outside it. */
 export function markHeight(apex: Point, baseStart: Point, baseEnd: Point): LengthMark {
-  const direction = getDirection(baseStart, baseEnd);
+  const direction = getUnitVector(baseStart, baseEnd);
   const baseLength = getDistance(baseStart, baseEnd);
   const footOffset = getDotProduct(subtractPoints(apex, baseStart), direction);
   const foot = movePoint(baseStart, direction, footOffset);
@@ -49,7 +49,7 @@ export function markRadius(center: Point, radius: number, angle: number): Length
 
 /** The radius of an inscribed or a circumscribed circle, together with that circle. */
 export function markGuideCircle(center: Point, radius: number, angle: number): LengthMark {
-  return { ...markRadius(center, radius, angle), guides: [createCircle(center, radius)] };
+  return { ...markRadius(center, radius, angle), guides: [sampleCircle(center, radius)] };
 }
 
 /** Moves a straight `mark` off the figure by `offset`, with extension lines back to its ends. */

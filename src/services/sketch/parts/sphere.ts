@@ -1,10 +1,10 @@
-import { createCircle, ORIGIN, type Point, type Polyline } from '@/services/drawing/plane';
+import { ORIGIN, sampleCircle, type Point, type Polyline } from '@/services/drawing/plane';
 import type { LengthMark } from '../scene';
 import { ELEVATION_COSINE, markSpaceLength, type SpacePoint } from './projection';
-import type { Ring } from './solid';
+import type { Ring } from './roundSolid';
 
 /** The projection of the unit sphere around the origin. */
-export const SPHERE_OUTLINE: Polyline = createCircle(ORIGIN, 1);
+export const SPHERE_OUTLINE: Polyline = sampleCircle(ORIGIN, 1);
 
 export function getSphereRing(z: number): Ring {
   const radius = Math.sqrt(Math.max(0, 1 - z * z));
@@ -22,5 +22,5 @@ export function getSphereContour(bottomZ: number, topZ: number): Point[] {
 /** The radius of an inscribed or a circumscribed sphere, with the outline of that sphere. */
 export function markGuideSphere(center: SpacePoint, end: SpacePoint): LengthMark {
   const radius = markSpaceLength(center, end);
-  return { ...radius, dots: radius.line, guides: [createCircle(radius.line[0], radius.length)] };
+  return { ...radius, dots: radius.line, guides: [sampleCircle(radius.line[0], radius.length)] };
 }

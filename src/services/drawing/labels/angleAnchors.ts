@@ -1,10 +1,11 @@
-import { clampPoint, createBox, type Size } from './box';
+import { clampPoint, createBox, type Size } from '../box';
 import {
   createCenteredAnchor,
   generateAnchorsAround,
   getHalfExtent,
   type LabelAnchor,
 } from './labelAnchors';
+import type { ScreenAngle } from '../markers';
 import {
   getDistance,
   getPerpendicular,
@@ -12,15 +13,7 @@ import {
   movePoint,
   RADIANS_PER_DEGREE,
   type Point,
-} from './plane';
-
-/** An angle on screen. `start` and `sweep` are in degrees, and `sweep` may be negative. */
-export interface ScreenAngle {
-  readonly vertex: Point;
-  readonly start: number;
-  readonly sweep: number;
-  readonly radius: number;
-}
+} from '../plane';
 
 /** Between the label of an angle and its arms. */
 const ARM_GAP = 4;

@@ -1,5 +1,5 @@
-import { clampPoint, expandBox, isBoxInBox, type Box } from './box';
-import { doesLineCrossBox, erasePolyline } from './clipping';
+import { clampPoint, expandBox, isBoxInBox, type Box } from '../box';
+import { doesLineCrossBox, erasePolyline } from '../clipping';
 import { getAnchoredBox, type LabelAnchor } from './labelAnchors';
 import type { LabelText } from './labelText';
 import {
@@ -13,8 +13,8 @@ import {
   LINE_CLEARANCE,
   type ObstacleBands,
 } from './obstacles';
-import { getDistance, getPolarPoint, type Point, type Segment } from './plane';
-import { strokeLines, type DrawingColor, type Shape } from './shapes';
+import { getDistance, getPolarPoint, type Point, type Segment } from '../plane';
+import { strokeLines, type DrawingColor, type Shape } from '../shapes';
 
 export interface LabelStyle {
   readonly color: DrawingColor;
@@ -88,7 +88,7 @@ export function createLabelPlacer(shapes: readonly Shape[], frame: Box): LabelPl
       addLineObstacle(obstacles, 'mainLine', leader);
     }
     if (badgeColor) labels.push({ kind: 'badge', box, color: badgeColor });
-    labels.push({ kind: 'label', text: request.text, box, color, badgeColor });
+    labels.push({ kind: 'label', text: request.text, box, color });
     addLabelObstacle(obstacles, box);
     return true;
   }

@@ -1,9 +1,9 @@
-import type { Box, Size } from './box';
+import type { Box, Size } from '../box';
 import {
-  getDirection,
   getDotProduct,
   getPerpendicular,
   getPolarPoint,
+  getUnitVector,
   interpolatePoints,
   movePoint,
   ORIGIN,
@@ -11,7 +11,7 @@ import {
   subtractPoints,
   type Point,
   type Polyline,
-} from './plane';
+} from '../plane';
 
 // Anchors are generated one at a time, because most labels take one of their first.
 
@@ -81,7 +81,7 @@ export function* generateAnchorsAlong(
     const position = fraction * (line.length - 1);
     const index = Math.min(Math.floor(position), line.length - 2);
     const point = interpolatePoints(line[index], line[index + 1], position - index);
-    const normal = getPerpendicular(getDirection(line[index], line[index + 1]));
+    const normal = getPerpendicular(getUnitVector(line[index], line[index + 1]));
     // The tolerance of 1 dp keeps the side stable for a line that runs through `interior`.
     const isOutward = getDotProduct(normal, subtractPoints(point, interior)) > 1;
     yield { point, direction: isOutward ? normal : reverseVector(normal) };

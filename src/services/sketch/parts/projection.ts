@@ -1,6 +1,6 @@
 import {
-  createEllipticArc,
   getPolarPoint,
+  sampleEllipticArc,
   type Ellipse,
   type Point,
   type Polyline,
@@ -47,7 +47,7 @@ export function projectRing(
     firstAxis: projectPoint([radius, 0, 0]),
     secondAxis: projectPoint([0, radius, 0]),
   };
-  return createEllipticArc(ring, start, sweep);
+  return sampleEllipticArc(ring, start, sweep);
 }
 
 export function projectCorner(vertex: SpacePoint, from: SpacePoint, to: SpacePoint): Corner {
