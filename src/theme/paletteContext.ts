@@ -12,15 +12,19 @@ export function usePalette(): Palette {
   return PALETTES[useActiveColorScheme()];
 }
 
-/** Creates a style sheet for each color scheme, and a hook that returns the active one. */
+/** Creates a hook that returns the style sheet of the active color scheme, built on first use. */
 export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   createStyles: (palette: Palette) => Styles
 ): () => Styles {
-  const styleSheets = {
-    light: StyleSheet.create(createStyles(PALETTES.light)),
-    dark: StyleSheet.create(createStyles(PALETTES.dark)),
-  };
+  const styleSheets = new Map<ColorScheme, Styles>();
+
+  function getStyleSheet(scheme: ColorScheme): Styles {
+    const styleSheet = styleSheets.get(scheme) ?? StyleSheet.create(createStyles(PALETTES[scheme]));
+    styleSheets.set(scheme, styleSheet);
+    return styleSheet;
+  }
+
   return function useStyles(): Styles {
-    return styleSheets[useActiveColorScheme()];
+    return getStyleSheet(useActiveColorScheme());
   };
 }
