@@ -70,7 +70,8 @@ export function useGraphCamera({ width, height }: Size, isNumberLine: boolean): 
       .numberOfTaps(2)
       .maxDistance(MAX_TAP_DISTANCE)
       .onStart(({ x, y }) => moveCamera(zoomAround(ZOOM_STEP, x, y), true));
-    return Gesture.Simultaneous(pan, pinch, doubleTap);
+    // On the web each gesture measures the view, which is slow once `pan` has moved the drawing.
+    return Gesture.Simultaneous(doubleTap, pinch, pan);
   }, [liveCamera, moveCamera, width, height]);
 
   const updateCamera = useCallback(
