@@ -26,7 +26,10 @@ export function useStoredForm({ route, navigation }: StackScreenProps<'SolverInp
   const [formStore] = useState(() => {
     const content = routeContent ?? lastRequest ?? { mode, method };
     const initialForm = createForm(getSolver(solverId), content, { decimalMark, angleUnit });
-    return createFormStore(initialForm, (form) => rememberInputs(createRequest(form)));
+    // `createRequest` reads every field again, so it runs after the edit has rendered.
+    return createFormStore(initialForm, (form) =>
+      setTimeout(() => rememberInputs(createRequest(form)))
+    );
   });
 
   // The stored settings can arrive after the screen has opened.

@@ -23,8 +23,11 @@ const LAST_INPUTS_FORMAT: KeyFormat<Readonly<Record<string, unknown>>> = {
 
 export function createLastInputsSlice({ set, get, queue }: SliceContext): LastInputsSlice {
   const updateEntries = queue.registerKey(LAST_INPUTS_FORMAT, (entries) => {
+    const knownEntries: Readonly<Record<string, unknown>> = get().lastInputs;
+    // A key press changes one entry, so the others are not validated again.
     const validEntries = Object.entries(entries).filter(
-      ([solverId, entry]) => isSolveRequest(entry) && entry.solverId === solverId
+      ([solverId, entry]) =>
+        entry === knownEntries[solverId] || (isSolveRequest(entry) && entry.solverId === solverId)
     );
     set({
       lastInputs: reuseIfEqual<LastInputs>(get().lastInputs, Object.fromEntries(validEntries)),
