@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemedText, type TextColorName } from '@/components/shared/ThemedText';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
-import { printAmountParts } from '@/services/units/amountText';
+import { printAmountParts, speakAmount } from '@/services/units/amountText';
 import type { RoundedAmount } from '@/services/units/roundedAmount';
 import type { FontSizeName, FontWeightName } from '@/theme';
 
@@ -24,17 +24,25 @@ interface AmountTextProps {
 
 /** An amount in the interface font. The exponent is a second Text, since Text has no superscript. */
 export function AmountText({ amount, size, ...textProps }: AmountTextProps): ReactNode {
-  const { base, exponent } = printAmountParts(amount, usePrintOptions().decimalMark);
+  const printOptions = usePrintOptions();
+  const { base, exponent } = printAmountParts(amount, printOptions.decimalMark);
+  const baseText = (
+    <ThemedText
+      {...textProps}
+      aria-label={speakAmount(amount, printOptions)}
+      size={size}
+      style={styles.base}
+    >
+      {base}
+    </ThemedText>
+  );
+  if (exponent === '') return baseText;
   return (
     <View style={styles.row}>
-      <ThemedText {...textProps} size={size} style={styles.base}>
-        {base}
+      {baseText}
+      <ThemedText {...textProps} aria-hidden size={EXPONENT_SIZES[size]} style={styles.exponent}>
+        {exponent}
       </ThemedText>
-      {exponent !== '' && (
-        <ThemedText {...textProps} size={EXPONENT_SIZES[size]} style={styles.exponent}>
-          {exponent}
-        </ThemedText>
-      )}
     </View>
   );
 }

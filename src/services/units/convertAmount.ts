@@ -33,12 +33,6 @@ export interface Conversion {
   readonly step: Step;
 }
 
-interface TableRow {
-  readonly unit: Unit;
-  /** Null if the amount overflows in this unit. */
-  readonly result: RoundedAmount | null;
-}
-
 const EMPTY_SOLUTION: Solution = {
   status: 'ok',
   message: null,
@@ -93,16 +87,18 @@ export function convertAmount(
   }
 }
 
-/** `amount` in every unit of the category of `from`. */
-export function convertToAllUnits(amount: Value, from: Unit, decimals: number): TableRow[] {
-  return listUnits(from.category).map((unit) => {
-    try {
-      return { unit, result: roundAmount(convertValue(amount, from, unit), decimals) };
-    } catch (error) {
-      if (error instanceof MathError) return { unit, result: null };
-      throw error;
-    }
-  });
+/** The same amount in `unit`. Null if it is too large in that unit. */
+export function convertToUnit(
+  { amount, from }: Conversion,
+  unit: Unit,
+  decimals: number
+): RoundedAmount | null {
+  try {
+    return roundAmount(convertValue(amount.value, from, unit), decimals);
+  } catch (error) {
+    if (error instanceof MathError) return null;
+    throw error;
+  }
 }
 
 function createWorking(amount: TypedNumber, from: Unit, to: Unit, result: RoundedAmount): Step {

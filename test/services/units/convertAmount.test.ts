@@ -1,5 +1,4 @@
-import { createValue } from '@/services/math';
-import { convertAmount, convertToAllUnits } from '@/services/units/convertAmount';
+import { convertAmount, convertText, convertToUnit } from '@/services/units/convertAmount';
 import { getUnit, listUnits, UNIT_CATEGORIES } from '@/services/units/unitTable';
 import { printAnswer, printMessage, printSteps } from '@test/support/printing';
 
@@ -79,8 +78,10 @@ test.each(UNIT_CATEGORIES)('every pair of %s units has printable working', (cate
 });
 
 test('an overflow in one unit leaves the other rows of the table intact', () => {
-  const rows = convertToAllUnits(createValue(1e297), getUnit('meter'), 4);
-  expect(rows.filter(({ result }) => result === null).map(({ unit }) => unit.id)).toEqual([
-    'picometer',
-  ]);
+  const meter = getUnit('meter');
+  const conversion = convertText('1e297', meter, meter, { decimals: 4, decimalMark: '.' });
+  const overflowingUnits = listUnits('length').filter(
+    (unit) => convertToUnit(conversion, unit, 4) === null
+  );
+  expect(overflowingUnits.map(({ id }) => id)).toEqual(['picometer']);
 });
