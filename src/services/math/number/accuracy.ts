@@ -4,12 +4,21 @@ import type { Value } from './value';
 /** An answer with fewer correct digits is refused. */
 export const MIN_CORRECT_DIGITS = 6;
 
-const MAX_ERROR = 0.5 * 10 ** -MIN_CORRECT_DIGITS;
+/** An inexact 0 with a smaller error comes from underflow, not from cancellation. */
+const UNDERFLOW_ERROR = 1e-280;
 
-/** Below 1, decimal places count instead of significant digits, of which an inexact 0 has none. */
-export function hasEnoughCorrectDigits(value: Value): boolean {
+/** True if at least `digitCount` significant digits of `value` are correct. */
+export function hasCorrectDigits(value: Value, digitCount: number): boolean {
   if (value.exact !== null) return true;
-  return getDoubleError(value) <= MAX_ERROR * Math.max(1, Math.abs(value.double));
+  if (value.double === 0) return value.error <= UNDERFLOW_ERROR;
+  return 2 * getDoubleError(value) <= Math.abs(value.double) / 10 ** digitCount;
+}
+
+/** Near 0, decimal places count instead of significant digits. */
+export function hasEnoughCorrectDigits(value: Value): boolean {
+  return (
+    hasCorrectDigits(value, MIN_CORRECT_DIGITS) || countCorrectPlaces(value) >= MIN_CORRECT_DIGITS
+  );
 }
 
 /** The decimal places of `value.double` that are correct. Negative if its units are not. */
