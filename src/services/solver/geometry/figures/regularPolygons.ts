@@ -43,16 +43,30 @@ function definePolygon(
   };
 }
 
+const EVEN_COUNT = '(-1)^n = 1';
+const ODD_COUNT = '(-1)^n = -1';
+
+const ANY_POLYGON = definePolygon('regular-polygon', createRegularShape('n'), [
+  ['d = a', 'geometry.why.triangleDiagonal', { condition: 'n = 3' }],
+  [...EVEN_DIAGONAL, { condition: EVEN_COUNT }],
+  ['d = 2 R cos(90° / n)', 'geometry.why.oddDiagonal', { condition: ODD_COUNT, isFallback: true }],
+]);
+
 const REGULAR_POLYGON: Figure = {
-  ...definePolygon('regular-polygon', createRegularShape('n'), [
-    ['d = a', 'geometry.why.triangleDiagonal', { condition: 'n = 3' }],
-    [...EVEN_DIAGONAL, { condition: '(-1)^n = 1' }],
+  ...ANY_POLYGON,
+  relations: [
+    ...ANY_POLYGON.relations,
     [
-      'd = 2 R cos(90° / n)',
-      'geometry.why.oddDiagonal',
-      { condition: '(-1)^n = -1', isFallback: true },
+      'a = d sin(180° / n)',
+      'geometry.why.evenDiagonal',
+      { condition: EVEN_COUNT, isFallback: true },
     ],
-  ]),
+    [
+      'a = 2 d sin(90° / n)',
+      'geometry.why.oddDiagonal',
+      { condition: ODD_COUNT, isFallback: true },
+    ],
+  ],
   quantities: {
     n: {
       labelKey: 'quantity.sideCount',

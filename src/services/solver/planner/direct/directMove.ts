@@ -46,6 +46,21 @@ export function findDirectMove(state: State): Move | null {
   return createDirectMove(state, postponed.find(isAccurate) ?? mostAccurate);
 }
 
+/**
+ * Solves each relation whose condition depends on its own unknown, such as the parity of n. The
+ * search then drops the outcomes that contradict the relations whose conditions do hold.
+ */
+export function listConditionalMoves(state: State): Move[] {
+  return state.model.relations.flatMap((relation) => {
+    const symbol = findOnlyUnknown(state, relation);
+    if (symbol === null || !relation.condition?.symbols.includes(symbol)) return [];
+    const candidate = solveForSymbol(state, relation, symbol);
+    return candidate === null || candidate instanceof MathError
+      ? []
+      : [createDirectMove(state, candidate)];
+  });
+}
+
 /** Of the formulas for one unknown, prefers an exact result, and then given values to derived ones. */
 function selectFormula(state: State, first: Candidate): Candidate {
   const { symbol } = first;
@@ -92,10 +107,19 @@ function findOnlyUnknown({ knowns }: State, { symbols }: Relation): string | nul
   return unknowns.length === 1 ? unknowns[0] : null;
 }
 
-/** Null if `relation` does not apply or divides by zero, and a MathError if no double holds a root. */
 function solveRelation(state: State, relation: Relation): Candidate | MathError | null {
   const symbol = findOnlyUnknown(state, relation);
-  if (symbol === null || !isActive(state, relation)) return null;
+  return symbol !== null && isActive(state, relation)
+    ? solveForSymbol(state, relation, symbol)
+    : null;
+}
+
+/** Null if `relation` does not apply or divides by zero, and a MathError if no double holds a root. */
+function solveForSymbol(
+  state: State,
+  relation: Relation,
+  symbol: string
+): Candidate | MathError | null {
   if (relation.compute && symbol !== relation.symbols[0]) return null;
   const { model } = state;
   const scope = createScope(state, relation);

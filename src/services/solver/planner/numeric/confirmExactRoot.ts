@@ -35,18 +35,20 @@ export function confirmExactRoot(
     const isDecisive = isCount || (left.exact !== null && right.exact !== null);
     return isDecisive && areValuesEqual(left, right);
   };
-  const confirmed = catchMathError(() => listCandidates(root.double, isCount).find(isRoot));
+  const confirmed = catchMathError(() => listCandidates(root, isCount).find(isRoot));
   return confirmed === undefined || confirmed instanceof MathError ? root : confirmed;
 }
 
-function listCandidates(root: number, isCount: boolean): Value[] {
-  if (isCount) return [createValue(Math.round(root))];
-  const square = root * root;
+/** Exact arithmetic is slow, so only candidates within the error bound of `root` are listed. */
+function listCandidates(root: Value, isCount: boolean): Value[] {
+  const { double } = root;
+  if (isCount) return [createValue(Math.round(double))];
+  const square = double * double;
   return [
-    roundDouble(root),
-    multiplyValues(roundDouble(root / Math.PI), PI),
+    roundDouble(double),
+    multiplyValues(roundDouble(double / Math.PI), PI),
     ...(Number.isFinite(square) ? [computeRoot(roundDouble(square))] : []),
-  ];
+  ].filter((candidate) => areValuesEqual(candidate, root));
 }
 
 function roundDouble(double: number): Value {

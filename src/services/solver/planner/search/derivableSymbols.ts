@@ -14,7 +14,8 @@ function findNextSymbol(model: Model, known: ReadonlySet<string>): string | unde
   const isUnknown = (symbol: string): boolean => !known.has(symbol);
   for (const { symbols, condition } of model.relations) {
     const unknowns = symbols.filter(isUnknown);
-    if (unknowns.length === 1 && !condition?.symbols.some(isUnknown)) return unknowns[0];
+    const isUndecided = (symbol: string): boolean => isUnknown(symbol) && symbol !== unknowns[0];
+    if (unknowns.length === 1 && !condition?.symbols.some(isUndecided)) return unknowns[0];
   }
   return findPlannableSymbol(model, known);
 }

@@ -1,9 +1,10 @@
 import { createMessage, createValue } from '@/services/math';
 import { createStep } from '../../core';
 import type { Given } from '../givens';
+import { deferCreation } from '../memoize';
 import { listRequiredSymbols } from '../presentation/orderSteps';
 import { addKnown, createAssignment, getKnown, type Known } from '../state';
-import { findViolation } from './constraints';
+import { findViolation, isActive } from './constraints';
 import { searchWithRedundancy } from './redundantGivens';
 import { isFailure, type Leaf } from './searchSolutions';
 
@@ -18,22 +19,25 @@ export function searchWithRoundedCount(leaf: Leaf, givens: readonly Given[]): Le
   if (state.model.quantities[symbol].domain !== 'count') return [];
 
   const unrounded = getKnown(state, symbol);
-  const derivation = listRequiredSymbols(state, [symbol]).flatMap((source) =>
-    getKnown(state, source).getSteps()
-  );
   const searchFromCount = (count: number): Leaf[] => {
     const value = createValue(count);
-    const explanation = createMessage('planner.step.roundCount');
-    const steps = [
-      ...derivation,
-      createStep(explanation, null, createAssignment(state, symbol, value)),
-    ];
-    const known: Known = { ...unrounded, value, sources: [], getSteps: () => steps };
+    const getSteps = deferCreation(() => [
+      ...listRequiredSymbols(state, [symbol]).flatMap((name) => getKnown(state, name).getSteps()),
+      createStep(
+        createMessage('planner.step.roundCount'),
+        null,
+        createAssignment(state, symbol, value)
+      ),
+    ]);
+    const known: Known = { ...unrounded, value, sources: [], getSteps };
     const start = addKnown({ ...state, knowns: new Map() }, symbol, known);
     if (findViolation(start, symbol)) return [];
     return searchWithRedundancy([start], givens).filter((result) => !isFailure(result));
   };
   const nearest = Math.round(unrounded.value.double);
-  const isAmbiguous = [nearest - 1, nearest + 1].some((count) => searchFromCount(count).length > 0);
-  return isAmbiguous ? [] : searchFromCount(nearest);
+  const leaves = searchFromCount(nearest).filter((result) =>
+    unrounded.move?.relations.every((relation) => isActive(result.state, relation))
+  );
+  const fitsCount = (count: number): boolean => searchFromCount(count).length > 0;
+  return leaves.length === 0 || [nearest - 1, nearest + 1].some(fitsCount) ? [] : leaves;
 }

@@ -1,5 +1,5 @@
 import { createMessage } from '@/services/math';
-import { findDirectMove } from '../direct/directMove';
+import { findDirectMove, listConditionalMoves } from '../direct/directMove';
 import type { Given } from '../givens';
 import { addKnown, createGiven, type Known, type Move, type State } from '../state';
 import { findSubstitutionMove, type SelectedPlans } from '../substitution/substitutionMove';
@@ -48,7 +48,12 @@ export function searchSolutions(
 function expandState(state: State, search: Search): Leaf[] {
   if (search.isPruned(state)) return [];
   const move = findDirectMove(state) ?? findSubstitutionMove(state, search.selectedPlans);
-  if (move === null) return [{ state, violation: null }];
+  const moves = move ? [move] : listConditionalMoves(state);
+  if (moves.length === 0) return [{ state, violation: null }];
+  return moves.flatMap((alternative) => applyMove(state, alternative, search));
+}
+
+function applyMove(state: State, move: Move, search: Search): Leaf[] {
   const { symbol, relations, outcomes } = move;
   const sources = relations
     .flatMap((relation) => relation.symbols)
