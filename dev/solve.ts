@@ -63,7 +63,7 @@ function parseInputArgument(argument: string): [key: string, value: string | str
 }
 
 /** Without --mode, selects the mode with the fewest fields that has a field for every input. */
-function createRequest([solver, ...inputArguments]: string[]): Request {
+function parseRequest([solver, ...inputArguments]: string[]): Request {
   const inputs = Object.fromEntries(inputArguments.map(parseInputArgument));
   const modes = isSolverId(solver) ? getSolver(solver).modes : [];
   const candidates = modes
@@ -87,5 +87,5 @@ if (values.json) {
   console.error(USAGE);
   process.exitCode = 2;
 } else {
-  console.log(printWorking(runRequest(createRequest(positionals)), printOptions));
+  console.log(printWorking(runRequest(parseRequest(positionals)), printOptions));
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
+import { MAX_TEXT_LENGTH } from '@/services/math/reader/characters';
 import { MAX_NESTING_DEPTH } from '@/services/math/reader/parser';
-import { MAX_TEXT_LENGTH } from '@/services/math/reader/readText';
 import { generateFromTemplate } from './schoolEquations';
 
 /**

@@ -1,7 +1,6 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import type { TabScreenProps } from '@/navigation/types';
-import type { ReadIssue } from '@/services/math/reader/readError';
-import { getReadIssue } from '@/services/math/reader/readText';
+import { getReadIssue, type ReadIssue } from '@/services/math/reader/readError';
 import type { ConversionRequest } from '@/services/search/conversionSearch';
 import { convertText, type Conversion } from '@/services/units/convertAmount';
 import {

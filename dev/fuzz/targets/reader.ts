@@ -1,13 +1,9 @@
 import fc from 'fast-check';
 import { printText } from '@/services/math/printing/printText';
 import { speakExpr } from '@/services/math/printing/speech';
-import {
-  canonicalizeText,
-  getReadIssue,
-  localizeText,
-  readEquation,
-  readNumber,
-} from '@/services/math/reader/readText';
+import { canonicalizeText, localizeText } from '@/services/math/reader/canonicalText';
+import { getReadIssue } from '@/services/math/reader/readError';
+import { readEquation, readNumber } from '@/services/math/reader/readText';
 import { detectEquationRequest } from '@/services/solver/equations/detectEquationRequest';
 import { typesetFormula } from '@/services/typesetting';
 import { assertProperty } from '../fault';

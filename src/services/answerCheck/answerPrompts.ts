@@ -49,7 +49,7 @@ export function listAnswerPrompts(
     solution.status === 'ok'
       ? ownAnswers
       : exampleAnswers.map((example) => findAnswer(ownAnswers, example.key) ?? example);
-  const symbolNames = answers.map(({ symbol }) => getSymbolName(symbol));
+  const symbolNames = answers.map(({ symbol }) => readSymbolName(symbol));
   const unknowns = listStatementSymbols(solution).filter((name) => symbolNames.includes(name));
 
   return answers.map((answer) => {
@@ -101,14 +101,14 @@ function listStatementSymbols({ statement }: Solution): string[] {
   return statement ? sortLetters(collectSymbolNames(statement)) : [];
 }
 
-function getSymbolName(symbol: Expr | undefined): string {
+function readSymbolName(symbol: Expr | undefined): string {
   return symbol?.kind === 'symbol' ? symbol.name : '';
 }
 
 /** An index is shown only to tell answers apart: S₁₀ reveals n, and T₁ a second tangent. */
 function createAnswerName({ label, symbol }: Answer, answers: readonly Answer[]): Message {
   const isLabelUnique = answers.filter((other) => other.label.key === label.key).length === 1;
-  const hasIndex = /\d/.test(getSymbolName(symbol));
+  const hasIndex = /\d/.test(readSymbolName(symbol));
   if (!symbol || (hasIndex && isLabelUnique)) return label;
   return createMessage('check.answerName', { label, symbol });
 }

@@ -1,7 +1,7 @@
 import { createMessage, formula, type Expr, type Message } from '@/services/math';
 import type { PrintOptions } from '@/services/math/printing/notation';
-import { ReadError, type ReadIssue } from '@/services/math/reader/readError';
-import { prepareText } from '@/services/math/reader/readText';
+import { prepareText } from '@/services/math/reader/characters';
+import { createReadError, type ReadIssue } from '@/services/math/reader/readError';
 import type {
   Answer,
   AnswerData,
@@ -24,7 +24,7 @@ export type Attempt =
   | { readonly kind: 'choice'; readonly option: ChoiceOption }
   | { readonly kind: 'noSolution' | 'infinite' };
 
-export interface Question {
+interface Question {
   readonly request: SolveRequest;
   /** A Solution whose status is not `ok` may have no answer with this key. */
   readonly answerKey: string;
@@ -63,7 +63,7 @@ function restateIssue({ message, interpretations }: ReadIssue, attempt: Attempt)
 function readAttempt(attempt: Attempt): Attempt {
   if (attempt.kind !== 'text') return attempt;
   const text = prepareText(attempt.text).trim();
-  if (text === '') throw new ReadError({ message: createMessage('reader.empty') });
+  if (text === '') throw createReadError('reader.empty');
   return isEmptySetText(text) ? { kind: 'noSolution' } : { kind: 'text', text };
 }
 

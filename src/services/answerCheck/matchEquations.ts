@@ -1,10 +1,10 @@
 import {
   areValuesEqual,
   collectSymbolNames,
+  collectValues,
   compute,
   computeRoot,
   countTypedPlaces,
-  createMessage,
   createSymbol,
   createValue,
   evaluateExpr,
@@ -16,7 +16,7 @@ import {
 } from '@/services/math';
 import { createTerm, getCoefficient, type Polynomial } from '@/services/math/polynomial';
 import type { PrintOptions } from '@/services/math/printing/notation';
-import { ReadError } from '@/services/math/reader/readError';
+import { createReadError } from '@/services/math/reader/readError';
 import { readEquation } from '@/services/math/reader/readText';
 import type { Answer, AnswerData, Coordinates, LineCoefficients } from '@/services/solver/core';
 import {
@@ -26,7 +26,7 @@ import {
 import { DEFAULT_AXES, type Axes } from '@/services/solver/equations/shared/axes';
 import { isCorrectMatch, selectWorstMatch, type Match } from './match';
 import { matchNumber } from './matchNumbers';
-import { collectValues, restoreRoundedNumbers } from './restoreRoundedNumbers';
+import { restoreRoundedNumbers } from './restoreRoundedNumbers';
 import { removeNamePrefix } from './typedValues';
 
 /** Positive integers, so that a term index is valid, and large enough to miss a textbook's poles. */
@@ -100,7 +100,7 @@ function matchExpression(typed: Expr, variable: string, expected: Expr): Match {
     typed.kind === 'relation' ||
     names.some((name) => name.toLowerCase() !== variable.toLowerCase())
   ) {
-    throw new ReadError({ message: createMessage('check.format.expression', { variable }) });
+    throw createReadError('check.format.expression', { variable });
   }
   return matchAllowingRounding(typed, collectValues(expected), (expr) => {
     const agreesEverywhere = SAMPLE_ARGUMENTS.map(createValue).every((argument) => {

@@ -1,6 +1,7 @@
 import type { Value } from '@/services/math';
 import type { PrintOptions } from '@/services/math/printing/notation';
 import type { Interval } from '@/services/solver/core';
+import { listFiniteEnds } from '@/services/solver/equations/shared/sets';
 import { isCorrectMatch, selectBestMatch, selectWorstMatch, type Match } from './match';
 import { matchNumber } from './matchNumbers';
 import type { TypedSet } from './typedIntervals';
@@ -57,10 +58,6 @@ function sharesBound(left: Interval, right: Interval): boolean {
   return (['low', 'high'] as const).some(
     (side) => left[side] !== null && left[side].double === right[side]?.double
   );
-}
-
-function listFiniteEnds<End>(intervals: readonly { low: End | null; high: End | null }[]): End[] {
-  return intervals.flatMap(({ low, high }) => [low, high]).filter((end) => end !== null);
 }
 
 /** One number from each open interval into which the ascending `ends` divide the reals. */

@@ -2,7 +2,6 @@ import {
   countTypedPlaces,
   createNumber,
   getAbsoluteValue,
-  getChildren,
   mapChildren,
   type Expr,
   type Value,
@@ -18,8 +17,4 @@ export function restoreRoundedNumbers(typed: Expr, trueValues: readonly Value[])
   const matches = magnitudes.map((magnitude) => matchNumber(typedValue, magnitude));
   if (matches.includes('exact') || !matches.includes('rounded')) return typed;
   return createNumber(magnitudes[matches.indexOf('rounded')]);
-}
-
-export function collectValues(expr: Expr): Value[] {
-  return expr.kind === 'number' ? [expr.value] : getChildren(expr).flatMap(collectValues);
 }

@@ -11,7 +11,7 @@ export interface TypedInterval {
 /** The union of its intervals, which may overlap and come in any order. */
 export type TypedSet = readonly TypedInterval[];
 
-export const ALL_REALS: TypedInterval = {
+export const UNBOUNDED_INTERVAL: TypedInterval = {
   low: null,
   high: null,
   isLowClosed: false,
@@ -24,7 +24,7 @@ export function intersectSets(sets: readonly TypedSet[]): TypedSet {
       intersection
         .flatMap((left) => set.map((right) => intersectIntervals(left, right)))
         .filter((interval) => !isEmptyInterval(interval)),
-    [ALL_REALS]
+    [UNBOUNDED_INTERVAL]
   );
 }
 
@@ -38,8 +38,8 @@ export function isEmptyInterval(interval: TypedInterval): boolean {
 }
 
 function complementInterval({ low, high, isLowClosed, isHighClosed }: TypedInterval): TypedSet {
-  const below = low ? [{ ...ALL_REALS, high: low, isHighClosed: !isLowClosed }] : [];
-  const above = high ? [{ ...ALL_REALS, low: high, isLowClosed: !isHighClosed }] : [];
+  const below = low ? [{ ...UNBOUNDED_INTERVAL, high: low, isHighClosed: !isLowClosed }] : [];
+  const above = high ? [{ ...UNBOUNDED_INTERVAL, low: high, isLowClosed: !isHighClosed }] : [];
   return [...below, ...above];
 }
 

@@ -1,11 +1,10 @@
-import { createMessage } from '@/services/math';
 import type { PrintOptions } from '@/services/math/printing/notation';
-import { ReadError } from '@/services/math/reader/readError';
+import { createReadError } from '@/services/math/reader/readError';
 import {
-  ALL_REALS,
   complementSet,
   intersectSets,
   isEmptyInterval,
+  UNBOUNDED_INTERVAL,
   type TypedInterval,
   type TypedSet,
 } from './typedIntervals';
@@ -69,7 +68,7 @@ function readConditionList(text: string, options: PrintOptions): TypedSet {
 function readPart(prefixedText: string, options: PrintOptions): TypedSet {
   const text = removeMembershipPrefix(prefixedText);
   if (EMPTY_SET_PATTERN.test(text)) return [];
-  if (REALS_PATTERN.test(text)) return [ALL_REALS];
+  if (REALS_PATTERN.test(text)) return [UNBOUNDED_INTERVAL];
   const difference = DIFFERENCE_PATTERN.exec(text);
   if (difference) {
     const [whole, excluded] = difference.slice(1).filter(Boolean);
@@ -117,7 +116,7 @@ function readInequality(text: string, options: PrintOptions): TypedInterval {
   const isWellFormed =
     unknownIndex >= 0 && (tokens.length === 3 || (tokens.length === 5 && unknownIndex === 2));
   if (!isWellFormed || (isDescending && /[<≤]/.test(text)))
-    throw new ReadError({ message: createMessage('check.format.set') });
+    throw createReadError('check.format.set');
   return readEnds(
     {
       text: tokens[unknownIndex - 2] ?? '-∞',
@@ -138,8 +137,7 @@ function readEnds(low: EndText, high: EndText, options: PrintOptions): TypedInte
     isLowClosed: low.isClosed,
     isHighClosed: high.isClosed,
   };
-  if (isEmptyInterval(interval))
-    throw new ReadError({ message: createMessage('check.issue.endOrder') });
+  if (isEmptyInterval(interval)) throw createReadError('check.issue.endOrder');
   return interval;
 }
 
@@ -147,8 +145,7 @@ function readEnds(low: EndText, high: EndText, options: PrintOptions): TypedInte
 function readEnd(end: EndText, infinitySign: '-' | '+', options: PrintOptions): TypedValue | null {
   const infinity = INFINITY_PATTERN.exec(end.text);
   if (!infinity) return readTypedValue(end.text, options);
-  if ((infinity[1] || '+') !== infinitySign)
-    throw new ReadError({ message: createMessage('check.issue.endOrder') });
-  if (end.isClosed) throw new ReadError({ message: createMessage('check.issue.closedInfinity') });
+  if ((infinity[1] || '+') !== infinitySign) throw createReadError('check.issue.endOrder');
+  if (end.isClosed) throw createReadError('check.issue.closedInfinity');
   return null;
 }

@@ -1,7 +1,7 @@
 import { splitValues } from '@/services/input/pastedValues';
-import { countTypedPlaces, createMessage, type Value } from '@/services/math';
+import { countTypedPlaces, type Value } from '@/services/math';
 import type { PrintOptions } from '@/services/math/printing/notation';
-import { ReadError } from '@/services/math/reader/readError';
+import { createReadError } from '@/services/math/reader/readError';
 import { readNumber } from '@/services/math/reader/readText';
 import { splitUnitSuffix, type TypedUnit } from './typedUnits';
 
@@ -46,7 +46,7 @@ export function readTypedValue(text: string, { decimalMark }: PrintOptions): Typ
   const sides = text.split(/[=≈]/).map((side) => side.trim());
   if (INDEXED_LETTER_PATTERN.test(sides[sides.length - 1])) sides.reverse();
   if (sides.length === 2 && POWER_OF_LETTER_PATTERN.test(sides[0])) {
-    throw new ReadError({ message: createMessage('check.issue.unsolved') });
+    throw createReadError('check.issue.unsolved');
   }
   const { amountText, unit } = splitUnitSuffix(sides[sides.length - 1]);
   const { expr, value } = readNumber(amountText, { decimalMark });
@@ -79,7 +79,7 @@ export function readTypedRoots(
 ): TypedValue[] {
   const roots = readTypedValues(text.replace(DOUBLE_INDEX_PATTERN, '$1'), expectedCount, options);
   if (roots.some(({ name }) => UNSOLVED_SIDE_PATTERN.test(name)))
-    throw new ReadError({ message: createMessage('check.issue.unsolved') });
+    throw createReadError('check.issue.unsolved');
   return roots;
 }
 

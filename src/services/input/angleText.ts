@@ -2,8 +2,9 @@ import { convertFromDegrees, convertToDegrees, MathError, type Value } from '@/s
 import type { PrintOptions } from '@/services/math/printing/notation';
 import { convertToExactForm } from '@/services/math/printing/numberNotation';
 import { printNotationAsText } from '@/services/math/printing/plainText';
+import { canonicalizeText } from '@/services/math/reader/canonicalText';
 import { ReadError } from '@/services/math/reader/readError';
-import { canonicalizeText, readNumber } from '@/services/math/reader/readText';
+import { readNumber } from '@/services/math/reader/readText';
 
 export const DEGREE_SIGN_PATTERN = / *[°º˚] *$/;
 

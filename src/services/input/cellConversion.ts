@@ -1,5 +1,6 @@
+import { canonicalizeText, localizeText } from '@/services/math/reader/canonicalText';
+import { MAX_TEXT_LENGTH } from '@/services/math/reader/characters';
 import type { DecimalMark } from '@/services/math/reader/numberSpelling';
-import { canonicalizeText, localizeText, MAX_TEXT_LENGTH } from '@/services/math/reader/readText';
 import type { ScalarInput } from '@/services/solver/core';
 import {
   convertDegreeTextToRadians,

@@ -5,14 +5,10 @@ import {
   type AngleUnit,
   type Expr,
 } from '@/services/math';
+import { canonicalizeText } from '@/services/math/reader/canonicalText';
 import type { DecimalMark } from '@/services/math/reader/numberSpelling';
-import type { ReadIssue } from '@/services/math/reader/readError';
-import {
-  canonicalizeText,
-  getReadIssue,
-  readEquation,
-  readNumber,
-} from '@/services/math/reader/readText';
+import { getReadIssue, type ReadIssue } from '@/services/math/reader/readError';
+import { readEquation, readNumber } from '@/services/math/reader/readText';
 import { DEGREE_SIGN_PATTERN } from './angleText';
 import type { CellSyntax } from './drafts';
 

@@ -1,5 +1,4 @@
-import { normalizeCharacters } from '@/services/math/reader/characters';
-import { MAX_TEXT_LENGTH } from '@/services/math/reader/readText';
+import { MAX_TEXT_LENGTH, normalizeCharacters } from '@/services/math/reader/characters';
 import type { ListField, TupleField } from '@/services/solver/core';
 import { readCellText, type TextConventions } from './cellReading';
 import { getFieldTexts, setFieldTexts, type Drafts } from './drafts';

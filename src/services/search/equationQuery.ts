@@ -1,14 +1,13 @@
 import { createList, createMessage, type Expr, type Message } from '@/services/math';
 import type { PrintOptions } from '@/services/math/printing/notation';
+import { canonicalizeText } from '@/services/math/reader/canonicalText';
 import type { DecimalMark } from '@/services/math/reader/numberSpelling';
-import type { ReadIssue } from '@/services/math/reader/readError';
-import { canonicalizeText, getReadIssue, readEquation } from '@/services/math/reader/readText';
+import { getReadIssue, type ReadIssue } from '@/services/math/reader/readError';
+import { readEquation } from '@/services/math/reader/readText';
 import type { SolveRequest } from '@/services/solver/core';
-import {
-  detectEquationRequest,
-  splitEquations,
-} from '@/services/solver/equations/detectEquationRequest';
+import { detectEquationRequest } from '@/services/solver/equations/detectEquationRequest';
 import { TEXT_KEY } from '@/services/solver/equations/input/fields';
+import { splitEquations } from '@/services/solver/equations/input/splitEquations';
 import { solve } from '@/services/solver/solve';
 
 export interface EquationReading {

@@ -8,8 +8,8 @@ import {
   type Value,
 } from '@/services/math';
 import type { PrintOptions } from '@/services/math/printing/notation';
-import { ReadError } from '@/services/math/reader/readError';
-import { getReadIssue, readNumber, type TypedNumber } from '@/services/math/reader/readText';
+import { getReadIssue, ReadError } from '@/services/math/reader/readError';
+import { readNumber, type TypedNumber } from '@/services/math/reader/readText';
 import type { Answer, ScalarInput, Solution, Step } from '@/services/solver/core';
 import { createStep } from '@/services/solver/core/steps';
 import { convertValue } from './convertValue';

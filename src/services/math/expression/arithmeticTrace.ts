@@ -62,7 +62,7 @@ function isMonomial(expr: Expr): boolean {
 
 function evaluateToNumber(expr: Expr, angleUnit: AngleUnit): NumberExpr {
   const value = evaluateExpr(expr, {}, angleUnit);
-  if (isAngle(expr)) return createAngle(value, angleUnit);
+  if (evaluatesToAngle(expr)) return createAngle(value, angleUnit);
   // Textbooks write sin 30° and the factor of ½ah as 1/2, also among decimals.
   const isUnitFraction = expr.kind === 'quotient' && evaluateExpr(expr.numerator).double === 1;
   return createNumber(
@@ -70,11 +70,12 @@ function evaluateToNumber(expr: Expr, angleUnit: AngleUnit): NumberExpr {
   );
 }
 
-function isAngle(expr: Expr): boolean {
+function evaluatesToAngle(expr: Expr): boolean {
   if (expr.kind === 'number') return expr.hasDegreeSign === true;
   if (expr.kind === 'call') return expr.name.startsWith('arc');
-  if (expr.kind === 'quotient') return isAngle(expr.numerator) && !isAngle(expr.denominator);
-  return getChildren(expr).some(isAngle);
+  if (expr.kind === 'quotient')
+    return evaluatesToAngle(expr.numerator) && !evaluatesToAngle(expr.denominator);
+  return getChildren(expr).some(evaluatesToAngle);
 }
 
 /** 6/√3 gives 6√3/3. Null if `expr` is no quotient with a root to remove from its denominator. */

@@ -122,3 +122,7 @@ export function substituteSymbols(expr: Expr, substitutions: Substitutions): Exp
 export function unwrapGroup(expr: Expr): Expr {
   return expr.kind === 'group' ? unwrapGroup(expr.operand) : expr;
 }
+
+export function collectValues(expr: Expr): Value[] {
+  return expr.kind === 'number' ? [expr.value] : getChildren(expr).flatMap(collectValues);
+}

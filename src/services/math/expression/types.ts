@@ -49,7 +49,7 @@ export interface ChainExpr {
 }
 
 /** The nodes that have a numeric value. A subtraction is a sum with a negation as a term. */
-export type ArithmeticExpr =
+type ArithmeticExpr =
   | NumberExpr
   | SymbolExpr
   | { readonly kind: 'sum'; readonly terms: readonly Expr[] }
@@ -71,7 +71,7 @@ export type ListStyle = 'plain' | 'point' | 'vector' | 'set' | 'union' | 'cross'
 export type TableStyle = 'determinant' | 'ladder' | 'lines';
 
 /** The nodes that are only displayed. */
-export type DisplayExpr =
+type DisplayExpr =
   | RelationExpr
   | ChainExpr
   /** ±operand, alone or as a term of a sum. */

@@ -2,11 +2,11 @@ import { createPower } from '../expression/builders';
 import { evaluateTypedExpr } from '../expression/evaluate';
 import { collectSymbolNames } from '../expression/traversal';
 import type { Expr } from '../expression/types';
-import { createMessage, type MessageKey } from '../message';
+import type { MessageKey } from '../message';
 import { addValues, divideValues } from '../number/arithmetic';
 import { getSign } from '../number/comparison';
 import { getInteger, PI, ZERO, type Value } from '../number/value';
-import { ReadError } from '../reader/readError';
+import { createReadError } from '../reader/readError';
 import {
   createBracketTerm,
   createLetterTerm,
@@ -34,9 +34,7 @@ const MAX_EXPANDED_TERM_COUNT = 300;
 export function convertExprToTerms(expr: Expr): Sum {
   const terms = convertSumToTerms(expr);
   if (countExpandedTerms(terms) <= MAX_EXPANDED_TERM_COUNT) return terms;
-  throw new ReadError({
-    message: createMessage('polynomial.tooManyTerms', { limit: MAX_EXPANDED_TERM_COUNT }),
-  });
+  throw createReadError('polynomial.tooManyTerms', { limit: MAX_EXPANDED_TERM_COUNT });
 }
 
 function convertSumToTerms(expr: Expr): Sum {
@@ -61,17 +59,17 @@ function convertExprToTerm(expr: Expr): Term {
       return product;
     }
     case 'quotient': {
-      const divisor = evaluateConstant(expr.denominator, 'polynomial.unknownInDenominator');
+      const divisor = requireConstant(expr.denominator, 'polynomial.unknownInDenominator');
       const { coefficient, letters, brackets } = convertExprToTerm(expr.numerator);
       return createTerm(divideValues(coefficient, divisor), letters, brackets);
     }
     case 'power':
       return raiseTerm(
         convertExprToTerm(expr.base),
-        evaluateConstant(expr.exponent, 'polynomial.unknownInExponent')
+        requireConstant(expr.exponent, 'polynomial.unknownInExponent')
       );
     default:
-      return createTerm(evaluateConstant(expr, 'polynomial.unknownUnderRoot'));
+      return createTerm(requireConstant(expr, 'polynomial.unknownUnderRoot'));
   }
 }
 
@@ -84,10 +82,10 @@ function encloseTerms(terms: Sum): Term {
 
 function raiseTerm(base: Term, exponent: Value): Term {
   if (isConstantTerm(base)) return createTerm(raiseCoefficient(base, exponent));
-  if (getSign(exponent) < 0) throw createRefusal('polynomial.unknownInDenominator');
-  if (getInteger(exponent) === null) throw createRefusal('polynomial.unknownUnderRoot');
+  if (getSign(exponent) < 0) throw createReadError('polynomial.unknownInDenominator');
+  if (getInteger(exponent) === null) throw createReadError('polynomial.unknownUnderRoot');
   const power = exponent.double;
-  if (power === 0) throw createRefusal('polynomial.zeroExponent');
+  if (power === 0) throw createReadError('polynomial.zeroExponent');
   validateDegree(getTermDegree(base) * power);
   return createTerm(
     raiseCoefficient(base, exponent),
@@ -100,9 +98,9 @@ function raiseCoefficient({ coefficient }: Term, exponent: Value): Value {
   return evaluateTypedExpr(createPower(coefficient, exponent));
 }
 
-function evaluateConstant(expr: Expr, refusalKey: MessageKey): Value {
+function requireConstant(expr: Expr, refusalKey: MessageKey): Value {
   if (expr.kind === 'number') return expr.value;
-  if (collectSymbolNames(expr).length > 0) throw createRefusal(refusalKey);
+  if (collectSymbolNames(expr).length > 0) throw createReadError(refusalKey);
   return evaluateTypedExpr(expr);
 }
 
@@ -118,9 +116,5 @@ function countTermsOfProduct(brackets: readonly Bracket[]): number {
 }
 
 function validateDegree(degree: number): void {
-  if (degree > MAX_DEGREE) throw createRefusal('polynomial.degreeTooHigh');
-}
-
-function createRefusal(key: MessageKey): ReadError {
-  return new ReadError({ message: createMessage(key) });
+  if (degree > MAX_DEGREE) throw createReadError('polynomial.degreeTooHigh');
 }

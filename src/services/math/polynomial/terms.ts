@@ -75,7 +75,7 @@ export function getDegree(terms: Sum, letter?: string): number {
 }
 
 export function getTermDegree({ letters, brackets }: Term, letter?: string): number {
-  let degree = letter === undefined ? letters.length : countOccurrences(letters, letter);
+  let degree = letter === undefined ? letters.length : countLetter(letters, letter);
   for (let index = 0; index < brackets.length; index += 1) {
     degree += brackets[index].exponent * getDegree(brackets[index].terms, letter);
   }
@@ -169,7 +169,7 @@ function compareTerms(left: Term, right: Term): number {
   return left.letters < right.letters ? -1 : 1;
 }
 
-function countOccurrences(letters: string, letter: string): number {
+function countLetter(letters: string, letter: string): number {
   let count = 0;
   for (let index = 0; index < letters.length; index += 1) {
     if (letters[index] === letter) count += 1;

@@ -21,13 +21,13 @@ function convertTermToExpr(term: Term, index: number): Expr {
   const { coefficient } = term;
   if (isConstantTerm(term))
     return index === 0 ? createNumber(coefficient) : convertAddend(coefficient);
-  const factors = listFactors(term);
+  const factors = convertTermToFactors(term);
   return hasMixedSigns(coefficient)
     ? createProduct([coefficient, ...factors])
     : applyCoefficient(coefficient, createProduct(factors));
 }
 
-function listFactors(term: Term): Expr[] {
+function convertTermToFactors(term: Term): Expr[] {
   if (!hasBrackets(term)) return convertLettersToPowers(term.letters);
   const brackets = term.brackets.map(convertBracketToExpr);
   if (term.letters === '') return brackets;

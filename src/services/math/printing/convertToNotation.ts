@@ -11,12 +11,12 @@ import {
 import { convertNumber, type NumberContext, type NumberForm } from './numberNotation';
 import { printNotationAsText } from './plainText';
 import {
+  createProductRow,
+  createSumRow,
   encloseArgument,
   encloseBase,
   encloseOperand,
   encloseSum,
-  joinFactors,
-  joinTerms,
   removeSignOfZero,
 } from './precedence';
 import { convertSymbol } from './symbolNotation';
@@ -56,7 +56,7 @@ function convertExpr(expr: Expr, context: NumberContext): Notation {
     case 'plusMinus':
       return removeSignOfZero(convertTerm(expr, context));
     case 'product':
-      return joinFactors(convertEach(expr.factors, context), expr.hasDots === true);
+      return createProductRow(convertEach(expr.factors, context), expr.hasDots === true);
     case 'quotient':
       return {
         kind: 'fraction',
@@ -125,7 +125,7 @@ function convertEach(exprs: readonly Expr[], context: NumberContext): Notation[]
 }
 
 function convertSum(terms: readonly Expr[], context: NumberContext): Notation {
-  return joinTerms(terms.map((term) => convertTerm(term, context)));
+  return createSumRow(terms.map((term) => convertTerm(term, context)));
 }
 
 function convertTerm(term: Expr, context: NumberContext): Notation {

@@ -34,7 +34,7 @@ export function roundMagnitude(value: Value, decimals: number): DecimalDigits {
   }
   const rational = getRational(value);
   if (rational?.n === 0n) return { digits: '0', exponent: 0, isRounded: false };
-  const approximation = rational ?? approximateValue(value, decimals);
+  const approximation = rational ?? approximateForRounding(value, decimals);
   const isInexact = rational === null;
   if (magnitude >= 10 ** RELIABLE_DIGIT_COUNT)
     return roundToScientific(approximation, decimals, isInexact);
@@ -90,7 +90,7 @@ export function roundToScientific(
 }
 
 /** A rational that rounds to `decimals` places as `value` does. */
-function approximateValue({ double, exact }: Value, decimals: number): Rational {
+function approximateForRounding({ double, exact }: Value, decimals: number): Rational {
   if (exact === null) return parseDecimal(formatInexactDouble(double));
   return canRoundDouble(double, decimals) ? parseDecimal(String(double)) : approximateExact(exact);
 }

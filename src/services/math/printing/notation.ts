@@ -16,20 +16,15 @@ export type OperatorRole =
   'relation' | 'additive' | 'multiplicative' | 'prefix' | 'postfix' | 'separator';
 
 /** What a pair of delimiters means, which speech needs. */
-export type FenceRole =
+type FenceRole =
   'bracket' | 'absolute' | 'point' | 'vector' | 'set' | 'interval' | 'determinant' | 'system';
-
-export interface RowNotation {
-  readonly kind: 'row';
-  readonly items: readonly Notation[];
-}
 
 /**
  * A formula as it is written: numbers are rounded, and signs and brackets are decided. The
  * typesetter and the LaTeX, plain text and speech printers all start from this tree.
  */
 export type Notation =
-  | RowNotation
+  | { readonly kind: 'row'; readonly items: readonly Notation[] }
   | { readonly kind: 'digits'; readonly text: string }
   | { readonly kind: 'identifier'; readonly text: string }
   | { readonly kind: 'operator'; readonly text: string; readonly role: OperatorRole }

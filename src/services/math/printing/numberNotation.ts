@@ -47,7 +47,7 @@ export function convertToExactForm(value: Value, options: PrintOptions): Notatio
   if (value.exact.length === 0) return createDigits('0', options);
   if (value.exact.length === 1) {
     const magnitude = convertTermMagnitude(value.exact[0], value.style, options);
-    return applySign(magnitude, getSign(value) < 0);
+    return prependSign(magnitude, getSign(value) < 0);
   }
   const terms = orderTerms(value.exact, value.style);
   const denominator = findSharedDenominator(terms, value.style);
@@ -68,7 +68,7 @@ function convertDecimalDigits(
   options: PrintOptions
 ): Notation {
   if (exponent === 0) return createDigits(digits, options);
-  const script = applySign(createDigits(String(Math.abs(exponent)), options), exponent < 0);
+  const script = prependSign(createDigits(String(Math.abs(exponent)), options), exponent < 0);
   return createRow([
     createDigits(digits, options),
     createOperator('·', 'multiplicative'),
@@ -81,7 +81,7 @@ function convertNumeral({ value, literal }: NumberExpr, context: NumberContext):
   if (form === 'exact' && literal !== undefined) return createDigits(literal, options);
   // The fast path for most numbers. The general paths below would print them the same.
   if (isPlainDecimal(value, form)) {
-    return applySign(createDigits(`${Math.abs(value.double)}`, options), value.double < 0);
+    return prependSign(createDigits(`${Math.abs(value.double)}`, options), value.double < 0);
   }
   const exactForm =
     form === 'exact' && hasShortExactForm(value) && convertToExactForm(value, options);
@@ -104,7 +104,7 @@ function convertToDecimal(value: Value, context: NumberContext): Notation {
   const magnitude = roundMagnitude(value, options.decimals);
   context.hasRoundedNumber ||= magnitude.isRounded;
   const isNegative = getSign(value) < 0 && magnitude.digits !== '0';
-  return applySign(convertDecimalDigits(magnitude, options), isNegative);
+  return prependSign(convertDecimalDigits(magnitude, options), isNegative);
 }
 
 /** A positive term comes first (√6 − √2), except that algebra writes a root as −1 + √2. */
@@ -126,7 +126,7 @@ function convertTerms(terms: Exact, style: NumberStyle, options: PrintOptions): 
   const items = terms.map((term, index) => {
     const magnitude = convertTermMagnitude(term, style, options);
     const isNegative = term.coefficient.s < 0n;
-    if (index === 0) return applySign(magnitude, isNegative);
+    if (index === 0) return prependSign(magnitude, isNegative);
     return createRow([createOperator(isNegative ? '−' : '+', 'additive'), magnitude]);
   });
   return createRow(items);
@@ -168,7 +168,7 @@ function createDigits(digits: string, { decimalMark }: PrintOptions): Notation {
   return { kind: 'digits', text: decimalMark === '.' ? digits : digits.replace('.', decimalMark) };
 }
 
-function applySign(magnitude: Notation, isNegative: boolean): Notation {
+function prependSign(magnitude: Notation, isNegative: boolean): Notation {
   return isNegative ? createRow([MINUS_SIGN, magnitude]) : magnitude;
 }
 

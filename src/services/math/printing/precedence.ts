@@ -39,7 +39,7 @@ export function encloseArgument(argument: Notation): Notation {
 }
 
 /** The sign of a term becomes the operator before it. A tinted negative keeps it, in brackets. */
-export function joinTerms(terms: readonly Notation[]): Notation {
+export function createSumRow(terms: readonly Notation[]): Notation {
   const items: Notation[] = [];
   appendToRow(items, removeSignOfZero(terms[0]));
   for (let index = 1; index < terms.length; index += 1) {
@@ -55,7 +55,7 @@ export function joinTerms(terms: readonly Notation[]): Notation {
 }
 
 /** Factors stand side by side where that cannot be misread, unless `hasDots` is set. */
-export function joinFactors(factors: readonly Notation[], hasDots: boolean): Notation {
+export function createProductRow(factors: readonly Notation[], hasDots: boolean): Notation {
   const items: Notation[] = [];
   let previous = factors[0].kind === 'tint' ? encloseOperand(factors[0]) : encloseSum(factors[0]);
   appendToRow(items, previous);

@@ -1,11 +1,10 @@
 import { createPower, createQuotient } from '../expression/builders';
 import type { Expr, NumberExpr } from '../expression/types';
-import { createMessage } from '../message';
 import { UNIT_ROUNDOFF } from '../number/estimate';
 import { createExact } from '../number/exact';
 import { createRational, parseDecimal } from '../number/rational';
 import { createRationalValue, MIN_MAGNITUDE, type NumberStyle } from '../number/value';
-import { ReadError } from './readError';
+import { createReadError } from './readError';
 
 /** `literal` is plain digits with an optional dot. */
 export function createLiteral(literal: string, integerStyle: NumberStyle): NumberExpr {
@@ -46,9 +45,8 @@ export function createFractionLiteral(whole: string, numerator: string, denomina
 
 function validateMagnitude(significand: string, exponent: string): void {
   const magnitude = Number(`${significand}e${exponent}`);
-  if (magnitude === Infinity)
-    throw new ReadError({ message: createMessage('math.error.overflow') });
+  if (magnitude === Infinity) throw createReadError('math.error.overflow');
   if (magnitude < MIN_MAGNITUDE && /[1-9]/.test(significand)) {
-    throw new ReadError({ message: createMessage('reader.tooSmall') });
+    throw createReadError('reader.tooSmall');
   }
 }

@@ -7,7 +7,7 @@ import { matchRule } from './tokenRules';
 /** A number that no character after it can turn into a longer or an ambiguous one. */
 const SHORT_NUMBER_PATTERN = /(?:0|[1-9]\d{0,11})(?:\.\d\d?)?(?= ?[-+*/()=<>^xyz]|$)/y;
 
-/** Splits text from `normalizeCharacters` into tokens. Throws ReadError where no rule matches. */
+/** Splits text from `prepareText` into tokens. Throws ReadError where no rule matches. */
 export function tokenizeText(text: string, options: TokenizerOptions): Token[] {
   const tokens: Token[] = [];
   let index = 0;

@@ -71,16 +71,9 @@ function solveGcdAndLcm(problem: Problem): Working {
     throw new InputError({ message: createMessage('algebra.error.allZero'), fieldKey: 'numbers' });
   }
   const hasZero = magnitudes.length < integers.length;
-  const gcd = integers
-    .map((integer) => bigInt(integer))
-    .reduce(bigInt.gcd)
-    .toString();
-  const lcm = hasZero
-    ? '0'
-    : integers
-        .map((integer) => bigInt(integer))
-        .reduce(bigInt.lcm)
-        .toString();
+  const bigIntegers = magnitudes.map((magnitude) => bigInt(magnitude));
+  const gcd = bigIntegers.reduce(bigInt.gcd).toString();
+  const lcm = hasZero ? '0' : bigIntegers.reduce(bigInt.lcm).toString();
 
   const distinctMagnitudes = [...new Set(magnitudes)];
   const factorizations = distinctMagnitudes.map(factorizeInteger);

@@ -15,7 +15,7 @@ import {
   type PlottedAnswer,
   type Tuple,
 } from '../core/coordinates';
-import { createLineAnswer } from '../equations/line/lineForms';
+import { createLineAnswer } from '../equations/line/lineAnswers';
 import {
   createCircleGeneralForm,
   createExpansionSteps,

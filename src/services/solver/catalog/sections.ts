@@ -226,7 +226,7 @@ export type GroupId = SectionRow['groups'][number]['id'];
 /** Stored in users' records, so an id never changes. */
 export type SolverId = SectionRow['groups'][number]['solverIds'][number];
 
-export interface SolverGroup {
+interface SolverGroup {
   readonly id: GroupId;
   readonly solverIds: readonly SolverId[];
 }

@@ -5,8 +5,8 @@ import {
   type MessageKey,
   type MessageParams,
 } from '@/services/math';
+import { getReadIssue } from '@/services/math/reader/readError';
 import {
-  getReadIssue,
   readEquation,
   readNumber,
   type ReadOptions,

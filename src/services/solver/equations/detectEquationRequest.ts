@@ -1,12 +1,14 @@
 import { MathError, type Expr } from '@/services/math';
 import { convertExprToTerms } from '@/services/math/polynomial';
+import { canonicalizeText } from '@/services/math/reader/canonicalText';
 import type { DecimalMark } from '@/services/math/reader/numberSpelling';
 import { ReadError } from '@/services/math/reader/readError';
-import { canonicalizeText, readEquation } from '@/services/math/reader/readText';
+import { readEquation } from '@/services/math/reader/readText';
 import type { SolveRequest } from '../core';
 import { findFittingSolver, getRelationDegree } from './input/classification';
 import { TEXT_KEY } from './input/fields';
-import { isEquation } from './moves/rewriting';
+import { splitEquations } from './input/splitEquations';
+import { isEquation } from './moves/relation';
 import { findSystemAxes } from './system/systemAxes';
 
 /** The request that solves `text` from the search field, or null if no solver fits it. */
@@ -19,23 +21,6 @@ export function detectEquationRequest(text: string, decimalMark: DecimalMark): S
     if (error instanceof ReadError || error instanceof MathError) return null;
     throw error;
   }
-}
-
-/** The equations of a system, or else `text` alone. */
-export function splitEquations(text: string): string[] {
-  const parts = text.split(/;|,\s|\n/).filter((part) => part.trim() !== '');
-  return parts.length === 1 ? splitAtBareComma(parts[0]) : parts;
-}
-
-/** Splits between two equals signs, at the only comma or the only one that is no decimal mark. */
-function splitAtBareComma(text: string): string[] {
-  const sides = text.split('=');
-  if (sides.length !== 3) return [text];
-  const [left, middle, right] = sides;
-  const halves = [middle.split(','), middle.replace(/(\D),|,(?=\D)/g, '$1;').split(';')].find(
-    (pieces) => pieces.length === 2
-  );
-  return halves ? [`${left}=${halves[0]}`, `${halves[1]}=${right}`] : [text];
 }
 
 function detectSingleRequest(text: string): SolveRequest | null {

@@ -1,10 +1,6 @@
-import {
-  canonicalizeText,
-  getReadIssue,
-  localizeText,
-  readEquation,
-  readNumber,
-} from '@/services/math/reader/readText';
+import { canonicalizeText, localizeText } from '@/services/math/reader/canonicalText';
+import { getReadIssue } from '@/services/math/reader/readError';
+import { readEquation, readNumber } from '@/services/math/reader/readText';
 import { ENGLISH, printExpr } from '@test/support/printing';
 
 function captureIssue(read) {

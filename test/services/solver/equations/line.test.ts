@@ -1,5 +1,5 @@
 import { readNumber } from '@/services/math/reader/readText';
-import { createLineAnswer } from '@/services/solver/equations/line/lineForms';
+import { createLineAnswer } from '@/services/solver/equations/line/lineAnswers';
 import { solve } from '@/services/solver/solve';
 import { printAnswer, printExpr } from '@test/support/printing';
 import { getAnswerData, solveText } from './support';

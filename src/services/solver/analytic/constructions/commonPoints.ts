@@ -31,7 +31,7 @@ import {
 } from '../../core/coordinates';
 import { createAccuracyError } from '../../core/validateAccuracy';
 import { createGeneralForm, createSlopeForm } from '../../equations/line/lineForms';
-import { solveQuadratic } from '../../equations/quadratic/discriminantMethod';
+import { deriveQuadraticRoots } from '../../equations/quadratic/discriminantMethod';
 import { createRootSymbol } from '../../equations/shared/roots';
 import {
   createCircleGeneralForm,
@@ -136,7 +136,7 @@ function solveByQuadraticFormula(
     ? [createStep(createMessage('analytic.step.combineInBracket'), equation)]
     : [];
 
-  const roots = solveQuadratic(equation, unknown);
+  const roots = deriveQuadraticRoots(equation, unknown);
   const rootCount = roots.result.length;
   const points = roots.result.map((value, index) => {
     const root = createQuantity(createRootSymbol(unknown, index, rootCount), value);

@@ -23,7 +23,7 @@ import {
   presentAngle,
   type Quantity,
 } from '../../core/coordinates';
-import { createLineAnswer } from '../../equations/line/lineForms';
+import { createLineAnswer } from '../../equations/line/lineAnswers';
 import { solveLinePair } from '../../equations/system/solveLinePair';
 import { deriveRightAngle } from '../../vectors/angles';
 import { deriveLineBisectors } from '../constructions/lineBisectors';

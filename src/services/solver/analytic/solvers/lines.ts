@@ -11,7 +11,7 @@ import {
   presentTuple,
   readPoint,
 } from '../../core/coordinates';
-import { createSlopeAnswer } from '../../equations/line/lineForms';
+import { createSlopeAnswer } from '../../equations/line/lineAnswers';
 import { presentLine } from '../answers';
 import {
   deriveLineWithSlope,

@@ -15,7 +15,7 @@ import {
   type Sum,
 } from '@/services/math/polynomial';
 import type { SolverId } from '../../catalog/sections';
-import { isEquation } from '../moves/rewriting';
+import { isEquation } from '../moves/relation';
 import type { Axes } from '../shared/axes';
 import { findPlaneEquation, type PlaneEquation } from './planeEquation';
 

@@ -7,7 +7,7 @@ import {
   type MessageKey,
   type RelationExpr,
 } from '@/services/math';
-import { getReadIssue } from '@/services/math/reader/readText';
+import { getReadIssue } from '@/services/math/reader/readError';
 import { InputError } from '../../core';
 import type { Rewriting } from '../moves/rewriting';
 import { startRewriting } from '../moves/termArithmetic';

@@ -1,12 +1,8 @@
 import { createMessage, type Expr, type MessageKey } from '@/services/math';
 import { expandDifference, type Polynomial } from '@/services/math/polynomial';
 import { getEquationInput, type Problem } from '../../core';
-import {
-  convertRelationToExpr,
-  createRewriting,
-  type Relation,
-  type Rewriting,
-} from '../moves/rewriting';
+import { convertRelationToExpr, type Relation } from '../moves/relation';
+import { createRewriting, type Rewriting } from '../moves/rewriting';
 import { DEFAULT_AXES, type Axes } from '../shared/axes';
 import { startFieldRewriting } from './fieldErrors';
 import { TEXT_KEY } from './fields';

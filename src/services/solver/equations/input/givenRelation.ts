@@ -1,7 +1,8 @@
 import { collectSymbolNames, createMessage, type RelationExpr } from '@/services/math';
 import type { Sum } from '@/services/math/polynomial';
 import { getEquationInput, InputError, type Problem } from '../../core';
-import { convertRelationToExpr, isEquation, type Rewriting } from '../moves/rewriting';
+import { convertRelationToExpr, isEquation } from '../moves/relation';
+import type { Rewriting } from '../moves/rewriting';
 import { startRewriting } from '../moves/termArithmetic';
 import { getRelationDegree, isInequality } from './classification';
 import { createLettersMessage, startFieldRewriting } from './fieldErrors';

@@ -8,7 +8,7 @@ import {
 } from '@/services/math';
 import { expandDifference, type Polynomial } from '@/services/math/polynomial';
 import { getEquationInput, InputError, type Problem } from '../../core';
-import { isEquation, substituteInRelation } from '../moves/rewriting';
+import { isEquation, substituteInRelation } from '../moves/relation';
 import { DEFAULT_AXES, type Axes } from '../shared/axes';
 import { createLettersMessage, requireEquation, startFieldRewriting } from './fieldErrors';
 

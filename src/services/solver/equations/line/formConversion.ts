@@ -3,14 +3,15 @@ import { isConstantTerm } from '@/services/math/polynomial';
 import type { Derivation } from '../../core';
 import { isLoneLetter, isolateUnknown, moveLettersLeft } from '../moves/isolation';
 import { sortByPower } from '../moves/likeTerms';
-import { createRewriting, labelSteps, type Relation, type Rewriting } from '../moves/rewriting';
+import type { Relation } from '../moves/relation';
+import { createRewriting, labelSteps, type Rewriting } from '../moves/rewriting';
 import { scaleToWholeNumbers } from '../moves/scaling';
 import { expandSides } from '../moves/simplification';
 import type { Axes } from '../shared/axes';
 import { convertEquationToLine } from './lineForms';
 
 /** Works the equation of a line into y = mx + b, or into x = k if it is vertical. */
-export function deriveSlopeForm(rewriting: Rewriting, axes: Axes): Rewriting {
+export function moveToSlopeForm(rewriting: Rewriting, axes: Axes): Rewriting {
   const [x, y] = axes;
   const [, yCoefficient] = convertEquationToLine(rewriting.result, axes);
   return sortByPower(isolateUnknown(expandSides(rewriting), isZero(yCoefficient) ? x : y));
@@ -18,7 +19,7 @@ export function deriveSlopeForm(rewriting: Rewriting, axes: Axes): Rewriting {
 
 /** The working to the slope form and to Ax + By = C. The result is the latter, if it differs. */
 export function deriveBothForms(equation: Relation, axes: Axes): Derivation<Relation | null> {
-  const slopeForm = deriveSlopeForm(createRewriting(equation), axes);
+  const slopeForm = moveToSlopeForm(createRewriting(equation), axes);
   const isVertical = isLoneLetter(slopeForm.result.sides[0], axes[0]);
   const slopeSteps = isVertical
     ? slopeForm.steps

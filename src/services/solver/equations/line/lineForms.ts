@@ -1,36 +1,26 @@
 import {
-  createInexactValue,
-  createMessage,
-  createSymbol,
   divideValues,
-  getInteger,
-  getRational,
-  hasShortExactForm,
   isZero,
   multiplyValues,
   negateValue,
-  type Expr,
   type RelationExpr,
   type Value,
 } from '@/services/math';
 import {
-  createLetterTerm,
   createPolynomial,
   createTerm,
   expandDifference,
   findWholeNumberScale,
   getCoefficient,
-  mapCoefficients,
   removeZeroTerms,
 } from '@/services/math/polynomial';
+import type { LineCoefficients } from '../../core';
 import {
-  createNumberAnswer,
-  createUndefinedAnswer,
-  type Answer,
-  type AnswerHeading,
-  type LineCoefficients,
-} from '../../core';
-import { convertRelationToExpr, createEquation, type Relation } from '../moves/rewriting';
+  convertRelationToExpr,
+  createEquation,
+  createSolvedEquation,
+  type Relation,
+} from '../moves/relation';
 import { DEFAULT_AXES, type Axes } from '../shared/axes';
 
 /** The same line with the smallest whole coefficients, where there are such. */
@@ -91,56 +81,11 @@ export function isCoordinateAxis(line: LineCoefficients): boolean {
   return line.filter(isZero).length === 2;
 }
 
-/** Shows the line in slope form and in general form. */
-export function createLineAnswer(heading: AnswerHeading, line: LineCoefficients): Answer {
-  const generalForms = isCoordinateAxis(line) ? [] : [createGeneralForm(normalizeLine(line))];
-  return createSlopeFormAnswer(heading, line, DEFAULT_AXES, generalForms);
-}
-
-/** Shows the slope form, then `otherForms`, and last the slope form in decimals if it has roots. */
-export function createSlopeFormAnswer(
-  heading: AnswerHeading,
-  line: LineCoefficients,
-  axes: Axes,
-  otherForms: readonly Expr[] = []
-): Answer {
-  const slopeForm = createSlopeEquation(line, axes);
-  const [subject, rule] = slopeForm.sides;
-  const showsRoots = rule.some(
-    ({ coefficient }) => getRational(coefficient) === null && hasShortExactForm(coefficient)
-  );
-  const decimalForms = showsRoots
-    ? [createEquation(subject, mapCoefficients(rule, convertToDecimal))]
-    : [];
-  return {
-    ...heading,
-    data: { kind: 'line', coefficients: normalizeLine(line) },
-    lines: [
-      convertRelationToExpr(slopeForm),
-      ...otherForms,
-      ...decimalForms.map(convertRelationToExpr),
-    ],
-  };
-}
-
-export function createSlopeAnswer(line: LineCoefficients): Answer {
-  const label = createMessage('equations.label.slope');
-  const heading = { key: 'slope', label, symbol: createSymbol('m') };
-  const slope = getSlope(line);
-  return slope
-    ? createNumberAnswer(heading, slope)
-    : createUndefinedAnswer(heading, createMessage('equations.value.verticalSlope'));
-}
-
-function createSlopeEquation([a, b, c]: LineCoefficients, [x, y]: Axes): Relation {
+export function createSlopeEquation([a, b, c]: LineCoefficients, [x, y]: Axes): Relation {
   const [subject, coefficients] = isZero(b)
     ? [x, [divideOpposite(c, a)]]
     : [y, [divideOpposite(a, b), divideOpposite(c, b)]];
-  return createEquation([createLetterTerm(subject)], createPolynomial(x, coefficients));
-}
-
-function convertToDecimal(value: Value): Value {
-  return getInteger(value) === null ? createInexactValue(value.double) : value;
+  return createSolvedEquation(subject, createPolynomial(x, coefficients));
 }
 
 function divideOpposite(dividend: Value, divisor: Value): Value {

@@ -1,5 +1,5 @@
 import { createMessage, createRelation, createSymbol, formula, isZero } from '@/services/math';
-import { createLetterTerm, createPolynomial, getDegree } from '@/services/math/polynomial';
+import { createPolynomial, getDegree } from '@/services/math/polynomial';
 import {
   createPointObject,
   createStep,
@@ -20,7 +20,8 @@ import {
   listNumberInputs,
 } from '../input/fields';
 import { createGivenCurve, readTypedCurve, type GivenCurve } from '../input/givenCurve';
-import { createEquation, prependSteps, substituteInRelation } from '../moves/rewriting';
+import { createSolvedEquation, substituteInRelation } from '../moves/relation';
+import { prependSteps } from '../moves/rewriting';
 import { startRewriting } from '../moves/termArithmetic';
 import { DEFAULT_AXES } from '../shared/axes';
 import { createSymbolMessage } from '../shared/symbolMessage';
@@ -54,7 +55,7 @@ export const LINEAR_STANDARD_FORM: Solver = {
     }),
     createTextMode('equations.label.equation', '4x-2y+6=0'),
   ],
-  solveProblem: solveStandardForm,
+  solveProblem: solveLinearStandardForm,
 };
 
 export const LINE_POINT_SLOPE: Solver = {
@@ -76,12 +77,12 @@ export const LINE_POINT_SLOPE: Solver = {
 
 function solveSlopeIntercept(problem: Problem): Working {
   const rule = createPolynomial('x', listNumberInputs(problem));
-  return studyGivenCurve(createGivenCurve(createEquation([createLetterTerm('y')], rule)));
+  return studyGivenLine(createGivenCurve(createSolvedEquation('y', rule)));
 }
 
-function solveStandardForm(problem: Problem): Working {
+function solveLinearStandardForm(problem: Problem): Working {
   if (isTextMode(problem)) {
-    return studyGivenCurve(
+    return studyGivenLine(
       readTypedCurve(
         problem,
         (polynomial) => getDegree(polynomial) === 1,
@@ -93,7 +94,7 @@ function solveStandardForm(problem: Problem): Working {
   if (isZero(a) && isZero(b)) {
     throw new InputError({ message: createMessage('equations.refusal.zeroLine'), fieldKey: 'B' });
   }
-  return studyGivenCurve(createGivenCurve(createStandardEquation(a, b, c)));
+  return studyGivenLine(createGivenCurve(createStandardEquation(a, b, c)));
 }
 
 function solvePointSlope(problem: Problem): Working {
@@ -113,6 +114,6 @@ function solvePointSlope(problem: Problem): Working {
   ]);
 }
 
-function studyGivenCurve({ statement, rewriting, axes }: GivenCurve): Working {
+function studyGivenLine({ statement, rewriting, axes }: GivenCurve): Working {
   return { ...studyLine(rewriting, axes), statement };
 }

@@ -22,15 +22,15 @@ import {
   type Step,
   type Working,
 } from '../../core';
-import { convertRelationToExpr, type Rewriting } from '../moves/rewriting';
+import { convertRelationToExpr } from '../moves/relation';
+import type { Rewriting } from '../moves/rewriting';
 import { createAxisSymbols, type Axes } from '../shared/axes';
 import { createLineObject, removeCoincidentPoints, selectLineAxes } from '../shared/graphObjects';
 import { deriveBothForms } from './formConversion';
+import { createSlopeAnswer, createSlopeFormAnswer } from './lineAnswers';
 import {
   convertEquationToLine,
-  createSlopeAnswer,
   createSlopeForm,
-  createSlopeFormAnswer,
   getSlope,
   getXIntercept,
   getYIntercept,

@@ -2,19 +2,12 @@ import { createMessage, satisfiesOperator } from '@/services/math';
 import { expandTerms, getDegree, isConstantTerm } from '@/services/math/polynomial';
 import { createStep, type Step } from '../../core';
 import { isolateUnknown } from '../moves/isolation';
-import {
-  appendMove,
-  convertRelationToExpr,
-  createRewriting,
-  labelSteps,
-  reverseRelation,
-  splitRelation,
-  type Rewriting,
-} from '../moves/rewriting';
+import { convertRelationToExpr, reverseRelation, splitRelation } from '../moves/relation';
+import { appendMove, createRewriting, labelSteps, type Rewriting } from '../moves/rewriting';
 import { divideByCoefficient } from '../moves/scaling';
 import { simplifyRelation } from '../moves/simplification';
 import { cancelMiddleTerm } from '../moves/transposition';
-import { joinStatements } from '../shared/roots';
+import { joinWithConjunction } from '../shared/conjunction';
 
 /** The steps that leave `unknown` alone in both conditions. */
 export function solveDoubleInequality(rewriting: Rewriting, unknown: string): readonly Step[] {
@@ -44,7 +37,7 @@ function solveSeparately({ result, steps }: Rewriting, unknown: string): Step[] 
     ...steps,
     createStep(
       createMessage('equations.double.split'),
-      joinStatements(conditions.map(convertRelationToExpr), 'and')
+      joinWithConjunction(conditions.map(convertRelationToExpr), 'and')
     ),
     ...labelSteps(first.steps, 'equations.double.inFirst'),
     ...labelSteps(second.steps, 'equations.double.inSecond'),

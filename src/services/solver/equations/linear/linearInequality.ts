@@ -16,11 +16,12 @@ import {
   RELATION_FIELD,
 } from '../input/fields';
 import { containsUnknown, isolateUnknown } from '../moves/isolation';
-import { splitRelation, type Relation, type Rewriting } from '../moves/rewriting';
+import { splitRelation, type Relation } from '../moves/relation';
+import type { Rewriting } from '../moves/rewriting';
 import { simplifyRelation } from '../moves/simplification';
 import { createAxisPointObject, createIntervalObject } from '../shared/graphObjects';
 import { createSignChart } from '../shared/polynomialRoots';
-import { createMembership, listEnds } from '../shared/sets';
+import { createMembership, listFiniteEnds } from '../shared/sets';
 import { selectIntervals, sortDistinctValues } from '../shared/signChart';
 import { createSolutionSetAnswer, describeSolutionSet } from '../shared/solutionSet';
 import { solveDoubleInequality } from './doubleInequality';
@@ -48,7 +49,7 @@ export const LINEAR_INEQUALITY: Solver = {
 function solveLinearInequality(problem: Problem): Working {
   const { statement, unknown, rewriting } = readGivenLinear(problem, 'inequality');
   const intervals = findSolutionSet(rewriting.result, unknown);
-  const ends = sortDistinctValues(listEnds(intervals));
+  const ends = sortDistinctValues(listFiniteEnds(intervals));
   const objects = [...intervals.map(createIntervalObject), ...ends.map(createAxisPointObject)];
   return {
     ...describeSolutionSet(intervals),

@@ -1,7 +1,7 @@
 import { createMessage, createSymbol } from '@/services/math';
 import { createStep, type Step } from '../../core';
 import { isTrueStatement } from '../moves/isolation';
-import type { Relation } from '../moves/rewriting';
+import type { Relation } from '../moves/relation';
 import { ALL_REALS, createMembership } from '../shared/sets';
 
 /** The conclusion from `statement`, which is what is left after `unknown` has cancelled. */

@@ -11,7 +11,8 @@ import {
 } from '@/services/math/polynomial';
 import { simplifyDeepBrackets } from './deepBrackets';
 import { combineInsideBrackets, combineLikeTerms } from './likeTerms';
-import { appendMove, mapSides, type Rewriting } from './rewriting';
+import { mapSides } from './relation';
+import { appendMove, type Rewriting } from './rewriting';
 
 /** A longer side is shortened first, instead of being copied into every step. */
 const MAX_CARRIED_TERM_COUNT = 6;

@@ -1,13 +1,8 @@
 import { createMessage } from '@/services/math';
 import { expandTerms, hasBrackets, mapBrackets, type Sum } from '@/services/math/polynomial';
 import { createStep, type Step } from '../../core';
-import {
-  appendMove,
-  convertRelationToExpr,
-  createEquation,
-  mapSides,
-  type Rewriting,
-} from './rewriting';
+import { convertRelationToExpr, createEquation, mapSides } from './relation';
+import { appendMove, type Rewriting } from './rewriting';
 
 /** Deeper brackets are simplified apart, instead of copying the whole relation for each level. */
 const MAX_CARRIED_DEPTH = 4;

@@ -14,7 +14,8 @@ import {
   isConstantTerm,
   type Sum,
 } from '@/services/math/polynomial';
-import { appendMove, type Relation, type Rewriting } from './rewriting';
+import type { Relation } from './relation';
+import { appendMove, type Rewriting } from './rewriting';
 import { divideByCoefficient } from './scaling';
 import { moveTerms } from './transposition';
 

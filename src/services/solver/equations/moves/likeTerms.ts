@@ -7,7 +7,8 @@ import {
   type Sum,
   type Term,
 } from '@/services/math/polynomial';
-import { appendMove, mapSides, type Relation, type Rewriting } from './rewriting';
+import { mapSides, type Relation } from './relation';
+import { appendMove, type Rewriting } from './rewriting';
 
 export function combineLikeTerms(rewriting: Rewriting): Rewriting {
   const merged = mapSides(rewriting.result, mergeLikeTerms);

@@ -18,14 +18,8 @@ import {
   mapCoefficients,
   scaleTerms,
 } from '@/services/math/polynomial';
-import {
-  appendMove,
-  isEquation,
-  mapSides,
-  reverseOperator,
-  type Relation,
-  type Rewriting,
-} from './rewriting';
+import { isEquation, mapSides, reverseOperator, type Relation } from './relation';
+import { appendMove, type Rewriting } from './rewriting';
 
 /** Divides by the coefficient of the first term on the left, or in the middle of three parts. */
 export function divideByCoefficient(rewriting: Rewriting): Rewriting {

@@ -15,7 +15,8 @@ import {
 } from '@/services/math/polynomial';
 import { removeBrackets, unwrapBareBracket } from './brackets';
 import { combineLikeTerms } from './likeTerms';
-import { appendMove, mapSides, type Rewriting } from './rewriting';
+import { mapSides } from './relation';
+import { appendMove, type Rewriting } from './rewriting';
 
 /** A larger common denominator would make the numbers harder to read, not easier. */
 const MAX_COMMON_DENOMINATOR = 10n ** 12n;

@@ -7,7 +7,8 @@ import {
   type Value,
 } from '@/services/math';
 import { convertExprToTerms } from '@/services/math/polynomial';
-import { appendMove, convertRelationToExpr, createRewriting, type Rewriting } from './rewriting';
+import { convertRelationToExpr } from './relation';
+import { appendMove, createRewriting, type Rewriting } from './rewriting';
 
 /** Represents a minus sign in a list of numerals. */
 const MINUS_SIGN = -1;

@@ -8,14 +8,13 @@ import {
 } from '@/services/math/polynomial';
 import { hasFewerTerms } from './likeTerms';
 import {
-  appendMove,
   convertRelationToExpr,
   isEquation,
   mapSides,
   reverseRelation,
   type Relation,
-  type Rewriting,
-} from './rewriting';
+} from './relation';
+import { appendMove, type Rewriting } from './rewriting';
 
 type TermPredicate = (term: Term) => boolean;
 

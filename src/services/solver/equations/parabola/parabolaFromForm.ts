@@ -1,5 +1,5 @@
 import { createMessage, formula, isZero, type Value } from '@/services/math';
-import { createLetterTerm, createPolynomial, type Sum } from '@/services/math/polynomial';
+import { createPolynomial, type Sum } from '@/services/math/polynomial';
 import { InputError, type Problem, type Solver, type Working } from '../../core';
 import { isParabola } from '../input/classification';
 import {
@@ -12,7 +12,7 @@ import {
 } from '../input/fields';
 import { createGivenCurve, readTypedCurve, type GivenCurve } from '../input/givenCurve';
 import { createRedirectError } from '../input/redirects';
-import { createEquation } from '../moves/rewriting';
+import { createSolvedEquation } from '../moves/relation';
 import { sortDistinctValues } from '../shared/signChart';
 import { createFactoredForm, createVertexForm } from './parabolaForms';
 import { studyParabola } from './parabolaStudy';
@@ -27,7 +27,7 @@ export const QUADRATIC_STANDARD_FORM: Solver = {
     }),
     createTextMode('equations.label.function', 'f(x)=-2x²+8x-6'),
   ],
-  solveProblem: solveStandardForm,
+  solveProblem: solveQuadraticStandardForm,
 };
 
 export const QUADRATIC_VERTEX_FORM: Solver = {
@@ -62,9 +62,9 @@ export const QUADRATIC_FACTORED_FORM: Solver = {
   solveProblem: solveFactoredForm,
 };
 
-function solveStandardForm(problem: Problem): Working {
+function solveQuadraticStandardForm(problem: Problem): Working {
   if (isTextMode(problem)) {
-    return studyGivenCurve(readTypedCurve(problem, isParabola, 'equations.refusal.notParabola'));
+    return studyGivenParabola(readTypedCurve(problem, isParabola, 'equations.refusal.notParabola'));
   }
   const coefficients = listNumberInputs(problem);
   if (isZero(coefficients[0])) {
@@ -92,9 +92,9 @@ function validateLeadingCoefficient(a: Value): void {
 }
 
 function studyRule(rule: Sum): Working {
-  return studyGivenCurve(createGivenCurve(createEquation([createLetterTerm('y')], rule)));
+  return studyGivenParabola(createGivenCurve(createSolvedEquation('y', rule)));
 }
 
-function studyGivenCurve({ statement, rewriting, axes }: GivenCurve): Working {
+function studyGivenParabola({ statement, rewriting, axes }: GivenCurve): Working {
   return { ...studyParabola(rewriting, axes), statement };
 }

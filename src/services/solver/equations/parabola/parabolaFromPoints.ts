@@ -1,5 +1,5 @@
 import { areValuesEqual, createMessage, createSymbol, formula } from '@/services/math';
-import { createLetterTerm, getDegree, removeZeroTerms, type Sum } from '@/services/math/polynomial';
+import { getDegree, removeZeroTerms, type Sum } from '@/services/math/polynomial';
 import {
   computeStep,
   createGraph,
@@ -12,7 +12,8 @@ import {
   type Working,
 } from '../../core';
 import { createPointField } from '../../core/coordinates';
-import { appendMove, createEquation } from '../moves/rewriting';
+import { createSolvedEquation } from '../moves/relation';
+import { appendMove } from '../moves/rewriting';
 import { DEFAULT_AXES, type Point } from '../shared/axes';
 import { createSymbolMessage } from '../shared/symbolMessage';
 import { createVertexForm } from './parabolaForms';
@@ -69,7 +70,7 @@ function solveParabolaFromPoints(problem: Problem): Working {
       graph: createGraph(objects, 'free'),
     };
   }
-  const equation = createEquation([createLetterTerm('y')], rule);
+  const equation = createSolvedEquation('y', rule);
   const explanation = createMessage('equations.parabola.writeEquation');
   return studyParabola(
     appendMove({ result: equation, steps }, explanation, equation),

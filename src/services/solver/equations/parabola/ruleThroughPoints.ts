@@ -7,15 +7,16 @@ import {
   type Polynomial,
 } from '@/services/math/polynomial';
 import { computeStep, createStep, type Derivation } from '../../core';
-import { createEquation, createRewriting, type Relation } from '../moves/rewriting';
+import { createEquation, type Relation } from '../moves/relation';
+import { createRewriting } from '../moves/rewriting';
 import type { Point } from '../shared/axes';
+import { createSymbolMessage } from '../shared/symbolMessage';
 import { solveByElimination } from '../system/eliminationMethod';
 import { createSystemExpr } from '../system/system';
-import { createSymbolMessage } from '../shared/symbolMessage';
 
 /** ax² + bx + c through three `points` with different x. For collinear points, a is 0. */
 export function deriveRuleThroughPoints(points: readonly Point[]): Derivation<Polynomial> {
-  const conditions = points.map(createCondition);
+  const conditions = points.map(createPointCondition);
   const [first, ...others] = conditions;
   const differences = others.map(({ sides }) =>
     createEquation(
@@ -57,7 +58,7 @@ export function deriveRuleThroughPoints(points: readonly Point[]): Derivation<Po
 }
 
 /** The equation in a, b and c which says that the parabola passes through the point. */
-function createCondition([x, y]: Point): Relation {
+function createPointCondition([x, y]: Point): Relation {
   const left = [createTerm(multiplyValues(x, x), 'a'), createTerm(x, 'b'), createTerm(ONE, 'c')];
   return createEquation(removeZeroTerms(left), removeZeroTerms([createTerm(y)]));
 }

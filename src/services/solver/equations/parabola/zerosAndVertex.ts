@@ -13,13 +13,14 @@ import {
 import { convertTermsToExpr, isConstantTerm, type Sum } from '@/services/math/polynomial';
 import { createStep, type Derivation, type Step } from '../../core';
 import { prependSteps } from '../moves/rewriting';
+import { avoidLetter } from '../quadratic/avoidLetter';
 import {
   applyFormula,
   deriveDiscriminant,
   solveByDiscriminant,
 } from '../quadratic/discriminantMethod';
 import { VERTEX_SYMBOL } from '../quadratic/parabolaParts';
-import { avoidLetter, computeVertex, type Quadratic } from '../quadratic/quadratic';
+import { computeVertex, type Quadratic } from '../quadratic/quadratic';
 import { findProductZeros } from '../quadratic/zeroProduct';
 import type { Point } from '../shared/axes';
 import { createFactoredForm, createVertexForm, isVertexForm } from './parabolaForms';

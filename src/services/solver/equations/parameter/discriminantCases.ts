@@ -19,11 +19,11 @@ import {
   type Polynomial,
 } from '@/services/math/polynomial';
 import { createStep, type Interval, type Step } from '../../core';
-import { avoidLetter } from '../quadratic/quadratic';
+import { avoidLetter } from '../quadratic/avoidLetter';
 import { createSignChart } from '../shared/polynomialRoots';
 import { createMembership, getSingleValue } from '../shared/sets';
 import { selectIntervals, sortDistinctValues, type SignChart } from '../shared/signChart';
-import { createCaseLine, createCondition, createZerosStep } from './parameterCases';
+import { createCaseLine, createParameterCondition, createZerosStep } from './parameterCases';
 import { createReducedQuotient, createRootFormulas } from './solutionFormulas';
 
 /** What the discriminant shows for the values of the parameter at which a ≠ 0. */
@@ -99,7 +99,7 @@ function createDoubleRootLines(
   }
   return values.map((value) =>
     createCaseLine(
-      createCondition(parameter, value),
+      createParameterCondition(parameter, value),
       evaluateExpr(doubleRoot, { [parameter]: value })
     )
   );

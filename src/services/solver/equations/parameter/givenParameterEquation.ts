@@ -11,12 +11,8 @@ import { isTextMode, listNumberInputs, TEXT_KEY } from '../input/fields';
 import { respellLetters } from '../input/planeEquation';
 import { createDegreeError, createMismatchError, createRedirectError } from '../input/redirects';
 import { combineLikeTerms } from '../moves/likeTerms';
-import {
-  convertRelationToExpr,
-  createEquation,
-  createRewriting,
-  type Rewriting,
-} from '../moves/rewriting';
+import { convertRelationToExpr, createEquation } from '../moves/relation';
+import { createRewriting, type Rewriting } from '../moves/rewriting';
 import { clearFractions, simplifyRelation } from '../moves/simplification';
 import { joinPowersOfX } from './powersOfX';
 
@@ -29,10 +25,12 @@ interface GivenParameterEquation {
 
 /** `degree` is that in x. Degree 0 counts as linear. */
 export function readParameterEquation(problem: Problem, degree: 1 | 2): GivenParameterEquation {
-  return isTextMode(problem) ? readText(problem, degree) : readCoefficients(problem, degree);
+  return isTextMode(problem)
+    ? readTypedParameterEquation(problem, degree)
+    : readParameterCoefficients(problem, degree);
 }
 
-function readText(problem: Problem, degree: 1 | 2): GivenParameterEquation {
+function readTypedParameterEquation(problem: Problem, degree: 1 | 2): GivenParameterEquation {
   const typed = requireEquation(getEquationInput(problem, TEXT_KEY), TEXT_KEY);
   const statement = respellLetters(typed, ['x']);
   const rewriting = startFieldRewriting(statement, TEXT_KEY);
@@ -56,7 +54,7 @@ function readText(problem: Problem, degree: 1 | 2): GivenParameterEquation {
   };
 }
 
-function readCoefficients(problem: Problem, degree: 1 | 2): GivenParameterEquation {
+function readParameterCoefficients(problem: Problem, degree: 1 | 2): GivenParameterEquation {
   const values = listNumberInputs(problem);
   const coefficients = Array.from({ length: degree + 1 }, (_, index) =>
     createPolynomial('m', values.slice(2 * index, 2 * index + 2))

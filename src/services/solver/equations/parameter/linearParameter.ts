@@ -25,8 +25,8 @@ import {
 } from '../../core';
 import { createCoefficientFields, createCoefficientsMode, createTextMode } from '../input/fields';
 import { containsUnknown, separateUnknown } from '../moves/isolation';
+import { joinWithConjunction } from '../shared/conjunction';
 import { createSignChart } from '../shared/polynomialRoots';
-import { joinStatements } from '../shared/roots';
 import { createClosedInterval, createMembership } from '../shared/sets';
 import { selectIntervals, sortDistinctValues } from '../shared/signChart';
 import { readParameterEquation } from './givenParameterEquation';
@@ -109,7 +109,7 @@ function splitByCoefficient(
   const regularValues = selectIntervals([chart], ([sign]) => sign !== 0);
   const answers = [
     createCaseAnswer('one', parameter, regularValues, []),
-    createFormulaAnswer(solution, parameter, zeros),
+    createGeneralSolutionAnswer(solution, parameter, zeros),
     createCaseAnswer('none', parameter, selectCases('none')),
     createCaseAnswer('infinite', parameter, selectCases('infinite')),
   ];
@@ -117,7 +117,7 @@ function splitByCoefficient(
 }
 
 /** x in terms of the parameter, for every value of it except `excludedValues`. */
-function createFormulaAnswer(
+function createGeneralSolutionAnswer(
   solution: Expr,
   parameter: string,
   excludedValues: readonly Value[]
@@ -131,7 +131,7 @@ function createFormulaAnswer(
     data: { kind: 'expression', variable: parameter, expr: solution },
     lines: [
       conditions.length > 0
-        ? createCaseLine(joinStatements(conditions, 'and'), solution)
+        ? createCaseLine(joinWithConjunction(conditions, 'and'), solution)
         : formula`x = ${solution}`,
     ],
   };

@@ -18,7 +18,7 @@ import {
 import { convertTermsToExpr, createPolynomial, type Polynomial } from '@/services/math/polynomial';
 import { createStep, type Answer, type Interval, type Step } from '../../core';
 import { isLoneLetter } from '../moves/isolation';
-import { joinStatements } from '../shared/roots';
+import { joinWithConjunction } from '../shared/conjunction';
 import { ALL_REALS, createMembership, createSetAnswer } from '../shared/sets';
 
 export type SolutionCount = 'two' | 'one' | 'none' | 'infinite';
@@ -42,7 +42,7 @@ export function deriveLinearCase(
   const [factor, constant] = [coefficient, right].map((polynomial) =>
     evaluateExpr(convertTermsToExpr(polynomial), { [parameter]: value })
   );
-  const condition = createCondition(parameter, value);
+  const condition = createParameterCondition(parameter, value);
   if (isZero(factor)) {
     const count = isZero(constant) ? 'infinite' : 'none';
     const explanation = createMessage(`equations.parameter.linearCase.${count}`, {
@@ -83,7 +83,7 @@ export function createParameterMessage(key: MessageKey, parameter: string): Mess
 }
 
 /** m = 2. */
-export function createCondition(parameter: string, value: Value): Expr {
+export function createParameterCondition(parameter: string, value: Value): Expr {
   return createRelation(createSymbol(parameter), '=', value);
 }
 
@@ -94,9 +94,9 @@ export function createZerosStep(
   parameter: string,
   zeros: readonly Value[]
 ): Step {
-  const conditions = zeros.map((zero) => createCondition(parameter, zero));
+  const conditions = zeros.map((zero) => createParameterCondition(parameter, zero));
   const solutions =
-    zeros.length > 0 ? joinStatements(conditions, 'or') : createMembership(parameter, []);
+    zeros.length > 0 ? joinWithConjunction(conditions, 'or') : createMembership(parameter, []);
   return createStep(
     createParameterMessage(explanationKey, parameter),
     createRelation(convertTermsToExpr(polynomial), '=', 0),

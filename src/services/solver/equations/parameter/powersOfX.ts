@@ -9,7 +9,8 @@ import {
   type Polynomial,
   type Sum,
 } from '@/services/math/polynomial';
-import { appendMove, createEquation, type Rewriting } from '../moves/rewriting';
+import { createEquation } from '../moves/relation';
+import { appendMove, type Rewriting } from '../moves/rewriting';
 import { createSymbolMessage } from '../shared/symbolMessage';
 
 /** The coefficient of each power of x, from `degree` down to 0, as a polynomial in the parameter. */

@@ -54,7 +54,7 @@ export function createRootFormulas(
   parameter: string
 ): Expr[] {
   const doubledA = scaleTerms(a, createValue(2));
-  const squareRoot = findSquareRoot(discriminant, parameter);
+  const squareRoot = findPolynomialSquareRoot(discriminant, parameter);
   if (squareRoot !== null) {
     return [negateTerms(squareRoot), squareRoot].map((signedRoot, index) => {
       const root = createReducedQuotient(expandDifference(signedRoot, b), doubledA, parameter);
@@ -99,7 +99,7 @@ export function isOne(polynomial: Polynomial): boolean {
 }
 
 /** A polynomial of at most first degree whose square is `polynomial`, or null. */
-function findSquareRoot(polynomial: Polynomial, parameter: string): Polynomial | null {
+function findPolynomialSquareRoot(polynomial: Polynomial, parameter: string): Polynomial | null {
   if (getDegree(polynomial) > 0) return findSquareBase(polynomial, parameter);
   const [constant] = listCoefficients(polynomial, parameter);
   return getSign(constant) < 0 ? null : createPolynomial(parameter, [computeRoot(constant)]);

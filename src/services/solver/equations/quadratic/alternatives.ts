@@ -7,13 +7,14 @@ import {
 } from '@/services/math';
 import { createStep, type Derivation, type Step } from '../../core';
 import { getRightConstant, isolateUnknown, separateUnknown } from '../moves/isolation';
-import { convertRelationToExpr, createRewriting, type Relation } from '../moves/rewriting';
+import { convertRelationToExpr, type Relation } from '../moves/relation';
+import { createRewriting } from '../moves/rewriting';
 import { divideByCoefficient } from '../moves/scaling';
-import { joinStatements } from '../shared/roots';
+import { joinWithConjunction } from '../shared/conjunction';
 import { sortDistinctValues } from '../shared/signChart';
 
 export function createAlternativesLine(equations: readonly Relation[]): Expr {
-  return joinStatements(equations.map(convertRelationToExpr), 'or');
+  return joinWithConjunction(equations.map(convertRelationToExpr), 'or');
 }
 
 /**
@@ -34,7 +35,7 @@ export function solveAlternatives(
   );
   const divided = separated.map(({ result }) => divideByCoefficient(createRewriting(result)));
   const roots = refineRoots(divided.map(({ result }) => getRightConstant(result)));
-  const rootsLine = joinStatements(
+  const rootsLine = joinWithConjunction(
     roots.map((root) => createRelation(createSymbol(unknown), '=', root)),
     'or'
   );

@@ -30,14 +30,8 @@ import {
 import { createStep, type Derivation } from '../../core';
 import { getRightConstant, isolateUnknown, separateUnknown } from '../moves/isolation';
 import { combineInsideBrackets, combineLikeTerms, sortByPower } from '../moves/likeTerms';
-import {
-  appendMove,
-  createEquation,
-  mapSides,
-  prependSteps,
-  type Relation,
-  type Rewriting,
-} from '../moves/rewriting';
+import { createEquation, mapSides, type Relation } from '../moves/relation';
+import { appendMove, prependSteps, type Rewriting } from '../moves/rewriting';
 import { divideByCoefficient } from '../moves/scaling';
 import { clearFractions } from '../moves/simplification';
 import { appendAddition } from '../moves/transposition';

@@ -19,15 +19,16 @@ import { scaleToWholeNumbers } from '../moves/scaling';
 import { simplifyRelation } from '../moves/simplification';
 import { startRewriting } from '../moves/termArithmetic';
 import { createRootSymbol } from '../shared/roots';
+import { avoidLetter } from './avoidLetter';
 import type { GivenQuadratic } from './givenQuadratic';
-import { createQuadratic, avoidLetter, type Quadratic } from './quadratic';
+import { createQuadratic, type Quadratic } from './quadratic';
 import { moveToStandardForm } from './standardForm';
 
 /** Below this ratio of |4ac| to b², subtracting a rounded √Δ from |b| loses three digits or more. */
 const CANCELLATION_RATIO = 1e-3;
 
 /** Multiplies out an equation of degree 2 and solves it. The roots are ascending and distinct. */
-export function solveQuadratic(equation: RelationExpr, unknown: string): Derivation<Value[]> {
+export function deriveQuadraticRoots(equation: RelationExpr, unknown: string): Derivation<Value[]> {
   const standardForm = moveToStandardForm(simplifyRelation(startRewriting(equation)));
   const { result, steps } = scaleToWholeNumbers(standardForm);
   return prependSteps(steps, solveByDiscriminant(createQuadratic(result.sides[0], unknown)));

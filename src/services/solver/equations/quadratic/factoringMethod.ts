@@ -24,7 +24,8 @@ import {
   type Sum,
 } from '@/services/math/polynomial';
 import type { Derivation } from '../../core';
-import { appendMove, createEquation, type Rewriting } from '../moves/rewriting';
+import { createEquation } from '../moves/relation';
+import { appendMove, type Rewriting } from '../moves/rewriting';
 import { scaleToWholeNumbers } from '../moves/scaling';
 import { fallBackToDiscriminant, solveByDiscriminant } from './discriminantMethod';
 import type { GivenQuadratic } from './givenQuadratic';

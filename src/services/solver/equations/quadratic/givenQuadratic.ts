@@ -25,7 +25,9 @@ export interface GivenQuadratic extends GivenRelation {
 
 export function readGivenQuadratic(problem: Problem, kind: RelationKind): GivenQuadratic {
   const isTyped = isTextMode(problem);
-  const given = isTyped ? readTypedRelation(problem, kind, 2) : readCoefficients(problem, kind);
+  const given = isTyped
+    ? readTypedRelation(problem, kind, 2)
+    : readQuadraticCoefficients(problem, kind);
   // Clearing the fractions of entered coefficients would change their discriminant.
   const simplified = isTyped ? simplifyRelation(given.rewriting) : given.rewriting;
   const standardForm = moveToStandardForm(simplified);
@@ -33,7 +35,7 @@ export function readGivenQuadratic(problem: Problem, kind: RelationKind): GivenQ
   return { ...given, simplified, standardForm, quadratic };
 }
 
-function readCoefficients(problem: Problem, kind: RelationKind): GivenRelation {
+function readQuadraticCoefficients(problem: Problem, kind: RelationKind): GivenRelation {
   const coefficients = listNumberInputs(problem);
   if (isZero(coefficients[0])) {
     const { b, c, ...otherInputs } = problem.inputs;

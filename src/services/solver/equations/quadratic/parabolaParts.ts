@@ -1,11 +1,11 @@
 import {
   createMessage,
   createPower,
-  getSign,
-  type Message,
   createRelation,
   createSymbol,
+  getSign,
   type Expr,
+  type Message,
   type Value,
 } from '@/services/math';
 import { convertTermsToExpr } from '@/services/math/polynomial';

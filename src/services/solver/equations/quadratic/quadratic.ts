@@ -1,13 +1,4 @@
-import {
-  compute,
-  computeRoot,
-  createSymbol,
-  getSign,
-  isZero,
-  substituteSymbols,
-  type Expr,
-  type Value,
-} from '@/services/math';
+import { compute, computeRoot, getSign, isZero, type Value } from '@/services/math';
 import {
   createPolynomial,
   getDegree,
@@ -25,11 +16,6 @@ export interface Quadratic {
   readonly discriminant: Value;
   readonly unknown: string;
 }
-
-const NAME_GROUPS = [
-  ['a', 'b', 'c'],
-  ['p', 'q'],
-];
 
 export function createQuadratic(polynomial: Polynomial, unknown: string): Quadratic {
   const [a, b, c] = listCoefficients(polynomial, unknown);
@@ -59,12 +45,4 @@ export function repeatDoubleRoot(roots: readonly Value[]): readonly Value[] {
 
 export function createQuadraticChart({ a }: Quadratic, roots: readonly Value[]): SignChart {
   return { leadingCoefficient: a, roots: repeatDoubleRoot(roots) };
-}
-
-/** Capitalizes a, b and c, or p and q, in the formula `expr` if `letter` is one of them. */
-export function avoidLetter(expr: Expr, letter: string): Expr {
-  const names = NAME_GROUPS.find((group) => group.includes(letter));
-  if (names === undefined) return expr;
-  const capitals = names.map((name) => [name, createSymbol(name.toUpperCase())]);
-  return substituteSymbols(expr, Object.fromEntries(capitals));
 }

@@ -24,6 +24,7 @@ import {
 import { createCoefficientFields, createCoefficientsMode, createTextMode } from '../input/fields';
 import type { Point } from '../shared/axes';
 import { checkRoots, createRootsAnswer } from '../shared/roots';
+import { avoidLetter } from './avoidLetter';
 import { solveByCompletingSquare } from './completingSquareMethod';
 import { solveByDiscriminant } from './discriminantMethod';
 import { solveByFactoring } from './factoringMethod';
@@ -35,7 +36,7 @@ import {
   createVertexAnswer,
   VERTEX_SYMBOL,
 } from './parabolaParts';
-import { computeVertex, avoidLetter, type Quadratic } from './quadratic';
+import { computeVertex, type Quadratic } from './quadratic';
 
 export const QUADRATIC_EQUATION: Solver = {
   id: 'quadratic-equation',
@@ -59,7 +60,7 @@ function solveQuadraticEquation(problem: Problem): Working {
   const given = readGivenQuadratic(problem, 'equation');
   const { statement, quadratic, unknown } = given;
   const vertex = computeVertex(quadratic);
-  const { result: roots, steps } = applyMethod(problem.method, given, vertex);
+  const { result: roots, steps } = applyQuadraticMethod(problem.method, given, vertex);
   const answers = [
     createRootsAnswer('equations.label.solutions', unknown, roots),
     createDiscriminantAnswer(quadratic),
@@ -83,7 +84,7 @@ function solveQuadraticEquation(problem: Problem): Working {
   };
 }
 
-function applyMethod(
+function applyQuadraticMethod(
   method: string | null,
   given: GivenQuadratic,
   vertex: Point

@@ -14,7 +14,7 @@ import {
   createTextMode,
   RELATION_FIELD,
 } from '../input/fields';
-import { convertRelationToExpr, createEquation } from '../moves/rewriting';
+import { convertRelationToExpr, createEquation } from '../moves/relation';
 import { createAxisPointObject, createIntervalObject } from '../shared/graphObjects';
 import { createMembership } from '../shared/sets';
 import { selectIntervals } from '../shared/signChart';

@@ -7,7 +7,8 @@ import {
   type Sum,
 } from '@/services/math/polynomial';
 import { createStep, type Derivation } from '../../core';
-import { createEquation, prependSteps, type Rewriting } from '../moves/rewriting';
+import { createEquation } from '../moves/relation';
+import { prependSteps, type Rewriting } from '../moves/rewriting';
 import { createAlternativesLine, solveAlternatives } from './alternatives';
 
 /** Null unless one side is 0 and the other is a product of linear factors. */

@@ -2,7 +2,6 @@ import {
   createChain,
   createMessage,
   createNumber,
-  createPhrase,
   createSymbol,
   type Expr,
   type MessageKey,
@@ -47,13 +46,4 @@ export function checkRoots(
     const params = { unknown: createSymbol(unknown), value: createNumber(root) };
     return createCheckStep(createMessage('equations.check', params), equation, { [unknown]: root });
   });
-}
-
-/** `x = 1 or x = 2`. */
-export function joinStatements(statements: readonly Expr[], conjunction: 'or' | 'and'): Expr {
-  if (statements.length === 1) return statements[0];
-  const word = createMessage(conjunction === 'or' ? 'math.or' : 'math.and');
-  return createPhrase(
-    statements.flatMap((statement, index) => (index === 0 ? [statement] : [word, statement]))
-  );
 }

@@ -31,8 +31,9 @@ export function getSingleValue({ low, high }: Interval): Value | null {
   return low === high ? low : null;
 }
 
-/** The finite ends of `intervals`. */
-export function listEnds(intervals: readonly Interval[]): Value[] {
+export function listFiniteEnds<End>(
+  intervals: readonly { low: End | null; high: End | null }[]
+): End[] {
   return intervals.flatMap(({ low, high }) => [low, high]).filter((end) => end !== null);
 }
 
@@ -56,7 +57,7 @@ export function createSetAnswer(
 ): Answer {
   const set = createSetExpr(intervals);
   // A chain repeats the set in decimals. That is of no use if its ends are already rounded.
-  const display = listEnds(intervals).every(hasShortExactForm) ? createChain([set]) : set;
+  const display = listFiniteEnds(intervals).every(hasShortExactForm) ? createChain([set]) : set;
   return {
     ...heading,
     data: { kind: 'set', variable, intervals },

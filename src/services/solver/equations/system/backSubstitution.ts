@@ -8,13 +8,8 @@ import {
 } from '@/services/math';
 import { createStep } from '../../core';
 import { containsUnknown, isolateUnknown, solveForUnknown } from '../moves/isolation';
-import {
-  convertRelationToExpr,
-  createRewriting,
-  prependSteps,
-  type Relation,
-  type Rewriting,
-} from '../moves/rewriting';
+import { convertRelationToExpr, type Relation } from '../moves/relation';
+import { createRewriting, prependSteps, type Rewriting } from '../moves/rewriting';
 import { simplifyRelation } from '../moves/simplification';
 import { startRewriting } from '../moves/termArithmetic';
 import { labelEquationSteps } from './system';

@@ -15,13 +15,7 @@ import {
 import { computeStep, createStep, type ComputedStep, type Derivation } from '../../core';
 import { getRightConstant } from '../moves/isolation';
 import { prependSteps } from '../moves/rewriting';
-import {
-  createConclusion,
-  deriveRows,
-  listColumn,
-  type System,
-  type SystemOutcome,
-} from './system';
+import { concludeSystem, deriveRows, listColumn, type System, type SystemOutcome } from './system';
 
 /** Each equation must contain an unknown: W = Wx = Wy = 0 also holds for 0 = 1 and 0 = 2. */
 export function solveByDeterminants(system: System): Derivation<SystemOutcome> {
@@ -42,8 +36,8 @@ export function solveByDeterminants(system: System): Derivation<SystemOutcome> {
   if (isZero(main.result)) {
     const conclusion =
       isZero(forX.result) && isZero(forY.result)
-        ? createConclusion('infinite', 'equations.determinants.allZero')
-        : createConclusion('none', 'equations.determinants.onlyMainZero');
+        ? concludeSystem('infinite', 'equations.determinants.allZero')
+        : concludeSystem('none', 'equations.determinants.onlyMainZero');
     return prependSteps(steps, conclusion);
   }
   const xStep = applyCramersRule(x, forX.result, main.result);

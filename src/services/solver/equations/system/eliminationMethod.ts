@@ -20,16 +20,8 @@ import {
 } from '@/services/math/polynomial';
 import { createStep, type Derivation } from '../../core';
 import { containsUnknown, getRightConstant, isolateUnknown } from '../moves/isolation';
-import {
-  appendMove,
-  convertRelationToExpr,
-  createEquation,
-  createRewriting,
-  mapSides,
-  prependSteps,
-  type Relation,
-  type Rewriting,
-} from '../moves/rewriting';
+import { convertRelationToExpr, createEquation, mapSides, type Relation } from '../moves/relation';
+import { appendMove, createRewriting, prependSteps, type Rewriting } from '../moves/rewriting';
 import type { Axes } from '../shared/axes';
 import { solveOneEquation, substituteAndSolve } from './backSubstitution';
 import {

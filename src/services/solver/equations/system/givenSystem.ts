@@ -5,7 +5,8 @@ import { createLettersMessage, requireEquation, startFieldRewriting } from '../i
 import { isTextMode, listNumberInputs } from '../input/fields';
 import { respellLetters } from '../input/planeEquation';
 import { createStandardEquation } from '../line/lineForms';
-import { convertRelationToExpr, createRewriting, type Rewriting } from '../moves/rewriting';
+import { convertRelationToExpr } from '../moves/relation';
+import { createRewriting, type Rewriting } from '../moves/rewriting';
 import { DEFAULT_AXES } from '../shared/axes';
 import type { System } from './system';
 import { findSystemAxes, listSystemLetters } from './systemAxes';
@@ -16,7 +17,7 @@ export interface GivenSystem extends System {
 }
 
 export function readGivenSystem(problem: Problem): GivenSystem {
-  if (isTextMode(problem)) return readText(problem);
+  if (isTextMode(problem)) return readTypedSystem(problem);
   const [a1, b1, c1, a2, b2, c2] = listNumberInputs(problem);
   const rows = [createStandardEquation(a1, b1, c1), createStandardEquation(a2, b2, c2)];
   return {
@@ -26,7 +27,7 @@ export function readGivenSystem(problem: Problem): GivenSystem {
   };
 }
 
-function readText(problem: Problem): GivenSystem {
+function readTypedSystem(problem: Problem): GivenSystem {
   const keys = problem.mode.fields.map((field) => field.key);
   const typed = keys.map((key) => requireEquation(getEquationInput(problem, key), key));
   const axes = findSystemAxes(typed);

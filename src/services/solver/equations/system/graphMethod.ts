@@ -10,13 +10,13 @@ import {
   ZERO,
 } from '@/services/math';
 import { createStep, type Derivation, type LineCoefficients, type Step } from '../../core';
-import { deriveSlopeForm } from '../line/formConversion';
+import { moveToSlopeForm } from '../line/formConversion';
 import { convertEquationToLine, getSlope } from '../line/lineForms';
 import { createRewriting, prependSteps } from '../moves/rewriting';
 import type { Point } from '../shared/axes';
 import { solveBySubstitution } from './substitutionMethod';
 import {
-  createConclusion,
+  concludeSystem,
   CROSSING_SYMBOL,
   labelEquationSteps,
   type System,
@@ -27,7 +27,7 @@ import {
 const MAX_RUN = 10;
 
 export function solveByGraph({ equations, axes }: System): Derivation<SystemOutcome> {
-  const slopeForms = equations.map((equation) => deriveSlopeForm(equation, axes));
+  const slopeForms = equations.map((equation) => moveToSlopeForm(equation, axes));
   const drawingSteps = slopeForms.flatMap(({ result, steps }, index) =>
     labelEquationSteps([...steps, createPlotStep(convertEquationToLine(result, axes))], index)
   );
@@ -61,8 +61,8 @@ function createPlotStep(line: LineCoefficients): Step {
 
 /** A crossing off the grid cannot be read exactly, so the steps of `calculation` are shown for it. */
 function readCrossing({ result, steps }: Derivation<SystemOutcome>): Derivation<SystemOutcome> {
-  if (result.kind === 'none') return createConclusion('none', 'equations.graph.parallel');
-  if (result.kind === 'infinite') return createConclusion('infinite', 'equations.graph.identical');
+  if (result.kind === 'none') return concludeSystem('none', 'equations.graph.parallel');
+  if (result.kind === 'infinite') return concludeSystem('infinite', 'equations.graph.identical');
   const crossing = createChain([CROSSING_SYMBOL, createList('point', result.point)]);
   if (result.point.every((coordinate) => getInteger(coordinate) !== null)) {
     return { result, steps: [createStep(createMessage('equations.graph.read'), crossing)] };

@@ -18,14 +18,15 @@ import {
   createEquationField,
   TEXT_KEY,
 } from '../input/fields';
-import { convertEquationToLine, createSlopeFormAnswer } from '../line/lineForms';
+import { createSlopeFormAnswer } from '../line/lineAnswers';
+import { convertEquationToLine } from '../line/lineForms';
 import { createAxisSymbols, type Axes, type Point } from '../shared/axes';
 import { createCheckStep } from '../shared/checkStep';
 import { createLineObject, removeCoincidentPoints, selectLineAxes } from '../shared/graphObjects';
 import { createSetExpr } from '../shared/sets';
 import { readGivenSystem, type GivenSystem } from './givenSystem';
 import { listPlotPoints } from './graphMethod';
-import { hasUnknown, solveSystem } from './methodSelection';
+import { hasUnknown, solveByMethod } from './methodSelection';
 import { CROSSING_SYMBOL, type SystemOutcome } from './system';
 
 export const LINEAR_SYSTEM: Solver = {
@@ -60,7 +61,7 @@ function solveLinearSystem(problem: Problem): Working {
   const { axes } = system;
   const rows = system.equations.map(({ result }) => convertEquationToLine(result, axes));
   const lines = rows.filter(hasUnknown);
-  const { result: outcome, steps } = solveSystem(system, rows, problem.method);
+  const { result: outcome, steps } = solveByMethod(system, rows, problem.method);
   const working = {
     statement: createList('system', system.statements),
     graph: createSystemGraph(lines, outcome, axes, problem.method === 'graph'),

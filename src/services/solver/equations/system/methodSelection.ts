@@ -13,13 +13,13 @@ import { solveByDeterminants } from './determinantMethod';
 import { solveByElimination } from './eliminationMethod';
 import { solveByGraph } from './graphMethod';
 import { solveBySubstitution } from './substitutionMethod';
-import { createConclusion, deriveRows, type System, type SystemOutcome } from './system';
+import { concludeSystem, deriveRows, type System, type SystemOutcome } from './system';
 
 /** A method that is further than this from Cramer's rule has lost digits to cancellation. */
 const MAX_RELATIVE_ERROR = 1e-10;
 
 /** `rows` are the coefficients of the equations of `system`. */
-export function solveSystem(
+export function solveByMethod(
   system: System,
   rows: readonly LineCoefficients[],
   method: string | null
@@ -50,12 +50,12 @@ function solveDegenerateSystem(
 ): Derivation<SystemOutcome> {
   const falseRow = rows.find((row) => !hasUnknown(row) && !isZero(row[2]));
   const conclusion = falseRow
-    ? createConclusion(
+    ? concludeSystem(
         'none',
         'equations.system.falseEquation',
         formula`0 != ${negateValue(falseRow[2])}`
       )
-    : createConclusion('infinite', 'equations.system.trueEquation', formula`0 = 0`);
+    : concludeSystem('infinite', 'equations.system.trueEquation', formula`0 = 0`);
   return prependSteps(deriveRows(system).steps, conclusion);
 }
 

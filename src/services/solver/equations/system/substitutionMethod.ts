@@ -16,12 +16,8 @@ import {
   isLoneLetter,
   isolateUnknown,
 } from '../moves/isolation';
-import {
-  convertRelationToExpr,
-  createRewriting,
-  prependSteps,
-  type Relation,
-} from '../moves/rewriting';
+import { convertRelationToExpr, type Relation } from '../moves/relation';
+import { createRewriting, prependSteps } from '../moves/rewriting';
 import { expandSides, simplifyRelation } from '../moves/simplification';
 import type { Axes } from '../shared/axes';
 import { substituteAndSolve } from './backSubstitution';

@@ -9,13 +9,8 @@ import {
 import { collectTerms, getCoefficient } from '@/services/math/polynomial';
 import { createStep, type Derivation, type Step } from '../../core';
 import { isTrueStatement, moveLettersLeft } from '../moves/isolation';
-import {
-  convertRelationToExpr,
-  labelSteps,
-  mapSides,
-  type Relation,
-  type Rewriting,
-} from '../moves/rewriting';
+import { convertRelationToExpr, mapSides, type Relation } from '../moves/relation';
+import { labelSteps, type Rewriting } from '../moves/rewriting';
 import { simplifyRelation } from '../moves/simplification';
 import type { Axes, Point } from '../shared/axes';
 
@@ -70,11 +65,11 @@ export function createUniqueOutcome(
 /** The outcome when both unknowns have cancelled and left `statement`. */
 export function concludeFromStatement(statement: Relation): Derivation<SystemOutcome> {
   return isTrueStatement(statement)
-    ? createConclusion('infinite', 'equations.system.alwaysTrue')
-    : createConclusion('none', 'equations.system.neverTrue');
+    ? concludeSystem('infinite', 'equations.system.alwaysTrue')
+    : concludeSystem('none', 'equations.system.neverTrue');
 }
 
-export function createConclusion(
+export function concludeSystem(
   kind: 'none' | 'infinite',
   explanationKey: MessageKey,
   line: Expr | null = null
