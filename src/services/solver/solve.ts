@@ -8,6 +8,7 @@ import { getInputIssue, readFields } from './core/readFields';
 import type { Solution } from './core/solutionTypes';
 import type { Inputs, MathSettings, Solver, SolveRequest } from './core/solverTypes';
 import { createDefaultStatement } from './core/statement';
+import { validateAccuracy } from './core/validateAccuracy';
 
 export const DEFAULT_MATH_SETTINGS: MathSettings = { angleUnit: 'deg', pi: 'exact' };
 
@@ -61,6 +62,7 @@ function runSolver(
 
   const problem: Problem = { mode, method, settings, inputs, entries };
   const working = solver.solveProblem(problem);
+  validateAccuracy(working.branches);
   return {
     status: working.status ?? 'ok',
     message: working.message ?? null,

@@ -1,5 +1,6 @@
 import {
   addValues,
+  computeLogarithm,
   computeRoot,
   divideValues,
   getAbsoluteValue,
@@ -19,7 +20,7 @@ import {
   convertToDegrees,
   type AngleUnit,
 } from '../number/trigonometry';
-import { createInexactValue, PI, validateNoUnderflow, type Value } from '../number/value';
+import { PI, validateNoUnderflow, type Value } from '../number/value';
 import type { Expr, FunctionName } from './types';
 
 /** The value of each symbol name. `pi` is true π unless it is bound here. */
@@ -129,6 +130,6 @@ function applyFunction(name: FunctionName, argument: Value, angleUnit: AngleUnit
     case 'arctan':
       return convertFromDegrees(computeArctangent(argument), angleUnit);
     case 'log':
-      return createInexactValue(Math.log10(argument.double));
+      return computeLogarithm(argument);
   }
 }

@@ -1,3 +1,5 @@
+import { countCorrectPlaces } from '../number/accuracy';
+import { isZero } from '../number/comparison';
 import { approximateExact } from '../number/exactApproximation';
 import { getPowerOfTen, parseDecimal, type Rational } from '../number/rational';
 import { getRational, type Value } from '../number/value';
@@ -24,31 +26,27 @@ export interface DecimalDigits {
 }
 
 /**
- * |value| to `decimals` places. A value that they hold exactly has no trailing zeros. One that
- * would round to 0, or that has more digits than a double, is given to significant digits.
+ * |value| to `decimals` places, or to as many as are correct. A value that they hold exactly has no
+ * trailing zeros. One that would round to 0, or whose units are uncertain, is given to significant
+ * digits.
  */
 export function roundMagnitude(value: Value, decimals: number): DecimalDigits {
-  const magnitude = Math.abs(value.double);
-  if (value.exact === null && magnitude === 0) {
-    return { digits: '0', exponent: 0, isRounded: true };
-  }
   const rational = getRational(value);
-  if (rational?.n === 0n) return { digits: '0', exponent: 0, isRounded: false };
-  const approximation = rational ?? approximateForRounding(value, decimals);
   const isInexact = rational === null;
-  if (magnitude >= 10 ** RELIABLE_DIGIT_COUNT)
-    return roundToScientific(approximation, decimals, isInexact);
+  if (isZero(value)) return { digits: '0', exponent: 0, isRounded: isInexact };
+  const approximation = rational ?? approximateForRounding(value, decimals);
+  const maxPlaces = value.exact === null ? countReliablePlaces(value) : Infinity;
+  const isPositional = maxPlaces >= 0 && Math.abs(value.double) < 10 ** RELIABLE_DIGIT_COUNT;
+  if (isPositional) {
+    const positional = roundToPlaces(approximation, Math.min(decimals, maxPlaces), isInexact);
+    if (/[1-9]/.test(positional.digits)) return positional;
+  }
 
-  const integerDigitCount = String(Math.floor(magnitude)).length;
-  const placeCount = value.exact
-    ? decimals
-    : Math.min(decimals, RELIABLE_DIGIT_COUNT - integerDigitCount);
-  const positional = roundToPlaces(approximation, placeCount, isInexact);
-  if (/[1-9]/.test(positional.digits)) return positional;
-
-  const scientific = roundToScientific(approximation, decimals, isInexact);
-  if (scientific.exponent < MIN_POSITIONAL_EXPONENT) return scientific;
-  return roundToPlaces(approximation, decimals - scientific.exponent, isInexact);
+  const { exponent } = roundToScientific(approximation, decimals);
+  const significandPlaces = Math.max(0, Math.min(decimals, maxPlaces + exponent));
+  return isPositional && exponent >= MIN_POSITIONAL_EXPONENT
+    ? roundToPlaces(approximation, significandPlaces - exponent, isInexact)
+    : roundToScientific(approximation, significandPlaces, isInexact);
 }
 
 /** |rational| with halves rounded away from zero. `isInexact` marks `rational` as approximate. */
@@ -87,6 +85,11 @@ export function roundToScientific(
     const { digits, isRounded } = roundToPlaces(significand, placeCount, isInexact);
     if (Number(digits) < 10) return { digits, exponent, isRounded };
   }
+}
+
+function countReliablePlaces(value: Value): number {
+  const integerDigitCount = Math.floor(Math.log10(Math.abs(value.double))) + 1;
+  return Math.min(countCorrectPlaces(value), RELIABLE_DIGIT_COUNT - integerDigitCount);
 }
 
 /** A rational that rounds to `decimals` places as `value` does. */

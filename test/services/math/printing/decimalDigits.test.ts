@@ -24,3 +24,10 @@ test.each([
 ])('rounds just under a half in %s to %d places down to %s', (text, decimals, expected) => {
   expect(roundText(text, decimals)).toBe(expected);
 });
+
+test.each([
+  ['∛2*10^12-1259921049894', { digits: '0.873', exponent: 0 }],
+  ['(10^9+∛2)^2-10^18', { digits: '2.5198', exponent: 9 }],
+])('gives only the correct digits of %s', (text, expected) => {
+  expect(roundMagnitude(readNumber(text).value, 4)).toMatchObject(expected);
+});

@@ -1,10 +1,10 @@
 import {
-  createInexactValue,
   createMessage,
   createSymbol,
   getInteger,
   getRational,
   hasShortExactForm,
+  removeExactForm,
   type Expr,
   type Value,
 } from '@/services/math';
@@ -45,7 +45,7 @@ export function createSlopeFormAnswer(
     ({ coefficient }) => getRational(coefficient) === null && hasShortExactForm(coefficient)
   );
   const decimalForms = showsRoots
-    ? [createEquation(subject, mapCoefficients(rule, dropExactForm))]
+    ? [createEquation(subject, mapCoefficients(rule, approximateNonInteger))]
     : [];
   return {
     ...heading,
@@ -67,6 +67,6 @@ export function createSlopeAnswer(line: LineCoefficients): Answer {
     : createUndefinedAnswer(heading, createMessage('equations.value.verticalSlope'));
 }
 
-function dropExactForm(value: Value): Value {
-  return getInteger(value) === null ? createInexactValue(value.double) : value;
+function approximateNonInteger(value: Value): Value {
+  return getInteger(value) === null ? removeExactForm(value) : value;
 }
