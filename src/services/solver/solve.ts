@@ -62,7 +62,7 @@ function runSolver(
 
   const problem: Problem = { mode, method, settings, inputs, entries };
   const working = solver.solveProblem(problem);
-  validateAccuracy(working.branches);
+  validateAccuracy(working);
   return {
     status: working.status ?? 'ok',
     message: working.message ?? null,
