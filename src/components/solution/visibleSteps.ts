@@ -1,4 +1,3 @@
-import { sum } from 'd3-array';
 import { getGraphHeight } from '@/services/drawing/graph/graphView';
 import { getSketchHeight } from '@/services/sketch/layoutSketch';
 import { planSketch } from '@/services/sketch/planSketch';
@@ -48,9 +47,9 @@ export function countVisibleSteps(view: SolutionView): number {
 
 function getMinAnswersHeight({ solution, hasSelectableAnswers }: SolutionView): number {
   const rowHeight = hasSelectableAnswers ? SIZE.touchTarget : MIN_HEIGHTS.plainAnswer;
-  const boxesHeight = sum(
-    solution.branches,
-    (branch) => MIN_HEIGHTS.answerBoxFrame + countAnswerRows(branch) * rowHeight
+  const boxesHeight = solution.branches.reduce(
+    (height, branch) => height + MIN_HEIGHTS.answerBoxFrame + countAnswerRows(branch) * rowHeight,
+    0
   );
   return (solution.statement ? MIN_HEIGHTS.statement : 0) + boxesHeight;
 }
@@ -67,10 +66,12 @@ function getMinDrawingsHeight({ solverId, solution, frameWidth }: SolutionView):
     return MIN_HEIGHTS.graphFrame + getGraphHeight(solution.graph, cardWidth - 2 * SPACING.sm);
   }
   const figures = solution.branches.flatMap(({ figure }) => (figure ? [figure] : []));
-  return sum(
-    figures,
-    (figure) =>
-      MIN_HEIGHTS.sketchFrame + getSketchHeight(planSketch({ solverId, figure }), cardWidth)
+  return figures.reduce(
+    (height, figure) =>
+      height +
+      MIN_HEIGHTS.sketchFrame +
+      getSketchHeight(planSketch({ solverId, figure }), cardWidth),
+    0
   );
 }
 
