@@ -83,7 +83,7 @@ function SolutionContent({ route, navigation }: StackScreenProps<'Solution'>): R
             {selection && <StepFilterNotice {...selection} stepCount={solution.steps.length} />}
             <StepList
               steps={solution.steps}
-              stepIndexes={selectedAnswer?.stepIndexes}
+              selectedIndexes={selectedAnswer?.stepIndexes}
               initialCount={visibleStepCount}
               isPreloaded={request.isPreloaded}
             />

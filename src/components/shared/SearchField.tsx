@@ -29,7 +29,14 @@ interface SearchFieldProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function SearchField({ label, onFocus, style, ...inputProps }: SearchFieldProps): ReactNode {
+export function SearchField({
+  label,
+  value,
+  onChangeText,
+  onFocus,
+  onSubmitEditing,
+  style,
+}: SearchFieldProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   const colorScheme = useActiveColorScheme();
@@ -38,7 +45,7 @@ export function SearchField({ label, onFocus, style, ...inputProps }: SearchFiel
   const [isFocused, setIsFocused] = useState(false);
 
   function clearText(): void {
-    inputProps.onChangeText('');
+    onChangeText('');
     inputRef.current?.focus();
   }
 
@@ -51,23 +58,23 @@ export function SearchField({ label, onFocus, style, ...inputProps }: SearchFiel
   return (
     <View style={[styles.field, isFocused && styles.focusedField, style]}>
       <TextInput
-        {...inputProps}
         ref={inputRef}
+        value={value}
         role="searchbox"
         aria-label={label}
         placeholder={label}
         placeholderTextColor={palette.muted}
         cursorColor={palette.primary}
         keyboardAppearance={colorScheme}
-        maxFontSizeMultiplier={
-          inputProps.value === '' ? MAX_FONT_SCALE.placeholder : MAX_FONT_SCALE.value
-        }
+        maxFontSizeMultiplier={value === '' ? MAX_FONT_SCALE.placeholder : MAX_FONT_SCALE.value}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
         blurOnSubmit={false}
         disableFullscreenUI
+        onChangeText={onChangeText}
+        onSubmitEditing={onSubmitEditing}
         onFocus={handleFocus}
         onBlur={() => setIsFocused(false)}
         style={styles.input}
@@ -75,7 +82,7 @@ export function SearchField({ label, onFocus, style, ...inputProps }: SearchFiel
       <View style={styles.magnifier}>
         <Search size={SIZE.smallIcon} color={palette.muted} />
       </View>
-      {inputProps.value !== '' && (
+      {value !== '' && (
         <IconButton
           icon={X}
           color="muted"

@@ -7,7 +7,7 @@ import { StepWorking } from './StepWorking';
 interface StepListProps {
   steps: readonly Step[];
   /** The steps to show, which keep their numbers. The default is all. */
-  stepIndexes?: readonly number[];
+  selectedIndexes?: readonly number[];
   /** This many steps mount with the screen, and the others in a background render. */
   initialCount: number;
   /** Postpones the background render until the screen opens. */
@@ -16,10 +16,11 @@ interface StepListProps {
 
 export const StepList = memo(function StepList({
   steps,
-  stepIndexes = steps.map((_, index) => index),
+  selectedIndexes,
   initialCount,
   isPreloaded,
 }: StepListProps): ReactNode {
+  const stepIndexes = selectedIndexes ?? steps.map((_, index) => index);
   const mountedCount = Math.max(initialCount, useDeferredValue(isPreloaded ? 0 : Infinity, 0));
   if (stepIndexes.length === 0) return null;
   return (
