@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { KeypadArea } from '@/components/keypad/KeypadArea';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { ScreenFrame } from '@/components/shared/ScreenFrame';
+import { SolutionPreloader } from '@/components/solution/SolutionPreloader';
 import { FavoriteStar } from '@/components/topics/FavoriteStar';
 import { useFormFocus } from '@/hooks/useFormFocus';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
@@ -15,11 +16,11 @@ import { SIZE, SPACING } from '@/theme';
 import { FieldList } from './FieldList';
 import { FormActions } from './FormActions';
 import { FormBanner } from './FormBanner';
+import { useFormSelector } from './formStore';
 import { InputSketch } from './InputSketch';
 import { KnownsProvider } from './KnownsProvider';
 import { MethodSelector } from './MethodSelector';
 import { ModeSelector } from './ModeSelector';
-import { SolutionPreloader } from './SolutionPreloader';
 import { TemplateCard } from './TemplateCard';
 import { TutorButtons } from './TutorButtons';
 
@@ -32,6 +33,8 @@ export const SolverForm = memo(function SolverForm({
   const keypad = useKeypad();
   const submitForm = useFormSubmission(keypad);
   const focusNextCell = useFormFocus(keypad);
+  const modeId = useFormSelector(({ form }) => form.mode.id);
+  const method = useFormSelector(({ form }) => form.method);
   const solveForm = (): void => submitForm('Solution');
   return (
     <ScreenFrame
@@ -59,7 +62,7 @@ export const SolverForm = memo(function SolverForm({
           <TutorButtons onSubmit={submitForm} />
         </KeypadArea>
       </KnownsProvider>
-      <SolutionPreloader />
+      <SolutionPreloader solverId={solverId} mode={modeId} method={method} />
     </ScreenFrame>
   );
 });

@@ -7,6 +7,7 @@ import { ActionButton } from '@/components/shared/ActionButton';
 import { Card } from '@/components/shared/Card';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { SectionHeading } from '@/components/shared/SectionHeading';
+import { SolutionPreloader } from '@/components/solution/SolutionPreloader';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Message } from '@/services/math';
@@ -45,6 +46,7 @@ export function EquationOffer({ request, refusal, onSolve }: EquationOfferProps)
       ) : (
         <EmptyState icon={Variable} text={t('search.equationHint')} />
       )}
+      {request && <SolutionPreloader {...request} />}
     </ScrollView>
   );
 }

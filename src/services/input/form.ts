@@ -128,7 +128,7 @@ export function findUnitField(mode: Mode): Field | undefined {
   return mode.fields.find((field) => field.kind === 'lengthUnit');
 }
 
-function getMode(solver: Solver, modeId: string | undefined): Mode {
+export function getMode(solver: Solver, modeId: string | undefined): Mode {
   return solver.modes.find(({ id }) => id === modeId) ?? solver.modes[0];
 }
 
