@@ -12,6 +12,7 @@ function restrictImports(files, layers, packages = []) {
     { name: '@expo-google-fonts/lexend', message: 'Import each weight from its own path.' },
     { name: 'zod', message: 'Import zod/v3, which is an eighth of the size.' },
     { name: 'react-native', importNames: ['Alert'], message: 'Use ThemedDialog.' },
+    { name: 'react-i18next', importNames: ['useTranslation'], message: 'Use useTranslate.' },
   ];
   const patterns = [{ group, message: 'See the layers in docs/architecture.md.' }];
   return {

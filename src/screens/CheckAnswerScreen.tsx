@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { AnswerForm } from '@/components/check/AnswerForm';
 import { ScreenFrame } from '@/components/shared/ScreenFrame';
 import { InvalidRequestNotice } from '@/components/solution/InvalidRequestNotice';
-import { useSolution } from '@/hooks/useSolution';
+import { useSolution } from '@/hooks/solution/useSolution';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { StackScreenProps } from '@/navigation/types';
 

@@ -7,7 +7,7 @@ import { GraphExplorer } from '@/components/graph/GraphExplorer';
 import { GraphLegend } from '@/components/graph/GraphLegend';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { ScreenFrame } from '@/components/shared/ScreenFrame';
-import { useSolution } from '@/hooks/useSolution';
+import { useSolution } from '@/hooks/solution/useSolution';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { StackScreenProps } from '@/navigation/types';
 import type { Size } from '@/services/drawing/box';

@@ -9,8 +9,8 @@ import { EmptyState } from '@/components/shared/EmptyState';
 import { ScreenFrame } from '@/components/shared/ScreenFrame';
 import { SearchField } from '@/components/shared/SearchField';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
-import { useRecordActions } from '@/hooks/useRecordActions';
-import { useRecordList, type RecordSegment } from '@/hooks/useRecordList';
+import { useRecordActions } from '@/hooks/saved/useRecordActions';
+import { useRecordList, type RecordSegment } from '@/hooks/saved/useRecordList';
 import { useTranslate } from '@/hooks/useTranslate';
 import { SPACING } from '@/theme';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { FormStoreContext } from '@/components/input/formStore';
 import { SolverForm } from '@/components/input/SolverForm';
-import { useStoredForm } from '@/hooks/useStoredForm';
+import { FormStoreContext } from '@/hooks/input/formStore';
+import { useStoredForm } from '@/hooks/input/useStoredForm';
 import type { StackScreenProps } from '@/navigation/types';
 
 export function SolverInputScreen(props: StackScreenProps<'SolverInput'>): ReactNode {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { KeypadArea } from '@/components/keypad/KeypadArea';
 import { ScreenFrame } from '@/components/shared/ScreenFrame';
 import { UnitConverterPanel } from '@/components/units/UnitConverterPanel';
-import { useKeypad } from '@/hooks/useKeypad';
+import { useKeypad } from '@/hooks/keypad/useKeypad';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { TabScreenProps } from '@/navigation/types';
 import { SPACING } from '@/theme';

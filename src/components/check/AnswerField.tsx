@@ -1,11 +1,11 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Sentence } from '@/components/formula/Sentence';
-import { InputRegion } from '@/components/input/InputRegion';
-import { IssueNotice } from '@/components/input/IssueNotice';
-import { MathField } from '@/components/input/MathField';
-import { TypesetPreview } from '@/components/input/TypesetPreview';
 import { createAnswerLayout } from '@/components/keypad/keyLayouts';
+import { InputRegion } from '@/components/mathField/InputRegion';
+import { IssueNotice } from '@/components/mathField/IssueNotice';
+import { MathField } from '@/components/mathField/MathField';
+import { TypesetPreview } from '@/components/mathField/TypesetPreview';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { AnswerPrompt } from '@/services/answerCheck/answerPrompts';

@@ -7,7 +7,7 @@ import { Sentence } from '@/components/formula/Sentence';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { Card } from '@/components/shared/Card';
 import { ThemedText } from '@/components/shared/ThemedText';
-import { SpringIn } from '@/components/solution/SpringIn';
+import { SpringIn } from '@/components/walkThrough/SpringIn';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
 import { useTranslate } from '@/hooks/useTranslate';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { DrawingCanvas } from '@/components/drawing/DrawingCanvas';
-import { useGraphCamera } from '@/hooks/useGraphCamera';
+import { useGraphCamera } from '@/hooks/graph/useGraphCamera';
 import { useLabelSettings } from '@/hooks/useLabelSettings';
 import type { Size } from '@/services/drawing/box';
 import { applyCamera, OVERSCAN } from '@/services/drawing/graph/camera';

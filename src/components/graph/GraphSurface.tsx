@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { GraphCamera } from '@/hooks/useGraphCamera';
+import type { GraphCamera } from '@/hooks/graph/useGraphCamera';
 
 export interface GraphSurfaceProps {
   description: string;

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/shared/IconButton';
-import type { GraphCamera } from '@/hooks/useGraphCamera';
+import type { GraphCamera } from '@/hooks/graph/useGraphCamera';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Box, Size } from '@/services/drawing/box';
 import {

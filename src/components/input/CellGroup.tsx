@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { InputRegion } from '@/components/mathField/InputRegion';
 import type { Cell } from '@/services/input/drafts';
 import { SPACING } from '@/theme';
 import { CellIssues } from './CellIssues';
 import { CELL_GAP } from './gridMetrics';
-import { InputRegion } from './InputRegion';
 
 interface CellGroupProps {
   cells: readonly Cell[];

@@ -1,4 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
+import { MathField } from '@/components/mathField/MathField';
+import { TypesetPreview } from '@/components/mathField/TypesetPreview';
+import { useFormSelector } from '@/hooks/input/formStore';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWindowMetrics } from '@/hooks/useWindowMetrics';
@@ -9,10 +12,7 @@ import { enterText } from '@/services/input/form';
 import type { Message } from '@/services/math';
 import { speakMessage } from '@/services/math/printing/speech';
 import type { Field } from '@/services/solver/core';
-import { useFormSelector } from './formStore';
 import { findFittingSize, useFormWidth } from './gridMetrics';
-import { MathField } from './MathField';
-import { TypesetPreview } from './TypesetPreview';
 
 interface CellInputProps {
   field: Field;

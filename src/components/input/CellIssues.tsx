@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { IssueNotice } from '@/components/mathField/IssueNotice';
+import { useFormSelector, useFormStore } from '@/hooks/input/formStore';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
 import { findAmbiguity } from '@/services/input/cellReading';
 import { getText, listCells, setText, type Cell } from '@/services/input/drafts';
@@ -6,8 +8,6 @@ import type { Form } from '@/services/input/form';
 import type { FormIssue } from '@/services/input/formValidation';
 import { createMessage, type Message } from '@/services/math';
 import { getFieldName } from './FieldLabel';
-import { useFormSelector, useFormStore } from './formStore';
-import { IssueNotice } from './IssueNotice';
 import { RedirectButton } from './RedirectButton';
 
 /**

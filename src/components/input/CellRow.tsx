@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
+import { useFormSelector } from '@/hooks/input/formStore';
 import { useTranslate } from '@/hooks/useTranslate';
 import { convertInputToText } from '@/services/input/cellConversion';
 import { EMPTY_DRAFTS, listAllCells } from '@/services/input/drafts';
@@ -8,7 +9,6 @@ import { SIZE, usePalette } from '@/theme';
 import { CellGroup } from './CellGroup';
 import { CellInput } from './CellInput';
 import { FieldLabel, getFieldName, SymbolPrefix } from './FieldLabel';
-import { useFormSelector } from './formStore';
 import { AFFIX_WIDTH, getCellWidth, useFormWidth, useHasOverlongText } from './gridMetrics';
 import { useKnownsAnalysis } from './KnownsProvider';
 

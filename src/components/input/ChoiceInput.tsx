@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
+import { useFormSelector } from '@/hooks/input/formStore';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
 import { getChoiceId, setText } from '@/services/input/drafts';
 import type { ChoiceField } from '@/services/solver/core';
 import { SPACING } from '@/theme';
 import { FieldLabel } from './FieldLabel';
-import { useFormSelector } from './formStore';
 
 export function ChoiceInput({ field }: { field: ChoiceField }): ReactNode {
   const { translate } = usePrintOptions();

@@ -1,10 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFormSelector } from '@/hooks/input/formStore';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
 import { arrangeFieldRows, type FieldRow } from '@/services/input/fieldRows';
 import { CellRow } from './CellRow';
 import { ChoiceInput } from './ChoiceInput';
-import { useFormSelector } from './formStore';
 import { CELL_GAP, useMaxColumnCount } from './gridMetrics';
 import { ListInput } from './ListInput';
 import { TupleInput } from './TupleInput';

@@ -1,7 +1,8 @@
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useKeypadContext } from '@/components/keypad/keypadController';
 import { ActionButton } from '@/components/shared/ActionButton';
+import { useFormSelector, useFormStore } from '@/hooks/input/formStore';
+import { useKeypadContext } from '@/hooks/keypad/keypadController';
 import { useTranslate } from '@/hooks/useTranslate';
 import { getEntryCellId } from '@/services/input/focusOrder';
 import {
@@ -12,15 +13,14 @@ import {
   type Form,
 } from '@/services/input/form';
 import { SPACING } from '@/theme';
-import { useFormSelector, useFormStore } from './formStore';
-import { UnitButton } from './UnitButton';
+import { LengthUnitButton } from './LengthUnitButton';
 
 export const FormActions = memo(function FormActions(): ReactNode {
   const t = useTranslate();
   const unitKey = useFormSelector(({ form }) => findUnitField(form.mode)?.key);
   return (
     <View style={styles.row}>
-      {unitKey !== undefined && <UnitButton fieldKey={unitKey} />}
+      {unitKey !== undefined && <LengthUnitButton fieldKey={unitKey} />}
       <UndoableButton label={t('input.example')} replaceForm={fillExample} />
       <UndoableButton label={t('input.clear')} replaceForm={clearForm} />
     </View>

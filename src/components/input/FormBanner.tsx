@@ -3,14 +3,14 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Sentence } from '@/components/formula/Sentence';
+import { IssueNotice } from '@/components/mathField/IssueNotice';
+import { useFormSelector } from '@/hooks/input/formStore';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
 import { describeKnowns } from '@/services/input/knownsHint';
 import { speakMessage } from '@/services/math/printing/speech';
 import type { KnownsAnalysis } from '@/services/solver/core';
 import { createStylesHook, RADIUS, SIZE, SPACING, usePalette } from '@/theme';
-import { useFormSelector } from './formStore';
-import { IssueNotice } from './IssueNotice';
 import { useKnownsAnalysis } from './KnownsProvider';
 import { RedirectButton } from './RedirectButton';
 

@@ -1,10 +1,10 @@
 import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { useKeypadContext } from '@/components/keypad/keypadController';
 import { FigureSketch } from '@/components/sketch/FigureSketch';
+import { useFormSelector } from '@/hooks/input/formStore';
+import { useKeypadContext } from '@/hooks/keypad/keypadController';
 import { useWindowMetrics } from '@/hooks/useWindowMetrics';
 import { listKnownKeys } from '@/services/input/form';
-import { useFormSelector } from './formStore';
 
 /** The share of the window that leaves room for a row of fields above the open keypad. */
 const HEIGHT_RATIO = 0.22;

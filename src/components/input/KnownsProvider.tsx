@@ -1,7 +1,7 @@
 import { createContext, useContext, useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useFormSelector } from '@/hooks/input/formStore';
 import { listFilledKeys } from '@/services/input/form';
 import type { KnownsAnalysis } from '@/services/solver/core';
-import { useFormSelector } from './formStore';
 
 const KnownsContext = createContext<KnownsAnalysis | null>(null);
 

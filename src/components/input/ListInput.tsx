@@ -1,9 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useKeypadContext } from '@/components/keypad/keypadController';
+import { FRAME_INSET } from '@/components/mathField/MathField';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { IconButton } from '@/components/shared/IconButton';
+import { useFieldCells, useFormStore } from '@/hooks/input/formStore';
+import { useKeypadContext } from '@/hooks/keypad/keypadController';
 import { useTranslate } from '@/hooks/useTranslate';
 import { appendListItem, listCells, removeListItem } from '@/services/input/drafts';
 import { createMessage } from '@/services/math';
@@ -12,9 +14,7 @@ import { createStylesHook, RADIUS, SIZE, SPACING } from '@/theme';
 import { CellGroup } from './CellGroup';
 import { CellInput } from './CellInput';
 import { FieldLabel } from './FieldLabel';
-import { useFieldCells, useFormStore } from './formStore';
 import { getCellWidth, useFormWidth, useHasOverlongText, useMaxColumnCount } from './gridMetrics';
-import { FRAME_INSET } from './MathField';
 
 const REMOVE_BUTTON_WIDTH = SIZE.touchTarget - FRAME_INSET;
 

@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
+import { useFormSelector } from '@/hooks/input/formStore';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
 import { useTranslate } from '@/hooks/useTranslate';
 import { ChipSection } from './ChipSection';
-import { useFormSelector } from './formStore';
 
 export const MethodSelector = memo(function MethodSelector(): ReactNode {
   const t = useTranslate();

@@ -1,11 +1,11 @@
 import { memo, type ReactNode } from 'react';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
+import { useFormSelector } from '@/hooks/input/formStore';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
 import { useTranslate } from '@/hooks/useTranslate';
 import { selectMode } from '@/services/input/form';
 import { speakMessage } from '@/services/math/printing/speech';
 import { ChipSection } from './ChipSection';
-import { useFormSelector } from './formStore';
 
 /** Two modes, such as 2D and 3D, are a toggle. More are a row of chips. */
 export const ModeSelector = memo(function ModeSelector(): ReactNode {

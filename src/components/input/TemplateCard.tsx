@@ -1,10 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import { Formula } from '@/components/formula/Formula';
 import { Card } from '@/components/shared/Card';
+import { useFormSelector } from '@/hooks/input/formStore';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
 import { findChosenRelation } from '@/services/input/form';
 import { printText } from '@/services/math/printing/printText';
-import { useFormSelector } from './formStore';
 
 /** A longer template is set smaller, which keeps most on one line. */
 const MAX_SHORT_TEMPLATE_LENGTH = 24;

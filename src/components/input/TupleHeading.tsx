@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Formula } from '@/components/formula/Formula';
-import { useKeypadContext } from '@/components/keypad/keypadController';
 import { ActionButton } from '@/components/shared/ActionButton';
+import { useFormSelector } from '@/hooks/input/formStore';
+import { useKeypadContext } from '@/hooks/keypad/keypadController';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
 import { useTranslate } from '@/hooks/useTranslate';
 import { EMPTY_DRAFTS, listCells, setEquationEntry } from '@/services/input/drafts';
@@ -10,7 +11,6 @@ import { speakMessage } from '@/services/math/printing/speech';
 import type { TupleField } from '@/services/solver/core';
 import { SPACING } from '@/theme';
 import { FieldLabel, getFieldName } from './FieldLabel';
-import { useFormSelector } from './formStore';
 
 interface TupleHeadingProps {
   field: TupleField;

@@ -1,6 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemedText } from '@/components/shared/ThemedText';
+import { useFieldCells, useFormSelector } from '@/hooks/input/formStore';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
 import { useTranslate } from '@/hooks/useTranslate';
 import { convertInputToText } from '@/services/input/cellConversion';
@@ -12,7 +13,6 @@ import { SIZE, SPACING } from '@/theme';
 import { CellGroup } from './CellGroup';
 import { CellInput } from './CellInput';
 import { getFieldName, SymbolPrefix } from './FieldLabel';
-import { useFieldCells, useFormSelector } from './formStore';
 import {
   AFFIX_WIDTH,
   CELL_GAP,

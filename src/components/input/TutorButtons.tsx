@@ -3,7 +3,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/shared/ActionButton';
-import type { SubmitForm } from '@/hooks/useFormSubmission';
+import type { SubmitForm } from '@/hooks/input/useFormSubmission';
 import { useTranslate } from '@/hooks/useTranslate';
 import { createStylesHook, SPACING } from '@/theme';
 

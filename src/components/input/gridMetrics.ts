@@ -1,9 +1,9 @@
 import { useContentWidth } from '@/components/formula/contentWidth';
+import { FRAME_INSET } from '@/components/mathField/MathField';
+import { useFormSelector } from '@/hooks/input/formStore';
 import { useWindowMetrics } from '@/hooks/useWindowMetrics';
 import { getText, type Cell } from '@/services/input/drafts';
 import { FONT_SIZE, SPACING, type FontSizeName } from '@/theme';
-import { useFormSelector } from './formStore';
-import { FRAME_INSET } from './MathField';
 
 export const CELL_GAP = SPACING.sm;
 

@@ -2,6 +2,7 @@ import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ThemedText } from '@/components/shared/ThemedText';
 import { TouchTarget } from '@/components/shared/TouchTarget';
+import { useKeypadContext } from '@/hooks/keypad/keypadController';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
 import { useTranslate } from '@/hooks/useTranslate';
 import { createStylesHook, RADIUS, SPACING } from '@/theme';
@@ -10,7 +11,6 @@ import { KeyButton } from './KeyButton';
 import { playKeyHaptic } from './keyHaptics';
 import { getKeyRows, type KeypadLayout } from './keyLayouts';
 import { MAX_KEY_FONT_SCALE } from './KeyLegend';
-import { useKeypadContext } from './keypadController';
 import { KEYS, type Key, type KeypadPage } from './keyTable';
 
 /** Any letter but x, which always has a key on the first page. */

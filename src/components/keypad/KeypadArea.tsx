@@ -7,12 +7,12 @@ import {
   ContentWidthContext,
   useContentWidth,
 } from '@/components/formula/contentWidth';
-import { useActiveInputScroll } from '@/hooks/useActiveInputScroll';
-import { useCloseKeypadOnBack } from '@/hooks/useCloseKeypadOnBack';
-import { useIsKeypadBeside } from '@/hooks/useIsKeypadBeside';
+import { KeypadContext, type KeypadController } from '@/hooks/keypad/keypadController';
+import { useActiveInputScroll } from '@/hooks/keypad/useActiveInputScroll';
+import { useCloseKeypadOnBack } from '@/hooks/keypad/useCloseKeypadOnBack';
+import { useIsKeypadBeside } from '@/hooks/keypad/useIsKeypadBeside';
 import { createStylesHook, RADIUS, SPACING } from '@/theme';
 import { Keypad } from './Keypad';
-import { KeypadContext, type KeypadController } from './keypadController';
 
 const SIDE_KEYPAD_WIDTH = 320;
 

@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
-import { usePlatformColorScheme } from '@/hooks/usePlatformColorScheme';
+import { usePlatformColorScheme } from '@/hooks/settings/usePlatformColorScheme';
 import { useSettings } from '@/hooks/useSettings';
 import { ColorSchemeContext } from '@/theme';
 import { createPaperTheme } from '@/theme/paperTheme';

@@ -1,7 +1,7 @@
 import { useLocales } from 'expo-localization';
 import { useMemo, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { useDocumentLanguage } from '@/hooks/useDocumentLanguage';
+import { useDocumentLanguage } from '@/hooks/settings/useDocumentLanguage';
 import { PrintOptionsContext } from '@/hooks/usePrintOptions';
 import { useSettings } from '@/hooks/useSettings';
 import { createI18n } from '@/i18n/createI18n';

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { EmptyState } from '@/components/shared/EmptyState';
-import type { RecordSegment } from '@/hooks/useRecordList';
+import type { RecordSegment } from '@/hooks/saved/useRecordList';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { ReadStatus } from '@/services/storage/storedKey';
 import { useStoreSelector } from '@/store/StoreProvider';

@@ -1,8 +1,8 @@
 import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import type { RecordActions } from '@/hooks/useRecordActions';
-import { useRecordDateFormatter } from '@/hooks/useRecordDateFormatter';
+import type { RecordActions } from '@/hooks/saved/useRecordActions';
+import { useRecordDateFormatter } from '@/hooks/saved/useRecordDateFormatter';
 import type { SolveRecord } from '@/store/helpers/entrySchemas';
 import { SPACING } from '@/theme';
 import { RecordRow } from './RecordRow';

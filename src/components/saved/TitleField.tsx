@@ -2,8 +2,8 @@ import type { ReactNode, Ref } from 'react';
 import { StyleSheet, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { ThemedText } from '@/components/shared/ThemedText';
+import { MAX_TITLE_LENGTH, type TitleDraft } from '@/hooks/saved/useTitleDraft';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { MAX_TITLE_LENGTH, type TitleDraft } from '@/hooks/useTitleDraft';
 import { useTranslate } from '@/hooks/useTranslate';
 import { RADIUS, usePalette } from '@/theme';
 

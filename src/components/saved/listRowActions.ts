@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import type { RecordActions } from '@/hooks/useRecordActions';
+import type { RecordActions } from '@/hooks/saved/useRecordActions';
 import type { SolveRecord } from '@/store/helpers/entrySchemas';
 import type { RowAction } from './SwipeableRow';
 

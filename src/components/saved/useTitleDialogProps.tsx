@@ -1,7 +1,7 @@
 import { useCallback, useRef, type ComponentProps } from 'react';
 import type { TextInput } from 'react-native';
 import type { ThemedDialog } from '@/components/shared/ThemedDialog';
-import type { TitleDraft } from '@/hooks/useTitleDraft';
+import type { TitleDraft } from '@/hooks/saved/useTitleDraft';
 import { useTranslate } from '@/hooks/useTranslate';
 import { TitleField } from './TitleField';
 

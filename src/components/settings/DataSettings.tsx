@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { DeletionDialog } from '@/components/shared/DeletionDialog';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
-import { useDeleteAllData } from '@/hooks/useDeleteAllData';
+import { useDeleteAllData } from '@/hooks/settings/useDeleteAllData';
 import { useTranslate } from '@/hooks/useTranslate';
 import { SIZE, usePalette } from '@/theme';
 

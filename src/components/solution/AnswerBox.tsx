@@ -5,7 +5,7 @@ import { Sentence } from '@/components/formula/Sentence';
 import { Card } from '@/components/shared/Card';
 import { ThemedText } from '@/components/shared/ThemedText';
 import { TouchTarget } from '@/components/shared/TouchTarget';
-import type { AnswerSelection } from '@/hooks/useAnswerSelection';
+import type { AnswerSelection } from '@/hooks/solution/useAnswerSelection';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Message } from '@/services/math';
 import type { Answer } from '@/services/solver/core';

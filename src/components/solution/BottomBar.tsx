@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSolutionLayout } from '@/hooks/useSolutionLayout';
+import { useSolutionLayout } from '@/hooks/solution/useSolutionLayout';
 import { useWindowMetrics } from '@/hooks/useWindowMetrics';
 import { createStylesHook, SIZE, SPACING } from '@/theme';
 

@@ -1,8 +1,8 @@
 import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { CARD_INSET, ContentWidthContext } from '@/components/formula/contentWidth';
+import { useSolutionLayout } from '@/hooks/solution/useSolutionLayout';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
-import { useSolutionLayout } from '@/hooks/useSolutionLayout';
 import { SPACING } from '@/theme';
 
 export interface ColumnsScroller {

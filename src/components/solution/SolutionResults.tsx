@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Sentence } from '@/components/formula/Sentence';
 import { GraphCard } from '@/components/graph/GraphCard';
 import { SectionHeading } from '@/components/shared/SectionHeading';
-import type { AnswerSelection } from '@/hooks/useAnswerSelection';
+import type { AnswerSelection } from '@/hooks/solution/useAnswerSelection';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Message } from '@/services/math';
 import type { Solution, SolveRequest } from '@/services/solver/core';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IssueNotice } from '@/components/input/IssueNotice';
+import { IssueNotice } from '@/components/mathField/IssueNotice';
 import { SearchField } from '@/components/shared/SearchField';
-import { useTopicsSearch } from '@/hooks/useTopicsSearch';
+import { useTopicsSearch } from '@/hooks/topics/useTopicsSearch';
 import { useTranslate } from '@/hooks/useTranslate';
 import { SPACING } from '@/theme';
 import { EquationOffer } from './EquationOffer';

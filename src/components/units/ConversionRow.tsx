@@ -1,9 +1,9 @@
 import { createContext, useContext, type ReactNode } from 'react';
 import { ThemedText, type TextColorName } from '@/components/shared/ThemedText';
 import { TouchTarget } from '@/components/shared/TouchTarget';
+import type { UnitConverter } from '@/hooks/units/useUnitConverter';
 import { usePrintOptions } from '@/hooks/usePrintOptions';
 import { useTranslate } from '@/hooks/useTranslate';
-import type { UnitConverter } from '@/hooks/useUnitConverter';
 import { convertToUnit, type Conversion } from '@/services/units/convertAmount';
 import type { Unit } from '@/services/units/unitTable';
 import { createStylesHook, SPACING } from '@/theme';

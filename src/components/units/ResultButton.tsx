@@ -2,7 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchTarget } from '@/components/shared/TouchTarget';
-import { useAmountSize } from '@/hooks/useAmountSize';
+import { useAmountSize } from '@/hooks/units/useAmountSize';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCopyText } from '@/hooks/useCopyText';
 import { usePrintOptions } from '@/hooks/usePrintOptions';

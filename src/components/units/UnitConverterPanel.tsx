@@ -1,8 +1,8 @@
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useDeferredValue, type ReactNode } from 'react';
 import { EmptyState } from '@/components/shared/EmptyState';
+import { useUnitConverter } from '@/hooks/units/useUnitConverter';
 import { useTranslate } from '@/hooks/useTranslate';
-import { useUnitConverter } from '@/hooks/useUnitConverter';
 import type { TabScreenProps } from '@/navigation/types';
 import { CategoryChips } from './CategoryChips';
 import { ConversionTable } from './ConversionTable';

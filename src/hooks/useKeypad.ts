@@ -1,8 +1,0 @@
-import { useState } from 'react';
-import { KeypadController } from '@/components/keypad/keypadController';
-
-/** The controller that a screen hands to its KeypadArea. Its identity never changes. */
-export function useKeypad(): KeypadController {
-  const [keypad] = useState(() => new KeypadController());
-  return keypad;
-}
