@@ -3,7 +3,7 @@ import { interpolatePoints, type Point, type Polyline, type Segment } from './pl
 
 /** The runs of `line` inside `box`. */
 export function clipPolyline(line: Polyline, box: Box): Polyline[] {
-  let wasInside = isPointInBox(line[0], box);
+  let wasInside = line.length > 0 && isPointInBox(line[0], box);
   const runs: Point[][] = wasInside ? [[line[0]]] : [];
   for (let index = 1; index < line.length; index += 1) {
     const from = line[index - 1];

@@ -8,7 +8,7 @@ import {
 } from '@/services/drawing/labels/labelText';
 import { clampNumber, getCentroid } from '@/services/drawing/plane';
 import type { Shape } from '@/services/drawing/shapes';
-import { convertToScreen, fitViewport, type Viewport } from '@/services/drawing/viewport';
+import { convertToScreen, fitViewport } from '@/services/drawing/viewport';
 import { getAdjacentAnchors, type SketchView } from './markAnchors';
 import type { SketchPlan } from './planSketch';
 import { placeSketchLabels, typesetAnnotation, type SketchLabel } from './sketchLabels';

@@ -18,7 +18,7 @@ import { convertLineToScreen, convertToScreen, getModelBounds, type Viewport } f
 // are sampled, so a curve stays smooth at any zoom.
 
 /** The greatest dp between a curve and the chords that stand for it. */
-const MAX_CHORD_ERROR = 0.15;
+const MAX_CHORD_ERROR = 0.1;
 const CHORD_COUNT_RANGE = { min: 12, max: 96 };
 
 /** Ax + By + C = 0. */

@@ -26,7 +26,7 @@ export function layoutGraph(graph: GraphSpec, view: GraphView, options: GraphOpt
     .filter((drawing) => drawing !== null);
   const shapes = [
     ...drawAxes(graph.axes, ticks, view),
-    ...moveDotsToFront(drawings.flatMap((drawing) => drawing.shapes)),
+    ...drawings.flatMap((drawing) => drawing.shapes),
   ];
 
   const placer = createLabelPlacer(shapes, getLabelFrame(view));
@@ -37,7 +37,7 @@ export function layoutGraph(graph: GraphSpec, view: GraphView, options: GraphOpt
   placeObjectLabels(placer, drawings, settings);
   for (const label of tickLabels) placeTickLabel(placer, label, view.canvas);
   // The placer does not know the grid, because labels may cover it.
-  return drawGrid(graph.axes, ticks, view.canvas).concat(placer.listShapes());
+  return drawGrid(graph.axes, ticks, view.canvas).concat(moveDotsToFront(placer.listShapes()));
 }
 
 /** Larger dots come last, so that the hollow end of an interval covers a point at that end. */

@@ -56,12 +56,17 @@ function placeObjectLabel(
 
   // The equation of a curve is also in the problem or the answers, so it is not worth a leader.
   const leaderLength = isCurve(object) ? 0 : MAX_CAPTION_LEADER_LENGTH;
-  // A point's coordinates and an object's only label matter more than an unbroken axis.
-  const interrupts = object.type === 'point' || !object.name ? 'minorLines' : 'noLines';
+  const interrupts = getInterruptibleLines(object);
   const fullLabel = object.caption && getFullLabel(object);
   return (
     placeExpr(fullLabel, leaderLength, interrupts) ||
     placeExpr(fullLabel && createDecimalForm(fullLabel), leaderLength, interrupts) ||
     placeExpr(object.name, Infinity, 'minorLines')
   );
+}
+
+/** A point's coordinates, and a caption with no name to fall back on, are worth a gap in a line. */
+function getInterruptibleLines({ type, name }: GraphObject): LabelRequest['interrupts'] {
+  if (type === 'point') return 'minorLines';
+  return name ? 'noLines' : 'oneMinorLine';
 }

@@ -59,6 +59,7 @@ interface Placement {
 /** A position's covering cost must be below this. */
 const COST_LIMITS = {
   noLines: COVERING_COSTS.minorLine,
+  oneMinorLine: 2 * COVERING_COSTS.minorLine,
   minorLines: COVERING_COSTS.mainLine,
   allLines: Infinity,
 };

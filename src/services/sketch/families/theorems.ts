@@ -11,7 +11,7 @@ import type { FigureQuantities } from '@/services/solver/core';
 import { easeValue, getRatio } from '../proportions';
 import type { Scene, Sketch } from '../scene';
 import { markAngle, markLength } from '../parts/marks';
-import { createPolygonFigure, getSides } from '../parts/planeFigure';
+import { createPolygonFigure } from '../parts/planeFigure';
 import { buildRightTriangle } from './triangles';
 
 /** Between the two rays of the intercept theorem, which holds for any angle. */

@@ -116,6 +116,14 @@ test('a view zoomed out beyond the range of a double has only finite shapes', ()
   ).toBe(true);
 });
 
+test.each([0, -48])('a card that is %d dp wide, as in a hidden window, has no labels', (width) => {
+  fc.assert(
+    fc.property(randomGraph, (graph) => {
+      expect(filterShapes(layoutCard(graph, {}, width).shapes, 'label')).toEqual([]);
+    })
+  );
+});
+
 test('equal axes keep the ratio of a horizontal and a vertical distance', () => {
   const graph = createGraph([createPoint(0, 0), createPoint(30, 0), createPoint(0, 3)]);
   const [origin, right, top] = getShapePoints(filterShapes(layoutCard(graph).shapes, 'dot'));
