@@ -62,6 +62,8 @@ export function subtractValues(left: Value, right: Value): Value {
 }
 
 export function multiplyValues(left: Value, right: Value): Value {
+  if (left === ONE) return right;
+  if (right === ONE) return left;
   const rationalProduct = combineRationals(left, 'mul', right);
   if (rationalProduct) return rationalProduct;
   const style = mergeStyles(left, right);

@@ -1,4 +1,11 @@
 import { createRational, type Rational } from './rational';
+import {
+  addRationals,
+  computeGcd,
+  invertRational,
+  multiplyRationals,
+  negateRational,
+} from './rationalArithmetic';
 
 /** coefficient · √radicand · π^piPower, with a square-free radicand and a non-zero coefficient. */
 export interface ExactTerm {
@@ -107,27 +114,27 @@ function findSingleTermQuotient(dividend: Exact, divisor: Exact): Exact | null {
   return remainder.length === 0 ? quotient : null;
 }
 
-function computeGcd(left: bigint, right: bigint): bigint {
-  return left === 1n || right === 1n ? 1n : createRational(left).gcd(right).n;
+function scaleRational(rational: Rational, factor: bigint): Rational {
+  return factor === 1n ? rational : multiplyRationals(rational, createRational(factor));
 }
 
 function negateTerm({ coefficient, radicand, piPower }: ExactTerm): ExactTerm {
-  return { coefficient: coefficient.neg(), radicand, piPower };
+  return { coefficient: negateRational(coefficient), radicand, piPower };
 }
 
 function multiplyTerms(left: ExactTerm, right: ExactTerm): ExactTerm {
   const commonFactor = computeGcd(left.radicand, right.radicand);
-  const product = left.coefficient.mul(right.coefficient);
+  const product = multiplyRationals(left.coefficient, right.coefficient);
   return {
-    coefficient: commonFactor === 1n ? product : product.mul(commonFactor),
+    coefficient: scaleRational(product, commonFactor),
     radicand: (left.radicand / commonFactor) * (right.radicand / commonFactor),
     piPower: left.piPower + right.piPower,
   };
 }
 
 function invertTerm({ coefficient, radicand, piPower }: ExactTerm): ExactTerm {
-  const divisor = radicand === 1n ? coefficient : coefficient.mul(radicand);
-  return { coefficient: divisor.inverse(), radicand, piPower: 0 - piPower };
+  const divisor = scaleRational(coefficient, radicand);
+  return { coefficient: invertRational(divisor), radicand, piPower: 0 - piPower };
 }
 
 function compareTermOrder(left: ExactTerm, right: ExactTerm): number {
@@ -146,7 +153,7 @@ function collectTerms(terms: ExactTerm[]): Exact {
       continue;
     }
     collected.pop();
-    const coefficient = previous.coefficient.add(term.coefficient);
+    const coefficient = addRationals(previous.coefficient, term.coefficient);
     if (coefficient.n !== 0n) {
       collected.push({ coefficient, radicand: term.radicand, piPower: term.piPower });
     }

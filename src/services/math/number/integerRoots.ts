@@ -1,10 +1,12 @@
+import { countBits } from './rational';
+
 /** Trial division up to the cube root of this bound decides square-freeness quickly. */
 const MAX_FACTORED_RADICAND = 10n ** 12n;
 
 /** The floor of the `degree`-th root of a non-negative integer, by Newton's method. */
 export function computeIntegerRoot(radicand: bigint, degree: number): bigint {
   if (radicand < 2n) return radicand;
-  const bitCount = radicand.toString(16).length * 4;
+  const bitCount = countBits(radicand);
   if (degree > bitCount) return 1n;
   const exponent = BigInt(degree);
   let estimate = 1n << BigInt(Math.ceil(bitCount / degree));

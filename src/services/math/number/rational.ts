@@ -5,8 +5,8 @@ export type Rational = Fraction;
 
 const DECIMAL_PATTERN = /^(-?)(\d*)\.?(\d*)(?:e([-+]?\d+))?$/;
 
-/** Significant digits that are enough to select the nearest double. */
-const DOUBLE_CONVERSION_DIGITS = 25;
+/** Significant bits that are enough to select the nearest double. */
+const DOUBLE_CONVERSION_BITS = 96;
 
 const MAX_SAFE_BIGINT = BigInt(Number.MAX_SAFE_INTEGER);
 
@@ -43,8 +43,16 @@ export function convertRationalToDouble(rational: Rational): number {
   if (denominator === 1n || isSafeRational(rational)) {
     return Number(sign * numerator) / Number(denominator);
   }
-  const shift = DOUBLE_CONVERSION_DIGITS + denominator.toString().length;
-  return Number(`${(sign * numerator * getPowerOfTen(shift)) / denominator}e-${shift}`);
+  const exponent = countBits(numerator) - countBits(denominator) - DOUBLE_CONVERSION_BITS;
+  const significand = (numerator << BigInt(-exponent)) / denominator;
+  // The whole power of 2 can leave the range of a double although the result does not.
+  const halfPower = 2 ** (exponent / 2);
+  return Number(sign * significand) * halfPower * halfPower;
+}
+
+/** The length of a non-negative `integer`, rounded up to a multiple of 4. */
+export function countBits(integer: bigint): number {
+  return integer.toString(16).length * 4;
 }
 
 export function estimateRational(rational: Rational): Estimate {
