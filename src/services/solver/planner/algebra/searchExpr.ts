@@ -17,5 +17,6 @@ export function countOccurrences(expr: Expr, symbol: string): number {
 
 export function containsSymbol(expr: Expr, symbol: string): boolean {
   if (expr.kind === 'symbol') return expr.name === symbol;
+  if (expr.kind === 'number') return false;
   return getChildren(expr).some((child) => containsSymbol(child, symbol));
 }

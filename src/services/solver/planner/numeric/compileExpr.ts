@@ -33,7 +33,10 @@ function getOperation(expr: Expr, angleUnit: AngleUnit): Operation {
 
 /** `expr` as a function of its symbols, for the many evaluations of a numeric method. */
 export function compileExpr(expr: Expr, angleUnit: AngleUnit): (values: Operands) => number {
-  if (expr.kind === 'number') return () => expr.value.double;
+  if (expr.kind === 'number') {
+    const { double } = expr.value;
+    return () => double;
+  }
   if (expr.kind === 'symbol') return (values) => values[expr.name].double;
   const operation = getOperation(expr, angleUnit);
   const operands = getChildren(expr).map((child) => compileExpr(child, angleUnit));

@@ -173,6 +173,13 @@ function approachZero(
 
 /** The center of the interval in which the residual is noise, which is wide at a triple root. */
 function findCrossing(compute: RealFunction, start: Point, end: Point): number {
+  const x = start.x + (end.x - start.x) / 2;
+  const middle = { x, y: compute(x) };
+  if (x !== start.x && x !== end.x && Math.abs(middle.y) >= NOISE_RESIDUAL) {
+    return middle.y * start.y > 0
+      ? findCrossing(compute, middle, end)
+      : findCrossing(compute, start, middle);
+  }
   const lowX = approachZero(compute, start, end, NOISE_RESIDUAL);
   const highX = approachZero(compute, end, start, NOISE_RESIDUAL);
   return lowX + (highX - lowX) / 2;
