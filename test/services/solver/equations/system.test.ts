@@ -1,3 +1,5 @@
+import { readNumber } from '@/services/math/reader/readText';
+import { solveLinePair } from '@/services/solver/equations/system/solveLinePair';
 import { solve } from '@/services/solver/solve';
 import { printAnswer, printSteps } from '@test/support/printing';
 import { getAnswerData, solveSystem, SYSTEM_METHODS } from './support';
@@ -56,4 +58,13 @@ test('the graph has both lines and their crossing', () => {
     { type: 'line' },
     { type: 'point', params: [2, 1] },
   ]);
+});
+
+test('a rounded value is not put back where the other unknown has a tiny coefficient', () => {
+  const lines = [
+    ['∛16', '-4e-162', '7'],
+    ['1', '-2', '5.3'],
+  ].map((line) => line.map((text) => readNumber(text).value));
+  const [, y] = solveLinePair(...lines).result.point;
+  expect(y.double).toBeCloseTo((5.3 - 7 / Math.cbrt(16)) / 2, 12);
 });

@@ -23,11 +23,10 @@ import { containsUnknown, getRightConstant, isolateUnknown } from '../moves/isol
 import { convertRelationToExpr, createEquation, mapSides, type Relation } from '../moves/relation';
 import { appendMove, createRewriting, prependSteps, type Rewriting } from '../moves/rewriting';
 import type { Axes } from '../shared/axes';
-import { solveOneEquation, substituteAndSolve } from './backSubstitution';
+import { findSecondUnknown, selectStableEquation, solveOneEquation } from './backSubstitution';
 import {
   concludeFromStatement,
   createSystemExpr,
-  createUniqueOutcome,
   deriveRows,
   getOtherLetter,
   listColumn,
@@ -64,7 +63,13 @@ function solveRows(rows: readonly Relation[], axes: Axes): Derivation<SystemOutc
   }
   // The row with the larger multiplier has the smaller coefficient to divide by.
   const [firstMultiplier, secondMultiplier] = elimination.multipliers;
-  const rowIndex = firstMultiplier.double >= secondMultiplier.double ? 0 : 1;
+  const easierIndex = firstMultiplier.double >= secondMultiplier.double ? 0 : 1;
+  const rowIndex = selectStableEquation(
+    rows,
+    easierIndex,
+    [unknown, elimination.letter],
+    getRightConstant(solved.result)
+  );
   return findSecondUnknown(solved, unknown, rows, rowIndex, axes);
 }
 
@@ -116,26 +121,6 @@ function explainScaling({ letter, multipliers }: Elimination): Message | null {
   if (keepsFirst) return createMessage('equations.elimination.scaleSecond', params);
   if (keepsSecond) return createMessage('equations.elimination.scaleFirst', params);
   return createMessage('equations.elimination.scaleBoth', params);
-}
-
-/** `solved` gives the value of `letter`, which is put into the row at `rowIndex`. */
-function findSecondUnknown(
-  solved: Rewriting,
-  letter: string,
-  rows: readonly Relation[],
-  rowIndex: number,
-  axes: Axes
-): Derivation<SystemOutcome> {
-  const value = getRightConstant(solved.result);
-  const unknown = getOtherLetter(axes, letter);
-  const replacement = { letter, expr: createNumber(value) };
-  const other = substituteAndSolve(rows[rowIndex], rowIndex, replacement, unknown);
-  const steps = [...solved.steps, ...other.steps];
-  if (!containsUnknown(other.result, unknown)) {
-    return prependSteps(steps, concludeFromStatement(other.result));
-  }
-  const valuesByLetter = { [letter]: value, [unknown]: getRightConstant(other.result) };
-  return { result: createUniqueOutcome(axes, valuesByLetter), steps };
 }
 
 function haveSameSign(rows: readonly Relation[], letter: string): boolean {

@@ -20,7 +20,7 @@ import { convertRelationToExpr, type Relation } from '../moves/relation';
 import { createRewriting, prependSteps } from '../moves/rewriting';
 import { expandSides, simplifyRelation } from '../moves/simplification';
 import type { Axes } from '../shared/axes';
-import { substituteAndSolve } from './backSubstitution';
+import { findSecondUnknown, selectStableEquation, substituteAndSolve } from './backSubstitution';
 import {
   concludeFromStatement,
   createUniqueOutcome,
@@ -74,11 +74,16 @@ export function solveBySubstitution(
     ...isolated.steps,
     ...solved.steps,
   ];
+  if (!containsUnknown(solved.result, unknown)) {
+    return prependSteps(steps, concludeFromStatement(solved.result));
+  }
+  const value = getRightConstant(solved.result);
+  const stableIndex = selectStableEquation(relations, equationIndex, [unknown, letter], value);
   return prependSteps(
     steps,
-    containsUnknown(solved.result, unknown)
+    stableIndex === equationIndex
       ? substituteBack(isolated.result, solved.result, letter, axes)
-      : concludeFromStatement(solved.result)
+      : findSecondUnknown(createRewriting(solved.result), unknown, relations, stableIndex, axes)
   );
 }
 
