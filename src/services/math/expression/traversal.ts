@@ -98,6 +98,17 @@ export function collectSymbolNames(expr: Expr): string[] {
   return names;
 }
 
+/** The numbers of `expr` in reading order. */
+export function collectValues(expr: Expr): Value[] {
+  const values: Value[] = [];
+  const visitNode = (node: Expr): void => {
+    if (node.kind === 'number') values.push(node.value);
+    else getChildren(node).forEach(visitNode);
+  };
+  visitNode(expr);
+  return values;
+}
+
 /** The most decimal places of any number typed in `expr`. */
 export function countTypedPlaces(expr: Expr): number {
   if (expr.kind === 'number') return expr.literal?.split('.')[1]?.length ?? 0;
@@ -121,8 +132,4 @@ export function substituteSymbols(expr: Expr, substitutions: Substitutions): Exp
 /** `expr` without the brackets around it. */
 export function unwrapGroup(expr: Expr): Expr {
   return expr.kind === 'group' ? unwrapGroup(expr.operand) : expr;
-}
-
-export function collectValues(expr: Expr): Value[] {
-  return expr.kind === 'number' ? [expr.value] : getChildren(expr).flatMap(collectValues);
 }
