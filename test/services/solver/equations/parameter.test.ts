@@ -23,3 +23,8 @@ test.each([
 ])('for the quadratic %s, the case "%s" is %s', (text, key, expected) => {
   expect(printAnswer(solveText('quadratic-parameter', text), key)).toBe(expected);
 });
+
+test('refuses two boundaries that doubles cannot tell apart', () => {
+  const { message } = solveText('quadratic-parameter', '(2^π)x^2-(m-236785750170)x=x-49');
+  expect(message.key).toBe('solve.imprecise');
+});

@@ -79,3 +79,8 @@ test('a product on the right of an inequality is not multiplied out', () => {
     '(x − 1)(x − 2) > 0'
   );
 });
+
+test.each(QUADRATIC_METHODS)('%s finds a double root that has no exact form', (method) => {
+  const solution = solveText('quadratic-equation', 'x^2-2∛2x+∛4=0', method);
+  expect(getRoots(solution)).toEqual([expect.closeTo(Math.cbrt(2), 12)]);
+});

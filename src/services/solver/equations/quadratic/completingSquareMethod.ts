@@ -39,18 +39,19 @@ import { createMembership } from '../shared/sets';
 import { createAlternativesLine, solveAlternatives } from './alternatives';
 import { fallBackToDiscriminant } from './discriminantMethod';
 import type { GivenQuadratic } from './givenQuadratic';
-import { findSquareBase, type Quadratic } from './quadratic';
+import { estimateDoubleRoot, findSquareBase, type Quadratic } from './quadratic';
 import { swapSquareToLeft } from './standardForm';
 
 export function solveByCompletingSquare(given: GivenQuadratic): Derivation<Value[]> {
-  const { result, steps } =
-    isolateGivenSquare(given) ?? rewritePerfectSquare(given) ?? completeSquare(given);
-  const roots = takeSquareRoots(result, given.quadratic);
+  const givenSquare = isolateGivenSquare(given);
+  const { result, steps } = givenSquare ?? rewritePerfectSquare(given) ?? completeSquare(given);
+  const roots = prependSteps(steps, takeSquareRoots(result, given.quadratic));
+  if (roots.result.length !== 1) return roots;
   // Rounding in the added square can merge two roots that the discriminant tells apart.
-  const hasLostRoot = roots.result.length === 1 && !isZero(given.quadratic.discriminant);
-  return hasLostRoot
-    ? fallBackToDiscriminant(given, 'equations.square.unstable')
-    : prependSteps(steps, roots);
+  const { discriminant } = given.quadratic;
+  if (!isZero(discriminant)) return fallBackToDiscriminant(given, 'equations.square.unstable');
+  const isCertain = givenSquare !== null || discriminant.exact !== null;
+  return isCertain ? roots : { result: [estimateDoubleRoot(given.quadratic)], steps: roots.steps };
 }
 
 /** For an equation whose only term with the unknown is already a square, as in 3(x − 4)² = 15. */

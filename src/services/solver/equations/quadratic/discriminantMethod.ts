@@ -21,7 +21,7 @@ import { startRewriting } from '../moves/termArithmetic';
 import { createRootSymbol } from '../shared/roots';
 import { avoidLetter } from './avoidLetter';
 import type { GivenQuadratic } from './givenQuadratic';
-import { createQuadratic, type Quadratic } from './quadratic';
+import { createQuadratic, estimateDoubleRoot, type Quadratic } from './quadratic';
 import { moveToStandardForm } from './standardForm';
 
 /** Below this ratio of |4ac| to b², subtracting a rounded √Δ from |b| loses three digits or more. */
@@ -89,11 +89,18 @@ function deriveRoots(quadratic: Quadratic): Derivation<Value[]> {
     const step = createStep(createMessage('equations.discriminant.negative'), formula`Delta < 0`);
     return { result: [], steps: [step] };
   }
-  const unknown = createSymbol(quadratic.unknown);
-  const steps =
-    sign === 0
-      ? [applyFormula(quadratic, 'equations.discriminant.zero', unknown, formula`(-b) / (2 a)`)]
-      : [deriveSimpleRoot(quadratic, 0), deriveSimpleRoot(quadratic, 1)];
+  if (sign === 0) {
+    const unknown = createSymbol(quadratic.unknown);
+    const step = applyFormula(
+      quadratic,
+      'equations.discriminant.zero',
+      unknown,
+      formula`(-b) / (2 a)`
+    );
+    const isCertain = quadratic.discriminant.exact !== null;
+    return { result: [isCertain ? step.value : estimateDoubleRoot(quadratic)], steps: [step] };
+  }
+  const steps = [deriveSimpleRoot(quadratic, 0), deriveSimpleRoot(quadratic, 1)];
   return { result: steps.map((step) => step.value), steps };
 }
 

@@ -30,6 +30,11 @@ export function computeVertex({ a, b, discriminant }: Quadratic): Point {
   return [compute`-${b} / (2 ${a})`, compute`-${discriminant} / (4 ${a})`];
 }
 
+/** For a Δ that is 0 only within its error. √Δ widens the error bound to cover two close roots. */
+export function estimateDoubleRoot({ a, b, discriminant }: Quadratic): Value {
+  return compute`(sqrt(${discriminant}) - ${b}) / (2 ${a})`;
+}
+
 /** The mx + n with m > 0 whose square is `polynomial`, or null. */
 export function findSquareBase(polynomial: Polynomial, letter: string): Polynomial | null {
   if (getDegree(polynomial) !== 2) return null;
