@@ -17,13 +17,13 @@ export interface Target {
 }
 
 /** The faults of one kind, with the shortest input that caused one. */
-export interface FaultGroup {
+interface FaultGroup {
   readonly count: number;
   readonly input: string;
   readonly description: string;
 }
 
-export interface TargetReport {
+interface TargetReport {
   readonly faults: readonly FaultGroup[];
   readonly slowest: { readonly cpuMilliseconds: number; readonly input: unknown };
 }

@@ -32,7 +32,7 @@ export function generateInputs(
   return baseInputs.chain((inputs) => {
     const entries = mode.fields
       .filter(({ key }) => key in inputs)
-      .map((field) => [field.key, generateInput(field, inputs[field.key], style)] as const);
+      .map((field) => [field.key, generateVariation(field, inputs[field.key], style)] as const);
     return fc.record(Object.fromEntries(entries));
   });
 }
@@ -57,7 +57,7 @@ export function listMethodIds({ methods }: Solver): (string | null)[] {
   return methods?.map(({ id }) => id) ?? [null];
 }
 
-function generateInput(
+function generateVariation(
   field: Field,
   baseInput: InputValue,
   style: InputStyle

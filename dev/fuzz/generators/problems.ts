@@ -23,7 +23,7 @@ import {
 } from './numbers';
 import { GARBAGE_TEXT, mutateText } from './text';
 
-export interface GeneratedProblem {
+interface GeneratedProblem {
   readonly request: SolveRequest;
   readonly settings: MathSettings;
   /** True if an input was damaged, so that it may be untidy itself. */
@@ -99,7 +99,7 @@ function generateProblem(solver: Solver, mode: Mode): fc.Arbitrary<GeneratedProb
     { arbitrary: SCALED_SOURCE.chain(generateFrom), weight: 4 },
     {
       arbitrary: replaceOneInput(mode, solvableInputs, (field) =>
-        generateInput(solver, field, HOSTILE_SOURCE)
+        generateFieldInput(solver, field, HOSTILE_SOURCE)
       ),
       weight: 6,
     },
@@ -107,7 +107,7 @@ function generateProblem(solver: Solver, mode: Mode): fc.Arbitrary<GeneratedProb
   );
   const mutatedInputs = replaceOneInput(mode, solvableInputs, (field) =>
     fc.oneof(MALFORMED_INPUT, {
-      arbitrary: mutateText(generateInput(solver, field, SCHOOL_SOURCE).map(String)),
+      arbitrary: mutateText(generateFieldInput(solver, field, SCHOOL_SOURCE).map(String)),
       weight: 3,
     })
   );
@@ -144,7 +144,7 @@ function generateModeInputs(
     })
     .chain((chosenFields) => {
       const entries = [...requiredFields, ...chosenFields].map(
-        (field) => [field.key, generateInput(solver, field, source)] as const
+        (field) => [field.key, generateFieldInput(solver, field, source)] as const
       );
       return fc.record(Object.fromEntries(entries));
     });
@@ -164,7 +164,7 @@ function replaceOneInput(
   );
 }
 
-function generateInput(
+function generateFieldInput(
   solver: Solver,
   field: Field,
   { number, magnitude }: NumberSource

@@ -65,7 +65,7 @@ export function evaluateBall(expr: Expr, bindings: BallBindings = {}): Ball {
       return { center: Math.abs(center), radius };
     }
     case 'call':
-      return applyFunction(expr.name, evaluateChild(expr.operand));
+      return applyFunctionToBall(expr.name, evaluateChild(expr.operand));
     default:
       return UNKNOWN;
   }
@@ -103,8 +103,8 @@ function divideBalls(dividend: Ball, divisor: Ball): Ball {
 
 function raiseBall(base: Ball, exponent: Ball): Ball {
   const center = base.center ** exponent.center;
-  const deviations = listEnds(base).flatMap((baseEnd) =>
-    listEnds(exponent).map((exponentEnd) => Math.abs(baseEnd ** exponentEnd - center))
+  const deviations = listBounds(base).flatMap((baseEnd) =>
+    listBounds(exponent).map((exponentEnd) => Math.abs(baseEnd ** exponentEnd - center))
   );
   const radius = Math.max(...deviations);
   return exponent.center < 0
@@ -112,11 +112,11 @@ function raiseBall(base: Ball, exponent: Ball): Ball {
     : roundResult(center, radius, base, exponent);
 }
 
-function listEnds({ center, radius }: Ball): number[] {
+function listBounds({ center, radius }: Ball): number[] {
   return [center - radius, center + radius];
 }
 
-function applyFunction(name: FunctionName, degrees: Ball): Ball {
+function applyFunctionToBall(name: FunctionName, degrees: Ball): Ball {
   if (name !== 'sin' && name !== 'cos') return UNKNOWN;
   const { center, radius } = multiplyBalls(degrees, createBall(RADIANS_PER_DEGREE));
   return widenBall(Math[name](center), radius);

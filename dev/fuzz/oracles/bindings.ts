@@ -109,7 +109,7 @@ function bindEntry({ key }: Field, entry: Entry, constants: BallBindings): BallB
   };
   switch (entry.kind) {
     case 'number':
-      return { [getSymbolName(key)]: evaluateInput(entry.number) };
+      return { [getClaimSymbol(key)]: evaluateInput(entry.number) };
     case 'numbers':
       return bindTuple(key, entry.numbers.map(evaluateInput));
     case 'equation':
@@ -134,7 +134,7 @@ function bindTuple(key: string, components: readonly Ball[]): BallBindings {
 function bindAnswer({ key, data }: Answer): BallBindings {
   switch (data.kind) {
     case 'number':
-      return { [getSymbolName(key)]: convertAnswerToBall(data.value) };
+      return { [getClaimSymbol(key)]: convertAnswerToBall(data.value) };
     case 'angle':
       return {
         [key]: convertAnswerToBall({
@@ -157,6 +157,6 @@ function bindAnswer({ key, data }: Answer): BallBindings {
 }
 
 /** In a formula, sin is the function and sinValue is the quantity. */
-function getSymbolName(key: string): string {
+function getClaimSymbol(key: string): string {
   return /^(sin|cos|tan|cot)$/.test(key) ? `${key}Value` : key;
 }

@@ -2,7 +2,7 @@ import type { Box } from '@/services/drawing/box';
 import { createAngle, createRelation, createValue, parseFormula, type Expr } from '@/services/math';
 import type { SolverId } from '@/services/solver/catalog/sections';
 import type { FigureQuantities } from '@/services/solver/core';
-import { getQuantitySymbol } from '@/services/solver/planner/quantitySymbol';
+import { getQuantitySymbol } from '@/services/solver/planner/model/quantitySymbol';
 import { getSceneBounds, type Mark, type Scene, type Sketch } from './scene';
 import { getSketch } from './sketchCatalog';
 

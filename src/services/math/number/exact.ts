@@ -59,19 +59,19 @@ export function isWithinSizeCap(exact: Exact): boolean {
 }
 
 export function negateExact(exact: Exact): Exact {
-  return exact.map(negateTerm);
+  return exact.map(negateExactTerm);
 }
 
 export function addExact(left: Exact, right: Exact): Exact {
-  return collectTerms(left.concat(right));
+  return collectExactTerms(left.concat(right));
 }
 
 export function multiplyExact(left: Exact, right: Exact): Exact {
   const products: ExactTerm[] = [];
   for (const leftTerm of left) {
-    for (const rightTerm of right) products.push(multiplyTerms(leftTerm, rightTerm));
+    for (const rightTerm of right) products.push(multiplyExactTerms(leftTerm, rightTerm));
   }
-  return collectTerms(products);
+  return collectExactTerms(products);
 }
 
 /** Null if the quotient is not a sum of terms, as for 1/(1 + π). `divisor` must not be zero. */
@@ -104,12 +104,12 @@ export function findConjugate(exact: Exact): Exact {
     const commonFactor = computeGcd(pivot, radicand);
     if (commonFactor > 1n) pivot = commonFactor;
   }
-  return exact.map((term) => (term.radicand % pivot === 0n ? negateTerm(term) : term));
+  return exact.map((term) => (term.radicand % pivot === 0n ? negateExactTerm(term) : term));
 }
 
 function findSingleTermQuotient(dividend: Exact, divisor: Exact): Exact | null {
   if (dividend.length === 0) return dividend;
-  const quotient = [multiplyTerms(dividend[0], invertTerm(divisor[0]))];
+  const quotient = [multiplyExactTerms(dividend[0], invertTerm(divisor[0]))];
   const remainder = addExact(dividend, negateExact(multiplyExact(quotient, divisor)));
   return remainder.length === 0 ? quotient : null;
 }
@@ -118,11 +118,11 @@ function scaleRational(rational: Rational, factor: bigint): Rational {
   return factor === 1n ? rational : multiplyRationals(rational, createRational(factor));
 }
 
-function negateTerm({ coefficient, radicand, piPower }: ExactTerm): ExactTerm {
+function negateExactTerm({ coefficient, radicand, piPower }: ExactTerm): ExactTerm {
   return { coefficient: negateRational(coefficient), radicand, piPower };
 }
 
-function multiplyTerms(left: ExactTerm, right: ExactTerm): ExactTerm {
+function multiplyExactTerms(left: ExactTerm, right: ExactTerm): ExactTerm {
   const commonFactor = computeGcd(left.radicand, right.radicand);
   const product = multiplyRationals(left.coefficient, right.coefficient);
   return {
@@ -143,7 +143,7 @@ function compareTermOrder(left: ExactTerm, right: ExactTerm): number {
   return left.radicand < right.radicand ? -1 : 1;
 }
 
-function collectTerms(terms: ExactTerm[]): Exact {
+function collectExactTerms(terms: ExactTerm[]): Exact {
   if (terms.length < 2) return terms;
   const collected: ExactTerm[] = [];
   for (const term of terms.sort(compareTermOrder)) {

@@ -25,7 +25,7 @@ export function findPerfectRoot(radicand: bigint, degree: number): bigint | null
 }
 
 /** √n = outside · √inside, with `inside` square-free. */
-export interface SquareSplit {
+interface SquareSplit {
   readonly outside: bigint;
   readonly inside: bigint;
 }

@@ -1,4 +1,4 @@
-export type MathErrorReason =
+type MathErrorReason =
   | 'divisionByZero'
   | 'negativeRadicand'
   | 'outOfDomain'
@@ -14,4 +14,19 @@ export class MathError extends Error {
     super(`Operation has no representable real result: reason=${reason}`);
     this.reason = reason;
   }
+}
+
+/** The result of `compute`, or the MathError that it throws. */
+export function catchMathError<Result>(compute: () => Result): Result | MathError {
+  try {
+    return compute();
+  } catch (error) {
+    if (error instanceof MathError) return error;
+    throw error;
+  }
+}
+
+/** True if the result exists, but no double holds it. */
+export function isRangeError({ reason }: MathError): boolean {
+  return reason === 'overflow' || reason === 'underflow';
 }

@@ -47,16 +47,16 @@ const POSITIONS = [
   'circlePoint.outside',
 ] as const;
 
-export type Position = (typeof POSITIONS)[number];
+export type RelativePosition = (typeof POSITIONS)[number];
 
 /** A position with the step that proves it. */
 export interface Conclusion {
-  readonly position: Position;
+  readonly position: RelativePosition;
   readonly step: Step;
 }
 
 /** Proves `position` by `comparison`, a formula made of quantities, in symbols and in numbers. */
-export function createConclusion(position: Position, comparison: Expr): Conclusion {
+export function createConclusion(position: RelativePosition, comparison: Expr): Conclusion {
   const explanation = createMessage(`analytic.reason.${position}`);
   return { position, step: createStep(explanation, comparison, substituteValues(comparison)) };
 }
@@ -69,7 +69,7 @@ export function getComparisonOperator(sign: Sign): ComparisonOperator {
 
 /** Concludes one of `positions`, for `left` less than, equal to and greater than `right`. */
 export function concludeFromSign(
-  positions: readonly [less: Position, equal: Position, greater: Position],
+  positions: readonly [less: RelativePosition, equal: RelativePosition, greater: RelativePosition],
   left: Expr,
   sign: Sign,
   right: Expr

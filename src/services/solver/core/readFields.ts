@@ -23,7 +23,7 @@ export type Entry =
   | { readonly kind: 'equation'; readonly expr: Expr }
   | { readonly kind: 'choice'; readonly id: string };
 
-export interface FieldReadings {
+interface FieldReadings {
   /** By field key. An optional field that was left empty has no entry. */
   readonly entries: ReadonlyMap<string, Entry>;
   /** At most one for each field, in the order of the fields. */
@@ -59,12 +59,12 @@ export function isBlank(input: InputValue | null | undefined): boolean {
 }
 
 function readField(field: Field, input: InputValue, options: ReadOptions): Entry {
-  if (isBlank(input)) throw createFieldError('reader.empty');
+  if (isBlank(input)) throw createReadingError('reader.empty');
   switch (field.kind) {
     case 'number':
     case 'integer':
     case 'angle':
-      if (Array.isArray(input)) throw createFieldError('field.wrongCount', { count: 1 });
+      if (Array.isArray(input)) throw createReadingError('field.wrongCount', { count: 1 });
       return { kind: 'number', number: readScalar(String(input), field.kind, options) };
     case 'tuple':
       return readTuple(field, input, options);
@@ -85,7 +85,7 @@ function readField(field: Field, input: InputValue, options: ReadOptions): Entry
 function readScalar(text: string, kind: NumberField['kind'], options: ReadOptions): TypedNumber {
   const number = readNumber(kind === 'angle' ? text.replace(/[°º˚] *$/, '') : text, options);
   if (kind === 'integer' && getInteger(number.value) === null)
-    throw createFieldError('field.notInteger');
+    throw createReadingError('field.notInteger');
   return number;
 }
 
@@ -95,7 +95,7 @@ function readTuple(field: TupleField, input: InputValue, options: ReadOptions): 
   }
   const count = field.components.length;
   if (!Array.isArray(input) || input.length !== count)
-    throw createFieldError('field.wrongCount', { count });
+    throw createReadingError('field.wrongCount', { count });
   return {
     kind: 'numbers',
     numbers: input.map((item, index) => readItem(item, index, 'number', options)),
@@ -107,7 +107,7 @@ function readList(field: ListField, input: InputValue, options: ReadOptions): En
   const items: readonly InputValue[] = Array.isArray(input) ? input : [input];
   const itemCount = items.filter((item) => !isBlank(item)).length;
   if (itemCount < field.minCount || itemCount > field.maxCount) {
-    throw createFieldError('field.listLength', { min: field.minCount, max: field.maxCount });
+    throw createReadingError('field.listLength', { min: field.minCount, max: field.maxCount });
   }
   const numbers = items.flatMap((item, index) =>
     isBlank(item) ? [] : [readItem(item, index, field.itemKind, options)]
@@ -129,10 +129,10 @@ function readItem(
 }
 
 function readChoice(id: string, isOffered: boolean): Entry {
-  if (!isOffered) throw createFieldError('field.unknownChoice');
+  if (!isOffered) throw createReadingError('field.unknownChoice');
   return { kind: 'choice', id };
 }
 
-function createFieldError(key: MessageKey, params?: MessageParams): InputError {
+function createReadingError(key: MessageKey, params?: MessageParams): InputError {
   return new InputError({ message: createMessage(key, params) });
 }

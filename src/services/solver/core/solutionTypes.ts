@@ -1,6 +1,6 @@
 import type { Expr, Message, Value } from '@/services/math';
 import type { Answer } from './answers';
-import type { GraphSpec } from './graph';
+import type { GraphSpec } from './graphTypes';
 import type { InputIssue } from './inputError';
 import type { SolveRequest } from './solverTypes';
 
@@ -21,7 +21,7 @@ export interface Step {
   readonly branchIndex?: number;
 }
 
-export interface FigureQuantity {
+interface FigureQuantity {
   /** The size to draw. An angle is in degrees, whatever the angle setting. */
   readonly size: number;
   /** The value for its label, without a length unit. */

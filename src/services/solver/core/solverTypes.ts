@@ -63,7 +63,7 @@ export interface ChoiceField extends FieldBase {
   readonly options: readonly ChoiceOption[];
 }
 
-export interface TextField extends FieldBase {
+interface TextField extends FieldBase {
   /** An `equation` is text with unknowns. A `lengthUnit` is the id of a unit of length. */
   readonly kind: 'equation' | 'lengthUnit';
 }

@@ -71,3 +71,13 @@ export function getStepLines({ formula, substituted }: Step): Expr[] {
   }
   return [formula, substituted].filter((line) => line !== null);
 }
+
+/** Like `computeStep`, but shows only the line with values put in. */
+export function computeWorking(...args: Parameters<typeof computeStep>): ComputedStep {
+  return { ...computeStep(...args), formula: null };
+}
+
+/** a = b = c. Unlike a chain, it does not end in a number. */
+export function createEqualities(operands: readonly Expr[]): Expr {
+  return { kind: 'relation', operands, operators: operands.slice(1).map(() => '=') };
+}

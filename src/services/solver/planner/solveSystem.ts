@@ -1,18 +1,17 @@
 import { hasEnoughCorrectDigits } from '@/services/math';
-import { findUnit } from '@/services/units/unitTable';
-import { getChoiceInput, hasInput, InputError, type Problem, type Working } from '../core';
+import { InputError, type Problem, type Working } from '../core';
 import { createAccuracyError } from '../core/validateAccuracy';
-import type { SystemDeclaration } from './declaration';
-import { getPiValue, type Given } from './givens';
-import { getModels } from './model';
+import { findViolation } from './constraints/violations';
+import type { SystemDeclaration } from './model/declaration';
+import { getModels } from './model/parseModel';
 import { presentSolutions } from './presentation/presentSolutions';
 import { reportFailure } from './presentation/reportFailure';
-import { findViolation } from './search/constraints';
 import { selectDistinctSolutions } from './search/distinctSolutions';
 import { searchWithRedundancy } from './search/redundantGivens';
 import { searchWithRoundedCount } from './search/roundedCount';
 import { isFailure, searchSolutions, type Leaf } from './search/searchSolutions';
-import { addKnown, createGiven, type State } from './state';
+import { getPiValue, getUnitSymbol, type Given } from './state/givens';
+import { addKnown, createGivenKnown, type State } from './state/state';
 
 export const ANY_MODE_ID = 'any';
 
@@ -54,10 +53,6 @@ export function solveSystem(
   return { working, solutions };
 }
 
-export function getUnitSymbol(problem: Problem): string | undefined {
-  return hasInput(problem, 'unit') ? findUnit(getChoiceInput(problem, 'unit'))?.symbol : undefined;
-}
-
 function searchFromAnyGivens(starts: readonly State[], givens: readonly Given[]): Leaf[] {
   const leaves = searchWithRedundancy(starts, givens);
   return [...leaves, ...leaves.flatMap((leaf) => searchWithRoundedCount(leaf, givens))];
@@ -72,7 +67,7 @@ function hasDoubtfulViolation({ state, violation }: Leaf): boolean {
 /** A value that is wrong by itself is reported before any conflict between values. */
 function validateDomains(start: State, givens: readonly Given[]): void {
   for (const { quantity, value } of givens) {
-    const state = addKnown(start, quantity.symbol, createGiven(value));
+    const state = addKnown(start, quantity.symbol, createGivenKnown(value));
     const violation = findViolation(state, quantity.symbol);
     if (violation && !violation.rule?.isNoSolution && !violation.rule?.redirect) {
       throw new InputError({ message: violation.message, fieldKey: quantity.key });

@@ -1,5 +1,6 @@
 import {
   areValuesEqual,
+  catchMathError,
   createList,
   createMessage,
   createRelation,
@@ -12,6 +13,7 @@ import {
   type Value,
 } from '@/services/math';
 import {
+  createEqualities,
   createNumberAnswer,
   createStep,
   InputError,
@@ -19,13 +21,7 @@ import {
   type Step,
   type Working,
 } from '../core';
-import {
-  catchMathError,
-  createEqualities,
-  getKnown,
-  type State,
-  type SystemResult,
-} from '../planner';
+import { getKnown, type State, type SystemResult } from '../planner';
 import type { ProgressionKind } from './progressionKinds';
 
 const LISTED_TERM_COUNT = 5;

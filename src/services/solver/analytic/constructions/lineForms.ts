@@ -87,7 +87,7 @@ export function deriveGeneralForm(line: Line): Derivation<Line> {
 /** Moves every term of an equation to one side. `line` holds its left side minus its right side. */
 export function deriveCollectedForm(line: Line): Derivation<Line> {
   const [a, b] = line.coefficients;
-  const result = getSign(isZero(a) ? b : a) < 0 ? mapCoefficients(line, negateValue) : line;
+  const result = getSign(isZero(a) ? b : a) < 0 ? mapLineCoefficients(line, negateValue) : line;
   const explanation = createMessage('analytic.step.generalForm', { line: line.symbol });
   return { result, steps: [createStep(explanation, createGeneralForm(result.coefficients))] };
 }
@@ -114,13 +114,13 @@ function getIsolatedCoefficient(line: Line): Value {
 /** By = −Ax − C with B > 0, or Ax = −C with A > 0 for a vertical line. */
 function createIsolatedForm(line: Line): Expr {
   const isNegative = getSign(getIsolatedCoefficient(line)) < 0;
-  const [a, b, c] = (isNegative ? mapCoefficients(line, negateValue) : line).coefficients;
+  const [a, b, c] = (isNegative ? mapLineCoefficients(line, negateValue) : line).coefficients;
   if (isVertical(line)) return formula`${a} x = ${negateValue(c)}`;
   const rightSide = createLinearCombination([[negateValue(a), formula`x`], [negateValue(c)]]);
   return formula`${b} y = ${rightSide}`;
 }
 
-function mapCoefficients(
+function mapLineCoefficients(
   { symbol, coefficients: [a, b, c] }: Line,
   transform: (coefficient: Value) => Value
 ): Line {

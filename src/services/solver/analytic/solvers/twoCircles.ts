@@ -35,9 +35,14 @@ import { readCircle } from '../inputs/givenCircle';
 import { joinStatements } from '../inputs/givens';
 import { createCircleField, createCoordinatesMode } from '../inputs/modes';
 import { plotCircle } from '../plot';
-import { createConclusion, presentPosition, type Conclusion, type Position } from '../position';
+import {
+  createConclusion,
+  presentPosition,
+  type Conclusion,
+  type RelativePosition,
+} from '../position';
 
-const COMMON_POINT_COUNTS: Partial<Record<Position, number>> = {
+const COMMON_POINT_COUNTS: Partial<Record<RelativePosition, number>> = {
   'twoCircles.externalTangent': 1,
   'twoCircles.intersecting': 2,
   'twoCircles.internalTangent': 1,
@@ -133,7 +138,11 @@ function compareEccentricCircles(
   };
 }
 
-function answerCommonPoints(first: Circle, second: Circle, position: Position): PlottedAnswer {
+function answerCommonPoints(
+  first: Circle,
+  second: Circle,
+  position: RelativePosition
+): PlottedAnswer {
   if (position === 'twoCircles.identical') {
     const heading = createHeading('points', 'analytic.label.commonPoints');
     return {

@@ -8,18 +8,13 @@ import {
   type AngleUnit,
 } from '@/services/math';
 import type { Coordinates } from '../answers';
-import {
-  createGraph,
-  createPointObject,
-  type GraphObject,
-  type GraphRole,
-  type GraphSpec,
-} from '../graph';
+import { createGraph, createPointObject } from '../graph';
+import type { GraphObject, GraphRole, GraphSpec } from '../graphTypes';
 import type { Quantity } from './quantity';
 import { isZeroVector, type Tuple } from './tuple';
 
 /** A point that needs no name. */
-type Position = Pick<Tuple, 'values'>;
+type UnnamedPoint = Pick<Tuple, 'values'>;
 
 export const ORIGIN: Coordinates = [ZERO, ZERO];
 
@@ -30,8 +25,8 @@ export function plotPoint({ symbol, values }: Tuple, role: GraphRole): GraphObje
 }
 
 export function plotSegment(
-  start: Position,
-  end: Position,
+  start: UnnamedPoint,
+  end: UnnamedPoint,
   role: GraphRole,
   length?: Quantity
 ): GraphObject {
@@ -41,8 +36,8 @@ export function plotSegment(
 }
 
 export function plotArrow(
-  start: Position,
-  end: Position,
+  start: UnnamedPoint,
+  end: UnnamedPoint,
   role: GraphRole,
   vector?: Tuple
 ): GraphObject {

@@ -6,7 +6,7 @@ import {
   type Answer,
   type AnswerHeading,
 } from '../answers';
-import type { GraphObject } from '../graph';
+import type { GraphObject } from '../graphTypes';
 import type { Step, Working } from '../solutionTypes';
 import type { Derivation } from '../steps';
 import { createPlaneGraph } from './plot';

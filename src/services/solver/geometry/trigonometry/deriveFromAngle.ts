@@ -25,8 +25,8 @@ import {
   type Message,
   type Value,
 } from '@/services/math';
-import { computeStep, type ComputedStep, type Step } from '../../core';
-import { computeWorking, createConstantAngle } from '../../planner';
+import { computeStep, computeWorking, type ComputedStep, type Step } from '../../core';
+import { createConstantAngle } from '../../planner';
 import { computeQuotientStep, createRatio, QUADRANTS, type AngleDerivation } from './ratios';
 
 /** Removes whole turns to get θ, finds the reference angle φ, and reads the unit circle. */

@@ -1,6 +1,5 @@
 import { createMessage, formula, getSign, type AngleUnit, type Value } from '@/services/math';
-import { computeStep, InputError } from '../../core';
-import { computeWorking } from '../../planner';
+import { computeStep, computeWorking, InputError } from '../../core';
 import { createRatio, type AngleDerivation } from './ratios';
 
 /** The angle of a right triangle that lies opposite the leg `a` and beside the leg `b`. */

@@ -12,8 +12,8 @@ import {
   type Expr,
   type Value,
 } from '@/services/math';
-import { computeStep, InputError, type ComputedStep, type Step } from '../../core';
-import { computeWorking, createConstantAngle } from '../../planner';
+import { computeStep, computeWorking, InputError, type ComputedStep, type Step } from '../../core';
+import { createConstantAngle } from '../../planner';
 import {
   computeQuotientStep,
   computeRatioStep,

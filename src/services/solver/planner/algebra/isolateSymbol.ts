@@ -10,7 +10,7 @@ import {
   type FunctionName,
 } from '@/services/math';
 import { memoizeByObject } from '../memoize';
-import { createConstantAngle, type Model, type Relation } from '../model';
+import { createConstantAngle, type Model, type Relation } from '../model/model';
 import { containsSymbol, countOccurrences, listNodes } from './searchExpr';
 import { tidyExpr } from './tidyExpr';
 
@@ -70,8 +70,8 @@ function invertSide(side: Expr, other: Expr, goal: Goal): Expr[] {
       if (hasSymbol(side.exponent)) {
         return invertSide(side.exponent, createLogarithm(other, side.base, goal), goal);
       }
-      return listRoots(other, side.exponent, canBeNegative(side.base, goal), goal).flatMap((root) =>
-        invertSide(side.base, root, goal)
+      return listRootFormulas(other, side.exponent, canBeNegative(side.base, goal), goal).flatMap(
+        (root) => invertSide(side.base, root, goal)
       );
     case 'call':
       return listAngles(side.name, other, goal).flatMap((angle) =>
@@ -91,7 +91,12 @@ function canBeNegative(expr: Expr, { model }: Goal): boolean {
 }
 
 /** A degree below 1 gives no root, so a relation with a positive exponent is used instead. */
-function listRoots(radicand: Expr, degree: Expr, isSigned: boolean, { values }: Goal): Expr[] {
+function listRootFormulas(
+  radicand: Expr,
+  degree: Expr,
+  isSigned: boolean,
+  { values }: Goal
+): Expr[] {
   const { double: degreeValue } = evaluateExpr(degree, values);
   if (degreeValue <= 1) return degreeValue === 1 ? [radicand] : [];
   const root: Expr = { kind: 'root', radicand, degree: degreeValue === 2 ? undefined : degree };

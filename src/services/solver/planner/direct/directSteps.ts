@@ -10,37 +10,26 @@ import {
   type Expr,
   type Value,
 } from '@/services/math';
-import type { ComputedStep, Step } from '../../core';
+import { computeWorking, type ComputedStep, type Step } from '../../core';
 import { containsSymbol, listNodes } from '../algebra/searchExpr';
 import { deferCreation } from '../memoize';
-import { createConstantAngle, isAngle, type Relation } from '../model';
+import { createConstantAngle, isAngle } from '../model/model';
 import {
-  computeWorking,
   describeRearrangement,
   explainMissingRoot,
   getComputeOptions,
 } from '../presentation/stepParts';
-import type { ExactRatio, Move, Outcome, Scope, State } from '../state';
-import { computeWithRatios, insertRatios, isSimpleValue, listRatios } from './exactRatios';
-
-export interface Root {
-  /** The right side of the rearranged relation. */
-  readonly expr: Expr;
-  readonly value: Value;
-}
-
-/** A relation solved for its only unknown, `symbol`. */
-export interface Candidate {
-  readonly relation: Relation;
-  readonly symbol: string;
-  readonly scope: Scope;
-  readonly principalFormula: Expr;
-  readonly roots: readonly Root[];
-  /** Put in for the functions of rounded angles. */
-  readonly ratios: readonly ExactRatio[];
-}
-
-type CallExpr = Extract<Expr, { kind: 'call' }>;
+import type { Move, Outcome, State } from '../state/state';
+import type { Candidate, Root } from './candidates';
+import {
+  computeWithRatios,
+  findRatioFormula,
+  insertRatios,
+  isInverseCall,
+  isSimpleValue,
+  listRatios,
+  type CallExpr,
+} from './exactRatios';
 
 export function createDirectMove(state: State, candidate: Candidate): Move {
   const { relation, symbol, principalFormula, roots, ratios } = candidate;
@@ -58,11 +47,6 @@ export function createDirectMove(state: State, candidate: Candidate): Move {
     explainFailure: () => explainMissingRoot(symbol, relation),
     noSolutionKey: isForAngle ? relation.noSolutionKey : undefined,
   };
-}
-
-/** The operand of the inverse trigonometric function in `expr`, if there is one. */
-export function findRatioFormula(expr: Expr): Expr | undefined {
-  return listNodes(expr).find(isInverseCall)?.operand;
 }
 
 /** An angle takes two steps, as in a textbook: its sine, cosine or tangent, and then the angle. */
@@ -89,7 +73,7 @@ function createAngleMove(state: State, candidate: Candidate, ratioFormula: Expr)
       getRatios: deferRatios(state, candidate, root.value, ratioValue),
     })),
     explainFailure: () => {
-      const result = createRelation(findRatio(candidate), '=', ratioValue);
+      const result = createRelation(findUnknownRatio(candidate), '=', ratioValue);
       return { message: createMessage('planner.error.ratio', { result }), steps: getRatioSteps() };
     },
     noSolutionKey: relation.noSolutionKey,
@@ -103,7 +87,7 @@ function deferRatios(
   value: Value
 ): Outcome['getRatios'] {
   if (angle.exact !== null || !isSimpleValue(value)) return undefined;
-  const { name, operand } = findRatio(candidate);
+  const { name, operand } = findUnknownRatio(candidate);
   if (operand.kind !== 'symbol' || (name !== 'sin' && name !== 'cos')) return undefined;
   return deferCreation(() => {
     const isObtuse = angle.double > createConstantAngle(90, model.angleUnit).value.double;
@@ -140,7 +124,7 @@ function createValueStep(state: State, candidate: Candidate, root: Root): Step {
 
 function createRatioStep({ model }: State, candidate: Candidate, expr: Expr): ComputedStep {
   const { relation, scope, ratios } = candidate;
-  const ratio = findRatio(candidate);
+  const ratio = findUnknownRatio(candidate);
   const { angleUnit } = model;
   return {
     ...computeWithRatios(relation.explanation, [ratio, expr], ratios, scope.substitutions, {
@@ -156,7 +140,7 @@ function createAngleStep(state: State, candidate: Candidate, root: Root, ratioVa
     isInverseCall(node)
       ? { ...node, operand: createNumber(ratioValue) }
       : mapChildren(node, insertValue);
-  const ratio = findRatio(candidate);
+  const ratio = findUnknownRatio(candidate);
   const obtuseKey = ratio.name === 'sin' ? 'planner.step.obtuseSine' : 'planner.step.obtuseTangent';
   const explanation =
     root.expr === principalFormula
@@ -166,12 +150,8 @@ function createAngleStep(state: State, candidate: Candidate, root: Root, ratioVa
   return computeWorking(explanation, formula, {}, getComputeOptions(state, symbol));
 }
 
-function isInverseCall(expr: Expr): expr is CallExpr {
-  return expr.kind === 'call' && expr.name.startsWith('arc');
-}
-
 /** The trigonometric function of the unknown angle, such as sin β. */
-function findRatio({ relation, symbol }: Candidate): CallExpr {
+function findUnknownRatio({ relation, symbol }: Candidate): CallExpr {
   return listNodes(relation.expr)
     .filter((node) => node.kind === 'call')
     .filter((call) => containsSymbol(call, symbol))[0];

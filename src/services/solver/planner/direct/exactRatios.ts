@@ -1,4 +1,5 @@
 import {
+  catchMathError,
   compute,
   createMessage,
   createNegation,
@@ -18,10 +19,11 @@ import {
 } from '@/services/math';
 import { computeStep, type ComputedStep, type ComputeOptions } from '../../core';
 import { listNodes } from '../algebra/searchExpr';
-import { catchMathError } from '../catchMathError';
 import { deferCreation } from '../memoize';
-import type { Relation } from '../model';
-import type { ExactRatio, State } from '../state';
+import type { Relation } from '../model/model';
+import type { ExactRatio, State } from '../state/state';
+
+export type CallExpr = Extract<Expr, { kind: 'call' }>;
 
 /** True for a value such as 7/2 or 10√3, for which a textbook would avoid a rounded angle. */
 export function isSimpleValue(value: Value): boolean {
@@ -106,4 +108,13 @@ function createCall(name: ExactRatio['name'], symbol: string): Expr {
 function isCallOf(expr: Expr, { name, symbol }: ExactRatio): boolean {
   if (expr.kind !== 'call' || expr.name !== name) return false;
   return expr.operand.kind === 'symbol' && expr.operand.name === symbol;
+}
+
+/** The operand of the inverse trigonometric function in `expr`, if there is one. */
+export function findRatioFormula(expr: Expr): Expr | undefined {
+  return listNodes(expr).find(isInverseCall)?.operand;
+}
+
+export function isInverseCall(expr: Expr): expr is CallExpr {
+  return expr.kind === 'call' && expr.name.startsWith('arc');
 }

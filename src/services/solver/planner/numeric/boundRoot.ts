@@ -1,12 +1,12 @@
 import {
   areValuesEqual,
+  catchMathError,
   createInexactValue,
   evaluateExpr,
   type AngleUnit,
   type RelationExpr,
   type Value,
 } from '@/services/math';
-import { catchMathError } from '../catchMathError';
 
 /** The relative distances from a root at which its equation is tested: about 10⁻¹⁴ to 10⁻⁵. */
 const TEST_DISTANCES = Array.from({ length: 16 }, (_, index) => 1e-14 * 4 ** index);

@@ -1,5 +1,6 @@
 import {
   areValuesEqual,
+  catchMathError,
   computeRoot,
   createValue,
   evaluateExpr,
@@ -11,8 +12,7 @@ import {
   type RelationExpr,
   type Value,
 } from '@/services/math';
-import { catchMathError } from '../catchMathError';
-import type { Quantity } from '../model';
+import type { ModelQuantity } from '../model/model';
 
 /** A triple root is found to only about this many digits. */
 const CANDIDATE_DIGITS = 6;
@@ -24,7 +24,7 @@ const CANDIDATE_DIGITS = 6;
 export function confirmExactRoot(
   root: Value,
   equation: RelationExpr,
-  { symbol, domain }: Quantity,
+  { symbol, domain }: ModelQuantity,
   angleUnit: AngleUnit
 ): Value {
   const isCount = domain === 'count';

@@ -1,5 +1,5 @@
-import type { Quantity } from '../model';
-import type { State } from '../state';
+import type { ModelQuantity } from '../model/model';
+import type { State } from '../state/state';
 
 const HALF_POINT_COUNT = 70;
 
@@ -16,7 +16,7 @@ const GRID_POSITIONS = Array.from({ length: 2 * HALF_POINT_COUNT }, (_, index) =
 });
 
 /** Ascending values at which to sample a positive `quantity`, on a logarithmic scale. */
-export function createSearchGrid(quantity: Quantity, { model, knowns }: State): number[] {
+export function createSearchGrid(quantity: ModelQuantity, { model, knowns }: State): number[] {
   if (quantity.maxDegrees !== undefined) {
     const max = quantity.maxDegrees * (model.angleUnit === 'deg' ? 1 : Math.PI / 180);
     return GRID_POSITIONS.map((position) => max / (1 + Math.exp(-LOG_MARGIN * position)));

@@ -1,20 +1,18 @@
 import { formula, MathError, type AngleUnit, type Expr, type RelationExpr } from '@/services/math';
 import { containsSymbol, listNodes } from '../algebra/searchExpr';
+import {
+  approachZero,
+  bisectInterval,
+  findCrossing,
+  findExtremum,
+  NOISE_RESIDUAL,
+  type RealFunction,
+  type SampledPoint,
+} from './bisection';
 import { compileExpr } from './compileExpr';
-
-type RealFunction = (x: number) => number;
-
-/** `y` is NaN outside the domain of the function. */
-interface Point {
-  readonly x: number;
-  readonly y: number;
-}
 
 /** A sign change with a larger residual is a pole or a jump. */
 const MAX_ROOT_RESIDUAL = 1e-6;
-
-/** A smaller residual is rounding noise. */
-const NOISE_RESIDUAL = 1e-14;
 
 /** The extra samples between two adjacent breakpoints. */
 const SUBDIVISION_COUNT = 12;
@@ -24,9 +22,6 @@ const EDGE_DISTANCES = Array.from({ length: 14 }, (_, index) => 0.2 / 3 ** index
 
 /** The relative distance of the samples on both sides of a breakpoint, which may be a pole. */
 const POLE_DISTANCE = 1e-9;
-
-/** The step of a central difference, relative to the width of the interval that is searched. */
-const SLOPE_STEP = 5e-5;
 
 /**
  * Every root of `equation` within the ascending `grid`, in ascending order. Null for an identity.
@@ -113,11 +108,11 @@ function sortDistinct(values: readonly number[]): number[] {
   return [...new Set(values)].sort((left, right) => left - right);
 }
 
-function sortPoints(points: Point[]): Point[] {
+function sortPoints(points: SampledPoint[]): SampledPoint[] {
   return points.sort((left, right) => left.x - right.x);
 }
 
-function listNeighbors({ x }: Point): number[] {
+function listNeighbors({ x }: SampledPoint): number[] {
   return EDGE_DISTANCES.flatMap((distance) => [x * (1 - distance), x * (1 + distance)]);
 }
 
@@ -128,30 +123,12 @@ function subdivideIntervals(ends: readonly number[]): number[] {
   });
 }
 
-function samplePoints(compute: RealFunction, xValues: readonly number[]): Point[] {
+function samplePoints(compute: RealFunction, xValues: readonly number[]): SampledPoint[] {
   return xValues.map((x) => ({ x, y: compute(x) }));
 }
 
-/** The last point from `start` toward `endX` at which `isInside` holds, to full precision. */
-function bisectInterval(
-  compute: RealFunction,
-  start: Point,
-  endX: number,
-  isInside: (y: number) => boolean
-): Point {
-  let inside = start;
-  let outsideX = endX;
-  for (;;) {
-    const x = inside.x + (outsideX - inside.x) / 2;
-    if (x === inside.x || x === outsideX) return inside;
-    const y = compute(x);
-    if (isInside(y)) inside = { x, y };
-    else outsideX = x;
-  }
-}
-
-function listSignChanges(points: readonly Point[]): [Point, Point][] {
-  const pairs: [Point, Point][] = [];
+function listSignChanges(points: readonly SampledPoint[]): [SampledPoint, SampledPoint][] {
+  const pairs: [SampledPoint, SampledPoint][] = [];
   for (let index = 1; index < points.length; index += 1) {
     const start = points[index - 1];
     const end = points[index];
@@ -160,32 +137,7 @@ function listSignChanges(points: readonly Point[]): [Point, Point][] {
   return pairs;
 }
 
-/** The last x from `start` toward `end` at which the function keeps its sign and `minMagnitude`. */
-function approachZero(
-  compute: RealFunction,
-  start: Point,
-  end: Point,
-  minMagnitude: number
-): number {
-  const sign = Math.sign(start.y);
-  return bisectInterval(compute, start, end.x, (y) => sign * y >= minMagnitude).x;
-}
-
-/** The center of the interval in which the residual is noise, which is wide at a triple root. */
-function findCrossing(compute: RealFunction, start: Point, end: Point): number {
-  const x = start.x + (end.x - start.x) / 2;
-  const middle = { x, y: compute(x) };
-  if (x !== start.x && x !== end.x && Math.abs(middle.y) >= NOISE_RESIDUAL) {
-    return middle.y * start.y > 0
-      ? findCrossing(compute, middle, end)
-      : findCrossing(compute, start, middle);
-  }
-  const lowX = approachZero(compute, start, end, NOISE_RESIDUAL);
-  const highX = approachZero(compute, end, start, NOISE_RESIDUAL);
-  return lowX + (highX - lowX) / 2;
-}
-
-function findDomainEdges(compute: RealFunction, points: readonly Point[]): Point[] {
+function findDomainEdges(compute: RealFunction, points: readonly SampledPoint[]): SampledPoint[] {
   const isDefined = (y: number): boolean => !Number.isNaN(y);
   return points.flatMap((point, index) => {
     const previous = points[index - 1] ?? point;
@@ -196,8 +148,8 @@ function findDomainEdges(compute: RealFunction, points: readonly Point[]): Point
 }
 
 /** The extrema at which the function approaches zero between samples of one sign. */
-function findDips(compute: RealFunction, points: readonly Point[]): Point[] {
-  const dips: Point[] = [];
+function findDips(compute: RealFunction, points: readonly SampledPoint[]): SampledPoint[] {
+  const dips: SampledPoint[] = [];
   for (let index = 1; index < points.length - 1; index += 1) {
     const previous = points[index - 1];
     const next = points[index + 1];
@@ -209,17 +161,4 @@ function findDips(compute: RealFunction, points: readonly Point[]): Point[] {
     }
   }
   return dips;
-}
-
-/**
- * The minimum of sign · compute(x) between `lowX` and `highX`. The zero of the slope locates it
- * to about 11 digits, where comparing values gives only 8.
- */
-function findExtremum(compute: RealFunction, sign: number, [lowX, startX, highX]: number[]): Point {
-  const stepSize = SLOPE_STEP * (highX - lowX);
-  const computeSlope: RealFunction = (x) => sign * (compute(x + stepSize) - compute(x - stepSize));
-  const start = { x: startX, y: computeSlope(startX) };
-  const endX = start.y < 0 ? highX : lowX;
-  const { x } = bisectInterval(computeSlope, start, endX, (slope) => slope * start.y > 0);
-  return { x, y: compute(x) };
 }

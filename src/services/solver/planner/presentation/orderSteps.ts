@@ -2,7 +2,8 @@ import { createMessage, type Message, type Value } from '@/services/math';
 import { createStep, type Step } from '../../core';
 import { memoizeByObject } from '../memoize';
 import type { Leaf } from '../search/searchSolutions';
-import { createAssignment, getKnown, type Known, type State } from '../state';
+import { createAssignment } from '../state/display';
+import { getKnown, type Known, type State } from '../state/state';
 
 /** Steps are compared by identity, so a definition that several moves need is shown once. */
 const getDefinitionStep = memoizeByObject((definition: Message) => createStep(definition));
@@ -21,7 +22,7 @@ export function listRequiredSymbols(state: State, targets: readonly string[]): s
  * By known value of `solutions`, its steps. The last kept outcome of a move also gets a step for
  * each outcome that was dropped.
  */
-export function collectSteps(
+export function groupStepsByKnown(
   solutions: readonly State[],
   leaves: readonly Leaf[]
 ): Map<Known, readonly Step[]> {

@@ -1,7 +1,8 @@
 import { containsSymbol } from '../algebra/searchExpr';
-import type { Given } from '../givens';
-import type { Relation } from '../model';
-import { hasApproximatedPi, type State } from '../state';
+import type { Relation } from '../model/model';
+import type { Given } from '../state/givens';
+import { hasApproximatedPi } from '../state/scope';
+import type { State } from '../state/state';
 
 /** Whether `state.pi` entered a length, an area or a volume of the solution `state`. */
 export function isPiUsed(state: State, givens: readonly Given[]): boolean {

@@ -8,14 +8,15 @@ import {
   type Step,
   type Working,
 } from '../../core';
-import type { SystemDeclaration } from '../declaration';
-import type { Given } from '../givens';
-import { isAngle, type Quantity } from '../model';
+import type { SystemDeclaration } from '../model/declaration';
+import { isAngle, type ModelQuantity } from '../model/model';
 import type { Leaf } from '../search/searchSolutions';
-import { displayValue, getKnown, getUnitLabel, type State } from '../state';
-import { collectSteps, listRequiredSymbols, mergeBranchSteps } from './orderSteps';
+import { displayValue, getUnitLabel } from '../state/display';
+import type { Given } from '../state/givens';
+import { getKnown, type State } from '../state/state';
+import { groupStepsByKnown, listRequiredSymbols, mergeBranchSteps } from './orderSteps';
 
-type LabeledQuantity = Quantity & { readonly labelKey: MessageKey };
+type LabeledQuantity = ModelQuantity & { readonly labelKey: MessageKey };
 
 /** The result of a search that found at least one solution. */
 interface SolvedSystem {
@@ -30,7 +31,7 @@ export function presentSolutions(
   { givens, solutions, leaves }: SolvedSystem
 ): Pick<Working, 'steps' | 'branches'> {
   const givenSymbols = givens.map(({ quantity }) => quantity.symbol);
-  const stepsByKnown = collectSteps(solutions, leaves);
+  const stepsByKnown = groupStepsByKnown(solutions, leaves);
   const listSteps = (state: State, symbols: readonly string[]): Step[] => [
     ...new Set(
       listRequiredSymbols(state, symbols).flatMap(

@@ -6,10 +6,11 @@ import {
 } from '@/services/math';
 import { createStep, InputError, type Inputs, type SolveRequest, type Working } from '../../core';
 import { isBlank } from '../../core/readFields';
-import type { Rule } from '../model';
-import { VIOLATION_KINDS } from '../search/constraints';
+import { VIOLATION_KINDS } from '../constraints/violations';
+import type { Rule } from '../model/model';
 import type { Failure } from '../search/searchSolutions';
-import { createScope, getKnown } from '../state';
+import { createScope } from '../state/scope';
+import { getKnown } from '../state/state';
 import { listRequiredSymbols } from './orderSteps';
 
 const NEGATED_OPERATORS: Partial<Record<RelationOperator, RelationOperator>> = {

@@ -1,21 +1,12 @@
 import { createMessage, createSymbol, type Expr, type MessageKey } from '@/services/math';
-import { computeStep, type ComputedStep, type ComputeOptions, type Step } from '../../core';
-import { isAngle, type Relation } from '../model';
-import { getUnitLabel, type FailureExplanation, type State } from '../state';
-
-/** a = b = c. Unlike a chain, it does not end in a number. */
-export function createEqualities(operands: readonly Expr[]): Expr {
-  return { kind: 'relation', operands, operators: operands.slice(1).map(() => '=') };
-}
+import type { ComputeOptions, Step } from '../../core';
+import { isAngle, type Relation } from '../model/model';
+import { getUnitLabel } from '../state/display';
+import type { FailureExplanation, State } from '../state/state';
 
 export function explainMissingRoot(symbol: string, { expr }: Relation): FailureExplanation {
   const params = { symbol: createSymbol(symbol), formula: expr };
   return { message: createMessage('planner.error.noRoot', params), steps: [] };
-}
-
-/** Like `computeStep`, but shows only the line with values put in. */
-export function computeWorking(...args: Parameters<typeof computeStep>): ComputedStep {
-  return { ...computeStep(...args), formula: null };
 }
 
 export function getComputeOptions({ model, unitSymbol }: State, symbol: string): ComputeOptions {

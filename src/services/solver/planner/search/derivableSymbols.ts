@@ -1,4 +1,4 @@
-import type { Model } from '../model';
+import type { Model } from '../model/model';
 import { findPlannableSymbol } from '../substitution/substitutionPlan';
 
 /** `symbols` and all that the planner derives from them for general values. */

@@ -1,7 +1,7 @@
 import { compareValues, type Value } from '@/services/math';
-import type { SystemDeclaration } from '../declaration';
-import { getSymbolName } from '../quantitySymbol';
-import type { State } from '../state';
+import type { SystemDeclaration } from '../model/declaration';
+import { getSymbolName } from '../model/quantitySymbol';
+import type { State } from '../state/state';
 
 /** `solutions` without repeats, and with one of each set that differs only in its names. */
 export function selectDistinctSolutions(

@@ -6,9 +6,10 @@ import {
   getRational,
   type Value,
 } from '@/services/math';
-import type { Given } from '../givens';
-import { isAngle } from '../model';
-import { createAssignment, type State } from '../state';
+import { isAngle } from '../model/model';
+import { createAssignment } from '../state/display';
+import type { Given } from '../state/givens';
+import type { State } from '../state/state';
 import { findDerivableSymbols } from './derivableSymbols';
 import { isFailure, searchSolutions, type Leaf } from './searchSolutions';
 

@@ -1,10 +1,12 @@
 import { createMessage, createValue } from '@/services/math';
 import { createStep } from '../../core';
-import type { Given } from '../givens';
+import { isActive } from '../constraints/comparisons';
+import { findViolation } from '../constraints/violations';
 import { deferCreation } from '../memoize';
 import { listRequiredSymbols } from '../presentation/orderSteps';
-import { addKnown, createAssignment, getKnown, type Known } from '../state';
-import { findViolation, isActive } from './constraints';
+import { createAssignment } from '../state/display';
+import type { Given } from '../state/givens';
+import { addKnown, getKnown, type Known } from '../state/state';
 import { searchWithRedundancy } from './redundantGivens';
 import { isFailure, type Leaf } from './searchSolutions';
 

@@ -1,9 +1,9 @@
 import { createMessage } from '@/services/math';
+import { findViolation, type Violation } from '../constraints/violations';
 import { findDirectMove, listConditionalMoves } from '../direct/directMove';
-import type { Given } from '../givens';
-import { addKnown, createGiven, type Known, type Move, type State } from '../state';
+import type { Given } from '../state/givens';
+import { addKnown, createGivenKnown, type Known, type Move, type State } from '../state/state';
 import { findSubstitutionMove, type SelectedPlans } from '../substitution/substitutionMove';
-import { findViolation, type Violation } from './constraints';
 
 /** The end of one path of the search: a solution, or a Failure. */
 export interface Leaf {
@@ -38,7 +38,7 @@ export function searchSolutions(
 ): Leaf[] {
   let state = start;
   for (const { quantity, value } of givens) {
-    state = addKnown(state, quantity.symbol, createGiven(value));
+    state = addKnown(state, quantity.symbol, createGivenKnown(value));
     const violation = findViolation(state, quantity.symbol);
     if (violation) return [{ state, violation }];
   }

@@ -20,14 +20,15 @@ import {
   type UnitLabel,
   type Value,
 } from '@/services/math';
-import { createStep, type ComputedStep, type Step } from '../../core';
+import { computeWorking, createStep, type ComputedStep, type Step } from '../../core';
 import type { QuadraticForm } from '../algebra/quadraticForm';
 import { boundRoot } from '../numeric/boundRoot';
 import { confirmExactRoot } from '../numeric/confirmExactRoot';
 import { createSearchGrid } from '../numeric/createSearchGrid';
 import { findRoots } from '../numeric/findRoots';
-import { computeWorking, getComputeOptions } from '../presentation/stepParts';
-import { displayValue, type State } from '../state';
+import { getComputeOptions } from '../presentation/stepParts';
+import { displayValue } from '../state/display';
+import type { State } from '../state/state';
 
 /** The roots of an equation in one unknown. `steps` precede the steps of each root. */
 interface EquationRoots {

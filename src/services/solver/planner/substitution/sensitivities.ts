@@ -7,9 +7,9 @@ import {
 } from '@/services/math';
 import { findDirectMove } from '../direct/directMove';
 import { memoizeByObject } from '../memoize';
-import { isAngle, type Model, type Relation } from '../model';
+import { isAngle, type Model, type Relation } from '../model/model';
 import { compileExpr } from '../numeric/compileExpr';
-import { addKnown, createGiven, type State } from '../state';
+import { addKnown, createGivenKnown, type State } from '../state/state';
 
 const RELATIVE_STEP = 1e-5;
 
@@ -49,10 +49,10 @@ function solveSample(model: Model): Record<string, Value> {
       const scaled = createInexactValue(size * (1 + Math.sqrt(index + 2) / 20));
       const measure = isAngle(quantity) ? convertFromDegrees(scaled, model.angleUnit) : scaled;
       const value = quantity.domain === 'count' ? createValue(size) : measure;
-      state = addKnown(state, quantity.symbol, createGiven(value));
+      state = addKnown(state, quantity.symbol, createGivenKnown(value));
     });
   for (let move = findDirectMove(state); move; move = findDirectMove(state)) {
-    state = addKnown(state, move.symbol, createGiven(move.outcomes[0].value));
+    state = addKnown(state, move.symbol, createGivenKnown(move.outcomes[0].value));
   }
   const entries = [...state.knowns].map(([symbol, { value }]) => [symbol, value]);
   return { pi: PI, ...Object.fromEntries(entries) };

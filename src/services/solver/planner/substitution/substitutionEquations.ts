@@ -1,4 +1,5 @@
 import {
+  catchMathError,
   createMessage,
   createRelation,
   createSymbol,
@@ -7,17 +8,17 @@ import {
   type Expr,
   type RelationExpr,
 } from '@/services/math';
-import { createStep, type Step } from '../../core';
+import { createEqualities, createStep, type Step } from '../../core';
 import { foldConstants } from '../algebra/foldConstants';
 import { isolateSymbol } from '../algebra/isolateSymbol';
 import { findQuadraticForm, type QuadraticForm } from '../algebra/quadraticForm';
 import { listNodes } from '../algebra/searchExpr';
-import { catchMathError } from '../catchMathError';
-import type { Relation } from '../model';
-import { createSearchGrid } from '../numeric/createSearchGrid';
+import type { Relation } from '../model/model';
 import { compileExpr } from '../numeric/compileExpr';
-import { createEqualities, describeRearrangement } from '../presentation/stepParts';
-import { createScope, type State } from '../state';
+import { createSearchGrid } from '../numeric/createSearchGrid';
+import { describeRearrangement } from '../presentation/stepParts';
+import { createScope } from '../state/scope';
+import type { State } from '../state/state';
 import type { Link, SubstitutionPlan } from './substitutionPlan';
 
 /** One formula of a link. A link with two formulas forks the plan into two equations. */

@@ -1,6 +1,6 @@
 import { containsSymbol, countOccurrences, listNodes } from '../algebra/searchExpr';
 import { memoizeByObject } from '../memoize';
-import type { Model, Relation } from '../model';
+import type { Model, Relation } from '../model/model';
 import { getSensitivities } from './sensitivities';
 
 /** A relation that expresses `symbol` in terms of the parameter and earlier links. */
@@ -66,6 +66,10 @@ export function findPlannableSymbol(model: Model, knownSymbols: SymbolSet): stri
   return listParameters(model, openRelations).find(
     (parameter) => findPlans(model, openRelations, parameter).length > 0
   );
+}
+
+export function listRelations({ links, closing }: SubstitutionPlan): Relation[] {
+  return [...links.map(({ relation }) => relation), closing];
 }
 
 function listOpenRelations({ relations, sample }: Model, knownSymbols: SymbolSet): OpenRelation[] {

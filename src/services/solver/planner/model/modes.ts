@@ -1,5 +1,5 @@
 import { createList, createMessage, createSymbol, type Message } from '@/services/math';
-import type { Field, Mode } from '../core';
+import type { Field, Mode } from '../../core';
 import type { Sample, SystemDeclaration } from './declaration';
 import { isAngle, listQuantities } from './model';
 

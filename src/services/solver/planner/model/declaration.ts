@@ -1,8 +1,8 @@
 import type { Bindings, Message, MessageKey, Value } from '@/services/math';
-import type { SolverId } from '../catalog/sections';
+import type { SolverId } from '../../catalog/sections';
 
 /** A `count` is a positive integer. */
-export type Domain = 'positive' | 'real' | 'count';
+export type QuantityDomain = 'positive' | 'real' | 'count';
 
 export interface QuantityDeclaration {
   /** Absent for an auxiliary quantity, which appears only in steps. */
@@ -11,7 +11,7 @@ export interface QuantityDeclaration {
   readonly definition?: Message;
   /** The name in formulas. The default comes from the quantity's key. */
   readonly symbol?: string;
-  readonly domain: Domain;
+  readonly domain: QuantityDomain;
   /** The power of the length unit. */
   readonly dimension: 0 | 1 | 2 | 3;
   /** Set for an angle only: its exclusive upper bound. */

@@ -8,11 +8,18 @@ import {
   type Value,
 } from '@/services/math';
 import type { TypedNumber } from '@/services/math/reader/readText';
-import { getTypedNumberInput, hasInput, type PiApproximation, type Problem } from '../core';
-import { isAngle, type Quantity } from './model';
+import { findUnit } from '@/services/units/unitTable';
+import {
+  getChoiceInput,
+  getTypedNumberInput,
+  hasInput,
+  type PiApproximation,
+  type Problem,
+} from '../../core';
+import { isAngle, type ModelQuantity } from '../model/model';
 
 export interface Given {
-  readonly quantity: Quantity;
+  readonly quantity: ModelQuantity;
   /** An angle is in the unit of the settings. */
   readonly value: Value;
   readonly typed: TypedNumber;
@@ -25,7 +32,7 @@ export function getPiValue(approximation: PiApproximation): Value {
 }
 
 /** The filled fields among `quantities`. A π typed in a length, an area or a volume is `pi`. */
-export function readGivens(problem: Problem, quantities: readonly Quantity[]): Given[] {
+export function readGivens(problem: Problem, quantities: readonly ModelQuantity[]): Given[] {
   const { angleUnit, pi } = problem.settings;
   return quantities
     .filter(({ key }) => hasInput(problem, key))
@@ -37,4 +44,8 @@ export function readGivens(problem: Problem, quantities: readonly Quantity[]): G
       const bindings = quantity.dimension > 0 ? { pi: getPiValue(pi) } : {};
       return { quantity, typed, value: evaluateExpr(typed.expr, bindings) };
     });
+}
+
+export function getUnitSymbol(problem: Problem): string | undefined {
+  return hasInput(problem, 'unit') ? findUnit(getChoiceInput(problem, 'unit'))?.symbol : undefined;
 }
