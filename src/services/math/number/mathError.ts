@@ -4,6 +4,7 @@ type MathErrorReason =
   | 'outOfDomain'
   | 'overflow'
   | 'underflow'
+  | 'cancellation'
   | 'impreciseAngle';
 
 /** Thrown by an operation whose result is not a real number that a double holds. */

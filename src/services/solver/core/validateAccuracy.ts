@@ -1,14 +1,10 @@
 import {
-  convertToExpr,
-  createMessage,
-  getChildren,
+  collectValues,
   hasCorrectDigits,
   hasEnoughCorrectDigits,
-  MIN_CORRECT_DIGITS,
-  type Expr,
+  MathError,
   type Value,
 } from '@/services/math';
-import { InputError } from './inputError';
 import type { Step, Working } from './solutionTypes';
 import { getStepLines } from './steps';
 
@@ -21,32 +17,23 @@ const MAX_SIZE_RATIO = 1e12;
  */
 const MIN_DIGITS_AT_MIXED_SIZES = 9;
 
-/** Throws InputError if cancellation has left a number in an answer with too few correct digits. */
+/** Throws MathError if cancellation has left a number in an answer with too few correct digits. */
 export function validateAccuracy({ steps, branches }: Working): void {
-  const doubtfulValues = branches
-    .flatMap(({ answers }) => answers.flatMap(({ lines }) => lines.flatMap(listValues)))
-    .filter((value) => !hasCorrectDigits(value, MIN_DIGITS_AT_MIXED_SIZES));
-  if (doubtfulValues.length === 0) return;
-  if (!doubtfulValues.every(hasEnoughCorrectDigits)) throw createAccuracyError();
+  const holdsForAllAnswers = (isAccurate: (value: Value) => boolean): boolean =>
+    branches.every(({ answers }) =>
+      answers.every(({ lines }) => lines.every((line) => collectValues(line).every(isAccurate)))
+    );
+  if (holdsForAllAnswers((value) => hasCorrectDigits(value, MIN_DIGITS_AT_MIXED_SIZES))) return;
   // The planner selects the most accurate formula, and checks a figure against all its relations.
-  const isFigure = branches.some(({ figure }) => figure);
-  if (!isFigure && hasMixedSizes(steps)) throw createAccuracyError(MIN_DIGITS_AT_MIXED_SIZES);
-}
-
-export function createAccuracyError(digitCount: number = MIN_CORRECT_DIGITS): InputError {
-  const limit = convertToExpr(digitCount);
-  return new InputError({ message: createMessage('solve.imprecise', { limit }) });
+  const isStable = branches.some(({ figure }) => figure) || !hasMixedSizes(steps);
+  if (!isStable || !holdsForAllAnswers(hasEnoughCorrectDigits)) throw new MathError('cancellation');
 }
 
 function hasMixedSizes(steps: readonly Step[]): boolean {
   const sizes = steps
     .flatMap(getStepLines)
-    .flatMap(listValues)
+    .flatMap(collectValues)
     .map(({ double }) => Math.abs(double))
     .filter((size) => size > 0);
   return Math.max(...sizes) > MAX_SIZE_RATIO * Math.min(...sizes);
-}
-
-function listValues(expr: Expr): Value[] {
-  return expr.kind === 'number' ? [expr.value] : getChildren(expr).flatMap(listValues);
 }

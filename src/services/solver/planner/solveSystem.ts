@@ -1,6 +1,5 @@
-import { hasEnoughCorrectDigits } from '@/services/math';
+import { hasEnoughCorrectDigits, MathError } from '@/services/math';
 import { InputError, type Problem, type Working } from '../core';
-import { createAccuracyError } from '../core/validateAccuracy';
 import { findViolation } from './constraints/violations';
 import type { SystemDeclaration } from './model/declaration';
 import { getModels } from './model/parseModel';
@@ -41,7 +40,7 @@ export function solveSystem(
     mode.id === ANY_MODE_ID
       ? searchFromAnyGivens(starts, givens)
       : starts.flatMap((start) => searchSolutions(start, givens));
-  if (leaves.some(hasDoubtfulViolation)) throw createAccuracyError();
+  if (leaves.some(hasDoubtfulViolation)) throw new MathError('cancellation');
   const solutions = selectDistinctSolutions(
     leaves.filter((leaf) => !isFailure(leaf)).map(({ state }) => state),
     system

@@ -26,5 +26,5 @@ test.each([
 
 test('refuses two boundaries that doubles cannot tell apart', () => {
   const { message } = solveText('quadratic-parameter', '(2^π)x^2-(m-236785750170)x=x-49');
-  expect(message.key).toBe('solve.imprecise');
+  expect(message.key).toBe('math.error.cancellation');
 });

@@ -10,6 +10,7 @@ import {
   createSymbol,
   formula,
   isZero,
+  MathError,
   negateValue,
   ONE,
   substituteSymbols,
@@ -29,7 +30,6 @@ import {
   type Tuple,
   type TupleNotation,
 } from '../../core/coordinates';
-import { createAccuracyError } from '../../core/validateAccuracy';
 import { createGeneralForm, createSlopeForm } from '../../equations/line/lineForms';
 import { deriveQuadraticRoots } from '../../equations/quadratic/discriminantMethod';
 import { createRootSymbol } from '../../equations/shared/roots';
@@ -59,7 +59,7 @@ interface Substitution {
 const MAX_SUBSTITUTED_SLOPE = 20;
 
 /**
- * The common points of `circle` and a tangent or a secant, named with `letter`. Throws InputError if
+ * The common points of `circle` and a tangent or a secant, named with `letter`. Throws MathError if
  * cancellation leaves another number of them than `pointCount`, which their position implies.
  */
 export function deriveCircleLinePoints(
@@ -92,7 +92,7 @@ export function deriveCircleLinePoints(
   const substitution = { circle, line, unknown, slope, intercept, unknownCenter, isolatedCenter };
   const solveEquation = isZero(slope) ? solveBySquareRoot : solveByQuadraticFormula;
   const points = solveEquation(substitution, letter);
-  if (points.result.length !== pointCount) throw createAccuracyError();
+  if (points.result.length !== pointCount) throw new MathError('cancellation');
   return prependDerivations([{ steps }], points);
 }
 

@@ -8,8 +8,8 @@ import {
   type Value,
 } from '@/services/math';
 
-/** The relative distances from a root at which its equation is tested: about 10⁻¹⁴ to 10⁻⁵. */
-const TEST_DISTANCES = Array.from({ length: 16 }, (_, index) => 1e-14 * 4 ** index);
+/** The relative distances from a root at which its equation is tested: about 10⁻¹⁴ to 10⁻². */
+const TEST_DISTANCES = Array.from({ length: 21 }, (_, index) => 1e-14 * 4 ** index);
 
 /**
  * The numeric `root` of `equation` with an error bound: the distance at which the two sides no
@@ -31,5 +31,5 @@ export function boundRoot(
   const distance = TEST_DISTANCES.find(
     (candidate) => isExcluded(root * (1 - candidate)) && isExcluded(root * (1 + candidate))
   );
-  return createInexactValue(root, root * (distance ?? Infinity));
+  return createInexactValue(root, root * (distance ?? 1));
 }
