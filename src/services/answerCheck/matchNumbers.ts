@@ -3,10 +3,12 @@ import {
   compareValues,
   compute,
   countDecimalPlaces,
+  getAbsoluteValue,
   getRational,
   negateValue,
   type Value,
 } from '@/services/math';
+import { roundMagnitude } from '@/services/math/printing/decimalDigits';
 import { isCorrectMatch, selectBestMatch, selectWorstMatch, type Match } from './match';
 import type { TypedValue } from './typedValues';
 
@@ -72,10 +74,16 @@ function matchIgnoringSignErrors({ value, placeCount }: TypedValue, expected: Va
   // In units of the last typed place, and positive if the typed value is further from zero.
   const error = compute`(${value} - ${expected}) ${scale} ${Math.sign(value.double)}`;
   if (Math.abs(error.double) >= 1) return 'wrong';
+  const excess = compareValues(getAbsoluteValue(error), compute`1/2`);
+  // An inexact value can be a half within its error bound, and yet be printed rounded down.
   const isNearest =
-    compareValues(error, compute`-1/2`) > 0 && compareValues(error, compute`1/2`) <= 0;
+    excess === 0 ? error.double > 0 || isPrintedAs(expected, value, placeCount) : excess < 0;
   if (!allowsRounding(expected, placeCount)) return isNearest ? 'overRounded' : 'nearMiss';
   return isNearest ? 'rounded' : 'roundingError';
+}
+
+function isPrintedAs(expected: Value, typed: Value, placeCount: number): boolean {
+  return Number(roundMagnitude(expected, placeCount).digits) === Math.abs(typed.double);
 }
 
 /** A fraction may be rounded if its decimal is long, but never to a whole number. */
