@@ -14,12 +14,15 @@ async function openGraph(page) {
 /** The screen position of the midpoint M, and its distance from A, which grows with the zoom. */
 async function measureGraph(page) {
   await getGraph(page).waitFor();
-  const [pointA, , midpoint] = await getGraph(page)
-    .locator('circle')
-    .evaluateAll((dots) =>
-      dots
-        .map((dot) => dot.getBoundingClientRect())
-        .map((box) => ({ x: box.x + box.width / 2, y: box.y + box.height / 2 }))
+  // Dots are the only paths with arcs. Each path starts at the left edge of its first dot.
+  const [pointA, midpoint] = await getGraph(page)
+    .locator('path[d*="a"]')
+    .evaluateAll((paths) =>
+      paths.map((path) => {
+        const radius = parseFloat(path.getAttribute('d').split('a')[1]);
+        const { x, y } = path.getPointAtLength(0).matrixTransform(path.getScreenCTM());
+        return { x: x + radius, y };
+      })
     );
   return { ...midpoint, distance: Math.hypot(midpoint.x - pointA.x, midpoint.y - pointA.y) };
 }

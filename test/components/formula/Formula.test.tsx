@@ -5,20 +5,21 @@ import { ContentWidthContext } from '@/components/formula/contentWidth';
 import { Formula } from '@/components/formula/Formula';
 import { Sentence } from '@/components/formula/Sentence';
 import { PrintOptionsContext } from '@/hooks/usePrintOptions';
+import { WindowMetricsContext } from '@/hooks/useWindowMetrics';
 import { createMessage, createValue, formula, substituteSymbols } from '@/services/math';
 import { ColorSchemeContext, PALETTES } from '@/theme';
-import { setWindowMetrics } from '@test/support/device';
 import { ENGLISH } from '@test/support/printing';
 
 /** Cannot break, and is 90 dp wide at the default size. An image adds 1 dp on each side. */
 const TEN_DIGITS = formula`1234567890`;
 
 function renderElement(element, { width = 300, fontScale = 1, colorScheme = 'light' } = {}) {
-  setWindowMetrics({ fontScale });
   render(
     <PrintOptionsContext value={ENGLISH}>
       <ColorSchemeContext value={colorScheme}>
-        <ContentWidthContext value={width}>{element}</ContentWidthContext>
+        <WindowMetricsContext value={{ width: 360, height: 740, scale: 2, fontScale }}>
+          <ContentWidthContext value={width}>{element}</ContentWidthContext>
+        </WindowMetricsContext>
       </ColorSchemeContext>
     </PrintOptionsContext>
   );
