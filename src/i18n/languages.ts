@@ -10,7 +10,7 @@ export const LANGUAGE_CODES = ['en', 'es', 'pt', 'fr', 'de', 'pl'] as const;
 
 export type LanguageCode = (typeof LANGUAGE_CODES)[number];
 
-export interface Language {
+interface Language {
   /** The language's name in itself. */
   readonly name: string;
   readonly decimalMark: DecimalMark;

@@ -1,7 +1,7 @@
 import type { en } from './en';
 
 /** English is the reference: its keys are the keys of every language. */
-export type ResourceKey = keyof typeof en;
+type ResourceKey = keyof typeof en;
 
 /** `a_one` and `a_other` are the plural forms of the one key `a`. */
 type RemovePluralSuffix<Key> = Key extends `${infer Stem}_${'one' | 'other'}` ? Stem : Key;

@@ -1,6 +1,6 @@
 import type { Storage } from '@/services/storage/storage';
 
-export interface MemoryStorage extends Storage {
+interface MemoryStorage extends Storage {
   readonly values: Map<string, string>;
   /** While true, `get` rejects. */
   failsOnRead: boolean;

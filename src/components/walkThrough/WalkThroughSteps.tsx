@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { SpringIn } from '@/components/shared/SpringIn';
 import { ThemedText } from '@/components/shared/ThemedText';
 import { StepRow } from '@/components/solution/StepRow';
 import { StepsCard } from '@/components/solution/StepsCard';
@@ -12,7 +13,6 @@ import type { PrintOptions } from '@/services/math/printing/notation';
 import { speakExpr, speakMessage } from '@/services/math/printing/speech';
 import { getStepLines, type Step } from '@/services/solver/core';
 import { createStylesHook, RADIUS, SPACING } from '@/theme';
-import { SpringIn } from './SpringIn';
 
 interface WalkThroughStepsProps {
   steps: readonly Step[];

@@ -1,7 +1,7 @@
 import { createTermMatcher } from './termMatcher';
 import { splitIntoWords } from './words';
 
-export interface SearchDocument<Id> {
+interface SearchDocument<Id> {
   readonly id: Id;
   readonly name: string;
   readonly keywords: string;

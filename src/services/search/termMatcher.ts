@@ -1,6 +1,6 @@
 import Fuse from 'fuse.js';
 
-export interface TermMatch {
+interface TermMatch {
   readonly term: string;
   /** Above 0, and 1 for an identical word. */
   readonly quality: number;

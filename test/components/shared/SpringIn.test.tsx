@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { SpringIn } from '@/components/walkThrough/SpringIn';
+import { SpringIn } from '@/components/shared/SpringIn';
 import { ReducedMotionContext } from '@/hooks/useReducedMotion';
 
 function renderSpringIn(isMotionReduced) {
