@@ -15,6 +15,8 @@ export const math: Translation<typeof english> = {
   'math.error.divisionByZero': 'Hier wird durch null geteilt. Das ist nicht definiert.',
   'math.error.negativeRadicand': 'Eine negative Zahl hat keine reelle Quadratwurzel.',
   'math.error.outOfDomain': 'Das ist in den reellen Zahlen nicht definiert.',
+  'math.error.cancellation':
+    'Diese Werte sind zu verschieden groß oder liegen zu nah beieinander, um das Ergebnis zuverlässig zu berechnen. Gerundete Zahlen sind auf etwa 15 Stellen begrenzt.',
   'math.error.overflow': 'Eine Zahl ist hier zu groß. Die Grenze liegt bei etwa 10^308.',
   'reader.empty': 'Gib einen Wert ein.',
   'reader.tooLong': 'Das ist zu lang. Erlaubt sind höchstens {{limit}} Zeichen.',

@@ -12,6 +12,8 @@ export const math = {
   'math.error.divisionByZero': 'This divides by zero, which has no value.',
   'math.error.negativeRadicand': 'A negative number has no real square root.',
   'math.error.outOfDomain': 'This has no value among the real numbers.',
+  'math.error.cancellation':
+    'These values are too far apart in size, or too nearly equal, to work out the answer reliably. Rounded numbers are limited to about 15 digits.',
   'math.error.overflow': 'A number here is too large. The limit is about 10^308.',
   'reader.empty': 'Enter a value.',
   'reader.tooLong': 'This is too long. The limit is {{limit}} characters.',

@@ -15,6 +15,8 @@ export const math: Translation<typeof english> = {
   'math.error.divisionByZero': 'Aquí se divide entre cero, y eso no está definido.',
   'math.error.negativeRadicand': 'Un número negativo no tiene raíz cuadrada real.',
   'math.error.outOfDomain': 'Esto no está definido en los números reales.',
+  'math.error.cancellation':
+    'Estos valores tienen tamaños demasiado distintos, o son casi iguales, y el resultado no se puede calcular de forma fiable. Los números redondeados se limitan a unas 15 cifras.',
   'math.error.overflow': 'Hay un número demasiado grande. El límite es aproximadamente 10^308.',
   'reader.empty': 'Escribe un valor.',
   'reader.tooLong': 'Es demasiado largo. El límite es de {{limit}} caracteres.',

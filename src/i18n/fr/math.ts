@@ -15,6 +15,8 @@ export const math: Translation<typeof english> = {
   'math.error.divisionByZero': 'Il y a une division par zéro, ce qui est impossible.',
   'math.error.negativeRadicand': 'Un nombre négatif n’a pas de racine carrée réelle.',
   'math.error.outOfDomain': 'Ceci n’est pas défini dans les nombres réels.',
+  'math.error.cancellation':
+    'Ces valeurs sont de tailles trop différentes, ou trop proches, pour calculer le résultat de façon fiable. Les nombres arrondis sont limités à environ 15 chiffres.',
   'math.error.overflow': 'Un nombre est trop grand. La limite est d’environ 10^308.',
   'reader.empty': 'Saisis une valeur.',
   'reader.tooLong': 'C’est trop long. La limite est de {{limit}} caractères.',

@@ -15,6 +15,8 @@ export const math: Translation<typeof english> = {
   'math.error.divisionByZero': 'Występuje tu dzielenie przez zero, a przez zero nie można dzielić.',
   'math.error.negativeRadicand': 'Liczba ujemna nie ma rzeczywistego pierwiastka kwadratowego.',
   'math.error.outOfDomain': 'To wyrażenie nie ma wartości w zbiorze liczb rzeczywistych.',
+  'math.error.cancellation':
+    'Te wartości zbyt mocno różnią się wielkością albo są sobie zbyt bliskie, aby wiarygodnie obliczyć wynik. Liczby zaokrąglone mają najwyżej około 15 cyfr.',
   'math.error.overflow': 'Któraś z liczb jest za duża. Limit to około 10^308.',
   'reader.empty': 'Wpisz wartość.',
   'reader.tooLong': 'Ten zapis jest za długi. Limit znaków to {{limit}}.',

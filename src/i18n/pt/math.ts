@@ -15,6 +15,8 @@ export const math: Translation<typeof english> = {
   'math.error.divisionByZero': 'Há uma divisão por zero, que não está definida.',
   'math.error.negativeRadicand': 'Um número negativo não tem raiz quadrada real.',
   'math.error.outOfDomain': 'Isto não está definido nos números reais.',
+  'math.error.cancellation':
+    'Estes valores têm tamanhos diferentes demais, ou são quase iguais, e não dá para calcular o resultado com segurança. Os números arredondados se limitam a cerca de 15 algarismos.',
   'math.error.overflow': 'Há um número grande demais. O limite é cerca de 10^308.',
   'reader.empty': 'Digite um valor.',
   'reader.tooLong': 'O texto é longo demais. O limite é de {{limit}} caracteres.',

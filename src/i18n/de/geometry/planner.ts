@@ -54,8 +54,6 @@ export const planner: Translation<typeof english> = {
     'Aus den Angaben folgt {{result}}, aber Sinus und Kosinus sind nie größer als 1 oder kleiner als −1.',
   'planner.error.noRoot':
     'Eine solche Figur gibt es nicht. Bei diesen Angaben erfüllt kein möglicher Wert von {{symbol}} die Gleichung {{formula}}.',
-  'math.error.cancellation':
-    'Diese Werte sind zu verschieden groß oder liegen zu nah beieinander, um das Ergebnis zuverlässig zu berechnen. Gerundete Zahlen sind auf etwa 15 Stellen begrenzt.',
   'planner.error.tooThin':
     'Aus den Angaben folgt {{result}}. Die Figur ist also flach oder zu schmal, um sie zu berechnen.',
   'planner.error.contradiction':

@@ -45,8 +45,6 @@ export const planner = {
     'These values give {{result}}, but no angle has a sine or cosine above 1 or below −1.',
   'planner.error.noRoot':
     'No such figure exists. With these values, no possible {{symbol}} satisfies {{formula}}.',
-  'math.error.cancellation':
-    'These values are too far apart in size, or too nearly equal, to work out the answer reliably. Rounded numbers are limited to about 15 digits.',
   'planner.error.tooThin':
     'These values give {{result}}, so the figure is flat, or too thin to work out.',
   'planner.error.contradiction':

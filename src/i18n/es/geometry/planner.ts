@@ -52,8 +52,6 @@ export const planner: Translation<typeof english> = {
     'Estos valores dan {{result}}, pero ningún ángulo tiene un seno o un coseno mayor que 1 o menor que −1.',
   'planner.error.noRoot':
     'No existe esa figura. Con estos datos, ningún valor posible de {{symbol}} cumple {{formula}}.',
-  'math.error.cancellation':
-    'Estos valores tienen tamaños demasiado distintos, o son casi iguales, y el resultado no se puede calcular de forma fiable. Los números redondeados se limitan a unas 15 cifras.',
   'planner.error.tooThin':
     'Estos valores dan {{result}}, así que la figura queda aplastada o es demasiado estrecha para calcularla.',
   'planner.error.contradiction': 'Estos valores se contradicen: no cumplen {{formula}}.',

@@ -53,8 +53,6 @@ export const planner: Translation<typeof english> = {
     'Ces valeurs donnent {{result}}, mais aucun angle n’a un sinus ou un cosinus supérieur à 1 ou inférieur à −1.',
   'planner.error.noRoot':
     'Cette figure n’existe pas. Avec ces données, aucune valeur possible de {{symbol}} ne vérifie {{formula}}.',
-  'math.error.cancellation':
-    'Ces valeurs sont de tailles trop différentes, ou trop proches, pour calculer le résultat de façon fiable. Les nombres arrondis sont limités à environ 15 chiffres.',
   'planner.error.tooThin':
     'Ces valeurs donnent {{result}}, donc la figure est aplatie, ou trop fine pour être calculée.',
   'planner.error.contradiction':

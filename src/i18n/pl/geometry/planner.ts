@@ -54,8 +54,6 @@ export const planner: Translation<typeof english> = {
     'Z danych wynika, że {{result}}, ale sinus i cosinus nigdy nie są większe od 1 ani mniejsze od −1.',
   'planner.error.noRoot':
     'Taka figura nie istnieje. Przy tych danych żadna dopuszczalna wartość {{symbol}} nie spełnia równania {{formula}}.',
-  'math.error.cancellation':
-    'Te wartości zbyt mocno różnią się wielkością albo są sobie zbyt bliskie, aby wiarygodnie obliczyć wynik. Liczby zaokrąglone mają najwyżej około 15 cyfr.',
   'planner.error.tooThin':
     'Z danych wynika, że {{result}}, więc figura jest zupełnie spłaszczona lub zbyt wąska do obliczeń.',
   'planner.error.contradiction': 'Te dane są sprzeczne: nie spełniają równości {{formula}}.',

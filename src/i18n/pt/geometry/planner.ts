@@ -49,8 +49,6 @@ export const planner: Translation<typeof english> = {
     'Estes valores dão {{result}}, mas nenhum ângulo tem seno ou cosseno maior que 1 ou menor que −1.',
   'planner.error.noRoot':
     'Essa figura não existe. Com estes dados, nenhum valor possível de {{symbol}} satisfaz {{formula}}.',
-  'math.error.cancellation':
-    'Estes valores têm tamanhos diferentes demais, ou são quase iguais, e não dá para calcular o resultado com segurança. Os números arredondados se limitam a cerca de 15 algarismos.',
   'planner.error.tooThin':
     'Estes valores dão {{result}}, então a figura fica achatada ou é estreita demais para calcular.',
   'planner.error.contradiction': 'Estes valores se contradizem: não satisfazem {{formula}}.',

@@ -1,4 +1,5 @@
 import type { Message } from '../message';
+import { validateCancelledTerms } from '../number/accuracy';
 import { negateValue } from '../number/arithmetic';
 import { areValuesEqual, getSign, isZero } from '../number/comparison';
 import type { AngleUnit } from '../number/trigonometry';
@@ -109,7 +110,19 @@ export function createPhrase(items: readonly (Expr | Message)[]): Expr {
 
 /** A sum as a textbook writes it: no zero term, no coefficient 1, and − for a negative one. */
 export function createLinearCombination(terms: readonly WeightedTerm[]): Expr {
-  return createSum(terms.filter(([coefficient]) => !isZero(coefficient)).map(createWeightedTerm));
+  return createSum(
+    removeZeroAddends(terms, ([coefficient]) => coefficient).map(createWeightedTerm)
+  );
+}
+
+/** Throws MathError if an inexact 0 among `addends` could be as large as one that is left. */
+export function removeZeroAddends<Addend>(
+  addends: readonly Addend[],
+  getCoefficient: (addend: Addend) => Value
+): Addend[] {
+  const remaining = addends.filter((addend) => !isZero(getCoefficient(addend)));
+  if (remaining.length < addends.length) validateCancelledTerms(addends.map(getCoefficient));
+  return remaining;
 }
 
 export function createWeightedTerm([coefficient, factor]: WeightedTerm): Expr {

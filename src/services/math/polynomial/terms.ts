@@ -1,5 +1,5 @@
+import { removeZeroAddends } from '../expression/builders';
 import { addValues, multiplyValues, negateValue } from '../number/arithmetic';
-import { isZero } from '../number/comparison';
 import { ONE, setNumberStyle, ZERO, type Value } from '../number/value';
 
 /** coefficient · letters · brackets, such as 3x(x − 1)². */
@@ -49,7 +49,7 @@ export function createPolynomial(letter: string, coefficients: readonly Value[])
 }
 
 export function removeZeroTerms(terms: Sum): Term[] {
-  return terms.filter((term) => !isZero(term.coefficient));
+  return removeZeroAddends(terms, (term) => term.coefficient);
 }
 
 export function hasBrackets(term: Term): boolean {

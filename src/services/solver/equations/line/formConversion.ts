@@ -13,8 +13,9 @@ import { convertEquationToLine } from './lineForms';
 /** Works the equation of a line into y = mx + b, or into x = k if it is vertical. */
 export function moveToSlopeForm(rewriting: Rewriting, axes: Axes): Rewriting {
   const [x, y] = axes;
-  const [, yCoefficient] = convertEquationToLine(rewriting.result, axes);
-  return sortByPower(isolateUnknown(expandSides(rewriting), isZero(yCoefficient) ? x : y));
+  const expanded = expandSides(rewriting);
+  const [, yCoefficient] = convertEquationToLine(expanded.result, axes);
+  return sortByPower(isolateUnknown(expanded, isZero(yCoefficient) ? x : y));
 }
 
 /** The working to the slope form and to Ax + By = C. The result is the latter, if it differs. */

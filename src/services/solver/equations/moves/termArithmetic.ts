@@ -6,8 +6,8 @@ import {
   type RelationExpr,
   type Value,
 } from '@/services/math';
-import { convertExprToTerms } from '@/services/math/polynomial';
-import { convertRelationToExpr } from './relation';
+import { convertExprToTerms, expandDifference, type Sum } from '@/services/math/polynomial';
+import { convertRelationToExpr, splitRelation, type Relation } from './relation';
 import { appendMove, createRewriting, type Rewriting } from './rewriting';
 
 /** Represents a minus sign in a list of numerals. */
@@ -19,9 +19,25 @@ const MINUS_SIGN = -1;
  */
 export function startRewriting(expr: RelationExpr): Rewriting {
   const relation = { sides: expr.operands.map(convertExprToTerms), operators: expr.operators };
+  if (relation.sides.some(hasInexactCoefficient)) validateCancellationAcrossSides(relation);
   const rewriting = createRewriting(relation);
   if (haveSameNumerals(expr, convertRelationToExpr(relation))) return rewriting;
   return appendMove(rewriting, createMessage('equations.move.simplifyTerms'), relation);
+}
+
+function hasInexactCoefficient(terms: Sum): boolean {
+  return terms.some(
+    ({ coefficient, brackets }) =>
+      coefficient.exact === null || brackets.some((bracket) => hasInexactCoefficient(bracket.terms))
+  );
+}
+
+/**
+ * A move weighs a cancelled term only against its own side. Subtracting the sides throws MathError
+ * if its error also matters beside a term of the other side.
+ */
+function validateCancellationAcrossSides(relation: Relation): void {
+  splitRelation(relation).forEach(({ sides }) => expandDifference(sides[0], sides[1]));
 }
 
 /** True if both have the same numerals, in any order. */

@@ -3,6 +3,7 @@ import {
   createMessage,
   divideValues,
   formula,
+  hasEnoughCorrectDigits,
   isZero,
   negateValue,
   type Value,
@@ -70,7 +71,11 @@ function agreesWithCramersRule(
   if (isZero(main)) return outcome.kind === (replaced.every(isZero) ? 'infinite' : 'none');
   if (outcome.kind !== 'unique') return false;
   return replaced.every((determinant, index) => {
-    const { double } = divideValues(determinant, main);
-    return Math.abs(outcome.point[index].double - double) <= MAX_RELATIVE_ERROR * Math.abs(double);
+    const expected = divideValues(determinant, main);
+    const deviation = Math.abs(outcome.point[index].double - expected.double);
+    return (
+      hasEnoughCorrectDigits(expected) &&
+      deviation <= MAX_RELATIVE_ERROR * Math.abs(expected.double)
+    );
   });
 }
