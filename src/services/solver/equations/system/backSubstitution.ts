@@ -3,6 +3,7 @@ import {
   createMessage,
   createNumber,
   createSymbol,
+  hasShortExactForm,
   isZero,
   substituteSymbols,
   unwrapGroup,
@@ -105,7 +106,8 @@ export function selectStableEquation(
   letters: Axes,
   value: Value
 ): number {
-  if (value.exact !== null) return easierIndex;
+  // A long exact value can pass the size cap in the next product, and is then rounded too.
+  if (hasShortExactForm(value)) return easierIndex;
   const errors = equations.map((equation) => {
     const [a, b, c] = convertEquationToLine(equation, letters);
     return isZero(b) ? Infinity : compute`${a} ${value} + ${c}`.error / Math.abs(b.double);
