@@ -38,7 +38,7 @@ export function createPrintOptions(
 
   /** The text of a sentence at the even indexes, and its parameter names at the odd ones. */
   function splitTemplate(key: MessageKey, count?: MessageParam): readonly string[] {
-    const templateId = typeof count === 'number' ? `${key}:${count}` : key;
+    const templateId = count === undefined ? key : `${key}:${Number(count)}`;
     let parts = splitTemplates.get(templateId);
     if (parts === undefined) {
       const template = sentences[key] ?? t(key, { count: Number(count), skipInterpolation: true });

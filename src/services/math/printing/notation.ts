@@ -90,7 +90,7 @@ export function getTopLevelItems(notation: Notation): readonly Notation[] {
   return items;
 }
 
-/** Only a number is tinted, so the result contains no tint if `notation` is one. */
+/** Tints do not nest, because only a single number is tinted. */
 export function removeTint(notation: Notation): Notation {
   return notation.kind === 'tint' ? notation.body : notation;
 }

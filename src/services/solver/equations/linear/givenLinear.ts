@@ -1,7 +1,7 @@
 import { createMessage, type Expr } from '@/services/math';
 import { createPolynomial, createTerm, getDegree } from '@/services/math/polynomial';
 import type { Field, Inputs, Mode, Problem } from '../../core';
-import { isTextMode, listNumberInputs } from '../input/fields';
+import { createCoefficientsMode, isTextMode, listNumberInputs } from '../input/fields';
 import {
   createGivenRelation,
   readTypedRelation,
@@ -15,7 +15,7 @@ export function createBothSidesMode(
   example: Inputs
 ): Mode {
   const label = createMessage('equations.mode.bothSides');
-  return { id: 'both-sides', label, template, fields, example };
+  return { ...createCoefficientsMode(template, fields, example), id: 'both-sides', label };
 }
 
 export function readGivenLinear(problem: Problem, kind: RelationKind): GivenRelation {
