@@ -29,14 +29,13 @@ export function countCorrectPlaces(value: Value): number {
 
 /**
  * For a sum that is about to lose its terms with a coefficient of 0, and their error bounds with
- * them. Throws MathError if such a bound is not negligible beside another of `coefficients`.
+ * them. Throws MathError if such a bound is not negligible beside the smallest remaining coefficient,
+ * or beside 1 if none remains.
  */
 export function validateCancelledTerms(coefficients: readonly Value[]): void {
-  let maxError = 0;
-  let minSize = Infinity;
-  for (const { double, error } of coefficients) {
-    if (double === 0) maxError = Math.max(maxError, error);
-    else minSize = Math.min(minSize, Math.abs(double));
+  const sizes = coefficients.map(({ double }) => Math.abs(double)).filter((size) => size > 0);
+  const maxError = (sizes.length > 0 ? Math.min(...sizes) : 1) / 10 ** MIN_CORRECT_DIGITS;
+  if (coefficients.some(({ double, error }) => double === 0 && error > maxError)) {
+    throw new MathError('cancellation');
   }
-  if (maxError * 10 ** MIN_CORRECT_DIGITS > minSize) throw new MathError('cancellation');
 }

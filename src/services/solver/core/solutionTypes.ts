@@ -24,6 +24,8 @@ export interface Step {
 interface FigureQuantity {
   /** The size to draw. An angle is in degrees, whatever the angle setting. */
   readonly size: number;
+  /** The power of the length unit in `size`. */
+  readonly dimension: number;
   /** The value for its label, without a length unit. */
   readonly display: Expr;
   readonly isGiven: boolean;

@@ -10,7 +10,13 @@ import { searchWithRedundancy } from './search/redundantGivens';
 import { searchWithRoundedCount } from './search/roundedCount';
 import { isFailure, searchSolutions, type Leaf } from './search/searchSolutions';
 import { getPiValue, getUnitSymbol, type Given } from './state/givens';
-import { addKnown, createGivenKnown, type State } from './state/state';
+import {
+  addKnown,
+  createGivenKnown,
+  getKnown,
+  listRequiredSymbols,
+  type State,
+} from './state/state';
 
 export const ANY_MODE_ID = 'any';
 
@@ -59,8 +65,9 @@ function searchFromAnyGivens(starts: readonly State[], givens: readonly Given[])
 
 /** A conflict between values that have lost their digits does not show that a solution is absent. */
 function hasDoubtfulViolation({ state, violation }: Leaf): boolean {
-  const knowns = (violation?.symbols ?? []).flatMap((symbol) => state.knowns.get(symbol) ?? []);
-  return knowns.some(({ value }) => value.double !== 0 && !hasEnoughCorrectDigits(value));
+  return listRequiredSymbols(state, violation?.symbols ?? [])
+    .map((symbol) => getKnown(state, symbol).value)
+    .some((value) => value.double !== 0 && !hasEnoughCorrectDigits(value));
 }
 
 /** A value that is wrong by itself is reported before any conflict between values. */

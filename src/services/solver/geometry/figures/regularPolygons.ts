@@ -45,6 +45,7 @@ function definePolygon(
 
 const EVEN_COUNT = '(-1)^n = 1';
 const ODD_COUNT = '(-1)^n = -1';
+const FOR_UNKNOWN_COUNT = { canDecideCondition: true, isFallback: true };
 
 const ANY_POLYGON = definePolygon('regular-polygon', createRegularShape('n'), [
   ['d = a', 'geometry.why.triangleDiagonal', { condition: 'n = 3' }],
@@ -59,12 +60,12 @@ const REGULAR_POLYGON: Figure = {
     [
       'a = d sin(180° / n)',
       'geometry.why.evenDiagonal',
-      { condition: EVEN_COUNT, isFallback: true },
+      { ...FOR_UNKNOWN_COUNT, condition: EVEN_COUNT },
     ],
     [
       'a = 2 d sin(90° / n)',
       'geometry.why.oddDiagonal',
-      { condition: ODD_COUNT, isFallback: true },
+      { ...FOR_UNKNOWN_COUNT, condition: ODD_COUNT },
     ],
   ],
   quantities: {

@@ -31,7 +31,8 @@ export interface Violation {
   readonly rule?: Rule;
 }
 
-const RELATION_TOLERANCE = 1e-9;
+/** Sides that are this close, relative to their size, differ by rounding alone. */
+const RELATION_TOLERANCE = 1e-14;
 
 const getCompiledSides = memoizeByObject(({ expr }: Relation, { angleUnit }: Model) =>
   expr.operands.map((side) => compileExpr(side, angleUnit))

@@ -48,10 +48,11 @@ export function findDirectMove(state: State): Move | null {
  */
 export function listConditionalMoves(state: State): Move[] {
   return state.model.relations
+    .filter(({ canDecideCondition }) => canDecideCondition)
     .map((relation) => {
       const symbol = findOnlyUnknown(state, relation);
-      const isConditional = symbol !== null && relation.condition?.symbols.includes(symbol);
-      return isConditional ? solveForSymbol(state, relation, symbol) : null;
+      const isUndecided = symbol !== null && relation.condition?.symbols.includes(symbol);
+      return isUndecided ? solveForSymbol(state, relation, symbol) : null;
     })
     .filter(isCandidate)
     .map((candidate) => createDirectMove(state, candidate));

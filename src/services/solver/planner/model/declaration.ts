@@ -29,6 +29,8 @@ export interface QuantityDeclaration {
 export interface RelationOptions {
   /** A comparison that must be known to hold, or be the condition of the current case. */
   readonly condition?: string;
+  /** As a last resort, it is solved for the quantity on which its `condition` depends. */
+  readonly canDecideCondition?: boolean;
   /** The equation that the relation is simplified from, which its sentence shows. */
   readonly origin?: string;
   /** The id of the only method that uses the relation. */

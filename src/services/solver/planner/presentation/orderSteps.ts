@@ -3,20 +3,10 @@ import { createStep, type Step } from '../../core';
 import { memoizeByObject } from '../memoize';
 import type { Leaf } from '../search/searchSolutions';
 import { createAssignment } from '../state/display';
-import { getKnown, type Known, type State } from '../state/state';
+import type { Known, State } from '../state/state';
 
 /** Steps are compared by identity, so a definition that several moves need is shown once. */
 const getDefinitionStep = memoizeByObject((definition: Message) => createStep(definition));
-
-/** `targets` and the symbols that they were derived from, in the order of derivation. */
-export function listRequiredSymbols(state: State, targets: readonly string[]): string[] {
-  const required = new Set(targets);
-  // A Set also visits the elements that are added while it is iterated.
-  for (const symbol of required) {
-    getKnown(state, symbol).sources.forEach((source) => required.add(source));
-  }
-  return [...state.knowns.keys()].filter((symbol) => required.has(symbol));
-}
 
 /**
  * By known value of `solutions`, its steps. The last kept outcome of a move also gets a step for

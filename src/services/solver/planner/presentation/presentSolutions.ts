@@ -13,8 +13,8 @@ import { isAngle, type ModelQuantity } from '../model/model';
 import type { Leaf } from '../search/searchSolutions';
 import { displayValue, getUnitLabel } from '../state/display';
 import type { Given } from '../state/givens';
-import { getKnown, type State } from '../state/state';
-import { groupStepsByKnown, listRequiredSymbols, mergeBranchSteps } from './orderSteps';
+import { getKnown, listRequiredSymbols, type State } from '../state/state';
+import { groupStepsByKnown, mergeBranchSteps } from './orderSteps';
 
 type LabeledQuantity = ModelQuantity & { readonly labelKey: MessageKey };
 
@@ -71,7 +71,8 @@ export function describeFigure(state: State, givens: readonly Given[]): FigureQu
     const { double: size } = isAngle(quantity) ? convertToDegrees(value, model.angleUnit) : value;
     const given = givens.find((candidate) => candidate.quantity.key === quantity.key);
     const display = displayValue(given?.value ?? value, quantity, model);
-    return [quantity.key, { size, display, isGiven: given !== undefined }];
+    const { key, dimension } = quantity;
+    return [key, { size, dimension, display, isGiven: given !== undefined }];
   });
   return Object.fromEntries(entries);
 }

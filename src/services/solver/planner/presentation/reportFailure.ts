@@ -10,8 +10,7 @@ import { VIOLATION_KINDS } from '../constraints/violations';
 import type { Rule } from '../model/model';
 import type { Failure } from '../search/searchSolutions';
 import { createScope } from '../state/scope';
-import { getKnown } from '../state/state';
-import { listRequiredSymbols } from './orderSteps';
+import { getKnown, listRequiredSymbols } from '../state/state';
 
 const NEGATED_OPERATORS: Partial<Record<RelationOperator, RelationOperator>> = {
   '<': '≥',

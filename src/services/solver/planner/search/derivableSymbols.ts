@@ -12,10 +12,10 @@ export function findDerivableSymbols(model: Model, symbols: Iterable<string>): S
 
 function findNextSymbol(model: Model, known: ReadonlySet<string>): string | undefined {
   const isUnknown = (symbol: string): boolean => !known.has(symbol);
-  for (const { symbols, condition } of model.relations) {
+  for (const { symbols, condition, canDecideCondition } of model.relations) {
     const unknowns = symbols.filter(isUnknown);
-    const isUndecided = (symbol: string): boolean => isUnknown(symbol) && symbol !== unknowns[0];
-    if (unknowns.length === 1 && !condition?.symbols.some(isUndecided)) return unknowns[0];
+    const isUsable = canDecideCondition || !condition?.symbols.some(isUnknown);
+    if (unknowns.length === 1 && isUsable) return unknowns[0];
   }
   return findPlannableSymbol(model, known);
 }

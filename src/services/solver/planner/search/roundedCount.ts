@@ -3,10 +3,9 @@ import { createStep } from '../../core';
 import { isActive } from '../constraints/comparisons';
 import { findViolation } from '../constraints/violations';
 import { deferCreation } from '../memoize';
-import { listRequiredSymbols } from '../presentation/orderSteps';
 import { createAssignment } from '../state/display';
 import type { Given } from '../state/givens';
-import { addKnown, getKnown, type Known } from '../state/state';
+import { addKnown, getKnown, listRequiredSymbols, type Known } from '../state/state';
 import { searchWithRedundancy } from './redundantGivens';
 import { isFailure, type Leaf } from './searchSolutions';
 

@@ -65,3 +65,13 @@ export function getKnown({ knowns }: State, symbol: string): Known {
   if (!known) throw new Error(`Quantity is not known: symbol=${symbol}`);
   return known;
 }
+
+/** `targets` and the symbols that they were derived from, in the order of derivation. */
+export function listRequiredSymbols(state: State, targets: readonly string[]): string[] {
+  const required = new Set(targets);
+  // A Set also visits the elements that are added while it is iterated.
+  for (const symbol of required) {
+    getKnown(state, symbol).sources.forEach((source) => required.add(source));
+  }
+  return [...state.knowns.keys()].filter((symbol) => required.has(symbol));
+}
