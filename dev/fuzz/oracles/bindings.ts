@@ -11,11 +11,11 @@ import {
 } from './ball';
 import { getFormula } from './claims';
 
-/** The relative error that an answer may have. */
-const ANSWER_TOLERANCE = 1e-9;
+/** The relative error that an answer may have at most. */
+export const ANSWER_TOLERANCE = 1e-9;
 
-/** The engine takes inexact values that agree to 12 digits as equal. */
-const INPUT_TOLERANCE = 1e-11;
+/** The engine takes inexact values that agree within their error bounds as equal. */
+const INPUT_TOLERANCE = 1e-13;
 
 const PI_VALUES = { exact: Math.PI, '3.14': 3.14, '22/7': 22 / 7 };
 const LINE_KEYS = ['k', 'l'];
@@ -67,8 +67,10 @@ export function bindAnswers(answers: readonly Answer[]): BallBindings {
   return Object.assign({}, ...answers.map(bindAnswer));
 }
 
-export function convertAnswerToBall({ double }: Pick<Value, 'double'>): Ball {
-  return widenBall(double, 0, ANSWER_TOLERANCE);
+/** An answer also has to keep its own error bound, from which its printed digits follow. */
+export function convertAnswerToBall({ double, residual, error }: Value): Ball {
+  const radius = Math.min(error + Math.abs(residual), ANSWER_TOLERANCE * Math.abs(double));
+  return widenBall(double, radius);
 }
 
 export function bindComponents(
@@ -135,12 +137,11 @@ function bindAnswer({ key, data }: Answer): BallBindings {
   switch (data.kind) {
     case 'number':
       return { [getClaimSymbol(key)]: convertAnswerToBall(data.value) };
-    case 'angle':
-      return {
-        [key]: convertAnswerToBall({
-          double: data.value.double * (data.unit === 'rad' ? 180 / Math.PI : 1),
-        }),
-      };
+    case 'angle': {
+      const { center, radius } = convertAnswerToBall(data.value);
+      const degreesPerUnit = data.unit === 'rad' ? 180 / Math.PI : 1;
+      return { [key]: widenBall(center * degreesPerUnit, radius * degreesPerUnit) };
+    }
     case 'tuple':
       return bindComponents(key, 'xyz', data.values.map(convertAnswerToBall));
     case 'line':

@@ -1,8 +1,8 @@
 import { getChildren, getInteger, mapChildren, type Expr } from '@/services/math';
 import { getStepLines, type Step } from '@/services/solver/core';
 import { assertProperty } from '../fault';
-import { evaluateBall, findSign, subtractBalls, type BallBindings } from './ball';
-import { convertAnswerToBall } from './bindings';
+import { evaluateBall, findSign, subtractBalls, widenBall, type BallBindings } from './ball';
+import { ANSWER_TOLERANCE } from './bindings';
 
 /** Throws Fault if two numeric links of a chain in `steps` certainly differ. */
 export function verifySteps(steps: readonly Step[]): void {
@@ -29,6 +29,9 @@ function bindNumbers(expr: Expr, bindings: BallBindings): Expr {
   if (expr.kind !== 'number') return mapChildren(expr, (child) => bindNumbers(child, bindings));
   if (getInteger(expr.value) !== null) return expr;
   const name = `#${Object.keys(bindings).length}`;
-  bindings[name] = convertAnswerToBall(expr.value);
+  const { double, error } = expr.value;
+  // A rounded 0 has no size for the tolerance to be relative to.
+  const radius = double === 0 ? Math.min(error, ANSWER_TOLERANCE) : 0;
+  bindings[name] = widenBall(double, radius, ANSWER_TOLERANCE);
   return { kind: 'symbol', name };
 }

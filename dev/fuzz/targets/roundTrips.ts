@@ -74,7 +74,7 @@ export const ROUND_TRIP_TRIALS = createTrials(ROUND_TRIP, ({ request, angleUnit,
   // A branch may name the same figure's sides in another order, or give an angle's supplement.
   const expectedValues = Object.values(expected).flatMap((value) => [value, 180 - value]);
   const isExpected = ({ double }: Value): boolean =>
-    expectedValues.some((value) => Math.abs(double / value - 1) <= TOLERANCE);
+    expectedValues.some((value) => isClose(double, value));
   const hasExpectedBranch = branches.some((branch) =>
     Object.entries(listAnswerValues(branch)).every(
       ([key, value]) => !(key in expected) || isExpected(value)
@@ -110,14 +110,16 @@ function generateRequest(
 
 function computeQuantities(request: SolveRequest): Quantities {
   const { branches } = solveRequest(request, DEFAULT_MATH_SETTINGS);
-  const givenEntries = Object.entries(request.inputs).map(([key, input]) => [
-    key,
-    readNumber(String(input)).value,
-  ]);
-  return {
-    ...Object.fromEntries(givenEntries),
-    ...listAnswerValues(branches[branches.length - 1]),
-  };
+  const branch = branches[branches.length - 1];
+  const givenEntries = Object.entries(request.inputs)
+    .map(([key, input]) => [key, readNumber(String(input)).value] as const)
+    // A redundant input may be a mere rounding of the figure's size.
+    .filter(([key, { double }]) => isClose(branch.figure?.[key]?.size ?? double, double));
+  return { ...Object.fromEntries(givenEntries), ...listAnswerValues(branch) };
+}
+
+function isClose(actual: number, expected: number): boolean {
+  return Math.abs(actual - expected) <= TOLERANCE * Math.abs(expected);
 }
 
 function listAnswerValues({ answers }: Branch): Quantities {
