@@ -49,6 +49,17 @@ test('Enter solves an equation typed into the search', async ({ page }) => {
   await expect(answers.getByRole('img', { name: 'x equals 2' })).toBeVisible();
 });
 
+test('the typed equation replaces the example of the preloaded Solution', async ({ page }) => {
+  await page.getByRole('searchbox').fill('7x=91');
+  await page
+    .getByRole('group', { name: 'Answers', includeHidden: true })
+    .waitFor({ state: 'attached' });
+  await page.keyboard.press('Enter');
+
+  const answers = page.getByRole('group', { name: 'Answers' });
+  await expect(answers.getByRole('img')).toHaveAccessibleName('x equals 13');
+});
+
 test('Space toggles a focused star', async ({ page }) => {
   await page.getByRole('button', { name: /^Algebra/ }).click();
   const star = page.getByRole('checkbox', { name: 'Favorite: GCD and LCM' });

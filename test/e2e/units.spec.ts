@@ -28,6 +28,21 @@ test('acceptance 7: 100 °C is 212 °F', async ({ page }) => {
   await expect.poll(() => readClipboard(page)).toBe('212 °F');
 });
 
+test('a row of the table speaks its unit and the typed amount in it', async ({ page }) => {
+  await openCategory(page, 'Length');
+  await tapAmount(page, ['2', '5']);
+  await expect(page.getByRole('radio', { name: /^Centimeters/ })).toHaveAccessibleName(
+    'Centimeters 2500'
+  );
+});
+
+test('a row of the table speaks a power of ten in words', async ({ page }) => {
+  await page.goto('/units?amount=0.00001234');
+  await expect(page.getByRole('radio', { name: /^Kilometers/ })).toHaveAccessibleName(
+    'Kilometers 1.234 times 10 to the power minus 8, end of power'
+  );
+});
+
 test('acceptance 7: −300 °C is rejected', async ({ page }) => {
   await openCategory(page, 'Temperature');
   await tapAmount(page, ['Minus', '3', '0', '0']);
