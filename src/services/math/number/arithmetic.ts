@@ -26,6 +26,7 @@ import {
   assembleValue,
   createExactValue,
   getRational,
+  hasUnderflow,
   MIN_MAGNITUDE,
   ONE,
   validateNoUnderflow,
@@ -146,8 +147,8 @@ function raiseInexactly(base: Value, exponent: Estimate): Value {
   if (isZero(base)) return assembleValue(power, null, base.style);
   validateNoUnderflow(base.double);
   if (Math.abs(exponent.double) <= MAX_FORMULA_EXPONENT) validateNoUnderflow(power.double);
-  const hasUnderflow = Math.abs(power.double) < MIN_MAGNITUDE;
-  return assembleValue(hasUnderflow ? createEstimate(0, MIN_MAGNITUDE) : power, null, base.style);
+  const estimate = hasUnderflow(power.double) ? createEstimate(0, MIN_MAGNITUDE) : power;
+  return assembleValue(estimate, null, base.style);
 }
 
 /** A large exponent multiplies the rounding error of a base, so its exact form supplies a residual. */
@@ -162,6 +163,7 @@ function combineRationals(
   operation: 'add' | 'mul' | 'div',
   right: Value
 ): Value | null {
+  if (left.exact === null || right.exact === null) return null;
   const leftRational = getRational(left);
   const rightRational = getRational(right);
   if (leftRational === null || rightRational === null) return null;

@@ -82,7 +82,11 @@ export function getInteger(value: Value): bigint | null {
 
 /** `doubles` stand for non-zero numbers. Throws MathError if one has lost digits or become 0. */
 export function validateNoUnderflow(...doubles: number[]): void {
-  if (doubles.some((double) => Math.abs(double) < MIN_MAGNITUDE)) throw new MathError('underflow');
+  if (doubles.some(hasUnderflow)) throw new MathError('underflow');
+}
+
+export function hasUnderflow(double: number): boolean {
+  return Math.abs(double) < MIN_MAGNITUDE;
 }
 
 export const ZERO: Value = createValue(0);

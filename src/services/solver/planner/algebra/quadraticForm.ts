@@ -14,6 +14,7 @@ import {
   createTerm,
   findWholeNumberScale,
   getCoefficient,
+  getDegree,
   multiplyPolynomials,
   negateTerms,
   type Polynomial,
@@ -40,6 +41,9 @@ const COLLECTED_KINDS: readonly Expr['kind'][] = ['relation', 'product', 'number
 const LETTER = 'x';
 const POLYNOMIAL_ONE: Polynomial = [createTerm(ONE)];
 
+/** A sum of a higher degree does not cancel to three terms, and is slow to multiply out. */
+const MAX_SUM_DEGREE = 6;
+
 /** Larger multipliers give whole coefficients that are harder to read than decimals. */
 const MAX_WHOLE_NUMBER_SCALE = 1000;
 
@@ -51,7 +55,7 @@ export function findQuadraticForm(equation: RelationExpr): QuadraticForm | null 
   const kinds = listNodes(equation).map(({ kind }) => kind);
   if (kinds.includes('call')) return null;
   const unsquared = subtractSides(equation, 1);
-  const polynomial = unsquared ?? subtractSides(equation, 2);
+  const polynomial = unsquared ?? (kinds.includes('root') ? subtractSides(equation, 2) : null);
   if (polynomial === null || polynomial.length < 2 || polynomial.length > 3) return null;
 
   // The unknown is positive, so its lowest power is divided out.
@@ -84,7 +88,7 @@ function reduceCoefficients(unreduced: readonly Value[]): readonly Value[] {
 /** The numerator of left^exponent − right^exponent. */
 function subtractSides({ operands }: RelationExpr, exponent: number): Polynomial | null {
   const [left, right] = operands.map((side) => expandPower(side, exponent));
-  return left && right && addFunctions(left, negateFunction(right)).numerator;
+  return (left && right && addFunctions(left, negateFunction(right)))?.numerator ?? null;
 }
 
 /** expr^exponent, or null if that is not a rational function. */
@@ -126,7 +130,7 @@ function expandPower(expr: Expr, exponent: number): RationalFunction | null {
 
 function combineFunctions(
   operands: readonly (RationalFunction | null)[],
-  combine: (left: RationalFunction, right: RationalFunction) => RationalFunction
+  combine: (left: RationalFunction, right: RationalFunction) => RationalFunction | null
 ): RationalFunction | null {
   return operands.reduce((left, right) => left && right && combine(left, right));
 }
@@ -135,7 +139,14 @@ function negateFunction({ numerator, denominator }: RationalFunction): RationalF
   return { numerator: negateTerms(numerator), denominator };
 }
 
-function addFunctions(left: RationalFunction, right: RationalFunction): RationalFunction {
+/** Null past MAX_SUM_DEGREE. */
+function addFunctions(left: RationalFunction, right: RationalFunction): RationalFunction | null {
+  const degree = Math.max(
+    getDegree(left.numerator) + getDegree(right.denominator),
+    getDegree(right.numerator) + getDegree(left.denominator)
+  );
+  const hasSumInDenominator = left.denominator.length > 1 || right.denominator.length > 1;
+  if (hasSumInDenominator && degree > MAX_SUM_DEGREE) return null;
   return {
     numerator: collectTerms([
       ...multiplyPolynomials(left.numerator, right.denominator),

@@ -2,7 +2,7 @@ import type { Bindings, Message, MessageKey, Value } from '@/services/math';
 import type { SolverId } from '../../catalog/sections';
 
 /** A `count` is a positive integer. */
-export type QuantityDomain = 'positive' | 'real' | 'count';
+type QuantityDomain = 'positive' | 'real' | 'count';
 
 export interface QuantityDeclaration {
   /** Absent for an auxiliary quantity, which appears only in steps. */

@@ -33,7 +33,7 @@ export function selectPlan(exactState: State): SubstitutionPlan | null {
   let best: RatedPlan | null = null;
   let rangeError: MathError | null = null;
   for (const [index, { plan, cost }] of shortest.entries()) {
-    if (best && index >= MAX_ATTEMPT_COUNT) break;
+    if (best && (best.difficulty === 0 || index >= MAX_ATTEMPT_COUNT)) break;
     if (best && cost > best.cost && best.difficulty < NUMERIC_DIFFICULTY) break;
     if (best && hasUnknownAngleFunction(state, plan)) continue;
     const equations = catchMathError(() => listEquations(state, plan));

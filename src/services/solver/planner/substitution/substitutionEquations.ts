@@ -13,6 +13,7 @@ import { foldConstants } from '../algebra/foldConstants';
 import { isolateSymbol } from '../algebra/isolateSymbol';
 import { findQuadraticForm, type QuadraticForm } from '../algebra/quadraticForm';
 import { listNodes } from '../algebra/searchExpr';
+import { memoizeByObject } from '../memoize';
 import type { Relation } from '../model/model';
 import { compileExpr } from '../numeric/compileExpr';
 import { createSearchGrid } from '../numeric/createSearchGrid';
@@ -40,6 +41,9 @@ const MAX_DISPLAYED_NODE_COUNT = 45;
 
 const IDENTITY_TOLERANCE = 1e-12;
 
+/** The plans of one state have links in common. One that depends on no fork is solved once. */
+const getSharedLinks = memoizeByObject(() => new Map<Link, readonly SolvedLink[]>());
+
 /** Carries out a plan with the values of `state`. Throws MathError if one does not fit a formula. */
 export function listEquations(
   state: State,
@@ -55,17 +59,24 @@ export function listEquations(
     for (const { symbol, inParameter } of solvedLinks) substitutions[symbol] = inParameter;
     return foldConstants(substituteSymbols(expr, substitutions), parameter, model.angleUnit);
   };
-  const appendLink = (
-    solvedLinks: readonly SolvedLink[],
-    { symbol, relation }: Link
-  ): SolvedLink[][] =>
+  const solveLink = (
+    { symbol, relation }: Link,
+    solvedLinks: readonly SolvedLink[]
+  ): SolvedLink[] =>
     isolateSymbol(relation, { symbol, model, values: {} }).map((inSymbols) => {
       const inParameter = expressInParameter(inSymbols, relation, solvedLinks);
-      return [...solvedLinks, { symbol, relation, inSymbols, inParameter }];
+      return { symbol, relation, inSymbols, inParameter };
     });
 
+  const sharedLinks = getSharedLinks(state);
   let forks: SolvedLink[][] = [[]];
-  for (const link of links) forks = forks.flatMap((solvedLinks) => appendLink(solvedLinks, link));
+  for (const link of links) {
+    if (forks.length === 1 && !sharedLinks.has(link))
+      sharedLinks.set(link, solveLink(link, forks[0]));
+    forks = forks.flatMap((fork) =>
+      (sharedLinks.get(link) ?? solveLink(link, fork)).map((solvedLink) => [...fork, solvedLink])
+    );
+  }
   return forks.map((solvedLinks) => {
     const [left, right] = closing.expr.operands.map((side) =>
       expressInParameter(side, closing, solvedLinks)
