@@ -2,7 +2,6 @@ import { getDoubleError } from './estimate';
 import { MathError } from './mathError';
 import type { Value } from './value';
 
-/** An answer with fewer correct digits is refused. */
 const MIN_CORRECT_DIGITS = 6;
 
 /** An inexact 0 with a smaller error comes from underflow, not from cancellation. */

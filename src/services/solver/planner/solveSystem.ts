@@ -1,5 +1,6 @@
-import { hasEnoughCorrectDigits, MathError } from '@/services/math';
+import { MathError } from '@/services/math';
 import { InputError, type Problem, type Working } from '../core';
+import { isReliableSize } from '../core/validateAccuracy';
 import { findViolation } from './constraints/violations';
 import type { SystemDeclaration } from './model/declaration';
 import { getModels } from './model/parseModel';
@@ -67,7 +68,7 @@ function searchFromAnyGivens(starts: readonly State[], givens: readonly Given[])
 function hasDoubtfulViolation({ state, violation }: Leaf): boolean {
   return listRequiredSymbols(state, violation?.symbols ?? [])
     .map((symbol) => getKnown(state, symbol).value)
-    .some((value) => value.double !== 0 && !hasEnoughCorrectDigits(value));
+    .some((value) => value.double !== 0 && !isReliableSize(value));
 }
 
 /** A value that is wrong by itself is reported before any conflict between values. */

@@ -16,6 +16,7 @@ test.each([
 test.each([
   ['parallelogram a=8.25 hb=6 f=6', 'b', 'b ≈ 5.6624'],
   ['triangle a=6.427876096865393 b=10 alpha=40', 'c', 'c ≈ 7.6604'],
+  ['triangle c=5/7 gamma=3.148515889882617 hc=√33099/14', 'a', 'a ≈ 13.0000'],
   ['rhombus a=∛2 area=∛4', 'alpha', 'α ≈ 90.0000°'],
 ])('%s gives %s although it is a rounded double root', (request, key, expected) => {
   expect(printBranchAnswers(solveKnowns(request), key)).toBe(expected);
@@ -35,4 +36,10 @@ test.each(['triangle gamma=2.5e-14 hc=5.5 area=12', 'law-of-sines a=3.7 b=8 alph
 test('two points of contact that doubles cannot tell apart are refused', () => {
   const inputs = { circle: [-4, '6e103', '5e-103'], P: ['-5/8', 4] };
   expect(printMessage(solve('circle-tangent', null, null, inputs))).toContain('15 digits');
+});
+
+test('a tiny constant term that cancels to 0 is refused', () => {
+  const inputs = { A: [-2, '∛2'], B: [2, 3], C: ['1e-20', '1e-30'] };
+  const solution = solve('parabola-from-points', 'three-points', null, inputs);
+  expect(printMessage(solution)).toContain('15 digits');
 });
