@@ -26,6 +26,15 @@ const UNDETERMINED_PATTERN = /^figure\.error\.add|^sequences\.error\.(samePositi
 /** A count of sides or terms has to come out as a whole number, which a rounded input prevents. */
 const FRACTIONAL_COUNT_PATTERN = /^planner\.error\.derivedCount|^sequences\.error\.notATerm/;
 
+/** Rounding an input can move it across the edge of what is solvable, but not this far. */
+const ROUNDING_FACTORS = [1 - 1e-13, 1 + 1e-13];
+
+/** A figure with a larger ratio of its quantities may be refused for lack of correct digits. */
+const MAX_SCHOOL_RATIO = 1e5;
+
+/** The reader refuses a numerator or a denominator that no double holds. */
+const OVERLONG_LITERAL_PATTERN = /\d{309}/;
+
 const PRINT_OPTIONS = createEnglishOptions({ decimals: 4, decimalMark: '.' });
 
 /** A solved figure or sequence, and a request that gives other quantities of it. */
@@ -69,6 +78,7 @@ export const ROUND_TRIP_TRIALS = createTrials(ROUND_TRIP, ({ request, angleUnit,
   if (status === 'infinite' || UNDETERMINED_PATTERN.test(message?.key ?? '')) return;
   const hasRoundedInput = Object.values(request.inputs).some((input) => typeof input === 'number');
   if (hasRoundedInput && FRACTIONAL_COUNT_PATTERN.test(message?.key ?? '')) return;
+  if (status !== 'ok' && isRefusalJustified(request, message?.key, expected)) return;
   assertProperty(status === 'ok', `Existing figure is refused with ${message?.key}`);
   if (steps.some(({ explanation }) => explanation.key === 'planner.step.dropSwapped')) return;
   // A branch may name the same figure's sides in another order, or give an angle's supplement.
@@ -85,6 +95,25 @@ export const ROUND_TRIP_TRIALS = createTrials(ROUND_TRIP, ({ request, angleUnit,
 
 function isSolvable(request: SolveRequest): boolean {
   return solveRequest(request, DEFAULT_MATH_SETTINGS).status === 'ok';
+}
+
+function isRefusalJustified(
+  request: SolveRequest,
+  messageKey: string | undefined,
+  expected: Record<string, number>
+): boolean {
+  if (messageKey === 'math.error.cancellation') {
+    const sizes = Object.values(expected).map(Math.abs);
+    return Math.max(...sizes) > MAX_SCHOOL_RATIO * Math.min(...sizes);
+  }
+  const { inputs } = request;
+  return Object.entries(inputs).some(
+    ([key, input]) =>
+      typeof input === 'number' &&
+      ROUNDING_FACTORS.some((factor) =>
+        isSolvable({ ...request, inputs: { ...inputs, [key]: input * factor } })
+      )
+  );
 }
 
 function generateRequest(
@@ -133,5 +162,6 @@ function listAnswerValues({ answers }: Branch): Quantities {
 function printInput(value: Value): ScalarInput {
   const exactForm = convertToExactForm(value, PRINT_OPTIONS);
   const text = exactForm && printNotationAsText(exactForm);
-  return text && text.length <= MAX_TEXT_LENGTH ? text : value.double;
+  const isReadable = text && text.length <= MAX_TEXT_LENGTH && !OVERLONG_LITERAL_PATTERN.test(text);
+  return isReadable ? text : value.double;
 }
