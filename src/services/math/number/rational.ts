@@ -3,7 +3,10 @@ import { createEstimate, type Estimate } from './estimate';
 
 export type Rational = Fraction;
 
-const DECIMAL_PATTERN = /^(-?)(\d*)\.?(\d*)(?:e([-+]?\d+))?$/;
+/** The magnitude n/d, which need not be in lowest terms. */
+export type Ratio = Pick<Rational, 'n' | 'd'>;
+
+const DECIMAL_PATTERN = /^-?(\d*)\.?(\d*)(?:e([-+]?\d+))?$/;
 
 /** Significant bits that are enough to select the nearest double. */
 const DOUBLE_CONVERSION_BITS = 96;
@@ -15,21 +18,31 @@ export function createRational(numerator: bigint, denominator: bigint = 1n): Rat
   return new Fraction(numerator, denominator);
 }
 
+/** `exponent` is not negative. Hermes takes 50 times as long for `10n ** exponent`. */
 export function getPowerOfTen(exponent: number): bigint {
-  return 10n ** BigInt(exponent);
+  return BigInt(`1${'0'.repeat(exponent)}`);
 }
 
 /** Reads decimal text such as `-1.25` or `3e-7` exactly. The caller bounds the exponent. */
 export function parseDecimal(text: string): Rational {
+  const { n, d } = parseDecimalMagnitude(text);
+  return createRational(text.startsWith('-') ? -n : n, d);
+}
+
+/** Like `parseDecimal`, without the sign and without the cost of reducing the result. */
+export function parseDecimalMagnitude(text: string): Ratio {
   const match = DECIMAL_PATTERN.exec(text);
   if (!match) throw new Error(`Invalid decimal literal: text=${text}`);
-  const [, sign, integerDigits, fractionDigits, exponentText = '0'] = match;
-  const significand = BigInt(`${sign}0${integerDigits}${fractionDigits}`);
-  if (significand === 0n) return createRational(0n);
-  const exponent = Number(exponentText) - fractionDigits.length;
-  return exponent >= 0
-    ? createRational(significand * getPowerOfTen(exponent))
-    : createRational(significand, getPowerOfTen(-exponent));
+  const [, integerDigits, fractionDigits, exponentText = '0'] = match;
+  const significand = BigInt(`0${integerDigits}${fractionDigits}`);
+  if (significand === 0n) return { n: 0n, d: 1n };
+  return shiftDecimalPoint({ n: significand, d: 1n }, Number(exponentText) - fractionDigits.length);
+}
+
+/** Multiplies by 10^`exponent`. */
+export function shiftDecimalPoint({ n, d }: Ratio, exponent: number): Ratio {
+  const scale = getPowerOfTen(Math.abs(exponent));
+  return exponent < 0 ? { n, d: d * scale } : { n: n * scale, d };
 }
 
 /** True if doubles hold the numerator and the denominator exactly. */

@@ -1,7 +1,12 @@
 import { countCorrectPlaces } from '../number/accuracy';
 import { isZero } from '../number/comparison';
 import { approximateExact } from '../number/exactApproximation';
-import { getPowerOfTen, parseDecimal, type Rational } from '../number/rational';
+import {
+  getPowerOfTen,
+  parseDecimalMagnitude,
+  shiftDecimalPoint,
+  type Ratio,
+} from '../number/rational';
 import { getRational, type Value } from '../number/value';
 
 /** The digits of a double that are not rounding error. */
@@ -49,17 +54,15 @@ export function roundMagnitude(value: Value, decimals: number): DecimalDigits {
     : roundToScientific(approximation, significandPlaces, isInexact);
 }
 
-/** |rational| with halves rounded away from zero. `isInexact` marks `rational` as approximate. */
+/** |ratio| with halves rounded away from zero. `isInexact` marks `ratio` as approximate. */
 export function roundToPlaces(
-  rational: Rational,
+  ratio: Ratio,
   placeCount: number,
   isInexact: boolean = false
 ): DecimalDigits {
-  const scaled = rational.n * getPowerOfTen(placeCount);
-  const isRounded = isInexact || scaled % rational.d !== 0n;
-  const units = ((2n * scaled + rational.d) / (2n * rational.d))
-    .toString()
-    .padStart(placeCount + 1, '0');
+  const scaled = ratio.n * getPowerOfTen(placeCount);
+  const isRounded = isInexact || scaled % ratio.d !== 0n;
+  const units = ((2n * scaled + ratio.d) / (2n * ratio.d)).toString().padStart(placeCount + 1, '0');
   const pointIndex = units.length - placeCount;
   const fractionDigits = isRounded
     ? units.slice(pointIndex)
@@ -72,16 +75,15 @@ export function roundToPlaces(
   };
 }
 
-/** A non-zero |rational| as a significand in [1, 10) with `placeCount` places. */
+/** A non-zero |ratio| as a significand in [1, 10) with `placeCount` places. */
 export function roundToScientific(
-  rational: Rational,
+  ratio: Ratio,
   placeCount: number,
   isInexact: boolean = false
 ): DecimalDigits {
-  const estimate = rational.n.toString().length - rational.d.toString().length - 1;
+  const estimate = ratio.n.toString().length - ratio.d.toString().length - 1;
   for (let exponent = estimate; ; exponent += 1) {
-    const scale = getPowerOfTen(Math.abs(exponent));
-    const significand = exponent < 0 ? rational.mul(scale) : rational.div(scale);
+    const significand = shiftDecimalPoint(ratio, -exponent);
     const { digits, isRounded } = roundToPlaces(significand, placeCount, isInexact);
     if (Number(digits) < 10) return { digits, exponent, isRounded };
   }
@@ -92,10 +94,12 @@ function countReliablePlaces(value: Value): number {
   return Math.min(countCorrectPlaces(value), RELIABLE_DIGIT_COUNT - integerDigitCount);
 }
 
-/** A rational that rounds to `decimals` places as `value` does. */
-function approximateForRounding({ double, exact }: Value, decimals: number): Rational {
-  if (exact === null) return parseDecimal(formatInexactDouble(double));
-  return canRoundDouble(double, decimals) ? parseDecimal(String(double)) : approximateExact(exact);
+/** A ratio that rounds to `decimals` places as |value| does. */
+function approximateForRounding({ double, exact }: Value, decimals: number): Ratio {
+  if (exact === null) return parseDecimalMagnitude(formatInexactDouble(double));
+  return canRoundDouble(double, decimals)
+    ? parseDecimalMagnitude(String(double))
+    : approximateExact(exact);
 }
 
 /** False if `double` is below the last place, or if its rounding error could cross a half. */
