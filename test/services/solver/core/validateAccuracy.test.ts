@@ -5,6 +5,7 @@ import { getAnswerDouble, printBranchAnswers, solveKnowns } from '@test/support/
 // The expected values were computed to 80 digits.
 test.each([
   ['spherical-segment a=1e12 b=∛2 h=3', 'R', 1.6666666666666666e23],
+  ['parallelogram alpha=89.999999 ha=2 e=11.25', 'a', 11.07079487783568],
   ['annulus r=1e15 w=∛2', 'area', 7916317428905751.0],
   ['spherical-cap R=1e12 h=∛2', 'a', 1587401.0519676995],
   ['parallelogram a=5e13 ha=2 e=14.4', 'beta', 2.2918311805239467e-12],

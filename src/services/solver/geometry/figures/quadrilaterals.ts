@@ -155,6 +155,7 @@ const PARALLELOGRAM: Figure = {
     ['f^2 = (a - x)^2 + h_a^2', 'geometry.why.diagonalByHeight', { isFallback: true }],
     ['e^2 = (a - b)^2 + 4 a b sin(beta / 2)^2', 'geometry.why.halfAngleLaw', { isFallback: true }],
     ['f^2 = (a - b)^2 + 4 a b sin(alpha / 2)^2', 'geometry.why.halfAngleLaw', { isFallback: true }],
+    ['x = b cos alpha', 'geometry.why.cosine', { isFallback: true }],
   ],
   exactFormulas: [
     ['h_a = b sin beta', 'geometry.why.heightBySine'],
