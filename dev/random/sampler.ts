@@ -7,13 +7,16 @@ export interface Sampler {
   drawSubset<Item>(items: readonly Item[], count: number): Item[];
 }
 
+/** Spreads consecutive seeds apart, so that their runs share no draws. */
+const SEED_MULTIPLIER = 0x9e3779b1;
+
 /** The same `seed` and the same sequence of calls give the same values. */
 export function createSampler(seed: number): Sampler {
-  let drawCount = 0;
+  let drawSeed = Math.imul(seed, SEED_MULTIPLIER);
 
   function drawValues<Value>(arbitrary: fc.Arbitrary<Value>, count: number): Value[] {
-    drawCount += 1;
-    return fc.sample(arbitrary, { seed: seed + drawCount, numRuns: count, unbiased: true });
+    drawSeed += 1;
+    return fc.sample(arbitrary, { seed: drawSeed, numRuns: count, unbiased: true });
   }
 
   function drawValue<Value>(arbitrary: fc.Arbitrary<Value>): Value {
