@@ -83,8 +83,9 @@ export const ROUND_TRIP_TRIALS = createTrials(ROUND_TRIP, ({ request, angleUnit,
   if (steps.some(({ explanation }) => explanation.key === 'planner.step.dropSwapped')) return;
   // A branch may name the same figure's sides in another order, or give an angle's supplement.
   const expectedValues = Object.values(expected).flatMap((value) => [value, 180 - value]);
-  const isExpected = ({ double }: Value): boolean =>
-    expectedValues.some((value) => isClose(double, value));
+  // No digit within the error bound of an answer is shown.
+  const isExpected = ({ double, error }: Value): boolean =>
+    expectedValues.some((value) => isClose(double, value) || Math.abs(double - value) <= error);
   const hasExpectedBranch = branches.some((branch) =>
     Object.entries(listAnswerValues(branch)).every(
       ([key, value]) => !(key in expected) || isExpected(value)
