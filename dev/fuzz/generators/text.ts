@@ -45,6 +45,17 @@ export const GARBAGE_TEXT: fc.Arbitrary<string> = fc.oneof(
     .map(([unit, count, ending]) => unit.repeat(count) + ending)
 );
 
+/** Digit groups, marks and fractions side by side, where the rules for numbers overlap. */
+export const DIGIT_GROUP_TEXT: fc.Arbitrary<string> = fc
+  .array(
+    fc.tuple(
+      fc.constantFrom('', ' ', ' ', '  ', '/', ' / ', ',', '.', "'", '^', 'e'),
+      fc.constantFrom('0', '1', '12', '000', '025', '125', '500', '1250', '½', '(3)')
+    ),
+    { minLength: 1, maxLength: 5 }
+  )
+  .map((parts) => parts.flat().slice(1).join(''));
+
 /** `text` after one to three random insertions, deletions or replacements. */
 export function mutateText(text: fc.Arbitrary<string>): fc.Arbitrary<string> {
   return fc.tuple(text, fc.array(EDIT, { minLength: 1, maxLength: 3 })).map(([original, edits]) =>

@@ -9,7 +9,7 @@ import { typesetFormula } from '@/services/typesetting';
 import { assertProperty } from '../fault';
 import { generateEquation } from '../generators/equations';
 import { HOSTILE_NUMBER, SCHOOL_MAGNITUDE } from '../generators/numbers';
-import { GARBAGE_TEXT, mutateText } from '../generators/text';
+import { DIGIT_GROUP_TEXT, GARBAGE_TEXT, mutateText } from '../generators/text';
 import { evaluateBall, findSign, subtractBalls } from '../oracles/ball';
 import { convertAnswerToBall } from '../oracles/bindings';
 import { assertIntactMessage } from '../oracles/verifyDisplay';
@@ -23,7 +23,12 @@ const ARITHMETIC_TEXT = fc
   })
   .map((parts) => parts.flat().slice(1).join(''));
 
-const NUMBER_TEXT = fc.oneof(ARITHMETIC_TEXT, mutateText(HOSTILE_NUMBER), GARBAGE_TEXT);
+const NUMBER_TEXT = fc.oneof(
+  ARITHMETIC_TEXT,
+  mutateText(HOSTILE_NUMBER),
+  DIGIT_GROUP_TEXT,
+  GARBAGE_TEXT
+);
 const EQUATION_TEXT = fc.oneof(
   mutateText(generateEquation('quadratic-equation', 'text', SCHOOL_MAGNITUDE)),
   GARBAGE_TEXT

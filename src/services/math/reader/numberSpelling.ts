@@ -8,7 +8,7 @@ export type DecimalMark = '.' | ',';
  * Digits with any marks between them. A space or an apostrophe belongs to the number only before a
  * group of exactly three digits, and a space not before the numerator of a mixed number.
  */
-export const NUMBER_SPELLING_SOURCE = String.raw`[.,]?\d(?:[\d.,]|'(?=\d{3}(?!\d))| (?=\d{3}(?!\d|/\d{3})))*`;
+export const NUMBER_SPELLING_SOURCE = String.raw`[.,]?\d(?:[\d.,]|'(?=\d{3}(?!\d))| (?=\d{3}(?!\d))(?![1-9]\d\d */ *[1-9]\d\d))*`;
 
 // A mark needs a digit after it, or the exercise number in "2. (x + 1) = 4" would be a factor.
 const UNGROUPED_PATTERN = /^(\d*)(?:[.,](\d+))?$/;
@@ -44,7 +44,8 @@ function joinDigits(integerPart: string, fractionPart: string = ''): string {
   return fractionPart ? `${integerDigits}.${fractionPart.replace(/ /g, '')}` : integerDigits;
 }
 
-function createAmbiguityError(
+/** Asks which of two readings the text at `range` has. */
+export function createAmbiguityError(
   text: string,
   range: TextRange,
   grouped: string,

@@ -1,5 +1,11 @@
 import { createNegation, createSymbol } from '../expression/builders';
 import type { Expr } from '../expression/types';
+import {
+  MIXED_NUMBER_SOURCE,
+  readMixedNumber,
+  splitFraction,
+  VULGAR_FRACTION_SOURCE,
+} from './mixedNumber';
 import { createFractionLiteral, createLiteral, createScientificLiteral } from './numberLiteral';
 import { NUMBER_SPELLING_SOURCE, readNumberSpelling } from './numberSpelling';
 import { createTokenError } from './readError';
@@ -37,11 +43,8 @@ const RULES: readonly Rule[] = [
   { pattern: /(?:sqrt|√)\[\d+\](?= *[\d({])/iy, createTokens: rejectFunction },
   { pattern: /\*\*|[-+*/÷:^()[\]{}√∛]|sqrt|cbrt/iy, createTokens: createSignTokens },
   { pattern: /[<>=]=|=[<>]|[=<>≤≥]/y, syntax: 'equation', createTokens: createSignTokens },
-  {
-    pattern: /(?![1-9]\d{0,2} \d{3}\/\d{1,2}(?!\d))(\d+) +(\d+) *\/ *(\d+)(?![\d.,])/y,
-    createTokens: createMixedNumberTokens,
-  },
-  { pattern: /(\d*) *([¼-¾⅐-⅞])/y, createTokens: createVulgarFractionTokens },
+  { pattern: new RegExp(MIXED_NUMBER_SOURCE, 'y'), createTokens: createMixedNumberTokens },
+  { pattern: new RegExp(VULGAR_FRACTION_SOURCE, 'y'), createTokens: createVulgarFractionTokens },
   {
     pattern: new RegExp(REPEATING_DECIMAL_SOURCE, 'y'),
     createTokens: createRepeatingDecimalTokens,
@@ -103,24 +106,12 @@ function createScientificTokens(lexeme: Lexeme, options: TokenizerOptions): Toke
   return [createOperandToken(lexeme, createScientificLiteral(significand, exponent))];
 }
 
-function createMixedNumberTokens(lexeme: Lexeme): Token[] {
-  const [, whole, numerator, denominator] = lexeme.match;
-  // "1/2 3/4" is two fractions, not 1 divided by 2¾.
-  if (lexeme.match.input[lexeme.range.start - 1] === '/') {
-    const text = lexeme.text.slice(whole.length).trimStart();
-    const { end } = lexeme.range;
-    throw createTokenError('reader.missingOperator', {
-      text,
-      range: { start: end - text.length, end },
-    });
-  }
-  return [createOperandToken(lexeme, createFractionLiteral(whole, numerator, denominator))];
+function createMixedNumberTokens(lexeme: Lexeme, options: TokenizerOptions): Token[] {
+  return [createOperandToken(lexeme, readMixedNumber(lexeme.match, options.decimalMark))];
 }
 
 function createVulgarFractionTokens(lexeme: Lexeme): Token[] {
-  const [, whole, character] = lexeme.match;
-  const [numerator, denominator] = character.normalize('NFKC').split('⁄');
-  return [createOperandToken(lexeme, createFractionLiteral(whole, numerator, denominator))];
+  return [createOperandToken(lexeme, createFractionLiteral('', ...splitFraction(lexeme.text)))];
 }
 
 function createRepeatingDecimalTokens(lexeme: Lexeme): Token[] {

@@ -36,6 +36,13 @@ describe('readNumber', () => {
     ['2¾', 2.75],
     ['1 250/5', 250],
     ['1 125/500', 1.25],
+    ['1 125 / 500', 1.25],
+    ['12 500 / 4', 3125],
+    ['1 000/125', 8],
+    ['1 000 000/125', 8000],
+    ['5 808½', 5808.5],
+    ['5 808 1/2', 5808.5],
+    ['1,234,567¼', 1234567.25],
     ['1/2 ÷ 1/8', 4],
     ['2e3', 2000],
     ['2,5E−2', 0.025],
@@ -79,6 +86,8 @@ describe('readNumber', () => {
 
   test.each([
     ['1/2 3/4', 'reader.missingOperator'],
+    ['2.5½', 'reader.missingOperator'],
+    ['12 500/125', 'reader.ambiguousNumber'],
     ['2=3', 'reader.unknownCharacter'],
     ['5, -3', 'reader.malformedNumber'],
     ['sqrt[3]{8}', 'reader.unsupportedFunction'],
