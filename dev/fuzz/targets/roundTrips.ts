@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { convertToDegrees, isZero, type Value } from '@/services/math';
+import { convertToDegrees, type Value } from '@/services/math';
 import { convertToExactForm } from '@/services/math/printing/numberNotation';
 import { printNotationAsText } from '@/services/math/printing/plainText';
 import { MAX_TEXT_LENGTH } from '@/services/math/reader/characters';
@@ -50,8 +50,8 @@ const ROUND_TRIP = fc
   )
   .filter(({ mode }) => mode !== 'terms')
   .map((origin) => ({ origin, quantities: computeQuantities(origin) }))
-  // A quantity of 0 cannot be an input, and marks a degenerate figure.
-  .filter(({ quantities }) => !Object.values(quantities).some(isZero))
+  // A quantity of 0 cannot be an input, and marks a degenerate figure or an underflow.
+  .filter(({ quantities }) => !Object.values(quantities).some(({ double }) => double === 0))
   .chain(({ origin, quantities }) => {
     const modes = getSolver(origin.solverId).modes.filter(({ fields }) =>
       fields.every(({ key, isOptional }) => isOptional || key in quantities)
