@@ -4,6 +4,7 @@ import {
   hasCorrectDigits,
   hasEnoughCorrectDigits,
   MathError,
+  MIN_CORRECT_DIGITS,
   type Value,
 } from '@/services/math';
 import type { FigureQuantities, Step, Working } from './solutionTypes';
@@ -14,12 +15,6 @@ const MAX_WORKING_RATIO = 1e12;
 
 /** The formulas of a figure add the squares of its sizes. */
 const MAX_FIGURE_RATIO = Math.sqrt(MAX_WORKING_RATIO);
-
-/**
- * The significant digits that an answer needs past these ratios. An error that is
- * negligible beside the largest number can then be as large as the smallest.
- */
-const MIN_DIGITS_AT_MIXED_SIZES = 9;
 
 /** A rounded double root, as in an isosceles triangle, has few certain digits at any size. */
 const MIN_FIGURE_DIGITS = 3;
@@ -34,7 +29,8 @@ export function validateAccuracy({ steps, branches }: Working): void {
     branches.every(({ answers }) =>
       answers.every(({ lines }) => lines.every((line) => collectValues(line).every(predicate)))
     );
-  if (holdsForAllAnswers((value) => hasCorrectDigits(value, MIN_DIGITS_AT_MIXED_SIZES))) return;
+  if (holdsForAllAnswers((value) => hasCorrectDigits(value, MIN_CORRECT_DIGITS))) return;
+  // Fewer digits are enough only where no size is so small that the error could be as large.
   const figures = branches.flatMap(({ figure }) => (figure ? [figure] : []));
   const isAccurate =
     figures.length > 0

@@ -23,6 +23,13 @@ test.each([
   expect(printBranchAnswers(solveKnowns(request), key)).toBe(expected);
 });
 
+test('an extremely thin second solution with eight correct digits is given', () => {
+  const solution = solveKnowns(
+    'parallelogram hb=0.068014886274857 e=9.499729452932156 perimeter=19'
+  );
+  expect(solution.branches).toHaveLength(2);
+});
+
 test('a root that contradicts a relation only in the 12th digit is dropped', () => {
   expect(solveKnowns('parallelogram beta=149 ha=2 f=1618512539250').branches).toHaveLength(1);
 });
