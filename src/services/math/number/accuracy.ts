@@ -2,8 +2,7 @@ import { getDoubleError } from './estimate';
 import { MathError } from './mathError';
 import type { Value } from './value';
 
-/** An answer with this many correct significant digits is always given. */
-export const MIN_CORRECT_DIGITS = 6;
+const MIN_CORRECT_DIGITS = 6;
 
 /** An inexact 0 with a smaller error comes from underflow, not from cancellation. */
 const UNDERFLOW_ERROR = 1e-280;

@@ -4,7 +4,6 @@ import {
   hasCorrectDigits,
   hasEnoughCorrectDigits,
   MathError,
-  MIN_CORRECT_DIGITS,
   type Value,
 } from '@/services/math';
 import type { FigureQuantities, Step, Working } from './solutionTypes';
@@ -16,33 +15,41 @@ const MAX_WORKING_RATIO = 1e12;
 /** The formulas of a figure add the squares of its sizes. */
 const MAX_FIGURE_RATIO = Math.sqrt(MAX_WORKING_RATIO);
 
-/** A rounded double root, as in an isosceles triangle, has few certain digits at any size. */
-const MIN_FIGURE_DIGITS = 3;
+/**
+ * The significant digits that an answer needs. Past the ratios above, an error that is negligible
+ * beside the largest number can be as large as the smallest. An ordinary figure needs few, because
+ * a rounded double root, as in an isosceles triangle, has few certain digits at any size.
+ */
+const MIN_DIGITS = { mixedSizes: 9, thinFigure: 6, figure: 3 };
 
 /** The error of a rounded 0 among numbers near 1 is not negligible beside a smaller number. */
 const MIN_SIZE_BESIDE_ZERO = 1 / MAX_WORKING_RATIO;
 
 /** Throws MathError if cancellation has left a number in an answer with too few correct digits. */
-export function validateAccuracy({ steps, branches }: Working): void {
-  if (hasDoubtfulZero(steps)) throw new MathError('cancellation');
+export function validateAccuracy(working: Working): void {
+  if (hasDoubtfulZero(working.steps) || !hasAccurateAnswers(working)) {
+    throw new MathError('cancellation');
+  }
+}
+
+function hasAccurateAnswers({ steps, branches }: Working): boolean {
   const holdsForAllAnswers = (predicate: (value: Value) => boolean): boolean =>
     branches.every(({ answers }) =>
       answers.every(({ lines }) => lines.every((line) => collectValues(line).every(predicate)))
     );
-  if (holdsForAllAnswers((value) => hasCorrectDigits(value, MIN_CORRECT_DIGITS))) return;
-  // Fewer digits are enough only where no size is so small that the error could be as large.
+  if (holdsForAllAnswers((value) => hasCorrectDigits(value, MIN_DIGITS.mixedSizes))) return true;
   const figures = branches.flatMap(({ figure }) => (figure ? [figure] : []));
-  const isAccurate =
-    figures.length > 0
-      ? !figures.some(isExtremelyThin) && holdsForAllAnswers(isReliableSize)
-      : !hasMixedSizes(steps) && holdsForAllAnswers(hasEnoughCorrectDigits);
-  if (!isAccurate) throw new MathError('cancellation');
+  if (figures.length === 0)
+    return !hasMixedSizes(steps) && holdsForAllAnswers(hasEnoughCorrectDigits);
+  return figures.some(isExtremelyThin)
+    ? holdsForAllAnswers((value) => hasCorrectDigits(value, MIN_DIGITS.thinFigure))
+    : holdsForAllAnswers(isReliableSize);
 }
 
 export function isReliableSize(size: Value): boolean {
   return size.double === 0
-    ? countCorrectPlaces(size) >= MIN_FIGURE_DIGITS
-    : hasCorrectDigits(size, MIN_FIGURE_DIGITS);
+    ? countCorrectPlaces(size) >= MIN_DIGITS.figure
+    : hasCorrectDigits(size, MIN_DIGITS.figure);
 }
 
 /** Later steps go on from such a result as if it were exactly 0. */
