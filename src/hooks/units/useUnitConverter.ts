@@ -53,7 +53,7 @@ const DEFAULT_PAIRS: Readonly<Record<UnitCategory, UnitPair>> = {
 };
 
 /** A change of params renders the navigators, so it waits for a pause in typing. */
-const AMOUNT_DEBOUNCE_MS = 250;
+const AMOUNT_DEBOUNCE_MS = 1000;
 
 /**
  * The state of the Units screen. It lives in the route's params, so that a link or a reload
