@@ -32,3 +32,8 @@ describe('findAmbiguity', () => {
     expect(findAmbiguity(text, '.')).toBeNull();
   });
 });
+
+test('an improper fraction that may be a group of thousands offers both readings', () => {
+  const { interpretations } = findAmbiguity('2*12 500/125', '.');
+  expect(interpretations.map(({ text }) => text)).toEqual(['2*12500/125', '2*(12+500/125)']);
+});
