@@ -20,7 +20,7 @@ export function ChipRow<Id extends string>({
   const selectedCenter = selectedId === null ? undefined : chipCenters[selectedId];
 
   function recordChipCenter(id: Id, { x, width }: LayoutRectangle): void {
-    setChipCenters((centers) => ({ ...centers, [id]: x + width / 2 }));
+    if (width > 0) setChipCenters((centers) => ({ ...centers, [id]: x + width / 2 }));
   }
 
   return (

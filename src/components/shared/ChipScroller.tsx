@@ -54,8 +54,9 @@ export function ChipScroller({ centerX, style, ...scrollProps }: ChipScrollerPro
         keyboardShouldPersistTaps="always"
         scrollEventThrottle={SCROLL_THROTTLE_MS}
         onScroll={(event) => setOffset(event.nativeEvent.contentOffset.x)}
-        onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}
-        onContentSizeChange={(newWidth) => setContentWidth(newWidth)}
+        // A screen that is covered by another measures 0.
+        onLayout={(event) => setRowWidth(event.nativeEvent.layout.width || rowWidth)}
+        onContentSizeChange={(newWidth) => setContentWidth(newWidth || contentWidth)}
         contentContainerStyle={[styles.content, isLargeWindow && styles.wrappedContent]}
       />
       {offset > SPACING.md && <ScrollArrow side="left" onPress={() => scrollByPage(-1)} />}
