@@ -17,7 +17,7 @@ import { equateToAmount, roundAmount, type RoundedAmount } from './roundedAmount
 import { createScalingStep } from './scalingStep';
 import { createTemperatureStep, getAbsoluteZero } from './temperatureStep';
 import { createMeasure } from './unitSymbol';
-import { findUnit, listUnits, type Unit } from './unitTable';
+import { findUnit, type Unit } from './unitTable';
 
 type NumberFormat = Pick<PrintOptions, 'decimals' | 'decimalMark'>;
 
