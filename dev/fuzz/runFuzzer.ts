@@ -9,7 +9,7 @@ import { STORED_DATA_TRIALS } from './targets/storedData';
 import { UNIT_TRIALS } from './targets/units';
 import type { Trial } from './trial';
 
-export interface Target {
+interface Target {
   readonly name: string;
   readonly trials: fc.Arbitrary<Trial>;
   /** Its part of the inputs of a run. The shares add up to 1. */

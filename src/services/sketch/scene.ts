@@ -8,7 +8,7 @@ import type { FigureQuantities } from '@/services/solver/core';
 export type Corner = readonly [vertex: Point, from: Point, to: Point];
 
 /** What is drawn together with a mark, to show how it is constructed. */
-export interface Construction {
+interface Construction {
   /** Dashed lines, such as the circle of a radius or the extension of a base. */
   readonly guides?: readonly Polyline[];
   readonly rightAngles?: readonly Corner[];

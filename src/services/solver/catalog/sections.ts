@@ -231,7 +231,7 @@ interface SolverGroup {
   readonly solverIds: readonly SolverId[];
 }
 
-export interface Section {
+interface Section {
   readonly id: SectionId;
   readonly groups: readonly SolverGroup[];
 }
