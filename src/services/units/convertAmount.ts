@@ -1,4 +1,5 @@
 import {
+  catchMathError,
   compareValues,
   createMessage,
   createNumber,
@@ -93,12 +94,10 @@ export function convertToUnit(
   unit: Unit,
   decimals: number
 ): RoundedAmount | null {
-  try {
-    return roundAmount(convertValue(amount.value, from, unit), decimals);
-  } catch (error) {
-    if (error instanceof MathError) return null;
-    throw error;
-  }
+  const result = catchMathError(() =>
+    roundAmount(convertValue(amount.value, from, unit), decimals)
+  );
+  return result instanceof MathError ? null : result;
 }
 
 function createWorking(amount: TypedNumber, from: Unit, to: Unit, result: RoundedAmount): Step {

@@ -1,5 +1,6 @@
 import type { Box, Size } from '../box';
 import {
+  clampNumber,
   getDotProduct,
   getPerpendicular,
   getPolarPoint,
@@ -97,7 +98,5 @@ export function getHalfExtent(size: Size, direction: Point): number {
 
 /** From −1 to 1, for one component of a direction. At 0, the label is centered on its anchor. */
 function getAlignment(component: number): number {
-  const alignment = component * CORNER_ALIGNMENT_FACTOR;
-  if (alignment > 1) return 1;
-  return alignment < -1 ? -1 : alignment;
+  return clampNumber(component * CORNER_ALIGNMENT_FACTOR, -1, 1);
 }

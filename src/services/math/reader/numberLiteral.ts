@@ -1,9 +1,13 @@
 import { createPower, createQuotient } from '../expression/builders';
 import type { Expr, NumberExpr } from '../expression/types';
-import { UNIT_ROUNDOFF } from '../number/estimate';
-import { createExact } from '../number/exact';
-import { createRational, parseDecimal } from '../number/rational';
-import { createRationalValue, MIN_MAGNITUDE, type NumberStyle } from '../number/value';
+import { parseDecimal } from '../number/rational';
+import {
+  createRationalValue,
+  createValue,
+  MIN_MAGNITUDE,
+  setNumberStyle,
+  type NumberStyle,
+} from '../number/value';
 import { createReadError } from './readError';
 
 /** `literal` is plain digits with an optional dot. */
@@ -14,14 +18,11 @@ export function createLiteral(literal: string, integerStyle: NumberStyle): Numbe
   return { kind: 'number', value: createRationalValue(rational, style), literal };
 }
 
-/** As `createLiteral`, but faster. `literal` has at most 15 digits, so a double holds it. */
+/** As `createLiteral`, but faster for an integer. `literal` has at most 15 digits, so a double holds it. */
 export function createShortLiteral(literal: string, integerStyle: NumberStyle): NumberExpr {
   const double = Number(literal);
-  const isInteger = Number.isInteger(double);
-  const exact = createExact(isInteger ? createRational(BigInt(double)) : parseDecimal(literal));
-  const error = isInteger ? 0 : double * UNIT_ROUNDOFF;
-  const style = isInteger ? integerStyle : 'decimal';
-  return { kind: 'number', value: { double, residual: 0, error, exact, style }, literal };
+  if (!Number.isInteger(double)) return createLiteral(literal, integerStyle);
+  return { kind: 'number', value: setNumberStyle(createValue(double), integerStyle), literal };
 }
 
 /** significand · 10^exponent. */
